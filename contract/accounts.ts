@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { business, membership } from './business';
+import {
+  currentPassword,
+  email,
+  newPassword,
+  phone,
+  requiredText,
+  timestamp,
+  typedCode,
+} from './fields';
+import { LIMITS } from './limits';
+
+const personName = requiredText(LIMITS.nameChars, 'Enter your name.');
+const roleMessage = 'Choose Resident or Business, or give an invite code.';
+
+export const signUpInput = z
+  .object({
+    name: personName,
+    email,
+    password: newPassword,
+    role: z.enum(['resident', 'owner'], roleMessage).optional(),
+    inviteCode: typedCode.optional(),
+  })
+  .refine(input => input.role !== undefined || input.inviteCode !== undefined, {
+    path: ['role'],
+    error: roleMessage,
+  });
+export type SignUpInput = z.infer<typeof signUpInput>;
+
+export const signInInput = z.object({ email, password: currentPassword });
+export type SignInInput = z.infer<typeof signInInput>;
+
+export const resetRequestInput = z.object({ email });
+export const resetRequestReply = z.object({
+  delivery: z.enum(['mail', 'outbox']),
+});
+export type ResetRequestReply = z.infer<typeof resetRequestReply>;
+
+export const resetInput = z.object({
+  email,
+  code: typedCode,
+  password: newPassword,
+});
+export type ResetInput = z.infer<typeof resetInput>;
+
+export const passwordChangeInput = z.object({ currentPassword, newPassword });
+export const passwordConfirmation = z.object({ password: currentPassword });
+export const pushTokenInput = z.object({
+  token: requiredText(300, 'Give the device token.'),
+});
+
+/** Which kinds of alert raise a banner. The notifications centre always gets them. */
+export const notificationSettings = z.object({
+  infestation: z.boolean(),
+  request: z.boolean(),
+  news: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettings>;
+
+export const profileChange = z
+  .object({ name: personName, phone: phone.nullable(), notificationSettings })
+  .partial();
+export type ProfileChange = z.infer<typeof profileChange>;
+
+export const user = z.object({
+  id: z.string(),
+  authId: z.string(),
+  role: z.enum(['resident', 'owner', 'inspector', 'editor']),
+  name: z.string(),
+  email: z.string(),
+  phone: z.string().nullable(),
+  pushTokens: z.array(z.string()),
+  notificationSettings,
+  createdAt: timestamp,
+});
+export type User = z.infer<typeof user>;
+
+export const signedIn = z.object({ token: z.string(), user });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const me = z.object({
+  user,
+  /** Present only while the membership is active. */
+  business: business.nullable(),
+  /** The active membership, or else the latest deactivated one. */
+  membership: membership.nullable(),
+});
+export type Me = z.infer<typeof me>;

@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { errorReply } from './errors';
+import {
+  freeText,
+  latitude,
+  longitude,
+  pageQuery,
+  plainDate,
+  requiredText,
+  timestamp,
+  uuid,
+} from './fields';
+import { LIMITS } from './limits';
+
+export const SEVERITIES = ['low', 'medium', 'high'] as const;
+export const severity = z.enum(SEVERITIES, 'Severity is low, medium or high.');
+export type Severity = z.infer<typeof severity>;
+
+export const JOB_STATUSES = [
+  'draft',
+  'published',
+  'archived',
+  'hidden',
+] as const;
+export const jobStatus = z.enum(
+  JOB_STATUSES,
+  'The status is draft, published, archived or hidden.',
+);
+export type JobStatus = z.infer<typeof jobStatus>;
+
+export const catalogueId = requiredText(
+  60,
+  'Choose one from the list.',
+).toLowerCase();
+
+const detailValue = z.union(
+  [z.boolean(), freeText(LIMITS.detailChars)],
+  'Give text, or true or false.',
+);
+
+/** What a person fills in. A draft may leave any of it empty. */
+export const jobFields = z.object({
+  type: catalogueId.nullable(),
+  species: catalogueId.nullable(),
+  severity: severity.nullable(),
+  jobDate: plainDate.nullable(),
+  address: freeText(LIMITS.addressChars),
+  lat: latitude.nullable(),
+  lng: longitude.nullable(),
+  notes: freeText(LIMITS.notesChars),
+  details: z.record(freeText(60), detailValue),
+});
+export type JobFields = z.infer<typeof jobFields>;
+
+export const EMPTY_JOB: JobFields = {
+  type: null,
+  species: null,
+  severity: null,
+  jobDate: null,
+  address: '',
+  lat: null,
+  lng: null,
+  notes: '',
+  details: {},
+};
+
+const version = z.int32('The version is a whole number.').min(0);
+
+/** A field left out keeps its stored value, and null empties it. */
+export const jobInput = jobFields
+  .extend({
+    address: jobFields.shape.address.nullable(),
+    notes: jobFields.shape.notes.nullable(),
+    details: z.record(freeText(60), detailValue.nullable()).nullable(),
+    baseVersion: version.nullable(),
+  })
+  .partial();
+export type JobInput = z.infer<typeof jobInput>;
+
+/** With `baseVersion`, only the version that was previewed is published. */
+export const publishInput = z
+  .object({ baseVersion: version.optional() })
+  .nullish();
+
+export const attachment = z.object({
+  id: z.string(),
+  jobId: z.string(),
+  name: z.string(),
+  url: z.string(),
+  thumbnailUrl: z.string().nullable(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+});
+export type Attachment = z.infer<typeof attachment>;
+
+export const job = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  /** Both are null once the inspector's account is deleted. */
+  inspectorId: z.string().nullable(),
+  inspectorName: z.string().nullable(),
+  type: z.string().nullable(),
+  species: z.string().nullable(),
+  severity: severity.nullable(),
+  jobDate: z.string().nullable(),
+  address: z.string(),
+  suburb: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  gridLat: z.number().nullable(),
+  gridLng: z.number().nullable(),
+  notes: z.string(),
+  details: z.record(z.string(), z.union([z.boolean(), z.string()])),
+  status: jobStatus,
+  hiddenReason: z.string().nullable(),
+  version: z.number(),
+  attachments: z.array(attachment),
+  publishedAt: timestamp.nullable(),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type Job = z.infer<typeof job>;
+
+/** A 409. With the code `stale_version` it carries the job as stored. */
+export const jobConflictReply = errorReply.extend({ job: job.optional() });
+export type JobConflictReply = z.infer<typeof jobConflictReply>;
+
+export const jobListQuery = pageQuery.extend({
+  type: catalogueId.optional(),
+  status: jobStatus.optional(),
+  inspectorId: uuid.optional(),
+  from: plainDate.optional(),
+  to: plainDate.optional(),
+});
+export type JobListQuery = z.infer<typeof jobListQuery>;

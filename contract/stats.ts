@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+const count = z.number();
+
+/** Published and archived jobs, by job date. The breakdowns cover the twelve months, largest first. */
+export const stats = z.object({
+  thisMonth: count,
+  lastMonth: count,
+  growthPercent: z.number().nullable(),
+  months: z.array(z.object({ month: z.string(), count })),
+  byType: z.array(z.object({ type: z.string(), count })),
+  bySpecies: z.array(
+    z.object({ type: z.string(), species: z.string(), count }),
+  ),
+  byInspector: z.array(
+    z.object({
+      inspectorId: z.string().nullable(),
+      name: z.string().nullable(),
+      count,
+    }),
+  ),
+  averageSeverity: z.number().nullable(),
+  topSuburbs: z.array(z.object({ suburb: z.string(), count })),
+});
+export type Stats = z.infer<typeof stats>;
