@@ -3,7 +3,9 @@ import {
   dayIn,
   type Business,
   type BusinessInput,
+  type ErrorReply,
   type Invite,
+  type Page,
   type Job,
   type JobInput,
   type Property,
@@ -194,4 +196,58 @@ export function apiOf(server: Pick<RunningServer, 'url' | 'cli'>) {
         ...fields,
       }),
   };
+}
+
+/** The status and error code that a call ends in; a success is 200 with no code. */
+export async function outcomeOf(
+  reply: Promise<unknown>,
+): Promise<{ status: number; code?: string }> {
+  try {
+    await reply;
+    return { status: 200 };
+  } catch (error) {
+    if (!(error instanceof Refused)) throw error;
+    return {
+      status: error.status,
+      code: (JSON.parse(error.body) as ErrorReply).error.code,
+    };
+  }
+}
+
+export async function everyPage<Item>(
+  url: string,
+  token: string,
+  path: string,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const query: string = new URLSearchParams({
+      limit: '200',
+      ...(cursor && { cursor }),
+    }).toString();
+    const page: Page<Item> = await call<Page<Item>>(
+      url,
+      token,
+      'GET',
+      `${path}?${query}`,
+    );
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+/** Downloads a file by the `url` that a reply gave. */
+export async function download(
+  url: string,
+  token: string,
+  path: string,
+): Promise<Buffer> {
+  const reply = await fetch(url + path, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  if (!reply.ok)
+    throw new Refused(`GET ${path}`, reply.status, await reply.text());
+  return Buffer.from(await reply.arrayBuffer());
 }
