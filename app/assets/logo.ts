@@ -1,0 +1,13 @@
+const pin =
+  'M32 3a23 23 0 0 0-23 23c0 14 14 27 20.6 34a3.3 3.3 0 0 0 4.8 0C41 53 55 40 55 26A23 23 0 0 0 32 3z';
+const head = 'M26.5 17.5a5.5 5.5 0 0 1 11 0z';
+const leftHalf =
+  'M31 19.5h-3a5 5 0 0 0-3.3 1.2l-4.2-3.5a1.3 1.3 0 0 0-1.7 2l4.4 3.7a5 5 0 0 0-.2 1.6v2.2h-5.5a1.3 1.3 0 0 0 0 2.6H23v1.2a9 9 0 0 0 .6 3.2l-4.3 3.7a1.3 1.3 0 0 0 1.7 2l3.9-3.4a9 9 0 0 0 6.1 3.4z';
+const rightHalf =
+  'M33 19.5h3a5 5 0 0 1 3.3 1.2l4.2-3.5a1.3 1.3 0 0 1 1.7 2l-4.4 3.7a5 5 0 0 1 .2 1.6v2.2h5.5a1.3 1.3 0 0 1 0 2.6H41v1.2a9 9 0 0 1-.6 3.2l4.3 3.7a1.3 1.3 0 0 1-1.7 2l-3.9-3.4a9 9 0 0 1-6.1 3.4z';
+
+/** A map pin with a beetle cut out of it. Draw it with the `evenodd` fill rule. */
+export const LOGO = {
+  viewBox: '0 0 64 64',
+  path: [pin, head, leftHalf, rightHalf].join(''),
+} as const;

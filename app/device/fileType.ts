@@ -1,0 +1,17 @@
+import type { AcceptedMime } from './types';
+
+export const HEAD_BYTES = 32;
+
+const SIGNATURES: [AcceptedMime, RegExp][] = [
+  ['image/jpeg', /^\xff\xd8\xff/],
+  ['image/png', /^\x89PNG\r\n/],
+  ['image/webp', /^RIFF[^]{4}WEBP/],
+  ['image/heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|mif1|msf1)/],
+  ['application/pdf', /^%PDF/],
+];
+
+/** A picker's name and type can be wrong, so the first bytes decide. */
+export function mimeOf(head: Uint8Array): AcceptedMime | null {
+  const text = String.fromCharCode(...head.subarray(0, HEAD_BYTES));
+  return SIGNATURES.find(([, signature]) => signature.test(text))?.[0] ?? null;
+}

@@ -1,0 +1,7 @@
+// Hermes has no crypto of its own.
+import 'react-native-get-random-values';
+import { v4 } from 'uuid';
+
+export function newUuid(): string {
+  return v4();
+}

@@ -1,0 +1,5 @@
+import { v4 } from 'uuid';
+
+export function newUuid(): string {
+  return v4();
+}
