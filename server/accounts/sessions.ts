@@ -1,0 +1,113 @@
+import { LIMITS } from '@pestwatch/contract';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { sql } from 'kysely';
+import { planInForce } from '../billing/plan';
+import { compileOnce } from '../db/compileOnce';
+import type { Db, Tx } from '../db/database';
+import { afterCommit } from '../db/transaction';
+import type { Caller } from '../http/access';
+import type { Services } from '../services';
+import { digest, randomToken } from './secrets';
+
+export const SESSION_IDLE_MS = LIMITS.sessionIdleDays * millisecondsInDay;
+
+/** Use is recorded this rarely, so that a read stays a read. */
+const TOUCH_AFTER_MS = millisecondsInHour;
+
+const findSession = compileOnce((db, args: { id: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('memberships', join =>
+      join
+        .onRef('memberships.userId', '=', 'users.id')
+        .on('memberships.status', '=', sql.lit('active')),
+    )
+    .leftJoin('businesses', 'businesses.id', 'memberships.businessId')
+    .select([
+      'sessions.userId',
+      'sessions.lastUsedAt',
+      'users.name',
+      'users.role',
+      'memberships.role as memberRole',
+      'memberships.businessId',
+      'businesses.name as businessName',
+      'businesses.timeZone',
+      'businesses.plan',
+      'businesses.planExpiresAt',
+    ])
+    .where('sessions.id', '=', args.id),
+);
+
+/** Who holds this token, and their rights at this moment, in one query. */
+export async function authenticate(
+  { db, clock, log }: Services,
+  token: string,
+): Promise<Caller | null> {
+  const sessionId = digest(token);
+  const [row] = await findSession(db, { id: sessionId });
+  if (!row) return null;
+
+  const now = clock();
+  const idleMs = now.getTime() - Date.parse(row.lastUsedAt);
+  if (idleMs >= SESSION_IDLE_MS) return null;
+  if (idleMs >= TOUCH_AFTER_MS) {
+    // A full disk must not stop people from reading.
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now.toISOString() })
+      .where('id', '=', sessionId)
+      .execute()
+      .catch((err: unknown) =>
+        log.warn({ err }, 'The use of a session was not recorded'),
+      );
+  }
+
+  const { userId, name, role, memberRole, businessId, businessName, timeZone } =
+    row;
+  const member =
+    memberRole && businessId && businessName && timeZone
+      ? {
+          userId,
+          name,
+          role: memberRole,
+          businessId,
+          businessName,
+          timeZone,
+          plan: planInForce(row, now),
+        }
+      : null;
+  return { sessionId, userId, name, role, member };
+}
+
+/** Returns the new session's token. */
+export async function openSession(
+  db: Db,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const token = randomToken();
+  await db
+    .insertInto('sessions')
+    .values({ id: digest(token), userId, lastUsedAt: now.toISOString() })
+    .execute();
+  return token;
+}
+
+/** Ends a user's sessions, or `only` one, or all `except` one, and with them their live connections. */
+export async function endSessions(
+  tx: Tx,
+  { signals }: Services,
+  { userId, only, except }: { userId: string; only?: string; except?: string },
+): Promise<void> {
+  let query = tx.deleteFrom('sessions').where('userId', '=', userId);
+  if (only) query = query.where('id', '=', only);
+  if (except) query = query.where('id', '!=', except);
+  const ended = await query.returning('id').execute();
+  afterCommit(tx, () =>
+    signals.send(
+      'sessionsEnded',
+      ended.map(session => session.id),
+    ),
+  );
+}

@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import type { Me, NotificationSettings, User } from '@pestwatch/contract';
+import type { Selectable } from 'kysely';
+import { toBusiness } from '../business/view';
+import { compileOnce } from '../db/compileOnce';
+import type { Db, Tx } from '../db/database';
+import type { UserTable } from '../db/schema/accounts';
+import { Refusal, refusalOf } from '../http/refusal';
+
+export type UserRow = Selectable<UserTable>;
+
+const ALL_BANNERS: NotificationSettings = {
+  infestation: true,
+  request: true,
+  news: true,
+};
+
+export async function createUser(
+  db: Db,
+  details: Pick<UserRow, 'name' | 'email' | 'role' | 'passwordHash'>,
+  now: Date,
+): Promise<UserRow> {
+  const user = await db
+    .insertInto('users')
+    .values({
+      ...details,
+      id: randomUUID(),
+      authId: randomUUID(),
+      notificationSettings: JSON.stringify(ALL_BANNERS),
+      createdAt: now.toISOString(),
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw refusalOf('email', 'email_taken');
+  return user;
+}
+
+export const findUserByEmail = (
+  db: Db,
+  email: string,
+): Promise<UserRow | undefined> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+/** Makes changes to one account take turns. */
+export async function lockUser(tx: Tx, userId: string): Promise<UserRow> {
+  const user = await tx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!user) throw new Refusal('not_signed_in');
+  return user;
+}
+
+/** `User.role` follows the membership, to choose the home screen. An editor stays one. */
+export async function setRole(
+  tx: Tx,
+  userIds: string[],
+  role: Exclude<User['role'], 'editor'>,
+): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set({ role })
+    .where('id', 'in', userIds)
+    .where('role', '!=', 'editor')
+    .execute();
+}
+
+const userWithDevices = compileOnce((db, args: { userId: string }) =>
+  db
+    .selectFrom('users')
+    .leftJoin('sessions', join =>
+      join
+        .onRef('sessions.userId', '=', 'users.id')
+        .on('sessions.pushToken', 'is not', null),
+    )
+    .selectAll('users')
+    .select('sessions.pushToken')
+    .where('users.id', '=', args.userId),
+);
+
+export async function readUser(db: Db, userId: string): Promise<User> {
+  const rows = await userWithDevices(db, { userId });
+  if (!rows[0]) throw new Refusal('not_signed_in');
+  const { passwordHash, pushToken, ...user } = rows[0];
+  return {
+    ...user,
+    pushTokens: [...new Set(rows.flatMap(row => row.pushToken ?? []))],
+  };
+}
+
+// 'active' sorts before 'deactivated'.
+const currentMembership = compileOnce((db, args: { userId: string }) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('businesses', 'businesses.id', 'memberships.businessId')
+    .selectAll('businesses')
+    .select([
+      'memberships.id as membershipId',
+      'memberships.role',
+      'memberships.status',
+    ])
+    .where('memberships.userId', '=', args.userId)
+    .where('businesses.closedAt', 'is', null)
+    .orderBy('memberships.status')
+    .orderBy('memberships.updatedAt', 'desc')
+    .limit(1),
+);
+
+export async function readMe(db: Db, userId: string, now: Date): Promise<Me> {
+  const [user, [row]] = await Promise.all([
+    readUser(db, userId),
+    currentMembership(db, { userId }),
+  ]);
+  if (!row) return { user, business: null, membership: null };
+  const { membershipId, role, status, ...business } = row;
+  return {
+    user,
+    business: status === 'active' ? toBusiness(business, now) : null,
+    membership: {
+      id: membershipId,
+      businessId: business.id,
+      userId,
+      role,
+      status,
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export async function importAddresses(_file: string): Promise<void> {}

@@ -1,0 +1,39 @@
+import { databaseFile, preparePrivateFolder } from '../dataDir';
+import { openDatabase } from '../db/database';
+import type { Database } from '../db/database';
+import { DatabaseUnavailable, codeOf } from '../db/faults';
+import { migrate } from '../db/migrate';
+import { OperatorError } from '../operatorError';
+import { readSettings } from '../settings';
+import type { Settings } from '../settings';
+
+function explain(error: unknown, { databaseUrl, dataDir }: Settings): unknown {
+  if (!(error instanceof DatabaseUnavailable) && !codeOf(error)) return error;
+  const { message } = error as Error;
+  if (!databaseUrl)
+    return new OperatorError(
+      `Cannot use the database ${databaseFile(dataDir)}: ${message}.`,
+    );
+  const { host, pathname } = new URL(databaseUrl);
+  const verb = error instanceof DatabaseUnavailable ? 'connect to' : 'use';
+  return new OperatorError(
+    `Cannot ${verb} PostgreSQL at ${host}${pathname}: ${message}. Check DATABASE_URL.`,
+  );
+}
+
+/** Reads the settings, opens and migrates the database, and closes it when `work` is done. */
+export async function withDatabase<Result>(
+  work: (context: Database & { settings: Settings }) => Promise<Result>,
+): Promise<Result> {
+  const settings = readSettings(process.env);
+  await preparePrivateFolder(settings.dataDir);
+  const database = openDatabase(settings);
+  try {
+    await migrate(database).catch((error: unknown) => {
+      throw explain(error, settings);
+    });
+    return await work({ ...database, settings });
+  } finally {
+    await database.db.destroy();
+  }
+}

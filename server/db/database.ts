@@ -1,0 +1,43 @@
+import { Kysely } from 'kysely';
+import type { Transaction } from 'kysely';
+import { databaseFile } from '../dataDir';
+import type { Settings } from '../settings';
+import { postgresDialect } from './postgres';
+import type { AccountTables } from './schema/accounts';
+import type { AddressTables } from './schema/addresses';
+import type { AlertTables } from './schema/alerts';
+import type { JobTables } from './schema/jobs';
+import type { NewsTables } from './schema/news';
+import type { RequestTables } from './schema/requests';
+import { sqliteDialect } from './sqlite';
+
+export interface Tables
+  extends
+    AccountTables,
+    JobTables,
+    NewsTables,
+    RequestTables,
+    AlertTables,
+    AddressTables {}
+
+export type Db = Kysely<Tables>;
+export type Tx = Transaction<Tables>;
+export type Engine = 'sqlite' | 'postgres';
+
+export interface Database {
+  db: Db;
+  engine: Engine;
+}
+
+/** Opens PostgreSQL when the settings name one, and otherwise the SQLite file. */
+export function openDatabase(
+  settings: Pick<Settings, 'databaseUrl' | 'dataDir'>,
+  sqliteFile: string = databaseFile(settings.dataDir),
+): Database {
+  const url = settings.databaseUrl;
+  const dialect = url ? postgresDialect(url) : sqliteDialect(sqliteFile);
+  return {
+    db: new Kysely<Tables>({ dialect }),
+    engine: url ? 'postgres' : 'sqlite',
+  };
+}

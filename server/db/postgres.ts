@@ -1,0 +1,69 @@
+import { PostgresDialect } from 'kysely';
+import type { PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import { DatabaseUnavailable } from './faults';
+
+const POOL_SIZE = 10;
+export const CONNECT_TIMEOUT_MS = 5000;
+
+// A prepared statement lives as long as its connection, so their number and size are bounded.
+const NAMED_STATEMENTS = 500;
+const NAMED_PARAMETERS = 60;
+
+// Counts, sums and averages would otherwise arrive as strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const statementNames = new Map<string, string>();
+
+function statementName(text: string, values: unknown[]): string | undefined {
+  if (values.length === 0 || values.length > NAMED_PARAMETERS) return undefined;
+  if (!statementNames.has(text) && statementNames.size < NAMED_STATEMENTS) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** What the server did not say itself, the connection did. */
+function rethrow(error: unknown): never {
+  throw error instanceof pg.DatabaseError
+    ? error
+    : new DatabaseUnavailable(error);
+}
+
+function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client
+      .query({ name: statementName(text, values), text, values })
+      .catch(rethrow);
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (discard?: boolean) => client.release(discard),
+  };
+}
+
+export function postgresDialect(connectionString: string): PostgresDialect {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 5 * 60_000,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'pestwatch',
+  });
+  // The pool replaces a broken connection, and its query fails. Unheard, the event would end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+
+  return new PostgresDialect({
+    pool: {
+      connect: () =>
+        pool.connect().then(withPreparedStatements, (error: unknown) => {
+          throw new DatabaseUnavailable(error);
+        }),
+      end: () => pool.end(),
+    },
+  });
+}

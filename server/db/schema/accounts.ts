@@ -1,0 +1,81 @@
+import type {
+  Membership,
+  NotificationSettings,
+  Plan,
+  User,
+} from '@pestwatch/contract';
+import type { Json } from '../columns';
+
+export interface UserTable {
+  id: string;
+  authId: string;
+  role: User['role'];
+  name: string;
+  email: string;
+  phone: string | null;
+  passwordHash: string;
+  notificationSettings: Json<NotificationSettings>;
+  createdAt: string;
+}
+
+export interface SessionTable {
+  /** The token's hash. The token itself is never stored. */
+  id: string;
+  userId: string;
+  pushToken: string | null;
+  lastUsedAt: string;
+}
+
+export interface PasswordResetTable {
+  codeHash: string;
+  userId: string;
+  expiresAt: string;
+}
+
+export interface ThrottleTable {
+  key: string;
+  tries: number;
+  endsAt: string;
+}
+
+export interface BusinessTable {
+  id: string;
+  name: string;
+  licenceNo: string;
+  phone: string;
+  logoId: string | null;
+  centerLat: number;
+  centerLng: number;
+  serviceRadiusKm: number;
+  timeZone: string;
+  /** As last set. `planInForce` says whether it has lapsed. */
+  plan: Plan;
+  planExpiresAt: string | null;
+  closedAt: string | null;
+  createdAt: string;
+}
+
+export interface MembershipTable extends Membership {
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface InviteTable {
+  id: string;
+  code: string;
+  businessId: string;
+  email: string;
+  expiresAt: string;
+  usedBy: string | null;
+  createdAt: string;
+}
+
+export interface AccountTables {
+  users: UserTable;
+  sessions: SessionTable;
+  passwordResets: PasswordResetTable;
+  throttles: ThrottleTable;
+  businesses: BusinessTable;
+  memberships: MembershipTable;
+  invites: InviteTable;
+}

@@ -1,0 +1,36 @@
+import { accountRoutes } from './accounts/routes';
+import { alertRoutes } from './alerts/routes';
+import { attachmentRoutes } from './attachments/routes';
+import { businessRoutes } from './business/routes';
+import { catalogueRoutes } from './catalogue/routes';
+import type { Routes } from './http/routes';
+import { serverRoutes } from './http/serverRoutes';
+import { jobRoutes } from './jobs/routes';
+import { mapRoutes } from './map/routes';
+import { moderationRoutes } from './moderation/routes';
+import { newsRoutes } from './news/routes';
+import { placeRoutes } from './places/routes';
+import { propertyRoutes } from './properties/routes';
+import { publicRoutes } from './public/routes';
+import { requestRoutes } from './requests/routes';
+import { statsRoutes } from './stats/routes';
+import { tileRoutes } from './tiles/routes';
+
+export const FEATURES: Routes[] = [
+  accountRoutes,
+  businessRoutes,
+  catalogueRoutes,
+  jobRoutes,
+  attachmentRoutes,
+  statsRoutes,
+  publicRoutes,
+  mapRoutes,
+  placeRoutes,
+  tileRoutes,
+  propertyRoutes,
+  alertRoutes,
+  requestRoutes,
+  newsRoutes,
+  moderationRoutes,
+  serverRoutes,
+];

@@ -1,0 +1,30 @@
+import { sep } from 'node:path';
+import serveStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { distPath } from '../paths';
+import { Refusal } from './refusal';
+
+/** Serves the browser build, and its page for any address that a person opens outside the API. */
+export async function serveBrowserApp(app: FastifyInstance): Promise<void> {
+  const hashedFiles = distPath('web', 'assets') + sep;
+  await app.register(serveStatic, {
+    root: distPath('web'),
+    cacheControl: false,
+    setHeaders: (reply, path) =>
+      reply.setHeader(
+        'cache-control',
+        path.startsWith(hashedFiles)
+          ? 'public, max-age=31536000, immutable'
+          : 'no-cache',
+      ),
+  });
+
+  app.setNotFoundHandler((request, reply) => {
+    const page =
+      request.method === 'GET' &&
+      request.headers.accept?.includes('text/html') &&
+      !request.url.startsWith('/api/');
+    if (!page) throw new Refusal('not_found');
+    return reply.sendFile('index.html');
+  });
+}

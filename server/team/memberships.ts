@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import type { Membership } from '@pestwatch/contract';
+import { lockUser, setRole } from '../accounts/users';
+import type { Db, Tx } from '../db/database';
+import { Refusal } from '../http/refusal';
+
+export const activeMembership = (
+  db: Db,
+  userId: string,
+): Promise<Membership | undefined> =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+
+/** Makes the person an active member, reviving their old membership if they had one. */
+export async function join(
+  tx: Tx,
+  member: Pick<Membership, 'businessId' | 'userId' | 'role'>,
+  now: Date,
+): Promise<Membership> {
+  await lockUser(tx, member.userId);
+  if (await activeMembership(tx, member.userId))
+    throw new Refusal('already_a_member');
+
+  const state = {
+    role: member.role,
+    status: 'active',
+    updatedAt: now.toISOString(),
+  } as const;
+  await setRole(tx, [member.userId], member.role);
+  return tx
+    .insertInto('memberships')
+    .values({
+      ...member,
+      ...state,
+      id: randomUUID(),
+      createdAt: state.updatedAt,
+    })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'businessId']).doUpdateSet(state),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
