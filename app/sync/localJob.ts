@@ -1,0 +1,186 @@
+import {
+  EMPTY_JOB,
+  sameJobFields,
+  type Job,
+  type JobFields,
+} from '@pestwatch/contract';
+import { rebase, unchanged, type Edit } from './merge';
+import type { Refusal, UploadedFile } from './ports';
+
+export interface QueuedFile extends UploadedFile {
+  mime: string;
+  sizeBytes: number;
+  refusal: Refusal | null;
+}
+
+export interface Changes {
+  edit: Edit;
+  files: QueuedFile[];
+  /** Ids of attachments to take off the job. */
+  removals: string[];
+}
+
+/** What is stored for one job. Changing its shape needs a new `FORMAT` in storageKeys.ts. */
+export interface StoredJob {
+  id: string;
+  createdAt: string;
+  /** The job as the server last gave it; null until the server is known to have it. */
+  server: Job | null;
+  /** Goes out by itself. Its edit is rebased on `server`. */
+  queued: Changes;
+  /** Changes to a job that is no longer a draft, which wait for Save. Rebased on `queued`. */
+  unsaved: Changes | null;
+  /** A save whose answer has not come. It is repeated as it was until one does. */
+  sent: JobFields | null;
+  /** Save was pressed, and nothing has been typed since. */
+  finished: boolean;
+  deleting: boolean;
+  deletedElsewhere: boolean;
+  refusal: (Refusal & { of: 'save' | 'removal' | 'delete' }) | null;
+}
+
+export interface Delay {
+  until: number;
+  tries: number;
+  message: string;
+}
+
+/** The item that stands for a job's fields or its deletion. Any other item is a file's id. */
+export const TEXT = 'text';
+
+/** What is going on now. It is not stored, so a restart tries everything at once. */
+export interface Activity {
+  sending: { item: string; fraction: number } | null;
+  delays: Partial<Record<string, Delay>>;
+  /** Fields wait for a pause in the typing. */
+  quietAt: number;
+  /** The phone's storage refused the last write. */
+  unstored: boolean;
+}
+
+export const IDLE: Activity = {
+  sending: null,
+  delays: {},
+  quietAt: 0,
+  unstored: false,
+};
+
+export interface LocalJob extends StoredJob {
+  activity: Activity;
+}
+
+export function fieldsOf(job: JobFields | null): JobFields {
+  if (!job) return EMPTY_JOB;
+  const { type, species, severity, jobDate, address, lat, lng, notes } = job;
+  const { details } = job;
+  return {
+    type,
+    species,
+    severity,
+    jobDate,
+    address,
+    lat,
+    lng,
+    notes,
+    details,
+  };
+}
+
+export function noChanges(fields: JobFields): Changes {
+  return { edit: unchanged(fields), files: [], removals: [] };
+}
+
+export function localJobOf(
+  id: string,
+  createdAt: string,
+  server: Job | null,
+): LocalJob {
+  return {
+    id,
+    createdAt,
+    server,
+    queued: noChanges(fieldsOf(server)),
+    unsaved: null,
+    sent: null,
+    finished: false,
+    deleting: false,
+    deletedElsewhere: false,
+    refusal: null,
+    activity: IDLE,
+  };
+}
+
+export function withActivity(
+  job: LocalJob,
+  change: Partial<Activity>,
+): LocalJob {
+  return { ...job, activity: { ...job.activity, ...change } };
+}
+
+export function isDraft({ server }: StoredJob): boolean {
+  return server === null || server.status === 'draft';
+}
+
+/** The fields as the form shows them. */
+export function shownFields(job: StoredJob): JobFields {
+  return (job.unsaved ?? job.queued).edit.fields;
+}
+
+export function localFiles(job: StoredJob): QueuedFile[] {
+  return [...job.queued.files, ...(job.unsaved?.files ?? [])];
+}
+
+function isEmpty({ edit, files, removals }: Changes, over: JobFields): boolean {
+  return (
+    files.length + removals.length === 0 && sameJobFields(edit.fields, over)
+  );
+}
+
+/** Whether the job holds anything that the server lacks, or that the user has yet to see. */
+export function hasWork(job: StoredJob): boolean {
+  return (
+    job.server === null ||
+    job.sent !== null ||
+    job.unsaved !== null ||
+    job.refusal !== null ||
+    job.deleting ||
+    job.deletedElsewhere ||
+    !isEmpty(job.queued, job.server)
+  );
+}
+
+/** Restores the rules that tie the three layers together, after any of them has changed. */
+export function settled(job: LocalJob): LocalJob {
+  const confirmed = job.server?.attachments ?? [];
+  const { files } = job.queued;
+  const unsent = files.filter(
+    file => !confirmed.some(({ id }) => id === file.id),
+  );
+  const queued: Changes = {
+    ...job.queued,
+    edit: rebase(job.queued.edit, fieldsOf(job.server)),
+    // The same array while nothing is confirmed, so that typing does not redraw the files.
+    files: unsent.length === files.length ? files : unsent,
+  };
+  const unsaved = job.unsaved && {
+    ...job.unsaved,
+    edit: rebase(job.unsaved.edit, queued.edit.fields),
+  };
+  return {
+    ...job,
+    queued,
+    unsaved: unsaved && !isEmpty(unsaved, queued.edit.fields) ? unsaved : null,
+  };
+}
+
+/** Takes in a newer copy of the job from the server. */
+export function withServerJob(job: LocalJob, server: Job): LocalJob {
+  const next = { ...job, server };
+  if (!isDraft(job) || isDraft(next) || job.finished) return next;
+  // It was published or filed meanwhile, and half-typed words must not reach the public.
+  return {
+    ...next,
+    queued: { ...job.queued, edit: unchanged(fieldsOf(server)) },
+    unsaved: { edit: job.queued.edit, files: [], removals: [] },
+  };
+}

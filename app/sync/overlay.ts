@@ -1,0 +1,86 @@
+import type { Job, JobListQuery } from '@pestwatch/contract';
+import {
+  settled,
+  withServerJob,
+  type LocalJob,
+  type StoredJob,
+} from './localJob';
+
+export type JobFilter = Pick<
+  JobListQuery,
+  'type' | 'status' | 'inspectorId' | 'from' | 'to'
+>;
+
+/** Whose a job is until the server says so. */
+export type Author = Pick<Job, 'businessId' | 'inspectorId' | 'inspectorName'>;
+
+/** The server's attachments, less those that are being taken off. */
+export function keptAttachments(job: StoredJob): Job['attachments'] {
+  const removals = [...job.queued.removals, ...(job.unsaved?.removals ?? [])];
+  return (job.server?.attachments ?? []).filter(
+    ({ id }) => !removals.includes(id),
+  );
+}
+
+/** The job as it will be once its queued work is sent. Changes that wait for Save are left out. */
+export function withLocalWork(
+  local: LocalJob,
+  fetched: Job | undefined,
+  author: Author,
+): Job {
+  const newer =
+    fetched && !local.sent && fetched.version >= (local.server?.version ?? 0);
+  const job = newer ? settled(withServerJob(local, fetched)) : local;
+  return {
+    id: job.id,
+    ...author,
+    suburb: null,
+    gridLat: null,
+    gridLng: null,
+    status: 'draft',
+    hiddenReason: null,
+    version: 0,
+    publishedAt: null,
+    createdAt: job.createdAt,
+    updatedAt: job.createdAt,
+    ...job.server,
+    ...job.queued.edit.fields,
+    attachments: keptAttachments({ ...job, unsaved: null }),
+  };
+}
+
+const listedUnder = (job: Job): string =>
+  job.jobDate ?? job.createdAt.slice(0, 10);
+
+function matches(job: Job, filter: JobFilter): boolean {
+  return (
+    (filter.type ?? job.type) === job.type &&
+    (filter.status ?? job.status) === job.status &&
+    (filter.inspectorId ?? job.inspectorId) === job.inspectorId &&
+    (!filter.from || listedUnder(job) >= filter.from) &&
+    (!filter.to || listedUnder(job) <= filter.to)
+  );
+}
+
+/** A list from the server, latest job date first, with this phone's work in its place. */
+export function listWithLocalWork(
+  fetched: Job[],
+  locals: LocalJob[],
+  filter: JobFilter,
+  author: Author,
+): Job[] {
+  if (locals.length === 0) return fetched;
+  const localIds = new Set(locals.map(({ id }) => id));
+  const fetchedById = new Map(fetched.map(job => [job.id, job]));
+  const changed = locals
+    .filter(local => !local.deleting)
+    .map(local => withLocalWork(local, fetchedById.get(local.id), author))
+    .filter(job => matches(job, filter));
+  const latestFirst = (one: string, other: string): number =>
+    Number(one < other) - Number(one > other);
+  return [...changed, ...fetched.filter(({ id }) => !localIds.has(id))].sort(
+    (one, other) =>
+      latestFirst(listedUnder(one), listedUnder(other)) ||
+      latestFirst(one.createdAt, other.createdAt),
+  );
+}

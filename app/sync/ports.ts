@@ -1,0 +1,91 @@
+import type {
+  Attachment,
+  FieldErrors,
+  Job,
+  JobFields,
+} from '@pestwatch/contract';
+
+/** The part of MMKV that the queue uses. Each write is whole or absent. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): unknown;
+  getAllKeys(): string[];
+}
+
+export interface Clock {
+  now(): number;
+  /** Gives a function that cancels the call. */
+  after(ms: number, call: () => void): () => void;
+}
+
+export interface FileShelf {
+  remove(storedName: string): Promise<void>;
+}
+
+export interface Refusal {
+  code: string;
+  message: string;
+  fields: FieldErrors;
+}
+
+export type Reply<Value> =
+  | { outcome: 'done'; value: Value }
+  /** A definite no. A stale save comes with the job as stored. */
+  | { outcome: 'refused'; refusal: Refusal; job?: Job }
+  /** No answer, or a passing fault: the request may or may not have taken effect. */
+  | { outcome: 'unknown'; message: string }
+  /** The session or the membership has ended, so nothing else can be sent either. */
+  | { outcome: 'barred' };
+
+export interface UploadedFile {
+  id: string;
+  name: string;
+  storedName: string;
+}
+
+export interface UploadWatch {
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** No call rejects. Every call is safe to repeat. */
+export interface Transport {
+  save(
+    jobId: string,
+    fields: JobFields,
+    baseVersion: number | undefined,
+  ): Promise<Reply<Job>>;
+  deleteDraft(jobId: string): Promise<Reply<unknown>>;
+  upload(
+    jobId: string,
+    file: UploadedFile,
+    watch: UploadWatch,
+  ): Promise<Reply<Attachment>>;
+  removeAttachment(jobId: string, fileId: string): Promise<Reply<unknown>>;
+}
+
+/** What the queue has learned about the server, for whoever caches it. */
+export type ServerNews =
+  | { kind: 'job'; job: Job }
+  | { kind: 'deleted'; jobId: string }
+  | { kind: 'attached'; jobId: string; attachment: Attachment }
+  | { kind: 'detached'; jobId: string; fileId: string };
+
+export interface QueueScope {
+  serverUrl: string;
+  userId: string;
+  businessId: string;
+}
+
+export interface QueuePorts {
+  storage: KeyValueStorage;
+  files: FileShelf;
+  clock: Clock;
+}
+
+/** The link to the server, which lasts as long as one session. */
+export interface Connection {
+  transport: Transport;
+  onNews(news: ServerNews): void;
+}

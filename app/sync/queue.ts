@@ -1,0 +1,190 @@
+import type { Job, JobFields } from '@pestwatch/contract';
+import { JobRecords } from './jobRecords';
+import {
+  fieldsOf,
+  localJobOf,
+  noChanges,
+  settled,
+  withActivity,
+  withServerJob,
+  type LocalJob,
+  type QueuedFile,
+} from './localJob';
+import type { Part } from './merge';
+import type { QueuePorts, QueueScope } from './ports';
+import { Sender } from './sender';
+import {
+  copiedAsNew,
+  retried,
+  saved,
+  withChoice,
+  withFields,
+  withFile,
+  withoutFile,
+  type Choice,
+} from './userChanges';
+
+const TYPING_PAUSE_MS = 1_500;
+
+/** One account's unsent work in one business. Every change is stored before its call returns. */
+export class JobQueue {
+  readonly sender: Sender;
+  private readonly records: JobRecords;
+  private readonly listeners = new Set<() => void>();
+  /** Open forms that nobody has changed. They are neither stored nor sent. */
+  private readonly untouched = new Map<string, LocalJob>();
+
+  constructor(
+    scope: QueueScope,
+    private readonly ports: QueuePorts,
+  ) {
+    this.records = new JobRecords(scope, ports, () => this.announce());
+    this.sender = new Sender(this.records, ports.clock);
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  list = (): LocalJob[] => this.records.list();
+
+  get(id: string): LocalJob | undefined {
+    return this.records.get(id) ?? this.untouched.get(id);
+  }
+
+  interruptedForm(): string | undefined {
+    return this.records.interruptedForm();
+  }
+
+  openNew(id: string, defaults: Partial<JobFields>): void {
+    this.records.holdOpen(id);
+    if (this.get(id)) return;
+    this.untouched.set(id, withFields(this.blank(id, null), defaults));
+    this.announce();
+  }
+
+  /** Opens a job's form, or brings an open one up to date with a fresher copy. */
+  open(id: string, server: Job | undefined): void {
+    this.records.holdOpen(id);
+    if (!server) return;
+    const stored = this.records.get(id);
+    if (!stored) {
+      this.untouched.set(id, this.blank(id, server));
+      this.announce();
+    } else if (!stored.sent && server.version >= (stored.server?.version ?? 0))
+      this.apply(id, job => withServerJob(job, server));
+  }
+
+  close(id: string): void {
+    this.untouched.delete(id);
+    this.records.release(id);
+    this.sender.nudge();
+  }
+
+  edit(id: string, patch: Partial<JobFields>): void {
+    const quietAt = this.ports.clock.now() + TYPING_PAUSE_MS;
+    this.applyInForm(
+      id,
+      job => withActivity(withFields(job, patch), { quietAt }),
+      { minor: true },
+    );
+  }
+
+  /** The file must already be in the app's own storage. */
+  attach(id: string, file: Omit<QueuedFile, 'refusal'>): void {
+    this.applyInForm(id, job => withFile(job, { ...file, refusal: null }));
+  }
+
+  detach(id: string, fileId: string): void {
+    this.apply(id, job => withoutFile(job, fileId));
+  }
+
+  /** The user pressed Save: everything goes out now, held changes included. */
+  save(id: string): void {
+    this.apply(id, saved);
+    this.sender.hurry(id);
+  }
+
+  retry(id: string, fileId?: string): void {
+    this.apply(id, job => retried(job, fileId));
+    this.sender.hurry(id);
+  }
+
+  choose(id: string, part: Part, choice: Choice): void {
+    this.apply(id, job => withChoice(job, part, choice));
+  }
+
+  discardUnsaved(id: string): void {
+    this.apply(id, job => ({ ...job, unsaved: null }));
+  }
+
+  /** Gives up all of a job's unsent work, and leaves the server's copy as it is. */
+  discard(id: string): void {
+    const job = this.records.get(id);
+    if (job?.server && !job.deletedElsewhere)
+      this.records.put({
+        ...job,
+        queued: noChanges(fieldsOf(job.server)),
+        unsaved: null,
+        refusal: null,
+      });
+    else this.records.drop(id);
+    this.sender.nudge();
+  }
+
+  discardAll(): void {
+    for (const { id } of this.records.all()) this.records.drop(id);
+  }
+
+  deleteDraft(draft: Job): void {
+    const { id } = draft;
+    const job = this.records.get(id) ?? this.blank(id, draft);
+    if (job.deletedElsewhere || (!job.server && !job.sent))
+      this.records.drop(id);
+    else this.records.put({ ...retried(job), deleting: true });
+    this.close(id);
+  }
+
+  /** Gives the new draft's id. */
+  keepAsNew(id: string): string | undefined {
+    const job = this.records.get(id);
+    if (!job?.deletedElsewhere) return undefined;
+    const copy = copiedAsNew(job);
+    if (!this.records.get(copy.id)) this.records.put(copy);
+    this.records.drop(id);
+    this.records.release(id);
+    this.sender.nudge();
+    return copy.id;
+  }
+
+  private blank(id: string, server: Job | null): LocalJob {
+    const now = new Date(this.ports.clock.now()).toISOString();
+    return settled(localJobOf(id, now, server));
+  }
+
+  private applyInForm(
+    id: string,
+    change: (job: LocalJob) => LocalJob,
+    options?: { minor: boolean },
+  ): void {
+    this.records.markInUse(id);
+    this.apply(id, change, options);
+  }
+
+  private apply(
+    id: string,
+    change: (job: LocalJob) => LocalJob,
+    options?: { minor: boolean },
+  ): void {
+    const job = this.get(id);
+    if (!job) return;
+    this.untouched.delete(id);
+    this.records.put(change(job), options);
+    this.sender.nudge();
+  }
+
+  private announce(): void {
+    for (const listener of [...this.listeners]) listener();
+  }
+}

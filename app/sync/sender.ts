@@ -1,0 +1,120 @@
+import type { JobRecords } from './jobRecords';
+import { withActivity } from './localJob';
+import type { Clock, Connection } from './ports';
+import { dueAt, pendingSteps, type Step } from './steps';
+import { takeStep } from './takeStep';
+
+const FIRST_DELAY_MS = 2_000;
+const LONGEST_DELAY_MS = 120_000;
+
+/** Drains the records, one request at a time. Each item backs off alone, so none holds up another. */
+export class Sender {
+  private connection: Connection | null = null;
+  private online = true;
+  private barred = false;
+  private awaitedId: string | undefined;
+  private current: { step: Step; abort: AbortController } | null = null;
+  private draining: Promise<void> | null = null;
+  private cancelTimer: (() => void) | undefined;
+
+  constructor(
+    private readonly records: JobRecords,
+    private readonly clock: Clock,
+  ) {}
+
+  connect(connection: Connection | null): void {
+    this.connection = connection;
+    if (!connection) this.current?.abort.abort();
+    this.wake();
+  }
+
+  setOnline(online: boolean): void {
+    this.online = online;
+    this.wake();
+  }
+
+  /** Forgets the backoff, since whatever caused it may be over. */
+  wake(): void {
+    for (const { id } of this.records.all())
+      this.records.setActivity(id, { delays: {} });
+    this.hurry(this.awaitedId);
+  }
+
+  /** Puts a job at the front. */
+  hurry(jobId: string | undefined): void {
+    this.awaitedId = jobId;
+    this.barred = false;
+    this.nudge();
+  }
+
+  /** Looks for work, and breaks off an upload that is no longer wanted. */
+  nudge(): void {
+    const step = this.current?.step;
+    if (step?.kind === 'upload') {
+      const job = this.records.get(step.job.id);
+      const wanted = job?.queued.files.some(({ id }) => id === step.item);
+      if (!wanted || job?.deleting) this.current?.abort.abort();
+    }
+    this.draining ??= this.drain();
+  }
+
+  /** Resolves once nothing is due. */
+  async idle(): Promise<void> {
+    while (this.draining) await this.draining;
+  }
+
+  private async drain(): Promise<void> {
+    // Lets the change that prompted this finish first.
+    await Promise.resolve();
+    try {
+      this.cancelTimer?.();
+      while (this.connection && this.online && !this.barred) {
+        const steps = pendingSteps(this.records.all(), this.awaitedId);
+        const now = this.clock.now();
+        const due = steps.find(step => dueAt(step) <= now);
+        if (!due) return this.sleep(steps, now);
+        await this.send(due, this.connection);
+      }
+    } finally {
+      this.draining = null;
+    }
+  }
+
+  private sleep(steps: Step[], now: number): void {
+    if (steps.length === 0) return;
+    const wait = Math.min(...steps.map(dueAt)) - now;
+    this.cancelTimer = this.clock.after(wait, () => this.nudge());
+  }
+
+  private async send(step: Step, connection: Connection): Promise<void> {
+    const { records } = this;
+    const { item, job } = step;
+    const abort = new AbortController();
+    const onProgress = (fraction: number): void =>
+      records.setActivity(job.id, { sending: { item, fraction } });
+
+    this.current = { step, abort };
+    onProgress(0);
+    const reply = await takeStep(step, {
+      records,
+      transport: connection.transport,
+      // An answer that outlives its session is recorded, but reaches no other account's cache.
+      onNews: news => this.connection === connection && connection.onNews(news),
+      watch: { signal: abort.signal, onProgress },
+    });
+    this.current = null;
+
+    if (reply.outcome === 'barred' && this.connection === connection)
+      this.barred = true;
+    records.update(job.id, latest => {
+      const { [item]: last, ...delays } = latest.activity.delays;
+      if (reply.outcome === 'unknown' && !abort.signal.aborted) {
+        const tries = last?.tries ?? 0;
+        const wait = Math.min(FIRST_DELAY_MS * 2 ** tries, LONGEST_DELAY_MS);
+        const until = this.clock.now() + wait;
+        delays[item] = { until, tries: tries + 1, message: reply.message };
+      }
+      return withActivity(latest, { sending: null, delays });
+    });
+  }
+}

@@ -1,0 +1,107 @@
+import {
+  afterDeletionElsewhere,
+  afterRefusedSave,
+  afterRefusedUpload,
+  afterRemoval,
+  afterSave,
+  afterUpload,
+  meansDeleted,
+} from './answers';
+import type { JobRecords } from './jobRecords';
+import type { Connection, Reply, UploadWatch } from './ports';
+import type { Step } from './steps';
+
+interface Context extends Connection {
+  records: JobRecords;
+  watch: UploadWatch;
+}
+
+type Taker<Kind extends Step['kind']> = (
+  step: Extract<Step, { kind: Kind }>,
+  context: Context,
+) => Promise<Reply<unknown>>;
+
+function forget(jobId: string, { records, onNews }: Context): void {
+  onNews({ kind: 'deleted', jobId });
+  if (records.get(jobId)?.deleting) records.drop(jobId);
+  else records.update(jobId, afterDeletionElsewhere);
+}
+
+const save: Taker<'save'> = async (
+  { job: { id, server }, fields },
+  context,
+) => {
+  const { records, transport, onNews } = context;
+  records.update(id, job => ({ ...job, sent: fields }));
+  const reply = await transport.save(id, fields, server?.version);
+  if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
+
+  const accepted = reply.outcome === 'done';
+  const stored = accepted ? reply.value : reply.job;
+  if (stored) {
+    onNews({ kind: 'job', job: stored });
+    records.update(id, job => afterSave(job, fields, stored, accepted));
+  } else if (!accepted && meansDeleted(reply.refusal)) forget(id, context);
+  else if (!accepted)
+    records.update(id, job => afterRefusedSave(job, fields, reply.refusal));
+  return reply;
+};
+
+const deleteDraft: Taker<'delete'> = async ({ job: { id } }, context) => {
+  const reply = await context.transport.deleteDraft(id);
+  if (reply.outcome === 'refused' && !meansDeleted(reply.refusal))
+    context.records.update(id, job => ({
+      ...job,
+      deleting: false,
+      refusal: { ...reply.refusal, of: 'delete' },
+    }));
+  else if (reply.outcome === 'done' || reply.outcome === 'refused')
+    forget(id, context);
+  return reply;
+};
+
+const removeFile: Taker<'removal'> = async ({ job: { id }, item }, context) => {
+  const reply = await context.transport.removeAttachment(id, item);
+  if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
+
+  const refusal =
+    reply.outcome === 'refused' && !meansDeleted(reply.refusal)
+      ? reply.refusal
+      : null;
+  if (!refusal) context.onNews({ kind: 'detached', jobId: id, fileId: item });
+  context.records.update(id, job => afterRemoval(job, item, refusal));
+  return reply;
+};
+
+const upload: Taker<'upload'> = async ({ job: { id }, file }, context) => {
+  const { records, transport, onNews, watch } = context;
+  const reply = await transport.upload(id, file, watch);
+  if (reply.outcome === 'done') {
+    onNews({ kind: 'attached', jobId: id, attachment: reply.value });
+    records.update(id, job => afterUpload(job, reply.value));
+  } else if (reply.outcome === 'refused') {
+    if (meansDeleted(reply.refusal)) forget(id, context);
+    else
+      records.update(id, job =>
+        afterRefusedUpload(job, file.id, reply.refusal),
+      );
+  }
+  return reply;
+};
+
+/** Makes a step's request, and records a definite answer on the job as it is by then. */
+export function takeStep(
+  step: Step,
+  context: Context,
+): Promise<Reply<unknown>> {
+  switch (step.kind) {
+    case 'save':
+      return save(step, context);
+    case 'delete':
+      return deleteDraft(step, context);
+    case 'removal':
+      return removeFile(step, context);
+    case 'upload':
+      return upload(step, context);
+  }
+}
