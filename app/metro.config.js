@@ -1,11 +1,20 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const root = path.resolve(__dirname, '..');
+const defaults = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** A hoisted library's image is asked for as `/assets/../node_modules/…`, which phones shorten. */
+function rewriteRequestUrl(url) {
+  const [, file, query = ''] =
+    /^(?:\/assets\/\.\.)?\/(node_modules\/[^?]+\.png)(?:\?(.*))?$/.exec(url) ??
+    [];
+  return file
+    ? `/assets/?unstable_path=${encodeURIComponent(`../${file}`)}&${query}`
+    : defaults.server.rewriteRequestUrl(url);
+}
+
+module.exports = mergeConfig(defaults, {
+  watchFolders: [path.join(root, 'node_modules'), path.join(root, 'contract')],
+  server: { rewriteRequestUrl },
+});

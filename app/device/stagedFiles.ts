@@ -6,6 +6,7 @@ import type { PickedFile, StagedFile } from './types';
 // iOS's image loader appends ".png" to a file address that has no extension.
 const EXTENSION = '.staged';
 
+// AppDelegate.swift keeps this folder out of backups by its name.
 const folder = (): string => `${fs.DocumentDirectoryPath}/staged`;
 const pathOf = (name: string): string => `${folder()}/${name}${EXTENSION}`;
 
@@ -28,7 +29,7 @@ export async function stageFile(
   name: string,
 ): Promise<StagedFile> {
   try {
-    await fs.mkdir(folder(), { NSURLIsExcludedFromBackupKey: true });
+    await fs.mkdir(folder());
     await fs.copyFile(pickedPath(picked), pathOf(name));
     return { name, sizeBytes: (await fs.stat(pathOf(name))).size };
   } catch (error) {
