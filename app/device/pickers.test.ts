@@ -7,11 +7,9 @@ const pickDocuments = pick as jest.Mock;
 const copyDocument = keepLocalCopy as jest.Mock;
 
 test('photos are asked for compressed, and no more than there is room for', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValueOnce({
-      assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg' }],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({
+    assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg' }],
+  });
 
   expect(await pickPhotos(3)).toEqual({
     outcome: 'picked',

@@ -16,10 +16,10 @@ const pickedPath = ({ uri }: PickedFile): string =>
     ? decodeURIComponent(uri.slice('file://'.length))
     : uri;
 
-function formOf(uri: string): FormData {
+function formOf(uri: string, fileName: string): FormData {
   const form = new FormData();
   // React Native streams the part from disk. Android refuses one without a type.
-  const part = { uri, name: 'upload', type: 'application/octet-stream' };
+  const part = { uri, name: fileName, type: 'application/octet-stream' };
   form.append('file', part as unknown as Blob);
   return form;
 }
@@ -55,8 +55,11 @@ export async function stagedHead(name: string): Promise<Uint8Array> {
   return toByteArray(await fs.read(pathOf(name), HEAD_BYTES, 0, 'base64'));
 }
 
-export async function stagedForm(name: string): Promise<FormData> {
-  return formOf(await stagedUri(name));
+export async function stagedForm(
+  name: string,
+  fileName = 'upload',
+): Promise<FormData> {
+  return formOf(await stagedUri(name), fileName);
 }
 
 export async function removeStaged(name: string): Promise<void> {
@@ -71,7 +74,7 @@ export async function listStaged(): Promise<string[]> {
 }
 
 export async function pickedForm(picked: PickedFile): Promise<FormData> {
-  return formOf(picked.uri);
+  return formOf(picked.uri, picked.name);
 }
 
 export async function discardPicked(picked: PickedFile): Promise<void> {

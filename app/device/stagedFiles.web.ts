@@ -12,9 +12,9 @@ async function stagedBlob(name: string): Promise<Blob> {
   return blob;
 }
 
-function formOf(blob: Blob): FormData {
+function formOf(blob: Blob, fileName: string): FormData {
   const form = new FormData();
-  form.append('file', blob, 'upload');
+  form.append('file', blob, fileName);
   return form;
 }
 
@@ -51,8 +51,11 @@ export async function stagedHead(name: string): Promise<Uint8Array> {
   return new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer());
 }
 
-export async function stagedForm(name: string): Promise<FormData> {
-  return formOf(await stagedBlob(name));
+export async function stagedForm(
+  name: string,
+  fileName = 'upload',
+): Promise<FormData> {
+  return formOf(await stagedBlob(name), fileName);
 }
 
 export async function removeStaged(name: string): Promise<void> {
@@ -67,7 +70,7 @@ export function listStaged(): Promise<string[]> {
 }
 
 export async function pickedForm(picked: PickedFile): Promise<FormData> {
-  return formOf(heldBlob(picked.uri));
+  return formOf(heldBlob(picked.uri), picked.name);
 }
 
 export async function discardPicked(picked: PickedFile): Promise<void> {
