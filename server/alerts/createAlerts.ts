@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import type { Alert, Point } from '@pestwatch/contract';
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import { randomId } from '../db/columns';
+import type { Tx } from '../db/database';
+import { afterCommit } from '../db/transaction';
+import type { Services } from '../services';
+import { matchAlarms } from './matchAlarms';
+
+type AlertServices = Pick<Services, 'clock' | 'signals'>;
+
+const SHARED_ID_CHARS = 14;
+
+/** Ids that share their start land side by side in the primary key, so a batch touches few of its pages. */
+function batchIds(): RawBuilder<string> {
+  const start = randomUUID().slice(0, SHARED_ID_CHARS);
+  return sql`${start} || substr(${randomId}, ${sql.lit(SHARED_ID_CHARS + 1)})`;
+}
+
+export interface PublishedJob extends Point {
+  id: string;
+  type: string;
+  businessId: string;
+  inspectorId: string | null;
+}
+
+/** Call it once, in the transaction that publishes the job. It returns nothing, because the publisher must learn nothing. */
+export async function createInfestationAlerts(
+  tx: Tx,
+  { clock, signals }: AlertServices,
+  job: PublishedJob,
+): Promise<void> {
+  const owner = tx
+    .selectFrom('memberships')
+    .select('memberships.userId')
+    .where('businessId', '=', job.businessId)
+    .where('memberships.role', '=', 'owner')
+    .where('status', '=', 'active');
+
+  const matches = matchAlarms(tx, job)
+    .innerJoin('users', 'users.id', 'properties.userId')
+    .where('users.id', 'not in', owner)
+    .where('users.id', '!=', job.inspectorId ?? '')
+    .select(eb => [
+      batchIds().as('id'),
+      'properties.userId',
+      eb.val('infestation').as('kind'),
+      eb.val(clock().toISOString()).as('createdAt'),
+      eb.val(job.id).as('jobId'),
+      'properties.id as propertyId',
+    ])
+    // Waits for a deletion that is under way, then leaves that row out, where the foreign key would fail the publish.
+    .forKeyShare(['users', 'properties']);
+
+  const alerted = await tx
+    .insertInto('alerts')
+    .columns(['id', 'userId', 'kind', 'createdAt', 'jobId', 'propertyId'])
+    .expression(matches)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('userId')
+    .execute();
+  const userIds = [...new Set(alerted.map(alert => alert.userId))];
+  if (userIds.length > 0) {
+    afterCommit(tx, () => signals.send('usersAlerted', userIds));
+  }
+}
+
+/** `userId` is the reader, and `side` is the reader's. */
+export type RequestAlert = NonNullable<Alert['request']> & {
+  userId: string;
+  requestId: string;
+};
+
+export async function createRequestAlert(
+  tx: Tx,
+  { clock, signals }: AlertServices,
+  { userId, requestId, ...move }: RequestAlert,
+): Promise<void> {
+  await tx
+    .insertInto('alerts')
+    .values({
+      id: randomUUID(),
+      userId,
+      kind: 'request',
+      createdAt: clock().toISOString(),
+      requestId,
+      request: JSON.stringify(move),
+    })
+    .execute();
+  afterCommit(tx, () => signals.send('usersAlerted', [userId]));
+}
+
+/** One for every user but the author, in one statement. */
+export async function createNewsAlerts(
+  tx: Tx,
+  { clock, signals }: AlertServices,
+  article: { id: string; authorId: string },
+): Promise<void> {
+  const readers = tx
+    .selectFrom('users')
+    .select(eb => [
+      batchIds().as('id'),
+      'users.id as userId',
+      eb.val('news').as('kind'),
+      eb.val(clock().toISOString()).as('createdAt'),
+      eb.val(article.id).as('articleId'),
+    ])
+    .where('users.id', '!=', article.authorId)
+    .forKeyShare();
+  await tx
+    .insertInto('alerts')
+    .columns(['id', 'userId', 'kind', 'createdAt', 'articleId'])
+    .expression(readers)
+    .execute();
+  afterCommit(tx, () => signals.send('everyoneAlerted'));
+}

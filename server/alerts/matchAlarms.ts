@@ -1,0 +1,48 @@
+import { EARTH_RADIUS_KM } from '@pestwatch/contract';
+import type { Point } from '@pestwatch/contract';
+import { sql } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/database';
+import { RADIANS, alarmWindows, haversine } from './alarmWindows';
+
+/** A micrometre keeps the radius inclusive, whichever way an engine rounds. */
+const ROUNDING_KM = 1e-9;
+
+const double = (value: number): RawBuilder<number> =>
+  sql`cast(${value} as double precision)`;
+
+/** The alarms that are on, cover the type and reach the exact point. The caller selects its columns. */
+export function matchAlarms(
+  db: Db,
+  job: Point & { type: string },
+): SelectQueryBuilder<Tables, 'properties', object> {
+  // Both engines call the columns of a VALUES list column1, column2 and so on.
+  const windows = sql.join(
+    alarmWindows(job).map(({ radiusKm, latBand, west, east }) => {
+      const limit = haversine((radiusKm + ROUNDING_KM) / EARTH_RADIUS_KM);
+      return sql`(${double(radiusKm)}, cast(${latBand} as integer), ${double(west)}, ${double(east)}, ${double(limit)})`;
+    }),
+  );
+  const halfRadians = double(RADIANS / 2);
+
+  return (
+    db
+      .selectFrom(sql`(values ${windows})`.as('windows'))
+      // SQLite keeps the order of a cross join: each window is one seek in the index.
+      .crossJoin('properties')
+      .where('alarmOn', '=', sql.lit(true))
+      .where('radiusKm', '=', sql<number>`windows.column1`)
+      .where('latBand', '=', sql<number>`windows.column2`)
+      .where(sql<SqlBool>`lng between windows.column3 and windows.column4`)
+      .where(
+        sql<SqlBool>`replace(types, ${JSON.stringify(job.type)}, '') <> types`,
+      )
+      .where(
+        sql<SqlBool>`power(sin((lat - ${double(job.lat)}) * ${halfRadians}), 2)
+          + ${double(Math.cos(job.lat * RADIANS))} * cos(radians(lat))
+          * power(sin((lng - ${double(job.lng)}) * ${halfRadians}), 2)
+          <= windows.column5`,
+      )
+  );
+}

@@ -1,0 +1,30 @@
+import type { Property, PropertyFields } from '@pestwatch/contract';
+import { latBandOf } from '../alerts/alarmWindows';
+import type { PropertyTable } from '../db/schema/alerts';
+
+export type PropertyColumns = Omit<
+  PropertyTable,
+  'id' | 'userId' | 'createdAt'
+>;
+
+/** Fields as a request gives them, or as they were stored. */
+type Fields = Omit<PropertyFields, 'radiusKm'> & { radiusKm: number };
+
+export function propertyColumns(fields: Fields): PropertyColumns {
+  const { label, address = '', lat, lng, radiusKm, types, alarmOn } = fields;
+  return {
+    label,
+    address,
+    lat,
+    lng,
+    radiusKm,
+    latBand: latBandOf(lat, radiusKm),
+    types: JSON.stringify([...new Set(types)]),
+    alarmOn,
+  };
+}
+
+export function toProperty(row: PropertyTable): Property {
+  const { latBand, createdAt, types, ...fields } = row;
+  return { ...fields, types: JSON.parse(types) };
+}
