@@ -1,3 +1,42 @@
+import { tileInfo, tileParams } from '@pestwatch/contract';
 import type { Routes } from '../http/routes';
+import { fileReply } from '../http/schemas';
+import { bundledTiles } from './bundledTiles';
+import { streetTiles } from './streetTiles';
 
-export const tileRoutes: Routes = () => {};
+export const tileRoutes: Routes = async (app, { settings }) => {
+  const source = settings.mapTiles
+    ? await streetTiles(settings.mapTiles, bundledTiles())
+    : bundledTiles();
+
+  app.get(
+    '/tiles',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Tell what the map covers',
+        response: { 200: tileInfo },
+      },
+    },
+    async () => source.info,
+  );
+
+  app.get(
+    '/tiles/:z/:x/:y',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Get a vector tile',
+        params: tileParams,
+        response: { 200: fileReply },
+      },
+    },
+    async (request, reply) => {
+      const tile = await source.tile(request.params);
+      return reply
+        .type('application/vnd.mapbox-vector-tile')
+        .header('content-encoding', 'gzip')
+        .send(tile);
+    },
+  );
+};

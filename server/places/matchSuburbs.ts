@@ -1,0 +1,64 @@
+import { distanceKm, type Point } from '@pestwatch/contract';
+import { gazetteer, type Locality } from './gazetteer';
+import {
+  exactMentions,
+  postcodeMentions,
+  prefixMentions,
+  slipMentions,
+} from './mentions';
+import { MIN_FIT, type SuburbMatch, weighMentions } from './weighMentions';
+import type { Word } from './words';
+
+const HOME_COUNTRY = 'AU';
+const WORLD_CITY_POPULATION = 250_000;
+const ABROAD_POINTS = { worldCity: -1, town: -3.5 };
+/** A match this far behind the best is not worth offering. */
+const OFFER_MARGIN = 4;
+
+/** Every locality that the text could mean, in no order. */
+export function matchSuburbs(words: Word[], near?: Point): SuburbMatch[] {
+  const exact = weighMentions(words, exactMentions(words));
+  const isConfirmed = exact.some(({ locality, end }) =>
+    words.slice(end).some(word => locality.postcodes.includes(word.spelling)),
+  );
+  const loose = [
+    ...prefixMentions(words, countryAt(near), near),
+    ...slipMentions(words),
+    ...(isConfirmed ? [] : postcodeMentions(words)),
+  ];
+  return [...exact, ...weighMentions(words, loose)];
+}
+
+function countryAt(near?: Point): string {
+  return near ? gazetteer().nearest(near).region.country : HOME_COUNTRY;
+}
+
+function abroadPoints(locality: Locality, country: string): number {
+  if (locality.region.country === country) return 0;
+  return locality.population >= WORLD_CITY_POPULATION
+    ? ABROAD_POINTS.worldCity
+    : ABROAD_POINTS.town;
+}
+
+/** The matches worth offering, best first. Equal ones come nearest first, or largest first without `near`. */
+export function rankSuburbs(
+  matches: SuburbMatch[],
+  near?: Point,
+): SuburbMatch[] {
+  const country = countryAt(near);
+  const ranked = matches
+    .map(match => ({
+      match,
+      score: match.fit + abroadPoints(match.locality, country),
+      km: near ? distanceKm(near, match.locality) : 0,
+    }))
+    .sort(
+      (a, b) => b.score - a.score || a.km - b.km || a.match.id - b.match.id,
+    );
+  const lowest = Math.max(MIN_FIT, (ranked[0]?.score ?? 0) - OFFER_MARGIN);
+  const seen = new Set<number>();
+  return ranked
+    .filter(({ score }) => score >= lowest)
+    .map(({ match }) => match)
+    .filter(({ id }) => !seen.has(id) && seen.add(id));
+}

@@ -1,0 +1,92 @@
+import { keyFormOf } from './vocabulary';
+
+export interface Word {
+  /** In lower case, without accents or apostrophes. */
+  spelling: string;
+  /** The same for every way of abbreviating the word. */
+  key: string;
+  /** Where it starts in the typed text. */
+  offset: number;
+  /** It opens the text, or follows a comma or a line break. */
+  opensPart: boolean;
+}
+
+/** The words from `start` up to, but without, `end`. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+const MAX_WORDS = 24;
+// A range such as "69-95" or "12a - 14" is one word.
+const WORD =
+  /\d+[a-z]?\s?[-–]\s?\d+[a-z]?(?![\p{L}\d])|[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`]*|&/giu;
+const PLAIN = /^[a-z\d]+$/;
+
+function spellingOf(typed: string): string {
+  const lower = typed.toLowerCase();
+  if (PLAIN.test(lower)) return lower;
+  if (lower === '&') return 'and';
+  return lower
+    .normalize('NFKD')
+    .replace(/[\p{M}\s'’`]/gu, '')
+    .replace('–', '-')
+    .replaceAll('ß', 'ss');
+}
+
+/** A longer text keeps its last words, where the suburb is. */
+export function wordsOf(text: string): Word[] {
+  const words: Word[] = [];
+  let previousEnd = 0;
+  for (const { 0: typed, index: offset } of text.matchAll(WORD)) {
+    const spelling = spellingOf(typed);
+    words.push({
+      spelling,
+      key: keyFormOf(spelling),
+      offset,
+      opensPart:
+        words.length === 0 || /[,;()\n]/.test(text.slice(previousEnd, offset)),
+    });
+    previousEnd = offset + typed.length;
+  }
+  return words.slice(-MAX_WORDS);
+}
+
+/** Joined without spaces, so that "Kippa-Ring", "Kippa Ring" and "Kipparing" are one key. */
+export const keyOf = (words: Word[]): string =>
+  words.map(word => word.key).join('');
+
+export const spelledKeyOf = (words: Word[]): string =>
+  words.map(word => word.spelling).join('');
+
+export const nameKey = (name: string): string => keyOf(wordsOf(name));
+
+export const hasDigit = (word: Word): boolean => /\d/.test(word.spelling);
+
+/** Every key that is one letter added, dropped, changed or swapped away, at or before `lastPosition`. */
+export function slipsOf(key: string, lastPosition = key.length): string[] {
+  const slips = new Set<string>();
+  for (let at = 0; at <= lastPosition; at++) {
+    const before = key.slice(0, at);
+    slips.add(before + key.slice(at + 1));
+    slips.add(before + key.charAt(at + 1) + key.charAt(at) + key.slice(at + 2));
+    for (const letter of 'abcdefghijklmnopqrstuvwxyz') {
+      slips.add(before + letter + key.slice(at));
+      slips.add(before + letter + key.slice(at + 1));
+    }
+  }
+  slips.delete(key);
+  return [...slips];
+}
+
+/** For data that comes in capitals. Mixed case is kept as it is. */
+export function titleCase(name: string): string {
+  if (name !== name.toUpperCase()) return name;
+  return name
+    .toLowerCase()
+    .replace(/(?<=^|[\s(/-]|\b[od]['’]|\bmc)\p{L}/gu, letter =>
+      letter.toUpperCase(),
+    )
+    .replace(/(?<= )(Of|And)(?= )/g, word => word.toLowerCase())
+    .replace(/\b(Raaf|Hmas|Anu|[NS][ew])\b/g, word => word.toUpperCase());
+}

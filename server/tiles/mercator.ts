@@ -1,0 +1,15 @@
+import type { TileAddress } from '@pestwatch/contract';
+
+/** The longitude and latitude of a position given in tiles, fractions included. */
+export function lngLatOf({ z, x, y }: TileAddress): [number, number] {
+  const tiles = 2 ** z;
+  const radians = Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / tiles)));
+  return [(x / tiles) * 360 - 180, (radians * 180) / Math.PI];
+}
+
+/** West, south, east and north. */
+export function boundsOf(tile: TileAddress): [number, number, number, number] {
+  const [west, north] = lngLatOf(tile);
+  const [east, south] = lngLatOf({ z: tile.z, x: tile.x + 1, y: tile.y + 1 });
+  return [west, south, east, north];
+}
