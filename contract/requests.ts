@@ -36,6 +36,15 @@ export function requestMoves(
   return MOVES[side][from] ?? [];
 }
 
+/** The side whose move ends in this status. Nothing moves back to pending. */
+export function requestMover(to: RequestStatus): RequestSide | undefined {
+  return requestSide.options.find(side =>
+    Object.values(MOVES[side]).some(moves => moves.includes(to)),
+  );
+}
+
+export const OPEN_REQUEST_STATUSES = ['pending', 'accepted'] as const;
+
 /** With the device's own `id`, a repeat makes no second request. */
 export const requestInput = z.object({
   id: uuid.optional(),
@@ -107,7 +116,7 @@ export const requestListQuery = pageQuery.extend({
 });
 export type RequestListQuery = z.infer<typeof requestListQuery>;
 
-/** Open requests are the pending and the accepted. */
+/** `openCount` covers the whole side, whatever the status filter. */
 export const requestPage = pageOf(inspectionRequest).extend({
   openCount: z.number(),
 });
