@@ -22,7 +22,9 @@ export async function up(
     .addColumn('propertyId', types.key, column =>
       column.references('properties.id').onDelete('cascade'),
     )
-    .addColumn('requestId', types.key)
+    .addColumn('requestId', types.key, column =>
+      column.references('inspectionRequests.id').onDelete('cascade'),
+    )
     .addColumn('request', types.json)
     .addColumn('articleId', types.key)
     .execute();
