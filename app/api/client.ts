@@ -1,0 +1,28 @@
+import type { Me } from '@pestwatch/contract';
+import { endSession, updateMe, useSession } from '../store/session';
+import { useSettings } from '../store/settings';
+import { createClient } from './createClient';
+import { DEFAULT_SERVER_URL } from './defaultServer';
+
+export function chosenServerUrl(): string {
+  return useSettings.getState().serverUrl ?? DEFAULT_SERVER_URL;
+}
+
+export const api = createClient({
+  credentials() {
+    const { session } = useSession.getState();
+    return { serverUrl: session?.serverUrl ?? chosenServerUrl(), token: session?.token ?? null };
+  },
+  onSignedOut: endSession,
+  // If this fails too, the next refusal or return to the app tries again.
+  onNotAMember: () => void refreshMe().catch(() => undefined),
+});
+
+export async function refreshMe(): Promise<Me> {
+  const before = useSession.getState().session?.me;
+  const me = await api.get<Me>('/me');
+  // A save that finished meanwhile knows better than this answer.
+  if (useSession.getState().session?.me !== before) return refreshMe();
+  if (JSON.stringify(me) !== JSON.stringify(before)) updateMe(me);
+  return me;
+}

@@ -1,0 +1,48 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { accessKey, useSession } from '../store/session';
+import { queryPersister } from './queryPersistence';
+
+const MOST_IDLE_QUERIES = 200;
+const FRESH_MS = 15_000;
+
+// Every call is tried even when the device claims to be offline, so a screen
+// gets an error to show instead of a request that waits unseen.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true, gcTime: Infinity },
+    mutations: { retry: false, networkMode: 'always', gcTime: 0 },
+  },
+});
+
+const cache = queryClient.getQueryCache();
+
+// The cache is bounded by count, not age: yesterday's jobs are still wanted with no signal.
+cache.subscribe(({ type }) => {
+  if (type !== 'observerRemoved') return;
+  const worth = (query: Query): number => Number(query.meta?.persist === true);
+  cache
+    .findAll({ predicate: query => query.getObserversCount() === 0 })
+    .sort((a, b) => worth(b) - worth(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(MOST_IDLE_QUERIES)
+    .forEach(query => cache.remove(query));
+});
+
+useSession.subscribe((now, before) => {
+  if (accessKey(now) === accessKey(before)) return;
+  queryClient.clear();
+  void queryPersister.removeClient();
+});
+
+/** Tabs stay mounted, so a change of screen is the cue to catch up. A list scrolled past its first page is left alone. */
+export function refetchAged(): void {
+  void queryClient.refetchQueries(
+    {
+      type: 'active',
+      stale: true,
+      predicate: ({ state }) =>
+        Date.now() - state.dataUpdatedAt > FRESH_MS &&
+        ((state.data as { pages?: unknown[] } | undefined)?.pages?.length ?? 1) === 1,
+    },
+    { cancelRefetch: false },
+  );
+}

@@ -1,0 +1,54 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { textStorage } from '../store/storage';
+
+/** Leaves most of a browser's 5 MB to the draft queue, which shares it. */
+export const MOST_PERSISTED_CHARS = 750_000;
+
+/** A query whose last refresh failed still has data worth keeping. */
+export function isPersisted({ meta, state }: Query): boolean {
+  return meta?.persist === true && state.data !== undefined;
+}
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function firstPageOf(data: unknown): unknown {
+  return isPaged(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+/** Keeps the most recently fetched queries that fit, and of a list its first page. */
+export function serializeBounded(client: PersistedClient): string {
+  let room = MOST_PERSISTED_CHARS;
+  const queries = client.clientState.queries
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: firstPageOf(state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        fetchMeta: null,
+      },
+    }))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(query => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export const queryPersister = createAsyncStoragePersister({
+  storage: textStorage,
+  key: 'queries',
+  throttleTime: 250,
+  serialize: serializeBounded,
+});

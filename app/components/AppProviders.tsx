@@ -1,0 +1,38 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '../api/queryClient';
+import { isPersisted, queryPersister } from '../api/queryPersistence';
+import '../locales';
+import { accessKey, useSession } from '../store/session';
+import ThemeProvider from '../theme/ThemeProvider';
+import PromptHost from './controls/PromptHost';
+import ToastHost from './controls/ToastHost';
+
+/** Raise this when a persisted reply changes shape. */
+const CACHE_VERSION = 1;
+
+/** Everything inside starts afresh when the account or its business changes. */
+export default function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  const access = useSession(accessKey);
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <PersistQueryClientProvider
+          key={access}
+          client={queryClient}
+          persistOptions={{
+            persister: queryPersister,
+            buster: `${CACHE_VERSION} ${access}`,
+            maxAge: Infinity,
+            dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+          }}
+        >
+          {children}
+          <PromptHost />
+        </PersistQueryClientProvider>
+        <ToastHost />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

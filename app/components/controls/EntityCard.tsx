@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme } from '../../theme';
+import ProgressBar from './ProgressBar';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  tiles?: { caption: string; value: string | number }[];
+  progress?: number;
+  onPress?: () => void;
+  /** Shown below the part that `onPress` covers, so it may hold buttons. */
+  children?: ReactNode;
+}
+
+export default function EntityCard({ title, subtitle, leading, trailing, tiles = [], progress, onPress, children }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <Touchable onPress={onPress} style={styles.main}>
+        <View style={styles.head}>
+          {leading}
+          <View style={styles.words}>
+            <Text>{title}</Text>
+            {!!subtitle && <Text variant="caption" tone="muted">{subtitle}</Text>}
+          </View>
+          {!!trailing && <View>{trailing}</View>}
+        </View>
+        {tiles.length > 0 && (
+          <View style={styles.tiles}>
+            {tiles.map(({ caption, value }) => (
+              <View key={caption} style={[styles.tile, { backgroundColor: colors.page }]}>
+                <Text variant="caption" tone="muted">{caption}</Text>
+                <Text numberOfLines={2}>{value}</Text>
+              </View>
+            ))}
+          </View>
+        )}
+        {progress !== undefined && <ProgressBar value={progress} label={title} />}
+      </Touchable>
+      {!!children && <View style={styles.extra}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.block },
+  main: { padding: space.gutter, gap: space.gutter, borderRadius: radius.block },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
+  words: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: { flexGrow: 1, flexBasis: '30%', padding: space.inner, borderRadius: radius.tile },
+  extra: { paddingHorizontal: space.gutter, paddingBottom: space.gutter, gap: space.inner },
+});

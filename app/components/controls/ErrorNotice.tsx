@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../api/errorMessage';
+import Notice from './Notice';
+
+interface Props {
+  error: unknown;
+  onRetry?: () => void;
+}
+
+export default function ErrorNotice({ error, onRetry }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return <Notice tone="danger" message={errorMessage(error)} action={onRetry && { label: t('retry'), onPress: onRetry }} />;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, TOUCH, useTheme, type Tone } from '../../theme';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+interface Props {
+  icon: string;
+  label: string;
+  onPress: () => void;
+  filled?: boolean;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+export default function IconButton({ icon, label, onPress, filled, tone, disabled }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, filled && { backgroundColor: colors.card }, disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={18} tone={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: TOUCH, height: TOUCH, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+interface Props {
+  label: string;
+  scrim?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A layer above the whole app, for dialogs and menus. */
+export default function Overlay({ label, scrim, onDismiss, children }: Props): ReactElement {
+  const layer = (
+    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
+      {children}
+    </View>
+  );
+  // iOS presents one Modal at a time, which would lose a question asked from inside a dialog.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay>{layer}</FullWindowOverlay>
+  ) : (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+      {layer}
+    </Modal>
+  );
+}

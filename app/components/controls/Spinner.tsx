@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+/** Decoration beside a label that already says what is going on. */
+export default function Spinner({ color }: { color: string }): ReactElement {
+  return <ActivityIndicator aria-hidden color={color} />;
+}

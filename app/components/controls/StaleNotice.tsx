@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isUnreachable } from '../../api/errors';
+import ErrorNotice from './ErrorNotice';
+import Notice from './Notice';
+
+interface Props {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Goes above data that is still shown although its refresh failed. */
+export default function StaleNotice({ error, onRetry }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isUnreachable(error)) return <ErrorNotice error={error} onRetry={onRetry} />;
+  return <Notice tone="warning" icon="wifi" message={t('failure.showingSaved')} action={{ label: t('retry'), onPress: onRetry }} />;
+}

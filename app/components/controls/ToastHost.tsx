@@ -1,0 +1,34 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, useTheme } from '../../theme';
+import Text from './Text';
+import { useToast } from './toast';
+
+const SHOWN_MS = 4000;
+const ABOVE_TAB_BAR = 92;
+
+/** Lets touches through, so a toast never stands between a thumb and a button. */
+export default function ToastHost(): ReactElement | null {
+  const { id, message } = useToast();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [id, message]);
+
+  if (!message) return null;
+  return (
+    <View role="status" style={[styles.toast, { backgroundColor: colors.text, bottom: bottom + ABOVE_TAB_BAR }]}>
+      <Text center style={{ color: colors.page }}>{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', alignSelf: 'center', maxWidth: '92%', paddingHorizontal: space.block, paddingVertical: space.gutter, borderRadius: radius.block, pointerEvents: 'none' },
+});

@@ -1,0 +1,3 @@
+export * from './geometry';
+export * from './palettes';
+export { useTheme, type AppTheme } from './useTheme';

@@ -1,0 +1,41 @@
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+const sources = ['.tsx', '.ts', '.mjs', '.js'];
+const extensions = [...sources.map(end => `.web${end}`), ...sources, '.json'];
+
+// Several React Native libraries publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  resolve: {
+    extensions,
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    outDir: '../../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: { moduleTypes },
+  },
+  server: { proxy: { '/api/v1': { target: 'http://127.0.0.1:4000', ws: true } } },
+  plugins: [
+    // Keeps the app's own files, so that a reload without a connection still opens it.
+    VitePWA({
+      registerType: 'autoUpdate',
+      injectRegister: 'script-defer',
+      manifest: false,
+      workbox: {
+        globPatterns: ['**/*.{html,js,css,ttf,svg}'],
+        maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
+        navigateFallbackDenylist: [/^\/api\//],
+        inlineWorkboxRuntime: true,
+        clientsClaim: true,
+        skipWaiting: true,
+      },
+    }),
+  ],
+}));
