@@ -9,7 +9,10 @@ const untranspiled = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  setupFiles: ['<rootDir>/device/testing/nativeMocks.ts', '<rootDir>/testing/setup.ts'],
+  setupFiles: [
+    '<rootDir>/device/testing/nativeMocks.ts',
+    '<rootDir>/testing/setup.ts',
+  ],
   testMatch: ['**/*.test.{ts,tsx}'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
   // The first test of a file also pays for compiling React Native.

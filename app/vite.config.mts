@@ -19,9 +19,11 @@ export default defineConfig(({ mode }) => ({
     outDir: '../../dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 3000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
-  server: { proxy: { '/api/v1': { target: 'http://127.0.0.1:4000', ws: true } } },
+  server: {
+    proxy: { '/api/v1': { target: 'http://127.0.0.1:4000', ws: true } },
+  },
   plugins: [
     // Keeps the app's own files, so that a reload without a connection still opens it.
     VitePWA({
@@ -31,6 +33,8 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{html,js,css,ttf,svg}'],
         maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
+        // Paper bundles its own icon font, which none of the controls in use draws.
+        globIgnores: ['**/MaterialDesignIcons*'],
         navigateFallbackDenylist: [/^\/api\//],
         inlineWorkboxRuntime: true,
         clientsClaim: true,

@@ -1,4 +1,9 @@
-import { CATALOGUE, findReportType, findSpecies, type Catalogue } from '@pestwatch/contract';
+import {
+  CATALOGUE,
+  findReportType,
+  findSpecies,
+  type Catalogue,
+} from '@pestwatch/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import i18n, { sentence } from '../locales';
@@ -39,12 +44,20 @@ export function useCatalogue(): CatalogueNames {
     () => ({
       catalogue,
       typeName: id =>
-        id ? sentence(findReportType(catalogue, id)?.name ?? plainly(id)) : i18n.t('noType'),
+        id
+          ? sentence(findReportType(catalogue, id)?.name ?? plainly(id))
+          : i18n.t('noType'),
       typeIcon: id => findReportType(catalogue, id ?? null)?.icon ?? 'bug',
       typeColor: id =>
-        series[catalogue.types.findIndex(type => type.id === id) % series.length] ?? muted,
+        series[
+          catalogue.types.findIndex(type => type.id === id) % series.length
+        ] ?? muted,
       speciesName: (typeId, id) =>
-        id ? sentence(findSpecies(catalogue, typeId ?? null, id)?.name ?? plainly(id)) : i18n.t('noSpecies'),
+        id
+          ? sentence(
+              findSpecies(catalogue, typeId ?? null, id)?.name ?? plainly(id),
+            )
+          : i18n.t('noSpecies'),
     }),
     [catalogue, series, muted],
   );

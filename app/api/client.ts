@@ -11,7 +11,10 @@ export function chosenServerUrl(): string {
 export const api = createClient({
   credentials() {
     const { session } = useSession.getState();
-    return { serverUrl: session?.serverUrl ?? chosenServerUrl(), token: session?.token ?? null };
+    return {
+      serverUrl: session?.serverUrl ?? chosenServerUrl(),
+      token: session?.token ?? null,
+    };
   },
   onSignedOut: endSession,
   // If this fails too, the next refusal or return to the app tries again.

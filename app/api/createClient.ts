@@ -1,4 +1,9 @@
-import axios, { type AxiosAdapter, type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosProgressEvent,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { ApiError, hasCode } from './errors';
 import { readFailure } from './readFailure';
 
@@ -27,7 +32,11 @@ export interface TransferOptions extends CallOptions {
   onProgress?: (fraction: number) => void;
 }
 
-type Write = <Reply = void>(path: string, body?: unknown, options?: CallOptions) => Promise<Reply>;
+type Write = <Reply = void>(
+  path: string,
+  body?: unknown,
+  options?: CallOptions,
+) => Promise<Reply>;
 
 export interface ApiClient {
   get<Reply>(path: string, options?: CallOptions): Promise<Reply>;
@@ -35,14 +44,24 @@ export interface ApiClient {
   put: Write;
   patch: Write;
   delete: Write;
-  upload<Reply>(path: string, form: FormData, options?: TransferOptions): Promise<Reply>;
-  download(path: string, options?: TransferOptions): Promise<{ bytes: ArrayBuffer; mime: string }>;
+  upload<Reply>(
+    path: string,
+    form: FormData,
+    options?: TransferOptions,
+  ): Promise<Reply>;
+  download(
+    path: string,
+    options?: TransferOptions,
+  ): Promise<{ bytes: ArrayBuffer; mime: string }>;
   /** A client tied to the session of this moment, for work that must never go out under another. */
   pinned(): ApiClient;
   locate(path: string): { url: string; headers: Record<string, string> };
 }
 
-function locate({ serverUrl, token }: Credentials, path: string): ReturnType<ApiClient['locate']> {
+function locate(
+  { serverUrl, token }: Credentials,
+  path: string,
+): ReturnType<ApiClient['locate']> {
   const root = path.startsWith(`${API_ROOT}/`) ? '' : API_ROOT;
   return {
     url: `${serverUrl}${root}${path}`,
@@ -51,9 +70,15 @@ function locate({ serverUrl, token }: Credentials, path: string): ReturnType<Api
 }
 
 /** Imports nothing from React Native, so that it also runs under Node. */
-export function createClient(options: ClientOptions, pin?: Credentials): ApiClient {
+export function createClient(
+  options: ClientOptions,
+  pin?: Credentials,
+): ApiClient {
   const { credentials, adapter, timeoutMs = TIMEOUT_MS } = options;
-  const http = axios.create({ validateStatus: null, ...(adapter && { adapter }) });
+  const http = axios.create({
+    validateStatus: null,
+    ...(adapter && { adapter }),
+  });
 
   function ensureCurrent(used: Credentials): void {
     const now = credentials();
@@ -92,7 +117,9 @@ export function createClient(options: ClientOptions, pin?: Credentials): ApiClie
         signal: controller.signal,
       });
     } catch {
-      throw new ApiError('unreachable', { timedOut: controller.signal.aborted && !signal?.aborted });
+      throw new ApiError('unreachable', {
+        timedOut: controller.signal.aborted && !signal?.aborted,
+      });
     } finally {
       settled = true;
       clearTimeout(timer);
@@ -115,9 +142,13 @@ export function createClient(options: ClientOptions, pin?: Credentials): ApiClie
       progressEvent,
     ).finally(() => ensureCurrent(used));
 
-    const failure = readFailure(response, config.responseType === 'arraybuffer');
+    const failure = readFailure(
+      response,
+      config.responseType === 'arraybuffer',
+    );
     if (!failure) return response;
-    if (used.token && hasCode(failure, 'not_signed_in')) options.onSignedOut?.(failure.message);
+    if (used.token && hasCode(failure, 'not_signed_in'))
+      options.onSignedOut?.(failure.message);
     if (hasCode(failure, 'not_a_member')) options.onNotAMember?.();
     throw failure;
   }
@@ -139,10 +170,22 @@ export function createClient(options: ClientOptions, pin?: Credentials): ApiClie
     async upload(path, data, call) {
       // Android needs the type spelled out; every platform adds the boundary itself.
       const headers = { 'Content-Type': 'multipart/form-data' };
-      return (await send(path, { method: 'PUT', data, headers }, call, 'onUploadProgress')).data;
+      return (
+        await send(
+          path,
+          { method: 'PUT', data, headers },
+          call,
+          'onUploadProgress',
+        )
+      ).data;
     },
     async download(path, call) {
-      const { data, headers } = await send(path, { method: 'GET', responseType: 'arraybuffer' }, call, 'onDownloadProgress');
+      const { data, headers } = await send(
+        path,
+        { method: 'GET', responseType: 'arraybuffer' },
+        call,
+        'onDownloadProgress',
+      );
       return { bytes: data, mime: String(headers['content-type'] ?? '') };
     },
     pinned: () => createClient(options, pin ?? credentials()),

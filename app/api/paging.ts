@@ -1,8 +1,16 @@
 import type { Page } from '@pestwatch/contract';
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { api } from './client';
 
-export type PagedQuery<Item, Reply extends Page<Item> = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Reply>>;
+export type PagedQuery<
+  Item,
+  Reply extends Page<Item> = Page<Item>,
+> = UseInfiniteQueryResult<InfiniteData<Reply>>;
 
 interface PagedOptions {
   queryKey: QueryKey;
@@ -14,12 +22,19 @@ interface PagedOptions {
 }
 
 export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
-  queryKey, path, params, persist = false, enabled = true,
+  queryKey,
+  path,
+  params,
+  persist = false,
+  enabled = true,
 }: PagedOptions): PagedQuery<Item, Reply> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
-      api.get<Reply>(path, { params: { ...params, cursor: pageParam ?? undefined }, signal }),
+      api.get<Reply>(path, {
+        params: { ...params, cursor: pageParam ?? undefined },
+        signal,
+      }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     meta: { persist },
@@ -27,16 +42,24 @@ export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
   });
 }
 
-export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+export function itemsOf<Item>(
+  data: InfiniteData<Page<Item>> | undefined,
+): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
 
 /** Every item of a list that is known to be short. */
-export async function fetchAll<Item>(path: string, signal?: AbortSignal): Promise<Item[]> {
+export async function fetchAll<Item>(
+  path: string,
+  signal?: AbortSignal,
+): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | undefined;
   do {
-    const page: Page<Item> = await api.get(path, { params: { cursor }, signal });
+    const page: Page<Item> = await api.get(path, {
+      params: { cursor },
+      signal,
+    });
     items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

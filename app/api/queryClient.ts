@@ -9,7 +9,12 @@ const FRESH_MS = 15_000;
 // gets an error to show instead of a request that waits unseen.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true, gcTime: Infinity },
+    queries: {
+      retry: false,
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      gcTime: Infinity,
+    },
     mutations: { retry: false, networkMode: 'always', gcTime: 0 },
   },
 });
@@ -22,7 +27,10 @@ cache.subscribe(({ type }) => {
   const worth = (query: Query): number => Number(query.meta?.persist === true);
   cache
     .findAll({ predicate: query => query.getObserversCount() === 0 })
-    .sort((a, b) => worth(b) - worth(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort(
+      (a, b) =>
+        worth(b) - worth(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
     .slice(MOST_IDLE_QUERIES)
     .forEach(query => cache.remove(query));
 });
@@ -41,7 +49,8 @@ export function refetchAged(): void {
       stale: true,
       predicate: ({ state }) =>
         Date.now() - state.dataUpdatedAt > FRESH_MS &&
-        ((state.data as { pages?: unknown[] } | undefined)?.pages?.length ?? 1) === 1,
+        ((state.data as { pages?: unknown[] } | undefined)?.pages?.length ??
+          1) === 1,
     },
     { cancelRefetch: false },
   );

@@ -18,7 +18,10 @@ function jsonIn(bytes: ArrayBuffer): unknown {
 }
 
 /** What went wrong with a reply, or null when it is a success. */
-export function readFailure({ status, data }: AxiosResponse, binary: boolean): ApiError | null {
+export function readFailure(
+  { status, data }: AxiosResponse,
+  binary: boolean,
+): ApiError | null {
   if (status >= 200 && status < 300) {
     // A Wi-Fi sign-in page answers 200 to everything, and must not pass for a confirmed save.
     const isPage = typeof data === 'string' && data !== '';
@@ -32,6 +35,10 @@ export function readFailure({ status, data }: AxiosResponse, binary: boolean): A
   }
   // Anything else came from a proxy on the way, of which only "too large" is final.
   return status === ERRORS.too_large[0]
-    ? new ApiError('refused', { status, code: 'too_large', message: ERRORS.too_large[1] })
+    ? new ApiError('refused', {
+        status,
+        code: 'too_large',
+        message: ERRORS.too_large[1],
+      })
     : new ApiError('unreachable', { status });
 }

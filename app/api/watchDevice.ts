@@ -10,7 +10,9 @@ export function watchDevice(): void {
     NetInfo.addEventListener(state => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   });
 }

@@ -13,7 +13,11 @@ import ToastHost from './controls/ToastHost';
 const CACHE_VERSION = 1;
 
 /** Everything inside starts afresh when the account or its business changes. */
-export default function AppProviders({ children }: { children: ReactNode }): ReactElement {
+export default function AppProviders({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const access = useSession(accessKey);
   return (
     <SafeAreaProvider>

@@ -1,4 +1,10 @@
-import { differenceInDays, differenceInMinutes, format, formatDistanceStrict, parseISO } from 'date-fns';
+import {
+  differenceInDays,
+  differenceInMinutes,
+  format,
+  formatDistanceStrict,
+  parseISO,
+} from 'date-fns';
 import i18n from '.';
 
 const DAYS_TOLD_AS_AGO = 7;
@@ -16,7 +22,10 @@ export function formatInstant(instant: string): string {
   return format(parseISO(instant), 'EEE d MMM yyyy, h:mm aaa');
 }
 
-export function formatMonth(month: string, width: 'short' | 'long' = 'long'): string {
+export function formatMonth(
+  month: string,
+  width: 'short' | 'long' = 'long',
+): string {
   return format(parseISO(month), width === 'short' ? 'MMM' : 'MMMM yyyy');
 }
 

@@ -34,7 +34,8 @@ export function startSession(session: Session): void {
 export function endSession(message?: string): void {
   useSession.setState(({ session }) => ({
     session: null,
-    ended: message && session ? { message, email: session.me.user.email } : null,
+    ended:
+      message && session ? { message, email: session.me.user.email } : null,
   }));
 }
 
@@ -50,7 +51,9 @@ export function accountKey({ serverUrl, me }: Session): string {
 
 /** Changes whenever what was fetched so far may no longer be shown. */
 export function accessKey({ session }: SessionState): string {
-  return session ? `${accountKey(session)} ${session.me.business?.id ?? ''}` : '';
+  return session
+    ? `${accountKey(session)} ${session.me.business?.id ?? ''}`
+    : '';
 }
 
 /** Rights in a business come from the active membership, never from the role chosen at sign-up. */

@@ -52,7 +52,13 @@ export function accountOf(role: Role): Me {
       planExpiresAt: null,
       createdAt,
     },
-    membership: { id: `${role}-membership`, businessId: 'business-id', userId: user.id, role, status: 'active' },
+    membership: {
+      id: `${role}-membership`,
+      businessId: 'business-id',
+      userId: user.id,
+      role,
+      status: 'active',
+    },
   };
 }
 

@@ -5,10 +5,15 @@ import { useSettings } from '../store/settings';
 import { paperTheme } from './libraryThemes';
 import { DARK, LIGHT, ThemeContext } from './useTheme';
 
-export default function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+export default function ThemeProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const choice = useSettings(settings => settings.theme);
   const system = useColorScheme();
-  const theme = (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
+  const theme =
+    (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
   const paper = useMemo(() => paperTheme(theme), [theme]);
 
   return (

@@ -1,5 +1,13 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  DefaultTheme,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 import { fonts } from './geometry';
 import type { AppTheme } from './useTheme';
 

@@ -19,10 +19,23 @@ interface Props {
 const SMALLEST_WITH_TWO_LETTERS = 32;
 
 function initialsOf(name: string, count: number): string {
-  return name.trim().split(/\s+/).slice(0, count).map(word => Array.from(word)[0]).join('').toUpperCase();
+  return name
+    .trim()
+    .split(/\s+/)
+    .slice(0, count)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }
 
-export default function Avatar({ name = '', url, icon, color, size = 40, dot }: Props): ReactElement {
+export default function Avatar({
+  name = '',
+  url,
+  icon,
+  color,
+  size = 40,
+  dot,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const disc = { width: size, height: size };
   const ink = color ? colors.page : colors.accent;
@@ -30,21 +43,53 @@ export default function Avatar({ name = '', url, icon, color, size = 40, dot }: 
   const mark = icon ? (
     <Icon name={icon} size={size * 0.42} color={ink} />
   ) : (
-    <Text allowFontScaling={false} style={[styles.initials, { color: ink, fontSize, lineHeight: fontSize * 1.5 }]}>
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.initials,
+        { color: ink, fontSize, lineHeight: fontSize * 1.5 },
+      ]}
+    >
       {initialsOf(name, size < SMALLEST_WITH_TWO_LETTERS ? 1 : 2)}
     </Text>
   );
 
   return (
-    <View aria-hidden style={[styles.disc, disc, { backgroundColor: color ?? colors.capsule }]}>
-      {url ? <ServerImage url={url} fallback={mark} style={[styles.disc, disc]} /> : mark}
-      {dot && <View style={[styles.dot, { backgroundColor: colors[dot], borderColor: colors.card }]} />}
+    <View
+      aria-hidden
+      style={[styles.disc, disc, { backgroundColor: color ?? colors.capsule }]}
+    >
+      {url ? (
+        <ServerImage url={url} fallback={mark} style={[styles.disc, disc]} />
+      ) : (
+        mark
+      )}
+      {dot && (
+        <View
+          style={[
+            styles.dot,
+            { backgroundColor: colors[dot], borderColor: colors.card },
+          ]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   initials: { fontFamily: fonts.semiBold },
-  dot: { position: 'absolute', right: -1, bottom: -1, width: 13, height: 13, borderWidth: 2, borderRadius: radius.pill },
+  dot: {
+    position: 'absolute',
+    right: -1,
+    bottom: -1,
+    width: 13,
+    height: 13,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+  },
 });

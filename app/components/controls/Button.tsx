@@ -19,7 +19,16 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function Button({ label, variant = 'primary', icon, busy = false, disabled = false, compact, style, ...props }: ButtonProps): ReactElement {
+export default function Button({
+  label,
+  variant = 'primary',
+  icon,
+  busy = false,
+  disabled = false,
+  compact,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { ink, ...look } = {
     primary: { ink: colors.onPrimary, backgroundColor: colors.primary },
@@ -34,16 +43,41 @@ export default function Button({ label, variant = 'primary', icon, busy = false,
       {...props}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, small && styles.small, look, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        look,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
-      {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={small ? 14 : 16} color={ink} />}
-      <Text center variant={small ? 'body' : 'title'} style={[styles.label, { color: ink }]}>{label}</Text>
+      {busy ? (
+        <Spinner color={ink} />
+      ) : (
+        icon && <Icon name={icon} size={small ? 14 : 16} color={ink} />
+      )}
+      <Text
+        center
+        variant={small ? 'body' : 'title'}
+        style={[styles.label, { color: ink }]}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 52, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.inner, paddingHorizontal: space.block, paddingVertical: space.inner, borderRadius: radius.pill },
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.inner,
+    paddingHorizontal: space.block,
+    paddingVertical: space.inner,
+    borderRadius: radius.pill,
+  },
   small: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 14 },
   disabled: { opacity: 0.45 },
   label: { fontFamily: fonts.semiBold, flexShrink: 1 },

@@ -13,15 +13,27 @@ interface Props {
   error?: string | null;
 }
 
-export default function Checkbox({ label, value, onChange, error }: Props): ReactElement {
+export default function Checkbox({
+  label,
+  value,
+  onChange,
+  error,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const look = value
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { borderColor: error ? colors.danger : colors.outline };
   return (
     <Field error={error}>
-      <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
-        <View style={[styles.box, look]}>{value && <Icon name="check" size={12} color={colors.onPrimary} />}</View>
+      <Touchable
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <View style={[styles.box, look]}>
+          {value && <Icon name="check" size={12} color={colors.onPrimary} />}
+        </View>
         <Text style={styles.label}>{label}</Text>
       </Touchable>
     </Field>
@@ -29,7 +41,21 @@ export default function Checkbox({ label, value, onChange, error }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.gutter, padding: 4, borderRadius: radius.tile },
-  box: { width: 22, height: 22, borderWidth: 1, borderRadius: 6, alignItems: 'center', justifyContent: 'center' },
+  row: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gutter,
+    padding: 4,
+    borderRadius: radius.tile,
+  },
+  box: {
+    width: 22,
+    height: 22,
+    borderWidth: 1,
+    borderRadius: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   label: { flex: 1 },
 });

@@ -17,7 +17,15 @@ interface Props {
 }
 
 /** The pill that shows a dropdown's or date field's choice. */
-export default function ChoiceButton({ label, choice, placeholder, icon, invalid, open, onPress }: Props): ReactElement {
+export default function ChoiceButton({
+  label,
+  choice,
+  placeholder,
+  icon,
+  invalid,
+  open,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const value = choice ?? placeholder;
@@ -26,16 +34,37 @@ export default function ChoiceButton({ label, choice, placeholder, icon, invalid
       aria-label={t('labelled', { label, value })}
       aria-expanded={open}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.card, borderColor: invalid ? colors.danger : colors.outline }]}
+      style={[
+        styles.button,
+        {
+          backgroundColor: colors.card,
+          borderColor: invalid ? colors.danger : colors.outline,
+        },
+      ]}
     >
       {!!icon && <Icon name={icon} tone="muted" />}
-      <Text tone={choice ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>{value}</Text>
+      <Text
+        tone={choice ? 'text' : 'muted'}
+        numberOfLines={2}
+        style={styles.value}
+      >
+        {value}
+      </Text>
       <Icon name={open ? 'chevron-up' : 'chevron-down'} size={12} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.inner, paddingHorizontal: 16, paddingVertical: 4, borderWidth: 1, borderRadius: radius.pill },
+  button: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.inner,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
   value: { flex: 1 },
 });

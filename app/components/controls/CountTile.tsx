@@ -12,10 +12,18 @@ interface Props {
   onPress?: () => void;
 }
 
-export default function CountTile({ icon, label, count, onPress }: Props): ReactElement {
+export default function CountTile({
+  icon,
+  label,
+  count,
+  onPress,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.card }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.card }]}
+    >
       <Icon name={icon} size={20} tone="accent" />
       <View style={styles.words}>
         {count !== undefined && <Text variant="count">{count}</Text>}
@@ -26,6 +34,15 @@ export default function CountTile({ icon, label, count, onPress }: Props): React
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: space.gutter, padding: space.gutter, borderRadius: radius.tile },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gutter,
+    padding: space.gutter,
+    borderRadius: radius.tile,
+  },
   words: { flex: 1 },
 });

@@ -15,7 +15,16 @@ interface Props {
   onClear?: () => void;
 }
 
-export default function DateDialog({ title, mode, initial, min, max, onPick, onDismiss, onClear }: Props): ReactElement {
+export default function DateDialog({
+  title,
+  mode,
+  initial,
+  min,
+  max,
+  onPick,
+  onDismiss,
+  onClear,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { dark } = useTheme();
   const [date, setDate] = useState(initial);
@@ -30,7 +39,15 @@ export default function DateDialog({ title, mode, initial, min, max, onPick, onD
         { label: t('done'), onPress: () => onPick(date) },
       ]}
     >
-      <InlineDatePicker label={title} mode={mode} value={date} onChange={setDate} minimumDate={min} maximumDate={max} dark={dark} />
+      <InlineDatePicker
+        label={title}
+        mode={mode}
+        value={date}
+        onChange={setDate}
+        minimumDate={min}
+        maximumDate={max}
+        dark={dark}
+      />
     </Dialog>
   );
 }

@@ -19,7 +19,16 @@ interface Props {
   onClear?: () => void;
 }
 
-export default function DateField({ label, value, onChange, min, max, error, placeholder, onClear }: Props): ReactElement {
+export default function DateField({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  error,
+  placeholder,
+  onClear,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const earliest = min ? parseISO(min) : undefined;
@@ -49,7 +58,14 @@ export default function DateField({ label, value, onChange, min, max, error, pla
         <DateDialog
           title={label}
           mode="date"
-          initial={value ? parseISO(value) : clamp(now, { start: earliest ?? 0, end: latest ?? Math.max(+now, +(earliest ?? 0)) })}
+          initial={
+            value
+              ? parseISO(value)
+              : clamp(now, {
+                  start: earliest ?? 0,
+                  end: latest ?? Math.max(+now, +(earliest ?? 0)),
+                })
+          }
           min={earliest}
           max={latest}
           onClear={value && onClear ? clear : undefined}

@@ -16,7 +16,13 @@ interface Props {
   error?: string | null;
 }
 
-export default function DateTimeField({ label, value, onChange, min, error }: Props): ReactElement {
+export default function DateTimeField({
+  label,
+  value,
+  onChange,
+  min,
+  error,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -37,7 +43,11 @@ export default function DateTimeField({ label, value, onChange, min, error }: Pr
         <DateDialog
           title={label}
           mode="datetime"
-          initial={value ? parseISO(value) : startOfHour(addHours(min ?? new Date(), 1))}
+          initial={
+            value
+              ? parseISO(value)
+              : startOfHour(addHours(min ?? new Date(), 1))
+          }
           min={min}
           onDismiss={() => setOpen(false)}
           onPick={date => {

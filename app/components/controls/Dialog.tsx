@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, radius, space, useTheme } from '../../theme';
@@ -16,23 +21,52 @@ interface Props {
   children?: ReactNode;
 }
 
-export default function Dialog({ visible, title, onDismiss, actions, children }: Props): ReactElement | null {
+export default function Dialog({
+  visible,
+  title,
+  onDismiss,
+  actions,
+  children,
+}: Props): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
 
   return (
     <Overlay label={title} scrim={colors.scrim} onDismiss={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.page, borderColor: colors.hairline }]}>
-          <Text role="heading" variant="title" center style={styles.title}>{title}</Text>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.centre,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
+        <View
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.page, borderColor: colors.hairline },
+          ]}
+        >
+          <Text role="heading" variant="title" center style={styles.title}>
+            {title}
+          </Text>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
             {children}
           </ScrollView>
           <Divider bold />
           <View style={styles.actions}>
             {actions.map((action, index) => (
-              <Button key={action.label} compact variant={index === actions.length - 1 ? 'primary' : 'outline'} style={styles.action} {...action} />
+              <Button
+                key={action.label}
+                compact
+                variant={index === actions.length - 1 ? 'primary' : 'outline'}
+                style={styles.action}
+                {...action}
+              />
             ))}
           </View>
         </View>
@@ -42,10 +76,32 @@ export default function Dialog({ visible, title, onDismiss, actions, children }:
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
-  dialog: { width: '100%', maxWidth: 356, flexShrink: 1, marginVertical: space.block, borderWidth: 1, borderRadius: radius.tile },
-  title: { fontFamily: fonts.bold, paddingHorizontal: 16, paddingTop: space.block },
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.gutter,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 356,
+    flexShrink: 1,
+    marginVertical: space.block,
+    borderWidth: 1,
+    borderRadius: radius.tile,
+  },
+  title: {
+    fontFamily: fonts.bold,
+    paddingHorizontal: 16,
+    paddingTop: space.block,
+  },
   body: { gap: space.gutter, padding: 16, paddingTop: space.inner },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner, padding: space.gutter },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.inner,
+    padding: space.gutter,
+  },
   action: { flexGrow: 1, minWidth: '45%' },
 });

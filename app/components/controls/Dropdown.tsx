@@ -16,7 +16,15 @@ interface Props<Value extends OptionValue> {
   hideLabel?: boolean;
 }
 
-export default function Dropdown<Value extends OptionValue>({ label, options, value, onChange, placeholder, error, hideLabel }: Props<Value>): ReactElement {
+export default function Dropdown<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  error,
+  hideLabel,
+}: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const button = useRef<View>(null);
   const [open, setOpen] = useState(false);
@@ -24,7 +32,9 @@ export default function Dropdown<Value extends OptionValue>({ label, options, va
 
   function show(): void {
     Keyboard.dismiss();
-    button.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
+    button.current?.measureInWindow((x, y, width, height) =>
+      setAnchor({ x, y, width, height }),
+    );
     setOpen(true);
   }
 

@@ -12,21 +12,39 @@ interface Props {
   action?: ButtonProps;
 }
 
-export default function EmptyState({ icon, title, message, action }: Props): ReactElement {
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+}: Props): ReactElement {
   return (
     <View style={styles.state}>
       <Avatar icon={icon} size={56} />
       <View style={styles.words}>
-        <Text variant="title" center>{title}</Text>
-        {!!message && <Text variant="caption" tone="muted" center>{message}</Text>}
+        <Text variant="title" center>
+          {title}
+        </Text>
+        {!!message && (
+          <Text variant="caption" tone="muted" center>
+            {message}
+          </Text>
+        )}
       </View>
-      {action && <Button compact variant="outline" {...action} style={styles.action} />}
+      {action && (
+        <Button compact variant="outline" {...action} style={styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: space.gutter, paddingHorizontal: space.block, paddingVertical: 24 },
+  state: {
+    alignItems: 'center',
+    gap: space.gutter,
+    paddingHorizontal: space.block,
+    paddingVertical: 24,
+  },
   words: { gap: 2, maxWidth: 320 },
   action: { paddingHorizontal: 24 },
 });

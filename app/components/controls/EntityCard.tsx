@@ -17,7 +17,16 @@ interface Props {
   children?: ReactNode;
 }
 
-export default function EntityCard({ title, subtitle, leading, trailing, tiles = [], progress, onPress, children }: Props): ReactElement {
+export default function EntityCard({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  tiles = [],
+  progress,
+  onPress,
+  children,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
@@ -26,21 +35,32 @@ export default function EntityCard({ title, subtitle, leading, trailing, tiles =
           {leading}
           <View style={styles.words}>
             <Text>{title}</Text>
-            {!!subtitle && <Text variant="caption" tone="muted">{subtitle}</Text>}
+            {!!subtitle && (
+              <Text variant="caption" tone="muted">
+                {subtitle}
+              </Text>
+            )}
           </View>
           {!!trailing && <View>{trailing}</View>}
         </View>
         {tiles.length > 0 && (
           <View style={styles.tiles}>
             {tiles.map(({ caption, value }) => (
-              <View key={caption} style={[styles.tile, { backgroundColor: colors.page }]}>
-                <Text variant="caption" tone="muted">{caption}</Text>
+              <View
+                key={caption}
+                style={[styles.tile, { backgroundColor: colors.page }]}
+              >
+                <Text variant="caption" tone="muted">
+                  {caption}
+                </Text>
                 <Text numberOfLines={2}>{value}</Text>
               </View>
             ))}
           </View>
         )}
-        {progress !== undefined && <ProgressBar value={progress} label={title} />}
+        {progress !== undefined && (
+          <ProgressBar value={progress} label={title} />
+        )}
       </Touchable>
       {!!children && <View style={styles.extra}>{children}</View>}
     </View>
@@ -49,10 +69,23 @@ export default function EntityCard({ title, subtitle, leading, trailing, tiles =
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.block },
-  main: { padding: space.gutter, gap: space.gutter, borderRadius: radius.block },
+  main: {
+    padding: space.gutter,
+    gap: space.gutter,
+    borderRadius: radius.block,
+  },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
   words: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: { flexGrow: 1, flexBasis: '30%', padding: space.inner, borderRadius: radius.tile },
-  extra: { paddingHorizontal: space.gutter, paddingBottom: space.gutter, gap: space.inner },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    padding: space.inner,
+    borderRadius: radius.tile,
+  },
+  extra: {
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+    gap: space.inner,
+  },
 });

@@ -8,8 +8,17 @@ interface Props {
   onRetry?: () => void;
 }
 
-export default function ErrorNotice({ error, onRetry }: Props): ReactElement | null {
+export default function ErrorNotice({
+  error,
+  onRetry,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!error) return null;
-  return <Notice tone="danger" message={errorMessage(error)} action={onRetry && { label: t('retry'), onPress: onRetry }} />;
+  return (
+    <Notice
+      tone="danger"
+      message={errorMessage(error)}
+      action={onRetry && { label: t('retry'), onPress: onRetry }}
+    />
+  );
 }

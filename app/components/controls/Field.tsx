@@ -10,13 +10,22 @@ interface Props {
   children: ReactNode;
 }
 
-export default function Field({ label, error, hint, children }: Props): ReactElement {
+export default function Field({
+  label,
+  error,
+  hint,
+  children,
+}: Props): ReactElement {
   return (
     <View style={styles.field}>
       {!!label && <Text>{label}</Text>}
       {children}
       <FieldError message={error} />
-      {!error && !!hint && <Text variant="caption" tone="muted">{hint}</Text>}
+      {!error && !!hint && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -12,11 +12,24 @@ interface Props<Value extends OptionValue> {
   wrap?: boolean;
 }
 
-export default function FilterPills<Value extends OptionValue>({ label, options, value, onChange, wrap }: Props<Value>): ReactElement {
+export default function FilterPills<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: Props<Value>): ReactElement {
   return (
     <PillRow role="radiogroup" label={label} wrap={wrap}>
       {options.map(option => (
-        <Pill key={String(option.value)} role="radio" label={option.label} icon={option.icon} selected={option.value === value} onPress={() => onChange(option.value)} />
+        <Pill
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </PillRow>
   );

@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import TextField, { type TextFieldProps } from './TextField';
 
-interface Props<Values extends FieldValues, Parsed> extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
+interface Props<Values extends FieldValues, Parsed> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'error' | 'ref'
+> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 }
 
-export default function FormTextField<Values extends FieldValues, Parsed>({ control, name, ...props }: Props<Values, Parsed>): ReactElement {
+export default function FormTextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: Props<Values, Parsed>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

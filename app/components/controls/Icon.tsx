@@ -1,4 +1,7 @@
-import { FontAwesome6, type FontAwesome6SolidIconName } from '@react-native-vector-icons/fontawesome6/static';
+import {
+  FontAwesome6,
+  type FontAwesome6SolidIconName,
+} from '@react-native-vector-icons/fontawesome6/static';
 import type { ReactElement } from 'react';
 import { useTheme, type Tone } from '../../theme';
 
@@ -10,7 +13,12 @@ interface Props {
   color?: string;
 }
 
-export default function Icon({ name, size = 16, tone = 'text', color }: Props): ReactElement {
+export default function Icon({
+  name,
+  size = 16,
+  tone = 'text',
+  color,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <FontAwesome6

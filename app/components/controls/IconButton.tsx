@@ -13,14 +13,25 @@ interface Props {
   disabled?: boolean;
 }
 
-export default function IconButton({ icon, label, onPress, filled, tone, disabled }: Props): ReactElement {
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  filled,
+  tone,
+  disabled,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, filled && { backgroundColor: colors.card }, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        filled && { backgroundColor: colors.card },
+        disabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={18} tone={tone} />
     </Touchable>
@@ -28,6 +39,12 @@ export default function IconButton({ icon, label, onPress, filled, tone, disable
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH, height: TOUCH, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disabled: { opacity: 0.45 },
 });

@@ -14,7 +14,15 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 /** The outlined box of a text field or search box. */
-export default function InputBox({ icon, shape = 'filled', invalid = false, mask, trailing, style, ...props }: InputBoxProps): ReactElement {
+export default function InputBox({
+  icon,
+  shape = 'filled',
+  invalid = false,
+  mask,
+  trailing,
+  style,
+  ...props
+}: InputBoxProps): ReactElement {
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const restingColor = focused ? colors.accent : colors.outline;
@@ -26,7 +34,12 @@ export default function InputBox({ icon, shape = 'filled', invalid = false, mask
     keyboardAppearance: dark ? 'dark' : 'light',
     'aria-invalid': invalid,
     ...props,
-    style: [styles.input, props.multiline && styles.lines, { color: colors.text }, style],
+    style: [
+      styles.input,
+      props.multiline && styles.lines,
+      { color: colors.text },
+      style,
+    ],
     onFocus(event) {
       setFocused(true);
       props.onFocus?.(event);
@@ -52,7 +65,12 @@ export default function InputBox({ icon, shape = 'filled', invalid = false, mask
         </View>
       )}
       {mask ? (
-        <MaskInput placeholder="" {...input} mask={mask} onChangeText={masked => props.onChangeText?.(masked)} />
+        <MaskInput
+          placeholder=""
+          {...input}
+          mask={mask}
+          onChangeText={masked => props.onChangeText?.(masked)}
+        />
       ) : (
         <TextInput {...input} />
       )}
@@ -62,11 +80,26 @@ export default function InputBox({ icon, shape = 'filled', invalid = false, mask
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: 52, flexDirection: 'row', alignItems: 'center', borderWidth: 1 },
+  box: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+  },
   filled: { borderRadius: radius.row },
   pill: { borderRadius: radius.pill, paddingHorizontal: 4 },
   icon: { paddingLeft: 14 },
   iconAtTop: { alignSelf: 'flex-start', paddingTop: 16 },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH, alignSelf: 'stretch', paddingHorizontal: space.gutter, paddingVertical: 0, fontFamily: fonts.regular, fontSize: 14, includeFontPadding: false },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    alignSelf: 'stretch',
+    paddingHorizontal: space.gutter,
+    paddingVertical: 0,
+    fontFamily: fonts.regular,
+    fontSize: 14,
+    includeFontPadding: false,
+  },
   lines: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
 });

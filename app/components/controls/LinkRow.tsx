@@ -14,14 +14,28 @@ interface Props {
   onPress: () => void;
 }
 
-export default function LinkRow({ icon, label, detail, value, tone, onPress }: Props): ReactElement {
+export default function LinkRow({
+  icon,
+  label,
+  detail,
+  value,
+  tone,
+  onPress,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable onPress={onPress} style={[styles.row, { backgroundColor: colors.card }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.row, { backgroundColor: colors.card }]}
+    >
       <Icon name={icon} tone={tone ?? 'accent'} />
       <View style={styles.words}>
         <Text tone={tone}>{label}</Text>
-        {!!detail && <Text variant="caption" tone="muted">{detail}</Text>}
+        {!!detail && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
       </View>
       {!!value && <Text tone="muted">{value}</Text>}
       <Icon name="chevron-right" size={12} tone="muted" />
@@ -30,6 +44,14 @@ export default function LinkRow({ icon, label, detail, value, tone, onPress }: P
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: space.gutter, paddingHorizontal: 14, paddingVertical: 10, borderRadius: radius.row },
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gutter,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius.row,
+  },
   words: { flex: 1 },
 });

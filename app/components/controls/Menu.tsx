@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import { radius, space, TOUCH, useTheme } from '../../theme';
 import Icon from './Icon';
 import type { Option, OptionValue } from './option';
@@ -21,32 +27,57 @@ interface Props<Value extends OptionValue> {
   onDismiss: () => void;
 }
 
-export default function Menu<Value extends OptionValue>({ label, anchor, options, value, onPick, onDismiss }: Props<Value>): ReactElement {
+export default function Menu<Value extends OptionValue>({
+  label,
+  anchor,
+  options,
+  value,
+  onPick,
+  onDismiss,
+}: Props<Value>): ReactElement {
   const { colors } = useTheme();
   const screen = useWindowDimensions();
 
   const roomAbove = anchor.y - SCREEN_MARGIN;
   const roomBelow = screen.height - anchor.y - anchor.height - SCREEN_MARGIN;
-  const opensDown = roomBelow >= Math.min(options.length * TOUCH, MOST_HEIGHT, roomAbove);
+  const opensDown =
+    roomBelow >= Math.min(options.length * TOUCH, MOST_HEIGHT, roomAbove);
   const width = Math.max(anchor.width, LEAST_WIDTH);
   const place = {
     width,
     left: Math.min(anchor.x, screen.width - width - space.gutter),
     maxHeight: Math.min(MOST_HEIGHT, opensDown ? roomBelow : roomAbove),
-    ...(opensDown ? { top: anchor.y + anchor.height } : { bottom: screen.height - anchor.y }),
+    ...(opensDown
+      ? { top: anchor.y + anchor.height }
+      : { bottom: screen.height - anchor.y }),
   };
 
   return (
     <Overlay label={label} onDismiss={onDismiss}>
-      <View style={[styles.menu, place, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
+      <View
+        style={[
+          styles.menu,
+          place,
+          { backgroundColor: colors.card, borderColor: colors.hairline },
+        ]}
+      >
         <ScrollView role="menu" keyboardShouldPersistTaps="handled">
           {options.map(option => {
             const tone = option.value === value ? 'accent' : 'text';
             return (
-              <Touchable key={String(option.value)} role="menuitem" onPress={() => onPick(option.value)} style={styles.item}>
+              <Touchable
+                key={String(option.value)}
+                role="menuitem"
+                onPress={() => onPick(option.value)}
+                style={styles.item}
+              >
                 {!!option.icon && <Icon name={option.icon} tone={tone} />}
-                <Text tone={tone} style={styles.label}>{option.label}</Text>
-                {option.value === value && <Icon name="check" size={14} tone={tone} />}
+                <Text tone={tone} style={styles.label}>
+                  {option.label}
+                </Text>
+                {option.value === value && (
+                  <Icon name="check" size={14} tone={tone} />
+                )}
               </Touchable>
             );
           })}
@@ -57,7 +88,21 @@ export default function Menu<Value extends OptionValue>({ label, anchor, options
 }
 
 const styles = StyleSheet.create({
-  menu: { position: 'absolute', marginVertical: 4, borderWidth: 1, borderRadius: radius.menu, overflow: 'hidden', boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' },
-  item: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.inner, paddingHorizontal: 16, paddingVertical: space.inner },
+  menu: {
+    position: 'absolute',
+    marginVertical: 4,
+    borderWidth: 1,
+    borderRadius: radius.menu,
+    overflow: 'hidden',
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+  },
+  item: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.inner,
+    paddingHorizontal: 16,
+    paddingVertical: space.inner,
+  },
   label: { flex: 1 },
 });

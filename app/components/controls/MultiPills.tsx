@@ -12,7 +12,13 @@ interface Props<Value extends OptionValue> {
   wrap?: boolean;
 }
 
-export default function MultiPills<Value extends OptionValue>({ label, options, values, onChange, wrap }: Props<Value>): ReactElement {
+export default function MultiPills<Value extends OptionValue>({
+  label,
+  options,
+  values,
+  onChange,
+  wrap,
+}: Props<Value>): ReactElement {
   return (
     <PillRow role="group" label={label} wrap={wrap}>
       {options.map(({ value, label: name, icon }) => {
@@ -24,7 +30,13 @@ export default function MultiPills<Value extends OptionValue>({ label, options, 
             label={name}
             icon={selected ? 'check' : icon}
             selected={selected}
-            onPress={() => onChange(selected ? values.filter(kept => kept !== value) : [...values, value])}
+            onPress={() =>
+              onChange(
+                selected
+                  ? values.filter(kept => kept !== value)
+                  : [...values, value],
+              )
+            }
           />
         );
       })}

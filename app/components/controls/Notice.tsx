@@ -5,7 +5,12 @@ import Button, { type ButtonProps } from './Button';
 import Icon from './Icon';
 import Text from './Text';
 
-const ICONS = { info: 'circle-info', accent: 'circle-check', warning: 'triangle-exclamation', danger: 'circle-exclamation' } as const;
+const ICONS = {
+  info: 'circle-info',
+  accent: 'circle-check',
+  warning: 'triangle-exclamation',
+  danger: 'circle-exclamation',
+} as const;
 const LONGEST_LABEL_BESIDE = 8;
 
 interface Props {
@@ -16,11 +21,20 @@ interface Props {
   action?: ButtonProps;
 }
 
-export default function Notice({ message, title, tone = 'info', icon, action }: Props): ReactElement {
+export default function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const beside = !!action && action.label.length <= LONGEST_LABEL_BESIDE;
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { borderColor: colors[tone] }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.notice, { borderColor: colors[tone] }]}
+    >
       <View style={styles.row}>
         <Icon name={icon ?? ICONS[tone]} tone={tone} />
         <View style={styles.words}>
@@ -29,14 +43,22 @@ export default function Notice({ message, title, tone = 'info', icon, action }: 
         </View>
         {beside && <Button variant="link" {...action} style={styles.beside} />}
       </View>
-      {action && !beside && <Button variant="link" {...action} style={styles.below} />}
+      {action && !beside && (
+        <Button variant="link" {...action} style={styles.below} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderWidth: 1, borderRadius: radius.row },
-  row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: space.gutter },
+  row: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.gutter,
+  },
   words: { flex: 1, paddingVertical: 10 },
   beside: { marginRight: -space.gutter },
   below: { alignSelf: 'flex-start', marginLeft: 28, marginTop: -space.gutter },

@@ -10,10 +10,20 @@ interface Props {
 }
 
 /** A layer above the whole app, for dialogs and menus. */
-export default function Overlay({ label, scrim, onDismiss, children }: Props): ReactElement {
+export default function Overlay({
+  label,
+  scrim,
+  onDismiss,
+  children,
+}: Props): ReactElement {
   const layer = (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+      />
       {children}
     </View>
   );
@@ -21,7 +31,13 @@ export default function Overlay({ label, scrim, onDismiss, children }: Props): R
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay>{layer}</FullWindowOverlay>
   ) : (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
       {layer}
     </Modal>
   );

@@ -19,9 +19,19 @@ interface Props<Fetched, Item> {
   empty: ReactNode;
 }
 
-export default function PagedList<Fetched, Item = Fetched>({ query, items, renderItem, keyOf, header, empty }: Props<Fetched, Item>): ReactElement {
+export default function PagedList<Fetched, Item = Fetched>({
+  query,
+  items,
+  renderItem,
+  keyOf,
+  header,
+  empty,
+}: Props<Fetched, Item>): ReactElement {
   const { data, error, isFetching, isFetchNextPageError } = query;
-  const shown = useMemo(() => items ?? (itemsOf(data) as unknown as Item[]), [items, data]);
+  const shown = useMemo(
+    () => items ?? (itemsOf(data) as unknown as Item[]),
+    [items, data],
+  );
   const refreshControl = useRefreshControl(query.refetch);
   const retry = (): void => void query.refetch();
   const loadMore = (): void => void query.fetchNextPage();
@@ -30,7 +40,13 @@ export default function PagedList<Fetched, Item = Fetched>({ query, items, rende
   function blank(): ReactNode {
     if (data !== undefined) return empty;
     if (isFetching) return <LoadingState />;
-    return error ? <ErrorState error={error} onRetry={retry} /> : query.isEnabled ? <LoadingState /> : empty;
+    return error ? (
+      <ErrorState error={error} onRetry={retry} />
+    ) : query.isEnabled ? (
+      <LoadingState />
+    ) : (
+      empty
+    );
   }
 
   return (
@@ -45,16 +61,24 @@ export default function PagedList<Fetched, Item = Fetched>({ query, items, rende
       maxToRenderPerBatch={6}
       windowSize={7}
       onEndReachedThreshold={2}
-      onEndReached={query.hasNextPage && !isFetching && !error ? loadMore : undefined}
+      onEndReached={
+        query.hasNextPage && !isFetching && !error ? loadMore : undefined
+      }
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {hasContent && !isFetchNextPageError && <StaleNotice error={error} onRetry={retry} />}
+          {hasContent && !isFetchNextPageError && (
+            <StaleNotice error={error} onRetry={retry} />
+          )}
         </View>
       }
       ListEmptyComponent={<View>{blank()}</View>}
       ListFooterComponent={
-        query.isFetchingNextPage ? <LoadingState /> : isFetchNextPageError ? <ErrorNotice error={error} onRetry={loadMore} /> : null
+        query.isFetchingNextPage ? (
+          <LoadingState />
+        ) : isFetchNextPageError ? (
+          <ErrorNotice error={error} onRetry={loadMore} />
+        ) : null
       }
       ItemSeparatorComponent={Gap}
     />

@@ -13,7 +13,13 @@ interface Props {
 }
 
 /** Drawn 38 high inside a full-sized target. */
-export default function Pill({ label, icon, selected = false, onPress, role = 'button' }: Props): ReactElement {
+export default function Pill({
+  label,
+  icon,
+  selected = false,
+  onPress,
+  role = 'button',
+}: Props): ReactElement {
   const { colors } = useTheme();
   const ink = selected ? colors.onPrimary : colors.text;
   return (
@@ -23,7 +29,14 @@ export default function Pill({ label, icon, selected = false, onPress, role = 'b
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View style={[styles.pill, selected ? { backgroundColor: colors.primary, borderColor: colors.primary } : { borderColor: colors.outline }]}>
+      <View
+        style={[
+          styles.pill,
+          selected
+            ? { backgroundColor: colors.primary, borderColor: colors.primary }
+            : { borderColor: colors.outline },
+        ]}
+      >
         {!!icon && <Icon name={icon} size={13} color={ink} />}
         <Text style={[styles.label, { color: ink }]}>{label}</Text>
       </View>
@@ -32,8 +45,24 @@ export default function Pill({ label, icon, selected = false, onPress, role = 'b
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.pill },
+  target: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   pressed: { opacity: 0.6 },
-  pill: { minHeight: 38, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: 16, paddingVertical: 4, borderWidth: 1, borderRadius: radius.pill },
+  pill: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
   label: { flexShrink: 1 },
 });

@@ -9,11 +9,29 @@ interface Props {
   children: ReactNode;
 }
 
-export default function PillRow({ role, label, wrap, children }: Props): ReactElement {
-  const row = <View role={role} aria-label={label} style={[styles.row, wrap && styles.wrap]}>{children}</View>;
+export default function PillRow({
+  role,
+  label,
+  wrap,
+  children,
+}: Props): ReactElement {
+  const row = (
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.row, wrap && styles.wrap]}
+    >
+      {children}
+    </View>
+  );
   if (wrap) return row;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {row}
     </ScrollView>
   );

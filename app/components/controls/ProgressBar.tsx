@@ -9,12 +9,29 @@ interface Props {
   color?: string;
 }
 
-export default function ProgressBar({ value, label, color }: Props): ReactElement {
+export default function ProgressBar({
+  value,
+  label,
+  color,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.bar, { backgroundColor: colors.pressed }]}>
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: color ?? colors.accent }]} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.pressed }]}
+    >
+      <View
+        style={[
+          styles.bar,
+          { width: `${percent}%`, backgroundColor: color ?? colors.accent },
+        ]}
+      />
     </View>
   );
 }

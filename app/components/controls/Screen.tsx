@@ -1,6 +1,20 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import { useRefreshControl } from './useRefreshControl';
@@ -17,7 +31,15 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
 }
 
-export default function Screen({ children, footer, onRefresh, scroll = true, padded = true, contentStyle, scrollRef }: Props): ReactElement {
+export default function Screen({
+  children,
+  footer,
+  onRefresh,
+  scroll = true,
+  padded = true,
+  contentStyle,
+  scrollRef,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { left, right, bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -31,17 +53,39 @@ export default function Screen({ children, footer, onRefresh, scroll = true, pad
       ref={frame}
       // The keyboard's position is given in the window, so the header's height has to be known.
       onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
-      style={[styles.fill, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right, paddingBottom: aboveTabBar ? 0 : bottom }]}
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.page,
+          paddingLeft: left,
+          paddingRight: right,
+          paddingBottom: aboveTabBar ? 0 : bottom,
+        },
+      ]}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        style={styles.fill}
+      >
         {scroll ? (
-          <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={[styles.grow, content]}>
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.grow, content]}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.fill, content]}>{children}</View>
         )}
-        {!!footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
+        {!!footer && (
+          <View style={[styles.footer, { borderColor: colors.hairline }]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -50,6 +94,10 @@ export default function Screen({ children, footer, onRefresh, scroll = true, pad
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  padded: { padding: space.gutter, paddingBottom: space.block, gap: space.block },
+  padded: {
+    padding: space.gutter,
+    paddingBottom: space.block,
+    gap: space.block,
+  },
   footer: { padding: space.gutter, gap: space.inner, borderTopWidth: 1 },
 });

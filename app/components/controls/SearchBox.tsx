@@ -13,7 +13,12 @@ interface Props extends InputBoxProps {
   busy?: boolean;
 }
 
-export default function SearchBox({ label, busy, trailing, ...props }: Props): ReactElement {
+export default function SearchBox({
+  label,
+  busy,
+  trailing,
+  ...props
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -30,7 +35,14 @@ export default function SearchBox({ label, busy, trailing, ...props }: Props): R
           trailing={
             <>
               {busy && <Spinner color={colors.muted} />}
-              {props.value !== '' && <IconButton icon="xmark" tone="muted" label={t('clear')} onPress={() => props.onChangeText('')} />}
+              {props.value !== '' && (
+                <IconButton
+                  icon="xmark"
+                  tone="muted"
+                  label={t('clear')}
+                  onPress={() => props.onChangeText('')}
+                />
+              )}
             </>
           }
         />

@@ -10,8 +10,19 @@ interface Props {
 }
 
 /** Goes above data that is still shown although its refresh failed. */
-export default function StaleNotice({ error, onRetry }: Props): ReactElement | null {
+export default function StaleNotice({
+  error,
+  onRetry,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
-  if (!isUnreachable(error)) return <ErrorNotice error={error} onRetry={onRetry} />;
-  return <Notice tone="warning" icon="wifi" message={t('failure.showingSaved')} action={{ label: t('retry'), onPress: onRetry }} />;
+  if (!isUnreachable(error))
+    return <ErrorNotice error={error} onRetry={onRetry} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="wifi"
+      message={t('failure.showingSaved')}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
 }

@@ -20,7 +20,18 @@ interface Props {
   onPress?: () => void;
 }
 
-export default function StatRow({ caption, value, detail, tone = 'accent', color, icon, leadingIcon, trailing, control, onPress }: Props): ReactElement {
+export default function StatRow({
+  caption,
+  value,
+  detail,
+  tone = 'accent',
+  color,
+  icon,
+  leadingIcon,
+  trailing,
+  control,
+  onPress,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const tint = color ?? colors[tone];
   return (
@@ -29,9 +40,17 @@ export default function StatRow({ caption, value, detail, tone = 'accent', color
         <View style={[styles.tick, { backgroundColor: tint }]} />
         {!!leadingIcon && <Icon name={leadingIcon} size={18} color={tint} />}
         <View style={styles.words}>
-          {!!caption && <Text variant="caption" tone="muted">{caption}</Text>}
+          {!!caption && (
+            <Text variant="caption" tone="muted">
+              {caption}
+            </Text>
+          )}
           <Text>{value}</Text>
-          {!!detail && <Text variant="caption" tone="muted">{detail}</Text>}
+          {!!detail && (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          )}
         </View>
         {!!trailing && <View>{trailing}</View>}
         {!!icon && <Icon name={icon} size={18} color={tint} />}
@@ -43,7 +62,16 @@ export default function StatRow({ caption, value, detail, tone = 'accent', color
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.row },
-  main: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: space.gutter, paddingVertical: 10, borderRadius: radius.row },
+  main: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 10,
+    borderRadius: radius.row,
+  },
   tick: { width: 2, height: 20, borderRadius: 1 },
   words: { flex: 1 },
   control: { paddingRight: 6 },

@@ -10,17 +10,32 @@ interface Props {
   icon?: string;
 }
 
-export default function StatusPill({ label, tone = 'muted', icon }: Props): ReactElement {
+export default function StatusPill({
+  label,
+  tone = 'muted',
+  icon,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.pill, { borderColor: colors[tone] }]}>
       {!!icon && <Icon name={icon} size={11} tone={tone} />}
-      <Text variant="caption" tone={tone} style={styles.label}>{label}</Text>
+      <Text variant="caption" tone={tone} style={styles.label}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 10, paddingVertical: 2, borderWidth: 1, borderRadius: radius.pill },
+  pill: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
   label: { fontFamily: fonts.medium, flexShrink: 1 },
 });

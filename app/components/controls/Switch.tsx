@@ -11,11 +11,23 @@ interface Props {
   disabled?: boolean;
 }
 
-export default function Switch({ label, value, onChange, disabled }: Props): ReactElement {
+export default function Switch({
+  label,
+  value,
+  onChange,
+  disabled,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const color = value ? colors.accent : colors.outline;
   return (
-    <Touchable role="switch" aria-label={label} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={[styles.target, disabled && styles.disabled]}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.target, disabled && styles.disabled]}
+    >
       <View style={[styles.track, value && styles.on, { borderColor: color }]}>
         <View style={[styles.thumb, { backgroundColor: color }]} />
       </View>
@@ -24,7 +36,13 @@ export default function Switch({ label, value, onChange, disabled }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  target: { width: 56, height: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  target: {
+    width: 56,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   disabled: { opacity: 0.45 },
   track: { width: 44, padding: 3, borderWidth: 1, borderRadius: radius.pill },
   on: { alignItems: 'flex-end' },

@@ -8,9 +8,25 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-export default function Text({ variant = 'body', tone = 'text', center, style, ...props }: Props): ReactElement {
+export default function Text({
+  variant = 'body',
+  tone = 'text',
+  center,
+  style,
+  ...props
+}: Props): ReactElement {
   const { colors } = useTheme();
-  return <NativeText {...props} style={[styles[variant], { color: colors[tone] }, center && styles.center, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles[variant],
+        { color: colors[tone] },
+        center && styles.center,
+        style,
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -12,7 +12,13 @@ export interface TextFieldProps extends Omit<InputBoxProps, 'invalid'> {
   secret?: boolean;
 }
 
-export default function TextField({ label, error, hint, secret, ...props }: TextFieldProps): ReactElement {
+export default function TextField({
+  label,
+  error,
+  hint,
+  secret,
+  ...props
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const secrecy: InputBoxProps = {
@@ -20,13 +26,23 @@ export default function TextField({ label, error, hint, secret, ...props }: Text
     autoCapitalize: 'none',
     autoCorrect: false,
     trailing: (
-      <IconButton icon={revealed ? 'eye-slash' : 'eye'} label={t(revealed ? 'conceal' : 'reveal')} tone="muted" onPress={() => setRevealed(!revealed)} />
+      <IconButton
+        icon={revealed ? 'eye-slash' : 'eye'}
+        label={t(revealed ? 'conceal' : 'reveal')}
+        tone="muted"
+        onPress={() => setRevealed(!revealed)}
+      />
     ),
   };
 
   return (
     <Field label={label} error={error} hint={hint}>
-      <InputBox aria-label={label} invalid={!!error} {...(secret && secrecy)} {...props} />
+      <InputBox
+        aria-label={label}
+        invalid={!!error}
+        {...(secret && secrecy)}
+        {...props}
+      />
     </Field>
   );
 }

@@ -17,18 +17,37 @@ export default function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS);
+    const timer = setTimeout(
+      () => useToast.setState({ message: null }),
+      SHOWN_MS,
+    );
     return () => clearTimeout(timer);
   }, [id, message]);
 
   if (!message) return null;
   return (
-    <View role="status" style={[styles.toast, { backgroundColor: colors.text, bottom: bottom + ABOVE_TAB_BAR }]}>
-      <Text center style={{ color: colors.page }}>{message}</Text>
+    <View
+      role="status"
+      style={[
+        styles.toast,
+        { backgroundColor: colors.text, bottom: bottom + ABOVE_TAB_BAR },
+      ]}
+    >
+      <Text center style={{ color: colors.page }}>
+        {message}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', alignSelf: 'center', maxWidth: '92%', paddingHorizontal: space.block, paddingVertical: space.gutter, borderRadius: radius.block, pointerEvents: 'none' },
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '92%',
+    paddingHorizontal: space.block,
+    paddingVertical: space.gutter,
+    borderRadius: radius.block,
+    pointerEvents: 'none',
+  },
 });

@@ -11,7 +11,13 @@ interface Question {
   danger?: boolean;
 }
 
-export function confirm({ title, message, confirmLabel, cancelLabel = i18n.t('cancel'), danger }: Question): Promise<boolean> {
+export function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = i18n.t('cancel'),
+  danger,
+}: Question): Promise<boolean> {
   return ask(answer => (
     <Dialog
       visible
@@ -19,10 +25,16 @@ export function confirm({ title, message, confirmLabel, cancelLabel = i18n.t('ca
       onDismiss={() => answer(false)}
       actions={[
         { label: cancelLabel, onPress: () => answer(false) },
-        { label: confirmLabel, variant: danger ? 'danger' : 'primary', onPress: () => answer(true) },
+        {
+          label: confirmLabel,
+          variant: danger ? 'danger' : 'primary',
+          onPress: () => answer(true),
+        },
       ]}
     >
-      <Text center tone="muted">{message}</Text>
+      <Text center tone="muted">
+        {message}
+      </Text>
     </Dialog>
   ));
 }

@@ -44,3 +44,4 @@ export { ask } from './prompts';
 export { showFieldErrors } from './showFieldErrors';
 export { toast } from './toast';
 export { useLeaveGuard } from './useLeaveGuard';
+export { useSubmit, type Submission } from './useSubmit';

@@ -8,19 +8,29 @@ interface Prompt {
   dismiss: () => void;
 }
 
-export const usePrompts = create<{ waiting: Prompt[] }>(() => ({ waiting: [] }));
+export const usePrompts = create<{ waiting: Prompt[] }>(() => ({
+  waiting: [],
+}));
 
 let lastId = 0;
 
 /** Shows a dialog above the app, after any that is already open, and gives its yes or no. */
-export function ask(render: (answer: (yes: boolean) => void) => ReactElement): Promise<boolean> {
+export function ask(
+  render: (answer: (yes: boolean) => void) => ReactElement,
+): Promise<boolean> {
   return new Promise(resolve => {
     const id = ++lastId;
     const answer = (yes: boolean): void => {
-      usePrompts.setState(({ waiting }) => ({ waiting: waiting.filter(prompt => prompt.id !== id) }));
+      usePrompts.setState(({ waiting }) => ({
+        waiting: waiting.filter(prompt => prompt.id !== id),
+      }));
       resolve(yes);
     };
-    const prompt = { id, element: render(answer), dismiss: () => answer(false) };
+    const prompt = {
+      id,
+      element: render(answer),
+      dismiss: () => answer(false),
+    };
     usePrompts.setState(({ waiting }) => ({ waiting: [...waiting, prompt] }));
   });
 }

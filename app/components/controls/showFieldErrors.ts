@@ -8,9 +8,15 @@ export function showFieldErrors<Values extends FieldValues>(
 ): boolean {
   if (!(error instanceof ApiError)) return false;
   const values = form.getValues();
-  const placed = Object.entries(error.fields).filter(([path]) => (path.split('.')[0] ?? '') in values);
+  const placed = Object.entries(error.fields).filter(
+    ([path]) => (path.split('.')[0] ?? '') in values,
+  );
   placed.forEach(([path, message], index) =>
-    form.setError(path as FieldPath<Values>, { type: 'server', message }, { shouldFocus: index === 0 }),
+    form.setError(
+      path as FieldPath<Values>,
+      { type: 'server', message },
+      { shouldFocus: index === 0 },
+    ),
   );
   return placed.length > 0;
 }

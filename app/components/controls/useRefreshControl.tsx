@@ -3,7 +3,9 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../../theme';
 
 /** Spins only for a pull, never for a refresh in the background. */
-export function useRefreshControl(refresh: (() => unknown) | undefined): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  refresh: (() => unknown) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [refreshing, setRefreshing] = useState(false);
   if (!refresh) return undefined;
@@ -15,5 +17,13 @@ export function useRefreshControl(refresh: (() => unknown) | undefined): ReactEl
     setRefreshing(false);
   }
 
-  return <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={colors.accent} colors={[colors.accent]} progressBackgroundColor={colors.card} />;
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={pull}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+    />
+  );
 }

@@ -17,4 +17,23 @@ import search from './search.json';
 import stats from './stats.json';
 import team from './team.json';
 
-export const en = { account, alerts, auth, billing, business, common, device, editor, jobs, navigation, news, places, properties, report, requests, search, stats, team };
+export const en = {
+  account,
+  alerts,
+  auth,
+  billing,
+  business,
+  common,
+  device,
+  editor,
+  jobs,
+  navigation,
+  news,
+  places,
+  properties,
+  report,
+  requests,
+  search,
+  stats,
+  team,
+};

@@ -1,0 +1,3 @@
+export default function AlertDriver(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PermissionBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LockedDrafts(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SyncDriver(): null {
+  return null;
+}

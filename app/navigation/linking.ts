@@ -1,0 +1,33 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { StackParams } from '../types/navigation';
+import { ROUTES } from './routes';
+
+const TAB_PATHS = {
+  HomeTab: '',
+  JobsTab: 'jobs',
+  MapTab: 'map',
+  SearchTab: 'search',
+  NewsTab: 'news',
+  AccountTab: 'account',
+};
+const parse = { lat: Number, lng: Number, radiusKm: Number };
+
+/** Gives each screen an address in a browser, so that Back and reload work. */
+export function linkingFor(
+  names: (keyof StackParams)[],
+): LinkingOptions<StackParams> {
+  const screens = Object.fromEntries(
+    names.map(name => [
+      name,
+      name === 'Tabs'
+        ? { screens: TAB_PATHS }
+        : { path: ROUTES[name].path, parse },
+    ]),
+  );
+  return {
+    enabled: Platform.OS === 'web',
+    prefixes: [],
+    config: { initialRouteName: names[0], screens },
+  };
+}

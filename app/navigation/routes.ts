@@ -1,0 +1,95 @@
+import type { ComponentType } from 'react';
+import OnboardingScreen from '../screens/auth/OnboardingScreen';
+import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
+import ServerAddressScreen from '../screens/auth/ServerAddressScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import SignUpScreen from '../screens/auth/SignUpScreen';
+import BusinessProfileScreen from '../screens/main/account/BusinessProfileScreen';
+import ChangePasswordScreen from '../screens/main/account/ChangePasswordScreen';
+import CloseBusinessScreen from '../screens/main/account/CloseBusinessScreen';
+import DeleteAccountScreen from '../screens/main/account/DeleteAccountScreen';
+import NotificationSettingsScreen from '../screens/main/account/NotificationSettingsScreen';
+import ProfileScreen from '../screens/main/account/ProfileScreen';
+import SubscriptionScreen from '../screens/main/account/SubscriptionScreen';
+import TransferBusinessScreen from '../screens/main/account/TransferBusinessScreen';
+import ArticleEditorScreen from '../screens/main/editor/ArticleEditorScreen';
+import HiddenReportsScreen from '../screens/main/editor/HiddenReportsScreen';
+import AttachmentViewerScreen from '../screens/main/jobs/AttachmentViewerScreen';
+import JobDetailScreen from '../screens/main/jobs/JobDetailScreen';
+import ArticleScreen from '../screens/main/news/ArticleScreen';
+import NewsFeedScreen from '../screens/main/news/NewsFeedScreen';
+import AlertDetailScreen from '../screens/main/notifications/AlertDetailScreen';
+import NotificationsScreen from '../screens/main/notifications/NotificationsScreen';
+import PropertyEditorScreen from '../screens/main/properties/PropertyEditorScreen';
+import PropertyListScreen from '../screens/main/properties/PropertyListScreen';
+import ReportFormScreen from '../screens/main/report/ReportFormScreen';
+import RequestDetailScreen from '../screens/main/requests/RequestDetailScreen';
+import RequestFormScreen from '../screens/main/requests/RequestFormScreen';
+import RequestListScreen from '../screens/main/requests/RequestListScreen';
+import StatsScreen from '../screens/main/stats/StatsScreen';
+import RedeemInviteScreen from '../screens/main/team/RedeemInviteScreen';
+import TeamScreen from '../screens/main/team/TeamScreen';
+import CompanyScreen from '../screens/search/CompanyScreen';
+import PublicJobScreen from '../screens/search/PublicJobScreen';
+import SearchScreen from '../screens/search/SearchScreen';
+import type { ScreenProps, StackParams } from '../types/navigation';
+import {
+  editor,
+  member,
+  onboarding,
+  outsider,
+  owner,
+  settled,
+  signedIn,
+  signedOut,
+  type Audience,
+} from './audiences';
+import Tabs from './Tabs';
+
+type Routes = {
+  [Name in keyof StackParams]: {
+    screen: ComponentType<ScreenProps<Name>>;
+    /** Its address in the browser build. */
+    path: string;
+    for: Audience;
+  };
+};
+
+/** Every screen of the stack. The first that a person may see is where they start. */
+// prettier-ignore
+export const ROUTES: Routes = {
+  SignIn: { screen: SignInScreen, path: 'sign-in', for: signedOut },
+  SignUp: { screen: SignUpScreen, path: 'sign-up', for: signedOut },
+  PasswordReset: { screen: PasswordResetScreen, path: 'reset-password', for: signedOut },
+  ServerAddress: { screen: ServerAddressScreen, path: 'server', for: signedOut },
+  Onboarding: { screen: OnboardingScreen, path: 'set-up', for: onboarding },
+  Tabs: { screen: Tabs, path: '', for: settled },
+  ReportForm: { screen: ReportFormScreen, path: 'report/:jobId?', for: member },
+  JobDetail: { screen: JobDetailScreen, path: 'jobs/:jobId', for: member },
+  AttachmentViewer: { screen: AttachmentViewerScreen, path: 'jobs/:jobId/files/:attachmentId', for: member },
+  Stats: { screen: StatsScreen, path: 'stats', for: member },
+  Search: { screen: SearchScreen, path: 'account/search', for: settled },
+  PublicJob: { screen: PublicJobScreen, path: 'activity/:jobId', for: settled },
+  Company: { screen: CompanyScreen, path: 'companies/:businessId', for: settled },
+  RequestForm: { screen: RequestFormScreen, path: 'companies/:businessId/request', for: settled },
+  Requests: { screen: RequestListScreen, path: 'requests/:side', for: settled },
+  RequestDetail: { screen: RequestDetailScreen, path: 'request/:requestId', for: settled },
+  Notifications: { screen: NotificationsScreen, path: 'notifications', for: settled },
+  AlertDetail: { screen: AlertDetailScreen, path: 'notifications/:alertId', for: settled },
+  Properties: { screen: PropertyListScreen, path: 'properties', for: settled },
+  PropertyEditor: { screen: PropertyEditorScreen, path: 'property/:propertyId?', for: settled },
+  News: { screen: NewsFeedScreen, path: 'account/news', for: settled },
+  Article: { screen: ArticleScreen, path: 'news/:articleId', for: settled },
+  ArticleEditor: { screen: ArticleEditorScreen, path: 'editor/write', for: editor },
+  HiddenReports: { screen: HiddenReportsScreen, path: 'editor/hidden', for: editor },
+  Team: { screen: TeamScreen, path: 'team', for: owner },
+  Subscription: { screen: SubscriptionScreen, path: 'account/subscription', for: member },
+  BusinessProfile: { screen: BusinessProfileScreen, path: 'account/business', for: owner },
+  TransferBusiness: { screen: TransferBusinessScreen, path: 'account/transfer', for: owner },
+  CloseBusiness: { screen: CloseBusinessScreen, path: 'account/close', for: owner },
+  RedeemInvite: { screen: RedeemInviteScreen, path: 'join', for: outsider },
+  Profile: { screen: ProfileScreen, path: 'account/profile', for: settled },
+  ChangePassword: { screen: ChangePasswordScreen, path: 'account/password', for: settled },
+  NotificationSettings: { screen: NotificationSettingsScreen, path: 'account/notifications', for: settled },
+  DeleteAccount: { screen: DeleteAccountScreen, path: 'account/delete', for: signedIn },
+};

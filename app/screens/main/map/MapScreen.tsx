@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { LoadingState } from '../../../components/controls';
+
+export default function MapScreen(): ReactElement {
+  return <LoadingState />;
+}
