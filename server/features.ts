@@ -1,3 +1,4 @@
+import { authRoutes } from './accounts/authRoutes';
 import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { attachmentRoutes } from './attachments/routes';
@@ -14,11 +15,14 @@ import { propertyRoutes } from './properties/routes';
 import { publicRoutes } from './public/routes';
 import { requestRoutes } from './requests/routes';
 import { statsRoutes } from './stats/routes';
+import { teamRoutes } from './team/routes';
 import { tileRoutes } from './tiles/routes';
 
 export const FEATURES: Routes[] = [
+  authRoutes,
   accountRoutes,
   businessRoutes,
+  teamRoutes,
   catalogueRoutes,
   jobRoutes,
   attachmentRoutes,

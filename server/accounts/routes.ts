@@ -1,55 +1,118 @@
-import { me, signInInput, signUpInput, signedIn } from '@pestwatch/contract';
+import {
+  me,
+  passwordChangeInput,
+  passwordConfirmation,
+  profileChange,
+  pushTokenInput,
+  user,
+} from '@pestwatch/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 import { transact } from '../db/transaction';
-import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
-import { hashPassword, passwordMatches } from './passwords';
-import { openSession } from './sessions';
-import { createUser, findUserByEmail, readMe, readUser } from './users';
+import { noContent } from '../http/schemas';
+import { removeExpired } from './expiry';
+import { replacePassword } from './passwordReset';
+import { hashPassword } from './passwords';
+import { deleteAccount, editProfile } from './profile';
+import { confirmPassword } from './signIn';
+import { readMe } from './users';
 
-export const accountRoutes: Routes = (app, { db, clock }) => {
-  app.post(
-    '/auth/sign-up',
+export const accountRoutes: Routes = (app, services) => {
+  const { db, clock, log } = services;
+
+  const expiry = setInterval(
+    () =>
+      removeExpired(services).catch((err: unknown) =>
+        log.warn({ err }, 'Expired sessions were not removed'),
+      ),
+    millisecondsInHour,
+  ).unref();
+  app.addHook('onClose', async () => clearInterval(expiry));
+
+  app.get(
+    '/me',
     {
-      config: { access: 'anyone' },
-      schema: { body: signUpInput, response: { 200: signedIn } },
+      schema: {
+        summary: 'The account, its business and its membership',
+        response: { 200: me },
+      },
     },
-    async ({ body }) => {
-      const passwordHash = await hashPassword(body.password);
-      return transact(db, async tx => {
-        const { id } = await createUser(
-          tx,
-          {
-            name: body.name,
-            email: body.email,
-            role: body.role ?? 'resident',
-            passwordHash,
-          },
-          clock(),
-        );
-        return {
-          token: await openSession(tx, id, clock()),
-          user: await readUser(tx, id),
-        };
-      });
+    ({ caller }) => readMe(db, caller.userId, clock()),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Edit the profile',
+        body: profileChange,
+        response: { 200: user },
+      },
+    },
+    ({ caller, body }) => editProfile(db, caller.userId, body),
+  );
+
+  app.post(
+    '/me/password',
+    {
+      schema: {
+        summary: 'Change the password, and end the other sessions',
+        body: passwordChangeInput,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      const { caller, body } = request;
+      await confirmPassword(
+        services,
+        request,
+        body.currentPassword,
+        'currentPassword',
+      );
+      const passwordHash = await hashPassword(body.newPassword);
+      await transact(db, tx =>
+        replacePassword(tx, services, {
+          userId: caller.userId,
+          passwordHash,
+          except: caller.sessionId,
+        }),
+      );
+      return reply.code(204).send();
     },
   );
-  app.post(
-    '/auth/sign-in',
+
+  app.put(
+    '/me/push-token',
     {
-      config: { access: 'anyone' },
-      schema: { body: signInInput, response: { 200: signedIn } },
+      schema: {
+        summary: "Keep this device's push token until it signs out",
+        body: pushTokenInput,
+        response: { 204: noContent },
+      },
     },
-    async ({ body }) => {
-      const user = await findUserByEmail(db, body.email);
-      if (!(await passwordMatches(body.password, user?.passwordHash)) || !user)
-        throw new Refusal('wrong_credentials');
-      return {
-        token: await openSession(db, user.id, clock()),
-        user: await readUser(db, user.id),
-      };
+    async ({ caller, body }, reply) => {
+      await db
+        .updateTable('sessions')
+        .set({ pushToken: body.token })
+        .where('id', '=', caller.sessionId)
+        .execute();
+      return reply.code(204).send();
     },
   );
-  app.get('/me', { schema: { response: { 200: me } } }, ({ caller }) =>
-    readMe(db, caller.userId, clock()),
+
+  app.delete(
+    '/me',
+    {
+      schema: {
+        summary: 'Delete the account',
+        body: passwordConfirmation,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await confirmPassword(services, request, request.body.password);
+      await deleteAccount(services, request.caller.userId);
+      return reply.code(204).send();
+    },
   );
 };

@@ -46,6 +46,13 @@ export const findUserByEmail = (
     .where('email', '=', email)
     .executeTakeFirst();
 
+export const requireUser = (db: Db, userId: string): Promise<UserRow> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
+
 /** Makes changes to one account take turns. */
 export async function lockUser(tx: Tx, userId: string): Promise<UserRow> {
   const user = await tx
@@ -107,7 +114,6 @@ const currentMembership = compileOnce((db, args: { userId: string }) =>
       'memberships.status',
     ])
     .where('memberships.userId', '=', args.userId)
-    .where('businesses.closedAt', 'is', null)
     .orderBy('memberships.status')
     .orderBy('memberships.updatedAt', 'desc')
     .limit(1),

@@ -1,6 +1,8 @@
-import { business, businessInput } from '@pestwatch/contract';
+import { business, businessInput, transferInput } from '@pestwatch/contract';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/routes';
+import { noContent } from '../http/schemas';
+import { transferBusiness } from './handOver';
 import { createBusiness, editBusiness } from './profile';
 
 export const businessRoutes: Routes = (app, services) => {
@@ -27,5 +29,21 @@ export const businessRoutes: Routes = (app, services) => {
       },
     },
     request => editBusiness(services, memberOf(request), request.body),
+  );
+
+  app.post(
+    '/business/transfer',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Make an active inspector the owner',
+        body: transferInput,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await transferBusiness(services, memberOf(request), request.body.userId);
+      return reply.code(204).send();
+    },
   );
 };

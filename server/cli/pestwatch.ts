@@ -1,6 +1,8 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import type { Plan } from '@pestwatch/contract';
+import { Argument, program } from 'commander';
 import { version } from '../../package.json';
+import { codeOf } from '../db/faults';
 import { OperatorError } from '../operatorError';
 
 // Whatever a command writes may hold a client's address.
@@ -19,6 +21,26 @@ program
   .action(async () => (await import('./serve')).serve());
 
 program
+  .command('create-editor')
+  .description(
+    "make an editor's account, reading the password from a prompt or standard input",
+  )
+  .argument('<email>')
+  .option('--name <name>', "the editor's name", 'Editor')
+  .action(async (email: string, { name }: { name: string }) =>
+    (await import('./createEditor')).createEditor(email, name),
+  );
+
+program
+  .command('set-plan')
+  .description("set a business's plan, with no end date")
+  .argument('<owner-email>')
+  .addArgument(new Argument('<plan>').choices(['pro', 'free']))
+  .action(async (email: string, plan: Plan) =>
+    (await import('./setPlan')).setPlan(email, plan),
+  );
+
+program
   .command('import-addresses')
   .description('load an OpenAddresses CSV for street-level geocoding')
   .argument('<file>')
@@ -26,10 +48,25 @@ program
     (await import('./importAddresses')).importAddresses(file),
   );
 
+program
+  .command('backup')
+  .description(
+    'copy the embedded database and the files into a new folder, also while serving',
+  )
+  .argument('<dir>')
+  .action(async (folder: string) => (await import('./backup')).backup(folder));
+
+program
+  .command('restore')
+  .description('copy a backup into an empty DATA_DIR')
+  .argument('<dir>')
+  .action(async (folder: string) => (await import('./backup')).restore(folder));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
+  // The system's and the database's errors have a code, and say enough without a stack.
+  if (!(error instanceof OperatorError) && !codeOf(error)) throw error;
+  console.error((error as Error).message);
   process.exit(1);
 }

@@ -52,6 +52,8 @@ export function postgresDialect(connectionString: string): PostgresDialect {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     application_name: 'pestwatch',
+    // Compiling a plan to machine code takes longer than any of our queries.
+    options: '-c jit=off',
   });
   // The pool replaces a broken connection, and its query fails. Unheard, the event would end the process.
   const ignore = (): void => {};

@@ -1,8 +1,12 @@
+import { uuid } from '@pestwatch/contract';
 import type { Page } from '@pestwatch/contract';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 type SortKey = readonly (string | number | null)[];
+
+/** The key of a list that is ordered by an instant, then by id. */
+export const creationKey = z.tuple([z.iso.datetime(), uuid]);
 
 /** The sort key of the last row of the page before, checked like any other input. */
 export function readCursor<Key>(

@@ -45,3 +45,23 @@ export async function join(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** Deactivates one member or, without `userId`, the whole business. They become residents. */
+export async function deactivate(
+  tx: Tx,
+  members: { businessId: string; userId?: string },
+  now: Date,
+): Promise<void> {
+  const ended = await tx
+    .updateTable('memberships')
+    .set({ status: 'deactivated', updatedAt: now.toISOString() })
+    .where(eb => eb.and({ ...members, status: 'active' }))
+    .returning('userId')
+    .execute();
+  if (ended.length > 0)
+    await setRole(
+      tx,
+      ended.map(member => member.userId),
+      'resident',
+    );
+}

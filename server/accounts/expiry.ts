@@ -1,0 +1,30 @@
+import type { Services } from '../services';
+import { SESSION_IDLE_MS } from './sessions';
+
+/** Removes the sessions, reset codes and throttle counts that no longer count for anything. */
+export async function removeExpired({
+  db,
+  clock,
+  signals,
+}: Services): Promise<void> {
+  const now = clock();
+  const idleSince = new Date(now.getTime() - SESSION_IDLE_MS).toISOString();
+  await db
+    .deleteFrom('throttles')
+    .where('endsAt', '<=', now.toISOString())
+    .execute();
+  await db
+    .deleteFrom('passwordResets')
+    .where('expiresAt', '<=', now.toISOString())
+    .execute();
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', idleSince)
+    .returning('id')
+    .execute();
+  if (ended.length > 0)
+    signals.send(
+      'sessionsEnded',
+      ended.map(session => session.id),
+    );
+}

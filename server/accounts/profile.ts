@@ -1,0 +1,39 @@
+import type { ProfileChange, User } from '@pestwatch/contract';
+import type { Db } from '../db/database';
+import { transact } from '../db/transaction';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { activeMembership } from '../team/memberships';
+import { endSessions } from './sessions';
+import { lockUser, readUser } from './users';
+
+export async function editProfile(
+  db: Db,
+  userId: string,
+  change: ProfileChange,
+): Promise<User> {
+  if (Object.keys(change).length > 0) {
+    const notificationSettings =
+      change.notificationSettings &&
+      JSON.stringify(change.notificationSettings);
+    await db
+      .updateTable('users')
+      .set({ ...change, notificationSettings })
+      .where('id', '=', userId)
+      .execute();
+  }
+  return readUser(db, userId);
+}
+
+/** Foreign keys do the rest: what was the person's own goes, and their jobs and articles stay without a name. */
+export const deleteAccount = (
+  services: Services,
+  userId: string,
+): Promise<void> =>
+  transact(services.db, async tx => {
+    await lockUser(tx, userId);
+    if ((await activeMembership(tx, userId))?.role === 'owner')
+      throw new Refusal('owner_must_hand_over');
+    await endSessions(tx, services, { userId });
+    await tx.deleteFrom('users').where('id', '=', userId).execute();
+  });

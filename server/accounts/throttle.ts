@@ -1,0 +1,117 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { transact } from '../db/transaction';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { digest } from './secrets';
+
+export const THROTTLE_MINUTES = 15;
+
+/**
+ * Tries allowed in a window: from one network about one subject, from one network, and about one subject.
+ * The last is several times the first, so that one attacker cannot shut the real person out.
+ */
+export const THROTTLES = {
+  password: { pair: 10, network: 100, subject: 100 },
+  resetCode: { pair: 10, network: 100, subject: 100 },
+  inviteCode: { pair: 10, network: 100, subject: 100 },
+  resetMail: { pair: 3, network: 30, subject: 10 },
+  inviteMail: { pair: 50, network: 100, subject: 50 },
+  signUp: { pair: 10, network: 30, subject: 100 },
+} as const;
+
+export interface Try {
+  action: keyof typeof THROTTLES;
+  ip: string;
+  /** The email or business that it is about. */
+  subject: string;
+}
+
+/** One household or phone holds a whole IPv6 /64. */
+function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+// Hashed, so that the table names no person and no address.
+function countersOf({
+  action,
+  ip,
+  subject,
+}: Try): Record<'pair' | 'network' | 'subject', string> {
+  const network = networkOf(ip);
+  const key = (...parts: string[]): string =>
+    digest(JSON.stringify([action, ...parts]));
+  return {
+    network: key(network, ''),
+    subject: key('', subject),
+    pair: key(network, subject),
+  };
+}
+
+/** Counts a try in the database, which every process shares. A refused try is not counted. */
+export async function countTry(
+  { db, clock, settings }: Services,
+  attempt: Try,
+): Promise<void> {
+  if (!settings.rateLimits) return;
+  const now = clock();
+  const endsAt = addMinutes(now, THROTTLE_MINUTES).toISOString();
+  const counters = countersOf(attempt);
+  const over = sql`throttles."endsAt" <= ${now.toISOString()}`;
+
+  await transact(db, async tx => {
+    for (const scope of ['network', 'subject', 'pair'] as const) {
+      const counter = await tx
+        .insertInto('throttles')
+        .values({ key: counters[scope], tries: 1, endsAt })
+        .onConflict(conflict =>
+          conflict.column('key').doUpdateSet({
+            tries: sql`case when ${over} then 1 else throttles.tries + 1 end`,
+            endsAt: sql`case when ${over} then excluded."endsAt" else throttles."endsAt" end`,
+          }),
+        )
+        .returning(['tries', 'endsAt'])
+        .executeTakeFirstOrThrow();
+      if (counter.tries > THROTTLES[attempt.action][scope]) {
+        const retryAfterSeconds = Math.ceil(
+          (Date.parse(counter.endsAt) - now.getTime()) / 1000,
+        );
+        throw new Refusal('too_many_tries', { retryAfterSeconds });
+      }
+    }
+  });
+}
+
+/** Counts first and gives the try back when `guess` finds something, so that parallel guesses cannot outrun the count. */
+export async function limitGuesses<Found>(
+  services: Services,
+  attempt: Try,
+  guess: () => Promise<Found | undefined>,
+): Promise<Found | undefined> {
+  await countTry(services, attempt);
+  const found = await guess();
+  if (found !== undefined && services.settings.rateLimits) {
+    await transact(services.db, async tx => {
+      for (const key of Object.values(countersOf(attempt))) {
+        await tx
+          .updateTable('throttles')
+          .set({ tries: sql`tries - 1` })
+          .where('key', '=', key)
+          .execute();
+      }
+    });
+  }
+  return found;
+}
+
+/** Lets someone in again who has proved who they are another way. */
+export async function forgetTries(db: Db, attempt: Try): Promise<void> {
+  const { subject, pair } = countersOf(attempt);
+  await db
+    .deleteFrom('throttles')
+    .where('key', 'in', [subject, pair])
+    .execute();
+}

@@ -1,0 +1,37 @@
+import { setRole } from '../accounts/users';
+import { transact } from '../db/transaction';
+import type { Member } from '../http/access';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { lockTeamMember } from '../team/members';
+import { lockAsOwner } from './lock';
+
+/** The two swap roles, so the number of seats in use stays as it is. */
+export function transferBusiness(
+  { db, clock }: Services,
+  owner: Member,
+  userId: string,
+): Promise<void> {
+  const now = clock();
+  const { businessId } = owner;
+  return transact(db, async tx => {
+    await lockAsOwner(tx, owner, now);
+    const heir = await lockTeamMember(tx, businessId, userId);
+    if (heir?.role !== 'inspector' || heir.status !== 'active') {
+      throw new Refusal('invalid', {
+        fields: { userId: 'Choose an active inspector of this business.' },
+      });
+    }
+    for (const [id, role] of [
+      [userId, 'owner'],
+      [owner.userId, 'inspector'],
+    ] as const) {
+      await tx
+        .updateTable('memberships')
+        .set({ role, updatedAt: now.toISOString() })
+        .where(eb => eb.and({ businessId, userId: id }))
+        .execute();
+      await setRole(tx, [id], role);
+    }
+  });
+}

@@ -1,0 +1,59 @@
+import { copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+import pLimit from 'p-limit';
+import { codeOf } from '../db/faults';
+
+const PARALLEL_COPIES = 8;
+
+function ignoreMissing(error: unknown): undefined {
+  if (codeOf(error) !== 'ENOENT') throw error;
+}
+
+export async function flush(path: string): Promise<void> {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function listFiles(folder: string): Promise<string[]> {
+  const entries = await readdir(folder, {
+    recursive: true,
+    withFileTypes: true,
+  }).catch(ignoreMissing);
+  return (entries ?? [])
+    .filter(entry => entry.isFile())
+    .map(entry => relative(folder, join(entry.parentPath, entry.name)));
+}
+
+/** A copy of a folder whose files come and go but never change, so that each `update` copies only what is new. */
+export function mirror(
+  source: string,
+  target: string,
+): { update: () => Promise<number> } {
+  const copied = new Set<string>();
+  const inTurn = pLimit(PARALLEL_COPIES);
+
+  async function copy(name: string): Promise<void> {
+    const path = join(target, name);
+    await mkdir(dirname(path), { recursive: true });
+    await copyFile(join(source, name), path);
+    await flush(path);
+    copied.add(name);
+  }
+
+  return {
+    /** Gives the number of files now in the copy. */
+    async update() {
+      const present = new Set(await listFiles(source));
+      for (const name of copied) {
+        if (present.has(name)) continue;
+        await rm(join(target, name));
+        copied.delete(name);
+      }
+      const added = [...present].filter(name => !copied.has(name));
+      await Promise.all(
+        added.map(name => inTurn(copy, name).catch(ignoreMissing)),
+      );
+      return copied.size;
+    },
+  };
+}

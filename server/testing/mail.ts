@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+
+/** The invite or reset code in a mail's text. */
+export const codeIn = (mail = ''): string =>
+  /code: (\w+)/.exec(mail)?.[1] ?? '';
+
+/** A real SMTP server that the running test can stop, and start again on the same port. */
+export async function mailServer() {
+  const received: { recipients: string[]; message: string }[] = [];
+  let smtp: SMTPServer;
+  let port = 0;
+
+  async function start(): Promise<void> {
+    smtp = new SMTPServer({
+      authOptional: true,
+      hideSTARTTLS: true,
+      disableReverseLookup: true,
+      closeTimeout: 100,
+      async onData(stream, { envelope }, done) {
+        received.push({
+          recipients: envelope.rcptTo.map(to => to.address),
+          message: await text(stream),
+        });
+        done();
+      },
+    });
+    const listener = smtp.listen(port, '127.0.0.1');
+    await once(listener, 'listening');
+    port = (listener.address() as AddressInfo).port;
+  }
+  const stop = () => new Promise<void>(resolve => smtp.close(resolve));
+
+  await start();
+  onTestFinished(stop);
+  return { url: `smtp://127.0.0.1:${port}`, received, start, stop };
+}
