@@ -54,7 +54,7 @@ export function bundledTiles(): TileSource {
     info: {
       version: 'bundled-1',
       maxZoom: 12,
-      attribution: '© OpenStreetMap contributors, GeoNames',
+      attribution: '© OpenStreetMap, GeoNames',
       streets: null,
     },
     tile: address =>

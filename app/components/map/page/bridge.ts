@@ -1,0 +1,26 @@
+import type { FromPage, Told, ToPage } from '../messages';
+
+declare const ReactNativeWebView: { postMessage(data: string): void };
+
+export function tell(message: FromPage): void {
+  ReactNativeWebView.postMessage(JSON.stringify(message));
+}
+
+const handlers: { [Kind in ToPage['kind']]?: (message: never) => void } = {};
+
+export function whenTold<Kind extends ToPage['kind']>(
+  kind: Kind,
+  handle: (message: Told<Kind>) => void,
+): void {
+  handlers[kind] = handle;
+}
+
+// Android's web view sends to the document and does not bubble, so only capturing hears it.
+window.addEventListener(
+  'message',
+  ({ data }: MessageEvent<string>) => {
+    const message: ToPage = JSON.parse(data);
+    handlers[message.kind]?.(message as never);
+  },
+  true,
+);

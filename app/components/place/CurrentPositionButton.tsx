@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Button, Notice } from '../controls';
+import { usePositionRequest, type OnPosition } from './usePositionRequest';
+
+interface Props {
+  onPosition: OnPosition;
+}
+
+export default function CurrentPositionButton({
+  onPosition,
+}: Props): ReactElement {
+  const { t } = useTranslation('places');
+  const { request, busy, problem } = usePositionRequest(onPosition);
+  return (
+    <View style={styles.stack}>
+      <Button
+        compact
+        variant="outline"
+        icon="location-crosshairs"
+        label={t('position.use')}
+        busy={busy}
+        onPress={request}
+      />
+      {problem && <Notice tone="warning" message={problem} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.inner } });

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme } from '../../theme';
+import { Avatar, Text, Touchable } from '../controls';
+
+interface Props {
+  icon: string;
+  title: string;
+  detail: string;
+  onPress: () => void;
+}
+
+export default function SuggestionRow({
+  icon,
+  title,
+  detail,
+  onPress,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.row, { backgroundColor: colors.card }]}
+    >
+      <Avatar icon={icon} size={36} />
+      <View style={styles.words}>
+        <Text>{title}</Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 10,
+    paddingVertical: space.inner,
+    borderRadius: radius.row,
+  },
+  words: { flex: 1 },
+});

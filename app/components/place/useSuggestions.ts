@@ -1,0 +1,56 @@
+import {
+  formatCoordinates,
+  parseCoordinates,
+  type Place,
+} from '@pestwatch/contract';
+import { useEffect, useState } from 'react';
+import { usePlaces } from '../../api/places';
+import { useNearby } from './useNearby';
+
+const PAUSE_MS = 200;
+const MIN_LETTERS = 2;
+
+export interface Suggestions {
+  places: Place[];
+  /** The one place is the pair of coordinates that was typed. It needs no connection. */
+  areCoordinates: boolean;
+  /** The places are those of earlier text. */
+  busy: boolean;
+  noMatch: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+function useAfterPause(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text && settled;
+}
+
+export function useSuggestions(typed: string): Suggestions {
+  const point = parseCoordinates(typed);
+  const text = point || typed.trim().length < MIN_LETTERS ? '' : typed.trim();
+  const asked = useAfterPause(text);
+  const { data, error, isFetching, refetch } = usePlaces(asked, useNearby());
+  const busy = asked !== text || isFetching;
+  const coordinates: Place | null = point && {
+    ...point,
+    label: formatCoordinates(point),
+    address: '',
+    suburb: '',
+    precision: 'address',
+  };
+
+  return {
+    places: coordinates ? [coordinates] : (data ?? []),
+    areCoordinates: coordinates !== null,
+    busy,
+    // A house number alone is the start of an address, not a failure.
+    noMatch: !busy && data?.length === 0 && /[^\d\s/-]/.test(text),
+    error,
+    retry: () => void refetch(),
+  };
+}
