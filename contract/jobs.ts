@@ -133,3 +133,6 @@ export const jobListQuery = pageQuery.extend({
   to: plainDate.optional(),
 });
 export type JobListQuery = z.infer<typeof jobListQuery>;
+
+export const jobInspector = z.object({ id: z.string(), name: z.string() });
+export type JobInspector = z.infer<typeof jobInspector>;

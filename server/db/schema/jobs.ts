@@ -1,1 +1,82 @@
-export type JobTables = Record<never, never>;
+import type { JobFields, JobStatus, Severity } from '@pestwatch/contract';
+import type { Selectable } from 'kysely';
+import type { Json } from '../columns';
+
+export interface JobTable {
+  id: string;
+  businessId: string;
+  inspectorId: string | null;
+  type: string | null;
+  species: string | null;
+  severity: Severity | null;
+  jobDate: string | null;
+  address: string;
+  suburb: string | null;
+  lat: number | null;
+  lng: number | null;
+  notes: string;
+  details: Json<JobFields['details']>;
+  /** A deleted draft stays as an empty row, so that its id cannot be saved again. */
+  status: JobStatus | 'deleted';
+  hiddenReason: string | null;
+  hiddenAt: string | null;
+  version: number;
+  attachmentCount: number;
+  publishedAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+  /** Where the job sits in the list: its date, or while it has none, the day it was started. */
+  listDate: string;
+  /** The grid cell, and two more keys of it for other indexes (map/cells.ts). All are null for a draft. */
+  cell: number | null;
+  eraCell: number | null;
+  mapKey: number | null;
+}
+export type JobRow = Selectable<JobTable>;
+
+export interface AttachmentTable {
+  jobId: string;
+  id: string;
+  /** Null once the file is removed. The row stays, so that a late upload cannot bring it back. */
+  fileKey: string | null;
+  position: number;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+/** How many jobs of a type lie in a square of the map. */
+export interface AreaCountTable {
+  /** `public` counts published jobs; a business's id counts all of its own but drafts. */
+  scope: string;
+  level: number;
+  area: number;
+  type: string;
+  count: number;
+  /** Sums of the jobs' cells, which give their middle. */
+  rowSum: number;
+  columnSum: number;
+}
+
+/** How many of a business's published and archived jobs of a month have a value. */
+export interface JobTallyTable {
+  businessId: string;
+  facet: 'kind' | 'severity' | 'inspector' | 'suburb';
+  month: string;
+  value: string;
+  count: number;
+}
+
+export interface LooseFileTable {
+  key: string;
+  listedAt: string;
+  doomed: boolean;
+}
+
+export interface JobTables {
+  jobs: JobTable;
+  attachments: AttachmentTable;
+  areaCounts: AreaCountTable;
+  jobTallies: JobTallyTable;
+  looseFiles: LooseFileTable;
+}

@@ -1,0 +1,28 @@
+import type { Tx } from '../db/database';
+import type { JobRow } from '../db/schema/jobs';
+import { moveAreaCounts } from '../map/areaCounts';
+import { moveTallies } from '../stats/tallies';
+import { toColumns, withKeys } from './jobColumns';
+
+/**
+ * The one way to change a stored job, so that the map's counts and the stats always follow. The job must be locked.
+ * Every publisher in a region shares some of those counts, so make this the transaction's last step.
+ */
+export async function changeJob(
+  tx: Tx,
+  before: JobRow,
+  changes: Partial<JobRow>,
+  now: Date,
+): Promise<JobRow> {
+  const after = withKeys({
+    ...before,
+    ...changes,
+    version: before.version + 1,
+    updatedAt: now.toISOString(),
+  });
+  const { id, businessId, inspectorId, ...columns } = toColumns(after);
+  await tx.updateTable('jobs').set(columns).where('id', '=', id).execute();
+  await moveTallies(tx, before, after);
+  await moveAreaCounts(tx, before, after);
+  return after;
+}

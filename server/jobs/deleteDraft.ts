@@ -1,0 +1,45 @@
+import { EMPTY_JOB } from '@pestwatch/contract';
+import { removeAttachmentsOf } from '../attachments/removeAttachments';
+import { transact } from '../db/transaction';
+import type { Member } from '../http/access';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { editable, lockJob } from './jobAccess';
+import { newDraft, toColumns } from './jobColumns';
+import { insertJob } from './saveJob';
+
+/** Leaves an empty row behind, also for an id never seen: its first save may still be on the way. */
+export function deleteDraft(
+  services: Services,
+  member: Member,
+  id: string,
+): Promise<void> {
+  const { businessId } = member;
+  const createdAt = services.clock().toISOString();
+  const tombstone = {
+    // With no day, it lies outside every range that the list reads.
+    ...newDraft(
+      { id, businessId, inspectorId: null, suburb: null, createdAt, today: '' },
+      EMPTY_JOB,
+    ),
+    status: 'deleted' as const,
+  };
+
+  return transact(services.db, async tx => {
+    if (await insertJob(tx, tombstone)) return;
+    const stored = await lockJob(tx, id);
+    if (stored?.businessId === businessId && stored.status === 'deleted')
+      return;
+    if (editable(stored, member).status !== 'draft') {
+      throw new Refusal('wrong_state', {
+        message: 'Only a draft can be deleted.',
+      });
+    }
+    await removeAttachmentsOf(tx, services, 'id', id);
+    await tx
+      .updateTable('jobs')
+      .set(toColumns(tombstone))
+      .where('id', '=', id)
+      .execute();
+  });
+}

@@ -1,0 +1,68 @@
+import type { JobFields } from '@pestwatch/contract';
+import type { Insertable } from 'kysely';
+import type { JobRow, JobTable } from '../db/schema/jobs';
+import {
+  eraCellOf,
+  eraOf,
+  keyOfPlace,
+  mapKeyOf,
+  placeOfPoint,
+} from '../map/cells';
+import { suburbOf } from '../places/suburbOf';
+
+export function suburbFor({ address, lat, lng }: JobFields): string | null {
+  return lat === null || lng === null ? null : suburbOf(address, { lat, lng });
+}
+
+/** The row with its index keys brought in line with its fields and status. */
+export function withKeys(job: JobRow): JobRow {
+  const { lat, lng, jobDate } = job;
+  const listDate = jobDate ?? job.listDate;
+  if (job.status === 'draft' || lat === null || lng === null)
+    return { ...job, listDate, cell: null, eraCell: null, mapKey: null };
+  const place = placeOfPoint({ lat, lng });
+  const cell = keyOfPlace(place);
+  const eraCell = eraCellOf(eraOf(Date.parse(listDate)), cell);
+  return { ...job, listDate, cell, eraCell, mapKey: mapKeyOf(place) };
+}
+
+interface Origin extends Pick<
+  JobRow,
+  'id' | 'businessId' | 'inspectorId' | 'suburb' | 'createdAt'
+> {
+  today: string;
+}
+
+export function newDraft(origin: Origin, fields: JobFields): JobRow {
+  return {
+    id: origin.id,
+    businessId: origin.businessId,
+    inspectorId: origin.inspectorId,
+    type: fields.type,
+    species: fields.species,
+    severity: fields.severity,
+    jobDate: fields.jobDate,
+    address: fields.address,
+    suburb: origin.suburb,
+    lat: fields.lat,
+    lng: fields.lng,
+    notes: fields.notes,
+    details: fields.details,
+    status: 'draft',
+    hiddenReason: null,
+    hiddenAt: null,
+    version: 1,
+    attachmentCount: 0,
+    publishedAt: null,
+    createdAt: origin.createdAt,
+    updatedAt: origin.createdAt,
+    listDate: fields.jobDate ?? origin.today,
+    cell: null,
+    eraCell: null,
+    mapKey: null,
+  };
+}
+
+export function toColumns(job: JobRow): Insertable<JobTable> {
+  return { ...job, details: JSON.stringify(job.details) };
+}

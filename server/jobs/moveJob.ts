@@ -1,0 +1,74 @@
+import { businessCanMove } from '@pestwatch/contract';
+import type { Job, JobStatus, Point } from '@pestwatch/contract';
+import { createInfestationAlerts } from '../alerts/createAlerts';
+import { lockBusiness } from '../business/lock';
+import { transact } from '../db/transaction';
+import type { Member } from '../http/access';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { requireAllowance } from './allowance';
+import { changeJob } from './changeJob';
+import { editable, lockJob } from './jobAccess';
+import type { LiveJob } from './jobAccess';
+import { requireStandard, staleVersion } from './jobChecks';
+import { viewJob } from './jobView';
+
+/** What meeting the public standard guarantees. */
+type Publishable = LiveJob & Point & { type: string };
+
+function requireMove({ status }: LiveJob, to: JobStatus): void {
+  if (businessCanMove(status, to)) return;
+  throw new Refusal('wrong_state', {
+    message:
+      status === 'hidden'
+        ? 'An editor has hidden this job, and only an editor can show it again.'
+        : 'This job is archived, which is final.',
+  });
+}
+
+export function publishJob(
+  services: Services,
+  member: Member,
+  id: string,
+  baseVersion: number | undefined,
+): Promise<Job> {
+  return transact(services.db, async tx => {
+    const now = services.clock();
+    const business = await lockBusiness(tx, member.businessId, now);
+    const job = editable(await lockJob(tx, id), member);
+    if (job.status === 'published') return viewJob(tx, job, member);
+
+    requireMove(job, 'published');
+    if (baseVersion !== undefined && baseVersion !== job.version)
+      throw await staleVersion(tx, job, member);
+    requireStandard(job, 'public', member, now);
+    await requireAllowance(tx, business, member, now);
+
+    await createInfestationAlerts(tx, services, job as Publishable);
+    const published = await changeJob(
+      tx,
+      job,
+      { status: 'published', publishedAt: now.toISOString() },
+      now,
+    );
+    return viewJob(tx, published, member);
+  });
+}
+
+/** Archives a published job, or files a draft privately. */
+export function archiveJob(
+  { db, clock }: Services,
+  member: Member,
+  id: string,
+): Promise<Job> {
+  return transact(db, async tx => {
+    const job = editable(await lockJob(tx, id), member);
+    if (job.status === 'archived') return viewJob(tx, job, member);
+
+    const now = clock();
+    requireMove(job, 'archived');
+    if (job.status === 'draft') requireStandard(job, 'private', member, now);
+    const archived = await changeJob(tx, job, { status: 'archived' }, now);
+    return viewJob(tx, archived, member);
+  });
+}

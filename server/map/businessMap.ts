@@ -1,0 +1,57 @@
+import type { MapArea, MapQuery, Point } from '@pestwatch/contract';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { mapKeyOf, placeOfKey } from './cells';
+import { levelFor } from './levels';
+import { inRange, packRanges, rangeTable } from './ranges';
+import type { KeyRange } from './ranges';
+import { readAreas, toMapArea } from './readAreas';
+import type { Area } from './readAreas';
+
+const FEW_JOBS = 100;
+/** Once areas are cells, zooming in no longer splits them. */
+const FEW_JOBS_UP_CLOSE = 500;
+
+function mapKeysOf({ area, level }: Area): KeyRange {
+  const first = mapKeyOf(placeOfKey(area)) * 4 ** level;
+  return [first, first + 4 ** level - 1];
+}
+
+async function readPins(
+  db: Db,
+  businessId: string,
+  areas: Area[],
+): Promise<MapArea[]> {
+  if (areas.length === 0) return [];
+  const types = new Set(areas.flatMap(area => Object.keys(area.byType)));
+  const { rows } = await sql<Point & { id: string; type: string }>`
+    select jobs.id, jobs.type, lat, lng
+    from ${rangeTable(packRanges(areas.map(mapKeysOf)))} cross join jobs
+    where "businessId" = ${businessId} and jobs.type in (${sql.join([...types])})
+      and "mapKey" is not null and ${inRange('jobs.mapKey')}`.execute(db);
+  return rows.map(({ id, type, lat, lng }) => ({
+    lat,
+    lng,
+    count: 1,
+    byType: { [type]: 1 },
+    extent: 'job',
+    jobId: id,
+  }));
+}
+
+/** Every job at its exact point while few are in view. Otherwise only a job alone in its area is, and the rest are counted. */
+export async function readBusinessMap(
+  db: Db,
+  businessId: string,
+  query: MapQuery,
+): Promise<MapArea[]> {
+  const level = levelFor(query.bounds, query.zoom);
+  const areas = await readAreas(db, businessId, level, query);
+  const total = areas.reduce((sum, area) => sum + area.count, 0);
+  const few = total <= (level === 0 ? FEW_JOBS_UP_CLOSE : FEW_JOBS);
+  const pinned = (area: Area): boolean => few || area.count === 1;
+  return [
+    ...areas.filter(area => !pinned(area)).map(toMapArea),
+    ...(await readPins(db, businessId, areas.filter(pinned))),
+  ];
+}

@@ -1,0 +1,66 @@
+import type { PublicJob } from '@pestwatch/contract';
+import type { Db } from '../db/database';
+import type { JobRow } from '../db/schema/jobs';
+import { placeOfKey, pointOfPlace } from '../map/cells';
+
+/** The only columns that a public answer is made from. Join `businesses` for the last. */
+export const PUBLIC_JOB_COLUMNS = [
+  'jobs.id',
+  'jobs.type',
+  'jobs.species',
+  'jobs.severity',
+  'jobs.jobDate',
+  'jobs.cell',
+  'jobs.suburb',
+  'jobs.businessId',
+  'businesses.name as companyName',
+] as const;
+
+export interface PublicJobRow extends Pick<
+  JobRow,
+  | 'id'
+  | 'type'
+  | 'species'
+  | 'severity'
+  | 'jobDate'
+  | 'cell'
+  | 'suburb'
+  | 'businessId'
+> {
+  companyName: string;
+}
+
+type CompleteRow = { [Column in keyof PublicJobRow]: NonNullable<PublicJobRow[Column]> };
+
+/** For a job that meets the public standard, and so has every one of these columns. */
+export function toPublicJob(publicRow: PublicJobRow): PublicJob {
+  const row = publicRow as CompleteRow;
+  const grid = pointOfPlace(placeOfKey(row.cell));
+  return {
+    id: row.id,
+    type: row.type,
+    species: row.species,
+    severity: row.severity,
+    jobDate: row.jobDate,
+    gridLat: grid.lat,
+    gridLng: grid.lng,
+    suburb: row.suburb,
+    company: { id: row.businessId, name: row.companyName },
+  };
+}
+
+/** Those of the jobs that are published now, by id. */
+export async function findPublicJobs(
+  db: Db,
+  ids: string[],
+): Promise<Map<string, PublicJob>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('jobs')
+    .innerJoin('businesses', 'businesses.id', 'jobs.businessId')
+    .select(PUBLIC_JOB_COLUMNS)
+    .where('jobs.id', 'in', ids)
+    .where('jobs.status', '=', 'published')
+    .execute();
+  return new Map(rows.map(row => [row.id, toPublicJob(row)]));
+}

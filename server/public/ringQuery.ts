@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import { compileOnce } from '../db/compileOnce';
+import type { Db } from '../db/database';
+import { inRange, rangeTable } from '../map/ranges';
+import type { PublicJobRow } from './publicJob';
+import { haversineFrom } from './ring';
+import type { Centre } from './ring';
+
+export const NO_LIMIT = 2 ** 31 - 1;
+
+/** A place in the order of a search: nearest cell first, then latest. */
+export interface SearchKey {
+  haversine: number;
+  jobDate: string;
+  id: string;
+}
+
+export interface Ring extends Centre, SearchKey {
+  /** The ring runs from just after the search key out to this haversine. */
+  outer: number;
+  ranges: string;
+  since: string;
+  /** At most this many matches are looked at, and the first `limit` of them are given. */
+  cap: number;
+  limit: number;
+}
+
+export interface RingRow extends PublicJobRow, SearchKey {
+  jobDate: string;
+  /** How many matches were looked at. If that is the cap, nearer ones may have been missed. */
+  seen: number;
+}
+
+type RingQuery = (db: Db, ring: Ring) => Promise<RingRow[]>;
+type KeyColumn = 'cell' | 'eraCell';
+
+const ORDER = sql`haversine, "jobDate" desc, ring.id desc`;
+
+function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
+  return compileOnce((db, ring: Ring) => {
+    // The limit that limits nothing stops both engines from working the haversine out again at each use.
+    const candidates = sql`
+      select jobs.id, jobs.type, species, severity, "jobDate", cell, suburb, "businessId", ${haversineFrom(ring)} as haversine
+      from ${rangeTable(ring.ranges)} cross join jobs
+      where status = 'published' and jobs.type in (${sql.join(types.map(type => sql.lit(type)))})
+        and ${inRange(`jobs.${column}`)} and "jobDate" >= ${ring.since}
+      limit ${sql.lit(NO_LIMIT)}`;
+    const matches = sql`
+      select * from (${candidates}) as ring
+      where haversine <= ${ring.outer} and (haversine > ${ring.haversine}
+        or (haversine = ${ring.haversine} and ("jobDate", id) < (${ring.jobDate}, ${ring.id})))
+      limit ${ring.cap}`;
+    const query = sql<RingRow>`
+      select ring.*, (select name from businesses where businesses.id = ring."businessId") as "companyName"
+      from (select *, count(*) over () as seen from (${matches}) as ring order by ${ORDER} limit ${ring.limit}) as ring
+      order by ${ORDER}`;
+    return { compile: () => query.compile(db) };
+  });
+}
+
+const compiled = new Map<string, RingQuery>();
+
+/** The types must be the catalogue's own. */
+export function ringQueryFor(types: string[], column: KeyColumn): RingQuery {
+  const shape = `${column} ${types.join()}`;
+  const query = compiled.get(shape) ?? compileRingQuery(types, column);
+  compiled.set(shape, query);
+  return query;
+}

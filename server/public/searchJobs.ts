@@ -1,0 +1,99 @@
+import { CATALOGUE, plainDate, uuid } from '@pestwatch/contract';
+import type { Page, PublicJob, SearchQuery } from '@pestwatch/contract';
+import { millisecondsInDay } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import { readCursor, toPage } from '../http/paging';
+import { eraCellOf, eraOf, placeOfPoint } from '../map/cells';
+import { areaKeyOf } from '../map/levels';
+import { packRanges } from '../map/ranges';
+import type { KeyRange } from '../map/ranges';
+import type { Services } from '../services';
+import { toPublicJob } from './publicJob';
+import {
+  centreAt,
+  haversineOfKm,
+  haversineWithin,
+  kmOfHaversine,
+  ringRanges,
+} from './ring';
+import { ringQueryFor } from './ringQuery';
+import { widenRings } from './widenRings';
+
+const cursorKey = z.tuple([z.number().min(0).max(1), plainDate, uuid]);
+
+/** A longer period takes in most jobs anyway, so it reads the index that has no eras. */
+const MAX_DAYS_BY_ERA = 366;
+
+/** Searches in one area, about 9 km a side, start from the density that the last of them met. */
+const HINT_LEVEL = 4;
+const HINTS = 20_000;
+const DEFAULT_DENSITY = 50 / haversineOfKm(2);
+
+interface Period {
+  since: string;
+  eras?: number[];
+}
+
+function periodOf(days: number | undefined, now: Date): Period {
+  if (days === undefined) return { since: '' };
+  const since = new Date(now.getTime() - days * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
+  if (days > MAX_DAYS_BY_ERA) return { since };
+  const first = eraOf(Date.parse(since));
+  // East of Greenwich, today can be tomorrow.
+  const last = eraOf(now.getTime() + millisecondsInDay);
+  const eras = Array.from({ length: last - first + 1 }, (_, n) => first + n);
+  return { since, eras };
+}
+
+function inEras(ranges: KeyRange[], eras: number[]): KeyRange[] {
+  return eras.flatMap(era =>
+    ranges.map(
+      ([first, last]) => [eraCellOf(era, first), eraCellOf(era, last)] as const,
+    ),
+  );
+}
+
+export function jobSearch({
+  db,
+  clock,
+}: Services): (query: SearchQuery) => Promise<Page<PublicJob>> {
+  const densities = new LRUCache<string, number>({ max: HINTS });
+
+  return async query => {
+    const [haversine, jobDate, id] = readCursor(query.cursor, cursorKey) ?? [-1, '', ''];
+    const types = CATALOGUE.types
+      .map(type => type.id)
+      .filter(type => query.type === undefined || type === query.type);
+    const radius = haversineWithin(query.radiusKm);
+    if (types.length === 0 || haversine > radius)
+      return { items: [], nextCursor: null };
+
+    const { since, eras } = periodOf(query.days, clock());
+    const ringQuery = ringQueryFor(types, eras ? 'eraCell' : 'cell');
+    const centre = centreAt(query);
+    const hint = `${areaKeyOf(placeOfPoint(query), HINT_LEVEL)} ${query.type} ${query.days}`;
+
+    const { rows, density } = await widenRings({
+      after: { haversine, jobDate, id },
+      radius,
+      wanted: query.limit + 1,
+      density: densities.get(hint) ?? DEFAULT_DENSITY,
+      readRing(after, outer, limit, cap) {
+        const cells = ringRanges(
+          query,
+          kmOfHaversine(after.haversine),
+          kmOfHaversine(outer),
+        );
+        const ranges = packRanges(eras ? inEras(cells, eras) : cells);
+        return ringQuery(db, { ...centre, ...after, outer, ranges, since, cap, limit });
+      },
+    });
+    densities.set(hint, density);
+
+    const page = toPage(rows, query.limit, row => [row.haversine, row.jobDate, row.id]);
+    return { ...page, items: page.items.map(toPublicJob) };
+  };
+}
