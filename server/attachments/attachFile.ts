@@ -102,7 +102,13 @@ export function detachFile(
   return transact(services.db, async tx => {
     const job = editable(await lockJob(tx, path.id), member);
     const stored = await findAttachment(tx, path);
-    const empty = { fileKey: null, position: 0, name: '', mime: '', sizeBytes: 0 };
+    const empty = {
+      fileKey: null,
+      position: 0,
+      name: '',
+      mime: '',
+      sizeBytes: 0,
+    };
     await tx
       .insertInto('attachments')
       .values({ ...empty, jobId: job.id, id: path.attachmentId })

@@ -17,7 +17,11 @@ export async function removeAttachmentsOf(
     .execute();
   const removed = await tx
     .deleteFrom('attachments')
-    .where('jobId', 'in', tx.selectFrom('jobs').select('id').where(column, '=', value))
+    .where(
+      'jobId',
+      'in',
+      tx.selectFrom('jobs').select('id').where(column, '=', value),
+    )
     .returning('fileKey')
     .execute();
   await discardFiles(

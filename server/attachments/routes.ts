@@ -46,10 +46,18 @@ export const attachmentRoutes: Routes = (app, services) => {
     PATH,
     {
       config,
-      schema: { summary: "Download a job's file", params, response: { 200: fileReply } },
+      schema: {
+        summary: "Download a job's file",
+        params,
+        response: { 200: fileReply },
+      },
     },
     async (request, reply) =>
-      sendFile(services, reply, await fileAt(request.params, memberOf(request))),
+      sendFile(
+        services,
+        reply,
+        await fileAt(request.params, memberOf(request)),
+      ),
   );
 
   app.get(
@@ -72,7 +80,11 @@ export const attachmentRoutes: Routes = (app, services) => {
     PATH,
     {
       config,
-      schema: { summary: 'Remove a file from a job', params, response: { 204: noContent } },
+      schema: {
+        summary: 'Remove a file from a job',
+        params,
+        response: { 204: noContent },
+      },
     },
     async (request, reply) => {
       await detachFile(services, memberOf(request), request.params);

@@ -20,4 +20,3 @@ export async function discardFiles(
   }
   if (keys.length > 0) afterCommit(tx, () => sweepInBackground(services));
 }
-

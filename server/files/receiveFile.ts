@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import type { FileHandle } from 'node:fs/promises';
 import { unescape } from 'node:querystring';
 import { LIMITS } from '@pestwatch/contract';
@@ -34,7 +35,7 @@ async function copyParts(
     if (part.fieldname !== 'file') throw noFile();
     if (part.file.truncated) throw tooLarge();
     part.file.once('limit', () => part.file.destroy(tooLarge()));
-    await target.writeFile(part.file);
+    await writeFile(target, part.file);
     name = readableName(part.filename);
   }
   if (name === undefined) throw noFile();

@@ -27,7 +27,10 @@ export async function sendFile(
   file: FileToSend,
 ): Promise<FastifyReply> {
   // A file never changes, but the right to see it does, so a cache has to ask each time.
-  const caching = { etag: `"${file.key}"`, 'cache-control': 'private, no-cache' };
+  const caching = {
+    etag: `"${file.key}"`,
+    'cache-control': 'private, no-cache',
+  };
   if (reply.request.headers['if-none-match'] === caching.etag)
     return reply.code(304).headers(caching).send();
 

@@ -62,17 +62,22 @@ function matching(query: JobListQuery, stretch: Stretch): RawBuilder<SqlBool> {
   const ofInspector = query.inspectorId
     ? sql`and jobs."inspectorId" = ${query.inspectorId}`
     : sql``;
-  const runs = (query.status ? [query.status] : JOB_STATUSES).flatMap(status => {
-    const types = query.type ? [query.type] : CATALOGUE.types.map(type => type.id);
-    const ofTypes = types.map(type => sql`jobs.type = ${type}`);
-    if (status === 'draft' && !query.type) ofTypes.push(sql`jobs.type is null`);
-    return ofTypes.map(
-      ofType => sql`select * from (
+  const runs = (query.status ? [query.status] : JOB_STATUSES).flatMap(
+    status => {
+      const types = query.type
+        ? [query.type]
+        : CATALOGUE.types.map(type => type.id);
+      const ofTypes = types.map(type => sql`jobs.type = ${type}`);
+      if (status === 'draft' && !query.type)
+        ofTypes.push(sql`jobs.type is null`);
+      return ofTypes.map(
+        ofType => sql`select * from (
         select id, "listDate", "createdAt" from jobs
         where ${within(stretch)} and jobs.status = ${sql.lit(status)} and ${ofType} ${ofInspector}
         order by ${LIST_ORDER} limit ${stretch.limit}) as run`,
-    );
-  });
+      );
+    },
+  );
   return sql`jobs.id in (
     select id from (${sql.join(runs, sql` union all `)}) as jobs
     order by ${LIST_ORDER} limit ${stretch.limit})`;

@@ -2,11 +2,10 @@
  * Adds up the changes to each counter and drops those that cancel out.
  * They come sorted by key: transactions that lock their counters in one order cannot deadlock.
  */
-export function netChanges<Amount extends string, Row extends Record<Amount, number>>(
-  rows: Row[],
-  keyOf: (row: Row) => string,
-  amounts: Amount[],
-): Row[] {
+export function netChanges<
+  Amount extends string,
+  Row extends Record<Amount, number>,
+>(rows: Row[], keyOf: (row: Row) => string, amounts: Amount[]): Row[] {
   const byKey = new Map<string, Row>();
   for (const row of rows) {
     const key = keyOf(row);

@@ -35,7 +35,8 @@ export const jobRoutes: Routes = (app, services) => {
         response: { 200: job, 409: jobConflictReply },
       },
     },
-    request => saveJob(services, memberOf(request), request.params.id, request.body),
+    request =>
+      saveJob(services, memberOf(request), request.params.id, request.body),
   );
 
   app.get(
@@ -76,7 +77,11 @@ export const jobRoutes: Routes = (app, services) => {
     '/jobs/:id',
     {
       config,
-      schema: { summary: 'Read a job', params: idParams, response: { 200: job } },
+      schema: {
+        summary: 'Read a job',
+        params: idParams,
+        response: { 200: job },
+      },
     },
     async request => {
       const member = memberOf(request);
@@ -126,7 +131,12 @@ export const jobRoutes: Routes = (app, services) => {
       },
     },
     request =>
-      publishJob(services, memberOf(request), request.params.id, request.body?.baseVersion),
+      publishJob(
+        services,
+        memberOf(request),
+        request.params.id,
+        request.body?.baseVersion,
+      ),
   );
 
   app.post(

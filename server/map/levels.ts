@@ -1,4 +1,8 @@
-import { CELLS_PER_DEGREE, cellIndex, type MapBounds } from '@pestwatch/contract';
+import {
+  CELLS_PER_DEGREE,
+  cellIndex,
+  type MapBounds,
+} from '@pestwatch/contract';
 import {
   COLUMNS,
   EQUATOR_ROW,
@@ -10,7 +14,10 @@ import type { KeyRange } from './ranges';
 
 /** An area of level n is a square of 2^n cells a side. At the top, about 10°, the whole world fits in one reply. */
 export const TOP_LEVEL = 11;
-export const LEVELS = Array.from({ length: TOP_LEVEL + 1 }, (_, level) => level);
+export const LEVELS = Array.from(
+  { length: TOP_LEVEL + 1 },
+  (_, level) => level,
+);
 
 /** At this zoom a cell is about 60 points wide, the room that one pin needs. */
 const CELL_ZOOM = 14;
@@ -52,7 +59,8 @@ export function areaRanges(bounds: MapBounds, level: number): KeyRange[] {
 
 /** The level that suits the zoom, or a coarser one when the bounds hold more areas than a screen could. */
 export function levelFor(bounds: MapBounds, zoom: number): number {
-  const width = bounds.east - bounds.west + (bounds.west > bounds.east ? 360 : 0);
+  const width =
+    bounds.east - bounds.west + (bounds.west > bounds.east ? 360 : 0);
   const areasAcross = (degrees: number, level: number): number =>
     (degrees * CELLS_PER_DEGREE) / 2 ** level + 1;
   return (

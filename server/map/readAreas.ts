@@ -21,7 +21,9 @@ const selectCounts = compileOnce((db, { scope, level, ranges }: View) => ({
     sql<Omit<AreaCountTable, 'scope' | 'level'>>`
       select area, counts.type, count, "rowSum", "columnSum"
       from ${rangeTable(ranges)} cross join "areaCounts" as counts
-      where scope = ${scope} and level = ${level} and ${inRange('counts.area')} and count > 0`.compile(db),
+      where scope = ${scope} and level = ${level} and ${inRange('counts.area')} and count > 0`.compile(
+      db,
+    ),
 }));
 
 /** The areas that overlap the bounds and hold a job, from south-west to north-east. */

@@ -23,7 +23,10 @@ export const mapRoutes: Routes = (app, { db }) => {
     '/jobs/map',
     {
       config: { access: 'member' },
-      schema: { summary: "Map the business's own jobs, without drafts", ...shape },
+      schema: {
+        summary: "Map the business's own jobs, without drafts",
+        ...shape,
+      },
     },
     async request => {
       const { businessId } = memberOf(request);

@@ -1,5 +1,10 @@
 import { freeText, uuid } from '@pestwatch/contract';
-import type { HiddenJob, Page, PageQuery, PublicJob } from '@pestwatch/contract';
+import type {
+  HiddenJob,
+  Page,
+  PageQuery,
+  PublicJob,
+} from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { SqlBool } from 'kysely';
 import { z } from 'zod';
@@ -26,7 +31,8 @@ export function moderateJob(
     if (!job?.publishedAt) throw new Refusal('not_found');
     if (job.status === 'archived') {
       throw new Refusal('wrong_state', {
-        message: 'The business has archived this job, so it is no longer public.',
+        message:
+          'The business has archived this job, so it is no longer public.',
       });
     }
 
@@ -62,11 +68,19 @@ export async function listHiddenJobs(
     .limit(limit + 1);
   const after = readCursor(cursor, cursorKey);
   if (after)
-    query = query.where(sql<SqlBool>`(jobs."hiddenAt", jobs.id) < (${sql.join(after)})`);
+    query = query.where(
+      sql<SqlBool>`(jobs."hiddenAt", jobs.id) < (${sql.join(after)})`,
+    );
 
-  const page = toPage(await query.execute(), limit, row => [row.hiddenAt, row.id]);
+  const page = toPage(await query.execute(), limit, row => [
+    row.hiddenAt,
+    row.id,
+  ]);
   return {
     ...page,
-    items: page.items.map(row => ({ ...toPublicJob(row), hiddenReason: row.hiddenReason })),
+    items: page.items.map(row => ({
+      ...toPublicJob(row),
+      hiddenReason: row.hiddenReason,
+    })),
   };
 }

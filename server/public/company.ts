@@ -16,7 +16,9 @@ async function countNearby(
     select count(*) as count
     from ${rangeTable(packRanges(ringRanges(point, 0, radiusKm)))} cross join jobs
     where status = 'published' and "businessId" = ${businessId} and ${inRange('jobs.cell')}
-      and ${haversineFrom(centreAt(point))} <= ${haversineWithin(radiusKm)}`.execute(db);
+      and ${haversineFrom(centreAt(point))} <= ${haversineWithin(radiusKm)}`.execute(
+    db,
+  );
   return rows[0]?.count ?? 0;
 }
 
@@ -33,7 +35,15 @@ export async function readCompany(
   }
   const row = await db
     .selectFrom('businesses')
-    .select(['id', 'name', 'licenceNo', 'phone', 'serviceRadiusKm', 'logoId', 'closedAt'])
+    .select([
+      'id',
+      'name',
+      'licenceNo',
+      'phone',
+      'serviceRadiusKm',
+      'logoId',
+      'closedAt',
+    ])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found');
@@ -42,5 +52,10 @@ export async function readCompany(
     lat === undefined || lng === undefined
       ? null
       : await countNearby(db, id, { lat, lng }, radiusKm);
-  return { ...row, logoUrl: logoUrl(row), closed: row.closedAt !== null, jobsNearby };
+  return {
+    ...row,
+    logoUrl: logoUrl(row),
+    closed: row.closedAt !== null,
+    jobsNearby,
+  };
 }

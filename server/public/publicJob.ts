@@ -30,7 +30,9 @@ export interface PublicJobRow extends Pick<
   companyName: string;
 }
 
-type CompleteRow = { [Column in keyof PublicJobRow]: NonNullable<PublicJobRow[Column]> };
+type CompleteRow = {
+  [Column in keyof PublicJobRow]: NonNullable<PublicJobRow[Column]>;
+};
 
 /** For a job that meets the public standard, and so has every one of these columns. */
 export function toPublicJob(publicRow: PublicJobRow): PublicJob {

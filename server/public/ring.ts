@@ -92,7 +92,11 @@ export function ringRanges(
   const centreColumn = centre.lng * CELLS_PER_DEGREE + GREENWICH_COLUMN;
   const rows = (outerKm + PADDING_KM) / EARTH_RADIUS_KM / RADIANS_PER_CELL;
   const lastRow = Math.min(ROWS - 1, centreRow + rows);
-  for (let row = Math.max(0, Math.ceil(centreRow - rows)); row <= lastRow; row++) {
+  for (
+    let row = Math.max(0, Math.ceil(centreRow - rows));
+    row <= lastRow;
+    row++
+  ) {
     const reach = reachInRow(centre, row, outerKm + PADDING_KM);
     const hole = reachInRow(centre, row, innerKm - PADDING_KM);
     const west = Math.ceil(centreColumn - reach);

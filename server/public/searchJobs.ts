@@ -63,7 +63,11 @@ export function jobSearch({
   const densities = new LRUCache<string, number>({ max: HINTS });
 
   return async query => {
-    const [haversine, jobDate, id] = readCursor(query.cursor, cursorKey) ?? [-1, '', ''];
+    const [haversine, jobDate, id] = readCursor(query.cursor, cursorKey) ?? [
+      -1,
+      '',
+      '',
+    ];
     const types = CATALOGUE.types
       .map(type => type.id)
       .filter(type => query.type === undefined || type === query.type);
@@ -88,12 +92,24 @@ export function jobSearch({
           kmOfHaversine(outer),
         );
         const ranges = packRanges(eras ? inEras(cells, eras) : cells);
-        return ringQuery(db, { ...centre, ...after, outer, ranges, since, cap, limit });
+        return ringQuery(db, {
+          ...centre,
+          ...after,
+          outer,
+          ranges,
+          since,
+          cap,
+          limit,
+        });
       },
     });
     densities.set(hint, density);
 
-    const page = toPage(rows, query.limit, row => [row.haversine, row.jobDate, row.id]);
+    const page = toPage(rows, query.limit, row => [
+      row.haversine,
+      row.jobDate,
+      row.id,
+    ]);
     return { ...page, items: page.items.map(toPublicJob) };
   };
 }

@@ -50,7 +50,8 @@ export async function widenRings(search: Widening): Promise<Found> {
     let outer = Math.min(radius, inner + width);
     let cap = Math.max(CROWDED_AT_LEAST, wanted * CROWDED);
     if (ceiling !== undefined) {
-      const narrow = kmOfHaversine(ceiling) - kmOfHaversine(inner) < NARROWEST_KM;
+      const narrow =
+        kmOfHaversine(ceiling) - kmOfHaversine(inner) < NARROWEST_KM;
       outer = narrow ? ceiling : (inner + ceiling) / 2;
       if (narrow) cap = NO_LIMIT;
     }

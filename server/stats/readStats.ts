@@ -86,7 +86,9 @@ export async function readStats(
   const kinds = of('kind');
   const byMonth = new Map(totals(kinds, tally => tally.month));
   const months = year.map(month => ({ month, count: byMonth.get(month) ?? 0 }));
-  const [lastMonth = 0, thisMonth = 0] = months.slice(-2).map(({ count }) => count);
+  const [lastMonth = 0, thisMonth = 0] = months
+    .slice(-2)
+    .map(({ count }) => count);
   return {
     thisMonth,
     lastMonth,

@@ -46,7 +46,14 @@ async function createJobs(
 async function indexJobs(db: Kysely<unknown>): Promise<void> {
   const listOrder = ['listDate', 'createdAt', 'id'];
   // A search reads nothing but its index, which holds nothing private.
-  const shown = ['jobDate', 'id', 'species', 'severity', 'suburb', 'businessId'];
+  const shown = [
+    'jobDate',
+    'id',
+    'species',
+    'severity',
+    'suburb',
+    'businessId',
+  ];
   const published = `status = 'published'`;
 
   // Saving a draft pays only for the first three.
@@ -115,7 +122,12 @@ async function createSummaries(
     .addColumn('count', types.integer, required)
     .addColumn('rowSum', types.bigint, required)
     .addColumn('columnSum', types.bigint, required)
-    .addPrimaryKeyConstraint('areaCountsKey', ['scope', 'level', 'area', 'type'])
+    .addPrimaryKeyConstraint('areaCountsKey', [
+      'scope',
+      'level',
+      'area',
+      'type',
+    ])
     .modifyEnd(storedInKeyOrder)
     .execute();
   await db.schema

@@ -19,7 +19,9 @@ export const TERMITE_JOB: JobFields = {
 export const AS_GENERAL = { type: 'general', details: {} };
 
 /** The body of a reply that has to succeed. */
-export async function accepted<Body>(call: Promise<Reply<Body>>): Promise<Body> {
+export async function accepted<Body>(
+  call: Promise<Reply<Body>>,
+): Promise<Body> {
   const reply = await call;
   if (reply.status >= 300)
     throw new Error(`${reply.status} ${JSON.stringify(reply.error)}`);
@@ -32,17 +34,25 @@ export function saveDraft(member: Client, fields: JobInput = {}): Promise<Job> {
   );
 }
 
-export async function publishNew(member: Client, fields: JobInput = {}): Promise<Job> {
+export async function publishNew(
+  member: Client,
+  fields: JobInput = {},
+): Promise<Job> {
   const { id } = await saveDraft(member, fields);
   return accepted(member.post<Job>(`/jobs/${id}/publish`));
 }
 
 /** Follows the cursors to the end. The path must have a query string. */
-export async function readAllPages<Item>(client: Client, path: string): Promise<Item[]> {
+export async function readAllPages<Item>(
+  client: Client,
+  path: string,
+): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | null = '';
   while (cursor !== null) {
-    const page: Page<Item> = await accepted(client.get<Page<Item>>(`${path}&cursor=${cursor}`));
+    const page: Page<Item> = await accepted(
+      client.get<Page<Item>>(`${path}&cursor=${cursor}`),
+    );
     items.push(...page.items);
     cursor = page.nextCursor;
   }
