@@ -1,0 +1,33 @@
+import type { Job, JobListQuery } from '@pestwatch/contract';
+
+export type JobFilter = Pick<
+  JobListQuery,
+  'type' | 'status' | 'inspectorId' | 'from' | 'to'
+>;
+
+/** Whether `GET /jobs` lists the job under this filter. A date filter leaves out drafts with no date. */
+export function matchesFilter(job: Job, filter: JobFilter): boolean {
+  const { jobDate } = job;
+  return (
+    (filter.type ?? job.type) === job.type &&
+    (filter.status ?? job.status) === job.status &&
+    (filter.inspectorId ?? job.inspectorId) === job.inspectorId &&
+    (!filter.from || (jobDate !== null && jobDate >= filter.from)) &&
+    (!filter.to || (jobDate !== null && jobDate <= filter.to))
+  );
+}
+
+const listedUnder = (job: Job): string =>
+  job.jobDate ?? job.createdAt.slice(0, 10);
+
+const latestFirst = (one: string, other: string): number =>
+  Number(one < other) - Number(one > other);
+
+/** Sorts as `GET /jobs` does. */
+export function inListOrder(one: Job, other: Job): number {
+  return (
+    latestFirst(listedUnder(one), listedUnder(other)) ||
+    latestFirst(one.createdAt, other.createdAt) ||
+    latestFirst(one.id, other.id)
+  );
+}

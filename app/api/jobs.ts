@@ -1,0 +1,94 @@
+import type { Job } from '@pestwatch/contract';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { JobFilter } from './jobListing';
+import { api } from './client';
+import { hasCode } from './errors';
+import {
+  dropFromLists,
+  findCachedJob,
+  jobKeys,
+  putInLists,
+  rememberJob,
+} from './jobCache';
+import { fetchAll, usePagedQuery, type PagedQuery } from './paging';
+
+interface Inspector {
+  id: string;
+  name: string;
+}
+
+export function useJobList(filter: JobFilter): PagedQuery<Job> {
+  return usePagedQuery<Job>({
+    queryKey: jobKeys.list(filter, 'browse'),
+    path: '/jobs',
+    params: filter,
+  });
+}
+
+/** One page, kept on the phone for a start without a connection. */
+export function useRecentJobs(filter: JobFilter = {}): PagedQuery<Job> {
+  return usePagedQuery<Job>({
+    queryKey: jobKeys.list(filter, 'home'),
+    path: '/jobs',
+    params: filter,
+    persist: true,
+  });
+}
+
+async function fetchJob(id: string, signal: AbortSignal): Promise<Job> {
+  try {
+    const job = await api.get<Job>(`/jobs/${id}`, { signal });
+    putInLists(job);
+    return job;
+  } catch (error) {
+    if (hasCode(error, 'not_found')) dropFromLists(id);
+    throw error;
+  }
+}
+
+/** Opens at once from any list that holds the job, then asks the server. */
+export function useJob(
+  id: string,
+  { enabled = true }: { enabled?: boolean } = {},
+): UseQueryResult<Job> {
+  return useQuery({
+    queryKey: jobKeys.detail(id),
+    queryFn: ({ signal }) => fetchJob(id, signal),
+    initialData: () => findCachedJob(id),
+    initialDataUpdatedAt: 0,
+    meta: { persist: true },
+    enabled,
+  });
+}
+
+export function useJobInspectors(): UseQueryResult<Inspector[]> {
+  return useQuery({
+    queryKey: jobKeys.inspectors,
+    queryFn: ({ signal }) => fetchAll<Inspector>('/jobs/inspectors', signal),
+    meta: { persist: true },
+  });
+}
+
+export function useArchiveJob(id: string): UseMutationResult<Job, Error, void> {
+  return useMutation({
+    mutationFn: () => api.post<Job>(`/jobs/${id}/archive`),
+    onSuccess: rememberJob,
+  });
+}
+
+/** Held only while it is on screen, since a document can be 10 MB. */
+export function useDocument(
+  url: string,
+): UseQueryResult<{ bytes: ArrayBuffer }> {
+  return useQuery({
+    queryKey: ['document', url],
+    queryFn: ({ signal }) => api.download(url, { signal }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

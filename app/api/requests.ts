@@ -1,0 +1,89 @@
+import type {
+  InspectionRequest,
+  RequestChange,
+  RequestInput,
+  RequestPage,
+  RequestSide,
+  RequestStatus,
+} from '@pestwatch/contract';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api } from './client';
+import { hasCode } from './errors';
+import { usePagedQuery, type PagedQuery } from './paging';
+import { queryClient } from './queryClient';
+
+export const requestKeys = {
+  all: ['requests'],
+  detail: (id: string) => ['requests', 'detail', id] as const,
+} as const;
+
+function refreshRequests(): void {
+  void queryClient.invalidateQueries({ queryKey: requestKeys.all });
+}
+
+function rememberRequest(request: InspectionRequest): void {
+  queryClient.setQueryData(requestKeys.detail(request.id), request);
+  refreshRequests();
+}
+
+export function useRequestList(
+  side: RequestSide,
+  status?: RequestStatus,
+): PagedQuery<InspectionRequest> {
+  return usePagedQuery<InspectionRequest>({
+    queryKey: [...requestKeys.all, 'list', side, status],
+    path: '/requests',
+    params: { side, status },
+  });
+}
+
+export function useOpenRequestCount(side: RequestSide): UseQueryResult<number> {
+  return useQuery({
+    queryKey: [...requestKeys.all, 'openCount', side],
+    queryFn: async ({ signal }) => {
+      const params = { side, limit: 1 };
+      const page = await api.get<RequestPage>('/requests', { params, signal });
+      return page.openCount;
+    },
+    meta: { persist: true },
+  });
+}
+
+export function useRequest(id: string): UseQueryResult<InspectionRequest> {
+  return useQuery({
+    queryKey: requestKeys.detail(id),
+    queryFn: ({ signal }) =>
+      api.get<InspectionRequest>(`/requests/${id}`, { signal }),
+    staleTime: 0,
+  });
+}
+
+export function useSendRequest(): UseMutationResult<
+  InspectionRequest,
+  Error,
+  RequestInput
+> {
+  return useMutation({
+    mutationFn: input => api.post<InspectionRequest>('/requests', input),
+    onSuccess: rememberRequest,
+  });
+}
+
+export function useMoveRequest(
+  id: string,
+): UseMutationResult<InspectionRequest, Error, RequestChange> {
+  return useMutation({
+    mutationFn: change =>
+      api.patch<InspectionRequest>(`/requests/${id}`, change),
+    onSuccess: rememberRequest,
+    onError: error => {
+      // The other side moved first, so show where the request now stands.
+      if (hasCode(error, 'wrong_state')) refreshRequests();
+    },
+  });
+}
