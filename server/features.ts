@@ -2,6 +2,7 @@ import { authRoutes } from './accounts/authRoutes';
 import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { attachmentRoutes } from './attachments/routes';
+import { billingRoutes } from './billing/routes';
 import { businessRoutes } from './business/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import type { Routes } from './http/routes';
@@ -23,6 +24,7 @@ export const FEATURES: Routes[] = [
   accountRoutes,
   businessRoutes,
   teamRoutes,
+  billingRoutes,
   catalogueRoutes,
   jobRoutes,
   attachmentRoutes,

@@ -22,9 +22,15 @@ const choice = <const Value extends string>(...values: Value[]) =>
     .toLowerCase()
     .pipe(z.enum(values, `must be ${values.join(' or ')}`));
 
-// A URL may hold a password, so no message repeats the value.
-const url = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `must look like ${example}` }).optional();
+// A URL may hold a password, so no message repeats the value. PostgreSQL's has no host when it names a socket.
+const url = (scheme: RegExp, example: string) =>
+  z
+    .string()
+    .refine(
+      text => scheme.test(text) && URL.canParse(text.replace('@/', '@socket/')),
+      `must look like ${example}`,
+    )
+    .optional();
 
 const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
@@ -46,10 +52,10 @@ const environment = z.object({
     .default(4000),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: url(
-    /^postgres(ql)?$/,
+    /^postgres(ql)?:\/\//,
     'postgres://user:password@host:5432/database',
   ),
-  SMTP_URL: url(/^smtps?$/, 'smtp://user:password@host:587'),
+  SMTP_URL: url(/^smtps?:\/\/./, 'smtp://user:password@host:587'),
   MAIL_FROM: z
     .string()
     .includes('@', 'must look like PestWatch <mail@example.com>')

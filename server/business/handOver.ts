@@ -2,8 +2,11 @@ import { setRole } from '../accounts/users';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
+import { removeClosedBusinessJobs } from '../jobs/closeBusinessJobs';
+import { cancelOpenRequests } from '../requests/cancelOpenRequests';
 import type { Services } from '../services';
 import { lockTeamMember } from '../team/members';
+import { deactivate } from '../team/memberships';
 import { lockAsOwner } from './lock';
 
 /** The two swap roles, so the number of seats in use stays as it is. */
@@ -33,5 +36,29 @@ export function transferBusiness(
         .execute();
       await setRole(tx, [id], role);
     }
+  });
+}
+
+/** The business itself stays, so that its published jobs keep their credit. */
+export function closeBusiness(
+  services: Services,
+  owner: Member,
+): Promise<void> {
+  const now = services.clock();
+  const { businessId } = owner;
+  return transact(services.db, async tx => {
+    const business = await lockAsOwner(tx, owner, now);
+    await tx
+      .updateTable('businesses')
+      .set({ closedAt: now.toISOString() })
+      .where('id', '=', businessId)
+      .execute();
+    await tx
+      .deleteFrom('invites')
+      .where('businessId', '=', businessId)
+      .execute();
+    await deactivate(tx, { businessId }, now);
+    await cancelOpenRequests(tx, services, business);
+    await removeClosedBusinessJobs(tx, services, businessId);
   });
 }

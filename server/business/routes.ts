@@ -1,11 +1,21 @@
-import { business, businessInput, transferInput } from '@pestwatch/contract';
+import {
+  business,
+  businessInput,
+  idParams,
+  passwordConfirmation,
+  transferInput,
+} from '@pestwatch/contract';
+import { confirmPassword } from '../accounts/signIn';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/routes';
-import { noContent } from '../http/schemas';
-import { transferBusiness } from './handOver';
+import { fileReply, fileUpload, noContent } from '../http/schemas';
+import { closeBusiness, transferBusiness } from './handOver';
+import { replaceLogo, sendLogo } from './logo';
 import { createBusiness, editBusiness } from './profile';
 
 export const businessRoutes: Routes = (app, services) => {
+  const config = { access: 'owner' } as const;
+
   app.post(
     '/business',
     {
@@ -21,7 +31,7 @@ export const businessRoutes: Routes = (app, services) => {
   app.patch(
     '/business',
     {
-      config: { access: 'owner' },
+      config,
       schema: {
         summary: 'Edit the business',
         body: businessInput.partial(),
@@ -31,10 +41,35 @@ export const businessRoutes: Routes = (app, services) => {
     request => editBusiness(services, memberOf(request), request.body),
   );
 
+  app.put(
+    '/business/logo',
+    {
+      config,
+      schema: {
+        summary: 'Set the logo',
+        ...fileUpload,
+        response: { 200: business },
+      },
+    },
+    request => replaceLogo(services, request),
+  );
+
+  app.get(
+    '/logos/:id',
+    {
+      schema: {
+        summary: "A business's logo",
+        params: idParams,
+        response: { 200: fileReply },
+      },
+    },
+    (request, reply) => sendLogo(services, reply, request.params.id),
+  );
+
   app.post(
     '/business/transfer',
     {
-      config: { access: 'owner' },
+      config,
       schema: {
         summary: 'Make an active inspector the owner',
         body: transferInput,
@@ -43,6 +78,23 @@ export const businessRoutes: Routes = (app, services) => {
     },
     async (request, reply) => {
       await transferBusiness(services, memberOf(request), request.body.userId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/business/close',
+    {
+      config,
+      schema: {
+        summary: 'Close the business for good',
+        body: passwordConfirmation,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await confirmPassword(services, request, request.body.password);
+      await closeBusiness(services, memberOf(request));
       return reply.code(204).send();
     },
   );

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { databaseFile, preparePrivateFolder } from '../dataDir';
 import { openDatabase } from '../db/database';
 import type { Database } from '../db/database';
@@ -14,10 +15,10 @@ function explain(error: unknown, { databaseUrl, dataDir }: Settings): unknown {
     return new OperatorError(
       `Cannot use the database ${databaseFile(dataDir)}: ${message}.`,
     );
-  const { host, pathname } = new URL(databaseUrl);
+  const { host, port, database = '' } = new pg.Client(databaseUrl);
   const verb = error instanceof DatabaseUnavailable ? 'connect to' : 'use';
   return new OperatorError(
-    `Cannot ${verb} PostgreSQL at ${host}${pathname}: ${message}. Check DATABASE_URL.`,
+    `Cannot ${verb} PostgreSQL at ${host}:${port}/${database}: ${message}. Check DATABASE_URL.`,
   );
 }
 
