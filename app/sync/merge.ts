@@ -28,6 +28,9 @@ const KEYS: Partial<Record<Part, (keyof JobFields)[]>> = {
   notes: ['notes'],
 };
 
+export const isDetail = (path: string): path is `details.${string}` =>
+  path.startsWith('details.');
+
 export const detailIdOf = (part: Part): string => part.slice('details.'.length);
 
 function detailParts(versions: JobFields[]): Part[] {

@@ -1,15 +1,11 @@
-import type { Job, JobListQuery } from '@pestwatch/contract';
+import type { Job } from '@pestwatch/contract';
+import { inListOrder, matchesFilter, type JobFilter } from '../api/jobListing';
 import {
   settled,
   withServerJob,
   type LocalJob,
   type StoredJob,
 } from './localJob';
-
-export type JobFilter = Pick<
-  JobListQuery,
-  'type' | 'status' | 'inspectorId' | 'from' | 'to'
->;
 
 /** Whose a job is until the server says so. */
 export type Author = Pick<Job, 'businessId' | 'inspectorId' | 'inspectorName'>;
@@ -49,19 +45,6 @@ export function withLocalWork(
   };
 }
 
-const listedUnder = (job: Job): string =>
-  job.jobDate ?? job.createdAt.slice(0, 10);
-
-function matches(job: Job, filter: JobFilter): boolean {
-  return (
-    (filter.type ?? job.type) === job.type &&
-    (filter.status ?? job.status) === job.status &&
-    (filter.inspectorId ?? job.inspectorId) === job.inspectorId &&
-    (!filter.from || listedUnder(job) >= filter.from) &&
-    (!filter.to || listedUnder(job) <= filter.to)
-  );
-}
-
 /** A list from the server, latest job date first, with this phone's work in its place. */
 export function listWithLocalWork(
   fetched: Job[],
@@ -75,12 +58,8 @@ export function listWithLocalWork(
   const changed = locals
     .filter(local => !local.deleting)
     .map(local => withLocalWork(local, fetchedById.get(local.id), author))
-    .filter(job => matches(job, filter));
-  const latestFirst = (one: string, other: string): number =>
-    Number(one < other) - Number(one > other);
+    .filter(job => matchesFilter(job, filter));
   return [...changed, ...fetched.filter(({ id }) => !localIds.has(id))].sort(
-    (one, other) =>
-      latestFirst(listedUnder(one), listedUnder(other)) ||
-      latestFirst(one.createdAt, other.createdAt),
+    inListOrder,
   );
 }

@@ -53,6 +53,11 @@ export class JobQueue {
     return this.records.get(id) ?? this.untouched.get(id);
   }
 
+  /** A new report in which nothing has been entered. */
+  isBlank(id: string): boolean {
+    return this.untouched.get(id)?.server === null;
+  }
+
   interruptedForm(): string | undefined {
     return this.records.interruptedForm();
   }

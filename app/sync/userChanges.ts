@@ -109,11 +109,11 @@ export function withChoice(
   return { ...job, refusal: null, queued: { ...job.queued, edit } };
 }
 
-// Derived, not random, so that keeping a draft again after a kill doubles nothing.
-const idFrom = (id: string): string => uuidOfName(id, uuidOfName.URL);
-
 /** A new draft with the fields and the unsent files of one that was deleted elsewhere. */
 export function copiedAsNew(job: LocalJob): LocalJob {
+  // Derived from this phone's record, so that keeping it again after a kill doubles nothing.
+  const idFrom = (id: string): string =>
+    uuidOfName(id + job.createdAt, uuidOfName.URL);
   const copy = localJobOf(idFrom(job.id), job.createdAt, null);
   return localFiles(job).reduce(
     (draft, file) =>

@@ -1,0 +1,89 @@
+import { LIMITS } from '@pestwatch/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { pickPdfs, pickPhotos, takePhoto } from '../../device/pickers';
+import type { PickResult } from '../../device/types';
+import { useJobQueue, useLocalJob } from '../../store/jobQueue';
+import { radius, space, useTheme } from '../../theme';
+import { Icon, Notice, Text, Touchable } from '../controls';
+import { attachPicked, fileCount, noMoreFilesReason } from './attachPicked';
+
+type Picker = (room: number) => Promise<PickResult>;
+
+const SOURCES = [
+  { label: 'files.camera', icon: 'camera', pick: takePhoto },
+  { label: 'files.gallery', icon: 'images', pick: pickPhotos },
+  { label: 'files.pdf', icon: 'file-pdf', pick: pickPdfs },
+] as const;
+
+export default function FileButtons({
+  jobId,
+}: {
+  jobId: string;
+}): ReactElement {
+  const { t } = useTranslation('report');
+  const { colors } = useTheme();
+  const queue = useJobQueue();
+  const used = useLocalJob(jobId, fileCount);
+  const [refusals, setRefusals] = useState<string[]>([]);
+
+  async function add(pick: Picker): Promise<void> {
+    const room = LIMITS.attachmentsPerJob - used;
+    if (room <= 0) return setRefusals([noMoreFilesReason()]);
+    setRefusals([]);
+    const result = await pick(room);
+    if (result.outcome === 'cancelled') return;
+    if (result.outcome !== 'picked')
+      return setRefusals([t(`files.${result.outcome}`)]);
+
+    for (const file of result.files) {
+      const reason = await attachPicked(queue, jobId, file);
+      if (reason === null) continue;
+      const refusal = t('files.refused', { name: file.name, reason });
+      setRefusals(earlier => [...earlier, refusal]);
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.sources}>
+        {SOURCES.map(({ label, icon, pick }) => (
+          <Touchable
+            key={label}
+            onPress={() => add(pick)}
+            style={[styles.source, { backgroundColor: colors.card }]}
+          >
+            <Icon name={icon} size={20} tone="accent" />
+            <Text variant="caption" center>
+              {t(label)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {refusals.length > 0 && (
+        <Notice tone="danger" message={refusals.join('\n')} />
+      )}
+      <Text variant="caption" tone="muted">
+        {t('files.hint', {
+          used,
+          most: LIMITS.attachmentsPerJob,
+          megabytes: LIMITS.fileBytes / 2 ** 20,
+        })}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', gap: space.inner },
+  source: {
+    flex: 1,
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.inner / 2,
+    padding: space.inner / 2,
+    borderRadius: radius.tile,
+  },
+});

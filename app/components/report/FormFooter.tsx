@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Button } from '../controls';
+import FormStatus from './FormStatus';
+
+interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface Props {
+  jobId: string;
+  main: Action;
+  other: Action;
+}
+
+export default function FormFooter({
+  jobId,
+  main,
+  other,
+}: Props): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <View style={styles.status}>
+        <FormStatus jobId={jobId} />
+      </View>
+      <View style={styles.buttons}>
+        <Button variant="outline" style={styles.button} {...other} />
+        <Button style={styles.button} {...main} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: space.inner },
+  status: { minHeight: 26, justifyContent: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

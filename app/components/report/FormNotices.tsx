@@ -1,0 +1,42 @@
+import type { JobStatus } from '@pestwatch/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocalJob } from '../../store/jobQueue';
+import { standingOf } from '../../sync/standing';
+import { Notice } from '../controls';
+import { useReport } from './reportContext';
+import StandingPanel from './StandingPanel';
+
+interface Props {
+  jobId: string;
+  status: JobStatus;
+}
+
+export default function FormNotices({ jobId, status }: Props): ReactElement {
+  const { t } = useTranslation('report');
+  const trouble = useLocalJob(jobId, job => {
+    const standing = standingOf(job);
+    return standing.kind === 'attention' ? standing.trouble : null;
+  });
+  const valid = useReport((_, problems) => Object.keys(problems).length === 0);
+  // A refused file or a bad field already says so beside itself.
+  const toldElsewhere = trouble === 'file' || (trouble === 'refused' && !valid);
+
+  return (
+    <>
+      {trouble !== null && !toldElsewhere && (
+        <StandingPanel jobId={jobId} inForm />
+      )}
+      {status !== 'draft' && (
+        <Notice
+          tone="info"
+          message={t(
+            status === 'published'
+              ? 'form.editingPublished'
+              : 'form.editingPrivate',
+          )}
+        />
+      )}
+    </>
+  );
+}

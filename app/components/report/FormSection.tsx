@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Section } from '../controls';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  ref: Ref<View>;
+}
+
+/** A section whose rows are labelled fields, which need more air than cards do. */
+export default function FormSection({
+  title,
+  children,
+  ref,
+}: Props): ReactElement {
+  return (
+    <View ref={ref}>
+      <Section title={title}>
+        <View style={styles.fields}>{children}</View>
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.gutter, padding: space.gutter - space.inner },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useJobQueue, useLocalJob } from '../../store/jobQueue';
+import { isDetail, type Part } from '../../sync/merge';
+import { FieldError, Text } from '../controls';
+import { useReport } from './reportContext';
+import StandingPill from './StandingPill';
+import { usePartWords } from './usePartWords';
+
+const PARTS: Partial<Record<string, Part>> = {
+  type: 'pest',
+  species: 'species',
+  severity: 'severity',
+  jobDate: 'jobDate',
+  notes: 'notes',
+};
+
+const partAt = (path: string): Part =>
+  isDetail(path) ? path : (PARTS[path] ?? 'place');
+
+/** The line above the form's buttons: what stops it being saved, or else where it stands. */
+export default function FormStatus({ jobId }: { jobId: string }): ReactElement {
+  const { t } = useTranslation('report');
+  const queue = useJobQueue();
+  const { labelOf } = usePartWords();
+  const blank = useLocalJob(jobId, () => queue.isBlank(jobId));
+  const labels = useReport((fields, problems) => [
+    ...new Set(
+      Object.keys(problems).map(path => labelOf(partAt(path), fields)),
+    ),
+  ]);
+
+  if (labels.length > 0)
+    return (
+      <FieldError message={t('form.check', { fields: labels.join(', ') })} />
+    );
+  if (blank)
+    return (
+      <Text variant="caption" tone="muted">
+        {t('form.autosave')}
+      </Text>
+    );
+  return <StandingPill jobId={jobId} />;
+}

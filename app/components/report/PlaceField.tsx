@@ -1,0 +1,37 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import type { PickedPlace } from '../place/pickedPlace';
+import PlacePicker from '../place/PlacePicker';
+import { useEditReport, useReport } from './reportContext';
+
+export default function PlaceField(): ReactElement {
+  const edit = useEditReport();
+  const { type, address, lat, lng, error } = useReport((fields, problems) => ({
+    type: fields.type,
+    address: fields.address,
+    lat: fields.lat,
+    lng: fields.lng,
+    error: problems.address ?? problems.lat ?? problems.lng,
+  }));
+  const point = useMemo(
+    () => (lat === null || lng === null ? null : { lat, lng }),
+    [lat, lng],
+  );
+  const change = useCallback(
+    (place: PickedPlace) =>
+      edit({
+        address: place.address,
+        lat: place.point?.lat ?? null,
+        lng: place.point?.lng ?? null,
+      }),
+    [edit],
+  );
+
+  return (
+    <PlacePicker
+      value={{ address, point }}
+      type={type}
+      error={error}
+      onChange={change}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../api/online';
+import { useJobQueue } from '../../store/jobQueue';
+import { useStanding } from '../../store/localJobs';
+import { Notice, Text } from '../controls';
+import StagedFileTiles from './StagedFileTiles';
+import StandingPill from './StandingPill';
+
+interface Props {
+  jobId: string;
+  offlineMessage: string;
+}
+
+/** What a dialog shows until the server has all of a job. */
+export default function SendingFirst({
+  jobId,
+  offlineMessage,
+}: Props): ReactElement {
+  const { t } = useTranslation(['report', 'common']);
+  const queue = useJobQueue();
+  const online = useOnline();
+  const standing = useStanding(jobId);
+
+  if (!online)
+    return <Notice tone="warning" icon="wifi" message={offlineMessage} />;
+  if (standing.kind === 'unsaved')
+    return <Notice tone="warning" message={t('wait.unsaved')} />;
+
+  const reason = 'waitingFor' in standing && standing.waitingFor;
+  return (
+    <>
+      {standing.kind === 'attention' ? (
+        <Notice
+          tone="danger"
+          title={t('wait.attention')}
+          message={t(`standing.trouble.${standing.trouble}`, { ...standing })}
+        />
+      ) : (
+        <>
+          {reason ? (
+            <Notice
+              tone="warning"
+              message={t('wait.delayed', { reason })}
+              action={{
+                label: t('common:retry'),
+                onPress: () => queue.retry(jobId),
+              }}
+            />
+          ) : (
+            <Text>{t('wait.sending')}</Text>
+          )}
+          <StandingPill jobId={jobId} />
+        </>
+      )}
+      <StagedFileTiles jobId={jobId} openable={false} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import {
+  findReportType,
+  jobFields,
+  jobProblems,
+  type Catalogue,
+  type FieldErrors,
+  type JobFields,
+  type JobStandard,
+} from '@pestwatch/contract';
+
+/**
+ * The server's own rules, by field path. A type, species or detail that this phone's catalogue
+ * lacks came from a newer one, so the server judges it.
+ */
+export function formProblems(
+  fields: JobFields,
+  standard: JobStandard,
+  catalogue: Catalogue,
+  today: string,
+): FieldErrors {
+  const known = findReportType(catalogue, fields.type)?.fields ?? [];
+  const isLeftToServer = (path: string): boolean =>
+    path === 'type' || path === 'species'
+      ? fields[path] !== null
+      : path.startsWith('details.') &&
+        !known.some(({ id }) => path === `details.${id}`);
+
+  const rules = Object.entries(jobProblems(fields, standard, catalogue, today));
+  const issues = jobFields.safeParse(fields).error?.issues ?? [];
+  return Object.fromEntries([
+    ...rules.filter(([path]) => !isLeftToServer(path)),
+    ...issues.map(issue => [issue.path.join('.'), issue.message]),
+  ]);
+}

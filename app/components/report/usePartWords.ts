@@ -1,0 +1,67 @@
+import type { JobFields } from '@pestwatch/contract';
+import { useTranslation } from 'react-i18next';
+import { useCatalogue } from '../../api/catalogue';
+import { formatDay } from '../../locales/dates';
+import { detailIdOf, isDetail, type Part } from '../../sync/merge';
+import { pointLabel } from '../job/pointLabel';
+import { detailField } from './detailFields';
+
+interface PartWords {
+  labelOf(part: Part, fields: JobFields): string;
+  /** Empty when the part is. */
+  valueOf(part: Part, fields: JobFields): string;
+}
+
+const joined = (lines: (string | null)[]): string =>
+  lines.filter(Boolean).join('\n');
+
+export function usePartWords(): PartWords {
+  const { t } = useTranslation(['report', 'common']);
+  const { catalogue, typeName, speciesName } = useCatalogue();
+
+  function labelOf(part: Part, fields: JobFields): string {
+    return isDetail(part)
+      ? detailField(catalogue, fields, detailIdOf(part)).label
+      : t(`field.${part}`);
+  }
+
+  function detailValue(id: string, fields: JobFields): string {
+    const value = fields.details[id] ?? '';
+    if (typeof value === 'boolean')
+      return t(value ? 'common:yes' : 'common:no');
+    const { kind, options } = detailField(catalogue, fields, id);
+    const option = options.find(entry => entry.id === value);
+    return kind === 'choice' && option ? option.label : value;
+  }
+
+  function valueOf(part: Part, fields: JobFields): string {
+    if (isDetail(part)) return detailValue(detailIdOf(part), fields);
+    const { type, species, severity, jobDate, address, lat, lng } = fields;
+    switch (part) {
+      case 'pest':
+        return joined([
+          type && typeName(type),
+          valueOf('species', fields),
+          ...Object.keys(fields.details).map(
+            id =>
+              `${labelOf(`details.${id}`, fields)}: ${detailValue(id, fields)}`,
+          ),
+        ]);
+      case 'species':
+        return species ? speciesName(type, species) : '';
+      case 'severity':
+        return severity ? t(`common:severity.${severity}`) : '';
+      case 'jobDate':
+        return jobDate ? formatDay(jobDate) : '';
+      case 'place':
+        return joined([
+          address,
+          lat === null || lng === null ? null : pointLabel({ lat, lng }),
+        ]);
+      case 'notes':
+        return fields.notes;
+    }
+  }
+
+  return { labelOf, valueOf };
+}

@@ -1,0 +1,56 @@
+import {
+  standardOf,
+  type FieldErrors,
+  type JobFields,
+  type JobStandard,
+} from '@pestwatch/contract';
+import { useMemo, useState } from 'react';
+import { useCatalogue } from '../../api/catalogue';
+import { useJobQueue, useLocalJob } from '../../store/jobQueue';
+import { useBusinessToday } from '../../store/localJobs';
+import { shownFields } from '../../sync/localJob';
+import { formProblems } from './formProblems';
+import type { Report } from './reportContext';
+
+interface ReportChecks {
+  report: Report;
+  /** Shows what is missing for this standard from now on, and gives it. */
+  check(standard?: JobStandard): FieldErrors;
+}
+
+export function useReportChecks(jobId: string): ReportChecks {
+  const queue = useJobQueue();
+  const { catalogue } = useCatalogue();
+  const today = useBusinessToday();
+  const least = useLocalJob(jobId, job =>
+    job?.server ? standardOf(job.server) : 'draft',
+  );
+  const [asked, setAsked] = useState<JobStandard>('draft');
+  const shown = least === 'draft' ? asked : least;
+
+  const report = useMemo((): Report => {
+    // Every field asks after every keystroke, and they share one answer.
+    const answers = new WeakMap<JobFields, FieldErrors>();
+    return {
+      jobId,
+      problemsOf(fields) {
+        const problems =
+          answers.get(fields) ??
+          formProblems(fields, shown, catalogue, today());
+        answers.set(fields, problems);
+        return problems;
+      },
+    };
+  }, [jobId, shown, catalogue, today]);
+
+  return {
+    report,
+    check(standard = least) {
+      setAsked(standard);
+      const job = queue.get(jobId);
+      return job
+        ? formProblems(shownFields(job), standard, catalogue, today())
+        : {};
+    },
+  };
+}
