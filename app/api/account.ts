@@ -20,7 +20,3 @@ export function changePassword(input: {
 }): Promise<void> {
   return api.post('/me/password', input);
 }
-
-export function deleteAccount(input: { password: string }): Promise<void> {
-  return api.delete('/me', input);
-}

@@ -9,7 +9,6 @@ import type {
 import { endSession, startSession } from '../store/session';
 import { api, chosenServerUrl } from './client';
 import { createClient, type ApiClient, type Credentials } from './createClient';
-import { ApiError } from './errors';
 
 function clientAs(credentials: Credentials): ApiClient {
   return createClient({ credentials: () => credentials });
@@ -38,6 +37,14 @@ export function signOut(session: Credentials): void {
     .catch(() => undefined);
 }
 
+/** The server ends the session before it replies, so this reply is awaited apart from the session. */
+export function deleteAccount(
+  session: Credentials,
+  input: { password: string },
+): Promise<void> {
+  return clientAs(session).delete('/me', input);
+}
+
 export function requestReset(input: {
   email: string;
 }): Promise<ResetRequestReply> {
@@ -48,10 +55,11 @@ export function confirmReset(input: ResetInput): Promise<void> {
   return api.post('/auth/password-reset/confirm', input);
 }
 
-export async function checkServer(serverUrl: string): Promise<void> {
-  await clientAs({ serverUrl, token: null })
+export function isServerAt(serverUrl: string): Promise<boolean> {
+  return clientAs({ serverUrl, token: null })
     .get('/health')
-    .catch(() => {
-      throw new ApiError('unreachable');
-    });
+    .then(
+      () => true,
+      () => false,
+    );
 }

@@ -6,9 +6,8 @@ export type Audience = (me: Me | undefined) => boolean;
 
 export const signedOut: Audience = me => !me;
 export const signedIn: Audience = me => !!me;
-export const onboarding: Audience = me => !!me && needsOnboarding(me);
 export const settled: Audience = me => !!me && !needsOnboarding(me);
 export const member: Audience = me => !!me?.business;
-export const outsider: Audience = me => !!me && !me.business;
+export const outsider: Audience = me => !!me && roleOf(me) === 'resident';
 export const owner: Audience = me => !!me && roleOf(me) === 'owner';
 export const editor: Audience = me => me?.user.role === 'editor';

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { CAN_CHANGE_SERVER } from '../api/defaultServer';
 import OnboardingScreen from '../screens/auth/OnboardingScreen';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import ServerAddressScreen from '../screens/auth/ServerAddressScreen';
@@ -36,7 +37,6 @@ import type { ScreenProps, StackParams } from '../types/navigation';
 import {
   editor,
   member,
-  onboarding,
   outsider,
   owner,
   settled,
@@ -61,9 +61,9 @@ export const ROUTES: Routes = {
   SignIn: { screen: SignInScreen, path: 'sign-in', for: signedOut },
   SignUp: { screen: SignUpScreen, path: 'sign-up', for: signedOut },
   PasswordReset: { screen: PasswordResetScreen, path: 'reset-password', for: signedOut },
-  ServerAddress: { screen: ServerAddressScreen, path: 'server', for: signedOut },
-  Onboarding: { screen: OnboardingScreen, path: 'set-up', for: onboarding },
+  ServerAddress: { screen: ServerAddressScreen, path: 'server', for: me => signedOut(me) && CAN_CHANGE_SERVER },
   Tabs: { screen: Tabs, path: '', for: settled },
+  Onboarding: { screen: OnboardingScreen, path: 'set-up', for: outsider },
   ReportForm: { screen: ReportFormScreen, path: 'report/:jobId?', for: member },
   JobDetail: { screen: JobDetailScreen, path: 'jobs/:jobId', for: member },
   AttachmentViewer: { screen: AttachmentViewerScreen, path: 'jobs/:jobId/files/:attachmentId', for: member },

@@ -62,8 +62,8 @@ export function roleOf({ user, membership }: Me): Role {
   return user.role === 'editor' ? 'editor' : 'resident';
 }
 
-export function needsOnboarding({ user, business }: Me): boolean {
-  return user.role === 'owner' && !business;
+export function needsOnboarding({ user, membership }: Me): boolean {
+  return user.role === 'owner' && !membership;
 }
 
 export function useMe(): Me {

@@ -1,6 +1,7 @@
-import type { TextInputProps } from 'react-native';
+import type { TextFieldProps } from '../controls/TextField';
+import { phoneMask } from './masks';
 
-type FieldKind = TextInputProps & { icon: string; secret?: boolean };
+type FieldKind = Partial<TextFieldProps>;
 
 /** The icon, keypad and autofill of each kind of field that several forms have. */
 export const FIELD_KINDS = {
@@ -11,6 +12,12 @@ export const FIELD_KINDS = {
     autoComplete: 'email',
     autoCapitalize: 'none',
     autoCorrect: false,
+  },
+  phone: {
+    icon: 'phone',
+    inputMode: 'tel',
+    autoComplete: 'tel',
+    mask: phoneMask,
   },
   currentPassword: {
     icon: 'lock',

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { inviteInput, LIMITS, type SentInvite } from '@pestwatch/contract';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { sendInvite } from '../../api/team';
+import { FIELD_KINDS } from '../auth/fieldKinds';
+import { withSeat } from '../billing/upgradePrompt';
+import { Dialog, ErrorNotice, FormTextField, useSubmit } from '../controls';
+
+interface Props {
+  visible: boolean;
+  onSent: (invite: SentInvite) => void;
+  onDismiss: () => void;
+}
+
+/** Stays mounted while hidden, so an email typed before it was dismissed is still there. */
+export default function InviteDialog({
+  visible,
+  onSent,
+  onDismiss,
+}: Props): ReactElement {
+  const { t } = useTranslation(['team', 'common']);
+  const form = useForm({
+    resolver: zodResolver(inviteInput),
+    defaultValues: { email: '' },
+  });
+  const { submit, busy, failure } = useSubmit(
+    form,
+    async ({ email }) => {
+      const invite = await withSeat(() => sendInvite(email));
+      if (!invite) return;
+      form.reset();
+      onSent(invite);
+    },
+    { already_a_member: 'email' },
+  );
+
+  return (
+    <Dialog
+      visible={visible}
+      title={t('invite.action')}
+      onDismiss={onDismiss}
+      actions={[
+        { label: t('common:cancel'), onPress: onDismiss },
+        { label: t('invite.send'), onPress: submit, busy },
+      ]}
+    >
+      <FormTextField
+        {...FIELD_KINDS.email}
+        autoComplete="off"
+        autoFocus
+        control={form.control}
+        name="email"
+        label={t('invite.email')}
+        hint={t('invite.about', { days: LIMITS.inviteDays })}
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice {...failure} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,72 @@
+import type { TeamMember } from '@pestwatch/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { setMemberStatus } from '../../api/team';
+import { withSeat } from '../billing/upgradePrompt';
+import {
+  Avatar,
+  Button,
+  confirm,
+  EntityCard,
+  ErrorNotice,
+  StatusPill,
+} from '../controls';
+
+export default function MemberCard({
+  member,
+}: {
+  member: TeamMember;
+}): ReactElement {
+  const { t } = useTranslation('team');
+  const { userId, name, email, role, status } = member;
+  const active = status === 'active';
+  const tone = active ? 'accent' : 'muted';
+  const change = useMutation({
+    mutationFn: () =>
+      withSeat(() =>
+        setMemberStatus(userId, active ? 'deactivated' : 'active'),
+      ),
+  });
+  const action = t(active ? 'deactivate.action' : 'reactivate');
+
+  async function toggle(): Promise<void> {
+    const sure =
+      !active ||
+      (await confirm({
+        title: t('deactivate.question', { name }),
+        message: t('deactivate.warning'),
+        confirmLabel: action,
+        danger: true,
+      }));
+    if (sure) change.mutate();
+  }
+
+  return (
+    <EntityCard
+      title={name}
+      subtitle={email}
+      leading={<Avatar name={name} dot={tone} />}
+      trailing={
+        <StatusPill
+          label={t(`status.${role === 'owner' ? 'owner' : status}`)}
+          tone={tone}
+        />
+      }
+    >
+      {role !== 'owner' && (
+        <>
+          <ErrorNotice error={change.error} />
+          <Button
+            compact
+            variant="outline"
+            label={action}
+            aria-label={t('actionFor', { action, name })}
+            busy={change.isPending}
+            onPress={toggle}
+          />
+        </>
+      )}
+    </EntityCard>
+  );
+}
