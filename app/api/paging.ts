@@ -1,11 +1,15 @@
 import type { Page } from '@pestwatch/contract';
 import {
+  hashKey,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from './client';
+import { firstPageOf, isScrolled } from './pagedData';
+import { queryClient } from './queryClient';
 
 export type PagedQuery<
   Item,
@@ -21,6 +25,11 @@ interface PagedOptions {
   enabled?: boolean;
 }
 
+/**
+ * A refetch asks for every loaded page again, which for a long list is hundreds
+ * of calls. So a scrolled list is not refetched unasked, and a pull, a Retry or
+ * leaving it starts again from the first page.
+ */
 export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
   queryKey,
   path,
@@ -28,7 +37,7 @@ export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
   persist = false,
   enabled = true,
 }: PagedOptions): PagedQuery<Item, Reply> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
       api.get<Reply>(path, {
@@ -37,9 +46,29 @@ export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
       }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
+    refetchOnWindowFocus: ({ state }) => !isScrolled(state.data),
+    refetchOnReconnect: ({ state }) => !isScrolled(state.data),
     meta: { persist },
     enabled,
   });
+
+  const hash = hashKey(queryKey);
+  useEffect(() => () => dropLaterPages(hash), [hash]);
+
+  return {
+    ...query,
+    refetch(options) {
+      dropLaterPages(hash);
+      return query.refetch(options);
+    },
+  };
+}
+
+function dropLaterPages(hash: string): void {
+  const query = queryClient.getQueryCache().get(hash);
+  if (query && isScrolled(query.state.data)) {
+    query.setState({ data: firstPageOf(query.state.data) });
+  }
 }
 
 export function itemsOf<Item>(

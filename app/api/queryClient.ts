@@ -1,5 +1,6 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { accessKey, useSession } from '../store/session';
+import { isScrolled } from './pagedData';
 import { queryPersister } from './queryPersistence';
 
 const MOST_IDLE_QUERIES = 200;
@@ -48,9 +49,7 @@ export function refetchAged(): void {
       type: 'active',
       stale: true,
       predicate: ({ state }) =>
-        Date.now() - state.dataUpdatedAt > FRESH_MS &&
-        ((state.data as { pages?: unknown[] } | undefined)?.pages?.length ??
-          1) === 1,
+        Date.now() - state.dataUpdatedAt > FRESH_MS && !isScrolled(state.data),
     },
     { cancelRefetch: false },
   );

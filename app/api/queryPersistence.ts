@@ -1,7 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { textStorage } from '../store/storage';
+import { firstPageOf } from './pagedData';
 
 /** Leaves most of a browser's 5 MB to the draft queue, which shares it. */
 export const MOST_PERSISTED_CHARS = 750_000;
@@ -9,16 +10,6 @@ export const MOST_PERSISTED_CHARS = 750_000;
 /** A query whose last refresh failed still has data worth keeping. */
 export function isPersisted({ meta, state }: Query): boolean {
   return meta?.persist === true && state.data !== undefined;
-}
-
-function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function firstPageOf(data: unknown): unknown {
-  return isPaged(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
 }
 
 /** Keeps the most recently fetched queries that fit, and of a list its first page. */

@@ -62,14 +62,22 @@ export default function EntityCard({
           <ProgressBar value={progress} label={title} />
         )}
       </Touchable>
-      {!!children && <View style={styles.extra}>{children}</View>}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.block },
+  // The gap and padding are such that children which render nothing take no room.
+  card: {
+    borderRadius: radius.block,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+    gap: space.gutter,
+  },
   main: {
+    marginHorizontal: -space.gutter,
+    marginBottom: -space.gutter,
     padding: space.gutter,
     gap: space.gutter,
     borderRadius: radius.block,
@@ -82,10 +90,5 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     padding: space.inner,
     borderRadius: radius.tile,
-  },
-  extra: {
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.gutter,
-    gap: space.inner,
   },
 });
