@@ -2,8 +2,7 @@ import { EARTH_RADIUS_KM } from '@pestwatch/contract';
 import type { Point } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { RawBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
-import type { Db } from '../db/database';
-import type { Tables } from '../db/database';
+import type { Db, Tables } from '../db/database';
 import { RADIANS, alarmWindows, haversine } from './alarmWindows';
 
 /** A micrometre keeps the radius inclusive, whichever way an engine rounds. */
@@ -35,9 +34,7 @@ export function matchAlarms(
       .where('radiusKm', '=', sql<number>`windows.column1`)
       .where('latBand', '=', sql<number>`windows.column2`)
       .where(sql<SqlBool>`lng between windows.column3 and windows.column4`)
-      .where(
-        sql<SqlBool>`replace(types, ${JSON.stringify(job.type)}, '') <> types`,
-      )
+      .where('types', 'like', `%"${job.type}"%`)
       .where(
         sql<SqlBool>`power(sin((lat - ${double(job.lat)}) * ${halfRadians}), 2)
           + ${double(Math.cos(job.lat * RADIANS))} * cos(radians(lat))

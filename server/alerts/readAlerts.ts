@@ -1,0 +1,162 @@
+import { roughDistanceKm, uuid } from '@pestwatch/contract';
+import type { Alert, AlertListQuery, AlertPage } from '@pestwatch/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { compileOnce } from '../db/compileOnce';
+import type { Db } from '../db/database';
+import { readCursor, toPage } from '../http/paging';
+import { Refusal } from '../http/refusal';
+import { PUBLIC_JOB_COLUMNS, toPublicJob } from '../public/publicJob';
+import type { PublicJobRow } from '../public/publicJob';
+
+/** Only a published job joins, so a withdrawn alert has nothing of its job to leak. */
+const alertsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('alerts')
+    .leftJoin('properties', 'properties.id', 'alerts.propertyId')
+    .leftJoin('jobs', join =>
+      join
+        .onRef('jobs.id', '=', 'alerts.jobId')
+        .on('jobs.status', '=', sql.lit('published')),
+    )
+    .leftJoin('businesses', 'businesses.id', 'jobs.businessId')
+    .leftJoin('articles', 'articles.id', 'alerts.articleId')
+    .select(PUBLIC_JOB_COLUMNS)
+    .select([
+      'alerts.id as alertId',
+      'alerts.userId',
+      'alerts.kind',
+      'alerts.read',
+      'alerts.createdAt',
+      'alerts.jobId',
+      'alerts.propertyId',
+      'alerts.requestId',
+      'alerts.request',
+      'alerts.articleId',
+      'articles.title as articleTitle',
+      'properties.label as propertyLabel',
+      'properties.lat as propertyLat',
+      'properties.lng as propertyLng',
+    ])
+    .where('alerts.userId', '=', userId);
+
+type AlertRow = Awaited<
+  ReturnType<ReturnType<typeof alertsOf>['executeTakeFirstOrThrow']>
+>;
+
+function toAlert(row: AlertRow): Alert {
+  const job = row.id === null ? null : toPublicJob(row as PublicJobRow);
+  const { propertyLat: lat, propertyLng: lng } = row;
+  return {
+    id: row.alertId,
+    userId: row.userId,
+    kind: row.kind,
+    read: row.read,
+    withdrawn: row.kind === 'infestation' && !job,
+    createdAt: row.createdAt,
+    jobId: row.jobId,
+    job,
+    propertyId: row.propertyId,
+    propertyLabel: row.propertyLabel,
+    distanceKm:
+      job && lat !== null && lng !== null
+        ? roughDistanceKm({ lat, lng }, { lat: job.gridLat, lng: job.gridLng })
+        : null,
+    requestId: row.requestId,
+    request: row.request,
+    articleId: row.articleId,
+    articleTitle: row.articleTitle,
+  };
+}
+
+const unreadOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('alerts as unread')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('unread.userId', '=', userId)
+    .where('unread.read', '=', sql.lit(false));
+
+const countUnread = compileOnce((db, args: { userId: string }) =>
+  unreadOf(db, args.userId),
+);
+
+interface PageArgs {
+  userId: string;
+  since: string;
+  beforeTime: string;
+  beforeId: string;
+  read: boolean;
+  orRead: boolean;
+  limit: number;
+}
+
+// Everyone near a job asks at the same moment, so a page and its count are one statement.
+const findPage = compileOnce((db, args: PageArgs) =>
+  alertsOf(db, args.userId)
+    .select(unreadOf(db, args.userId).as('unreadCount'))
+    .where('alerts.createdAt', '>=', args.since)
+    .where(eb =>
+      eb(
+        eb.refTuple('alerts.createdAt', 'alerts.id'),
+        '<',
+        eb.tuple(args.beforeTime, args.beforeId),
+      ),
+    )
+    .where(eb =>
+      eb('alerts.read', '=', args.read).or('alerts.read', '=', args.orRead),
+    )
+    .orderBy('alerts.createdAt', 'desc')
+    .orderBy('alerts.id', 'desc')
+    .limit(args.limit),
+);
+
+const sortKey = z.tuple([z.iso.datetime(), uuid]);
+const AFTER_ALL = ['~', '~'] as const;
+
+export async function listAlerts(
+  db: Db,
+  userId: string,
+  { limit, cursor, since, unread }: AlertListQuery,
+): Promise<AlertPage> {
+  const [beforeTime, beforeId] = readCursor(cursor, sortKey) ?? AFTER_ALL;
+  const rows = await findPage(db, {
+    userId,
+    since: since ? new Date(since).toISOString() : '',
+    beforeTime,
+    beforeId,
+    read: unread === false,
+    orRead: unread !== true,
+    limit: limit + 1,
+  });
+  const page = toPage(rows, limit, row => [row.createdAt, row.alertId]);
+  const unreadCount =
+    rows[0]?.unreadCount ?? (await countUnread(db, { userId }))[0]?.count ?? 0;
+  return { ...page, items: page.items.map(toAlert), unreadCount };
+}
+
+export async function findAlert(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<Alert> {
+  return toAlert(
+    await alertsOf(db, userId)
+      .where('alerts.id', '=', id)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found')),
+  );
+}
+
+/** Without ids, every alert is marked. */
+export async function markRead(
+  db: Db,
+  userId: string,
+  ids?: string[],
+): Promise<void> {
+  if (ids?.length === 0) return;
+  const unread = db
+    .updateTable('alerts')
+    .set({ read: true })
+    .where('userId', '=', userId)
+    .where('read', '=', false);
+  await (ids ? unread.where('id', 'in', ids) : unread).execute();
+}
