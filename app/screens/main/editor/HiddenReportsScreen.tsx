@@ -1,6 +1,25 @@
 import type { ReactElement } from 'react';
-import { LoadingState } from '../../../components/controls';
+import { useTranslation } from 'react-i18next';
+import { useHiddenReports } from '../../../api/moderation';
+import { EmptyState, PagedList, Screen } from '../../../components/controls';
+import HiddenReportRow from '../../../components/editor/HiddenReportRow';
 
 export default function HiddenReportsScreen(): ReactElement {
-  return <LoadingState />;
+  const { t } = useTranslation('editor');
+  const reports = useHiddenReports();
+  return (
+    <Screen scroll={false} padded={false}>
+      <PagedList
+        query={reports}
+        renderItem={job => <HiddenReportRow job={job} />}
+        empty={
+          <EmptyState
+            icon="eye-slash"
+            title={t('hidden.empty.title')}
+            message={t('hidden.empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,93 @@
+import { useMemo, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { fonts, radius, space, useTheme } from '../../theme';
+import { MARKDOWN_RULES } from './markdownRules';
+
+const parser = MarkdownIt({ html: false, typographer: true });
+
+export default function ArticleBody({
+  markdown,
+}: {
+  markdown: string;
+}): ReactElement {
+  const { colors } = useTheme();
+  const style = useMemo(() => {
+    const block = { ...styles.block, backgroundColor: colors.card };
+    return {
+      ...styles,
+      body: { ...styles.body, color: colors.text },
+      httpsLink: { ...styles.httpsLink, color: colors.accent },
+      imageDescription: { ...styles.body, color: colors.muted },
+      blockquote: {
+        ...styles.blockquote,
+        backgroundColor: colors.card,
+        borderColor: colors.accent,
+      },
+      code_inline: { ...styles.code_inline, backgroundColor: colors.card },
+      code_block: block,
+      fence: block,
+      hr: { ...styles.hr, backgroundColor: colors.hairline },
+      table: { ...styles.table, borderColor: colors.hairline },
+      tr: { ...styles.tr, borderColor: colors.hairline },
+    };
+  }, [colors]);
+
+  return (
+    <Markdown
+      markdownit={parser}
+      rules={MARKDOWN_RULES}
+      style={style}
+      mergeStyle={false}
+    >
+      {markdown}
+    </Markdown>
+  );
+}
+
+const code = {
+  fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+  fontSize: 14,
+};
+const heading = {
+  fontFamily: fonts.semiBold,
+  fontSize: 16,
+  marginTop: space.inner,
+};
+const marker = { minWidth: 24, paddingRight: 6 };
+const cell = { flex: 1, padding: space.inner, fontSize: 14 };
+
+const styles = StyleSheet.create({
+  body: {
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    lineHeight: 26,
+    gap: space.gutter,
+  },
+  heading1: { ...heading, fontSize: 20, lineHeight: 28 },
+  heading2: { ...heading, fontSize: 18 },
+  heading3: heading,
+  heading4: heading,
+  heading5: heading,
+  heading6: heading,
+  paragraph: {},
+  hardbreak: {},
+  strong: { fontFamily: fonts.semiBold },
+  link: {},
+  httpsLink: { textDecorationLine: 'underline' },
+  blockquote: { gap: space.inner, padding: space.gutter, borderLeftWidth: 2 },
+  bullet_list_icon: { ...marker, fontFamily: fonts.bold },
+  ordered_list_icon: marker,
+  code_inline: code,
+  block: {
+    ...code,
+    lineHeight: 21,
+    padding: space.gutter,
+    borderRadius: radius.tile,
+  },
+  hr: { height: 1 },
+  table: { borderTopWidth: 1 },
+  tr: { flexDirection: 'row', borderBottomWidth: 1 },
+  th: { ...cell, fontFamily: fonts.semiBold },
+  td: cell,
+});

@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+import { photoFile } from '../support/photos';
+import { shot } from '../support/shots';
+import { expect, test } from '../support/test';
+
+const TITLE = 'Termite swarms start early this summer';
+const BODY = `## What to look for
+
+Winged termites fly on **humid evenings**, and leave:
+
+- shed wings on window sills
+- mud tubes on piers
+
+> Do not disturb a nest before it is inspected.
+
+1. Photograph it
+2. Read [the guide](https://example.com/guide)
+
+| Month | Flights |
+| --- | --- |
+| November | 12 |
+
+![A mud tube](https://example.com/tube.png)
+
+<b>Stay alert</b>`;
+
+const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+async function writeArticle(page: Page) {
+  await page.getByLabel('Title', { exact: true }).fill(TITLE);
+  await page
+    .getByLabel('Summary', { exact: true })
+    .fill('A wet spring has brought flights forward by a month.');
+  await page.getByRole('textbox', { name: 'Article', exact: true }).fill(BODY);
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a picture').click();
+  await (await chooser).setFiles(await photoFile('timber.jpg', 3000, 2000));
+  await expect(button(page, 'Change picture')).toBeVisible();
+}
+
+test('Check 11: a published article tops the feed, with its Markdown rendered', async ({
+  api,
+  phone,
+  server,
+}) => {
+  const editor = await api.editor();
+  await editor.call('POST', '/news', {
+    title: 'Fire ants move south',
+    summary: 'New nests were found near the border.',
+    bodyMarkdown: 'Report any nest.',
+  });
+  const desk = await phone(editor);
+
+  await button(desk, 'Write an article').click();
+  await button(desk, 'Publish').click();
+  await expect(desk.getByText('Enter a title.')).toBeVisible();
+  await writeArticle(desk);
+  await shot(desk, 'article-editor');
+  await button(desk, 'Publish').click();
+  await expect(desk.getByRole('heading', { name: TITLE })).toBeVisible();
+
+  const page = await phone(await api.resident());
+  const requested: string[] = [];
+  page.on('request', request => requested.push(request.url()));
+  await page.getByRole('tab', { name: 'News' }).click();
+  const articles = page.getByRole('button', {
+    name: /Termite swarms|Fire ants/,
+  });
+  await expect(articles).toContainText([TITLE, 'Fire ants move south']);
+  await shot(page, 'news');
+  await articles.first().click();
+
+  await expect(
+    page.getByRole('heading', { name: 'What to look for' }),
+  ).toBeVisible();
+  await expect(page.getByText('humid evenings', { exact: true })).toHaveCSS(
+    'font-family',
+    /SemiBold/,
+  );
+  await expect(page.getByRole('link', { name: 'the guide' })).toBeVisible();
+  await expect(page.getByText('<b>Stay alert</b>')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: `Picture for ${TITLE}` }).locator('img'),
+  ).toHaveJSProperty('naturalWidth', 2048);
+  expect(
+    requested.filter(
+      url => url.startsWith('http') && !url.startsWith(server.url),
+    ),
+  ).toEqual([]);
+  await shot(page, 'article');
+});
+
+test('a picture that fails to upload is sent again, and makes no second article', async ({
+  api,
+  phone,
+}) => {
+  const editor = await api.editor();
+  const page = await phone(editor);
+  await button(page, 'Write an article').click();
+  await writeArticle(page);
+  await page.route('**/news/*/image', route => route.abort(), { times: 1 });
+
+  await button(page, 'Publish').click();
+  await expect(
+    page.getByText('The article is published, but its picture is not.'),
+  ).toBeVisible();
+  await button(page, 'Finish').click();
+
+  await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
+  expect(await editor.call('GET', '/news')).toMatchObject({
+    items: [{ title: TITLE, imageUrl: expect.any(String) }],
+  });
+});
