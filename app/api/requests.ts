@@ -59,19 +59,11 @@ export function useRequest(id: string): UseQueryResult<InspectionRequest> {
     queryKey: requestKeys.detail(id),
     queryFn: ({ signal }) =>
       api.get<InspectionRequest>(`/requests/${id}`, { signal }),
-    staleTime: 0,
   });
 }
 
-export function useSendRequest(): UseMutationResult<
-  InspectionRequest,
-  Error,
-  RequestInput
-> {
-  return useMutation({
-    mutationFn: input => api.post<InspectionRequest>('/requests', input),
-    onSuccess: rememberRequest,
-  });
+export async function sendRequest(input: RequestInput): Promise<void> {
+  rememberRequest(await api.post<InspectionRequest>('/requests', input));
 }
 
 export function useMoveRequest(

@@ -1,0 +1,74 @@
+import type { Stats } from '@pestwatch/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme, type Tone } from '../../theme';
+import PlanUse from '../billing/PlanUse';
+import { Section, Text } from '../controls';
+import { growthLabel } from '../job/growthLabel';
+
+interface Props {
+  stats: Stats | undefined;
+  openRequests: number | undefined;
+}
+
+interface Figure {
+  label: string;
+  value: string | number | undefined;
+  tone?: Tone;
+}
+
+export default function MonthFigures({
+  stats,
+  openRequests,
+}: Props): ReactElement {
+  const { t } = useTranslation('jobs');
+  const { colors } = useTheme();
+  const figures: Figure[] = [
+    { label: t('home.thisMonth'), value: stats?.thisMonth },
+    {
+      label: t('home.growth'),
+      value: stats && growthLabel(stats.growthPercent),
+      tone: (stats?.growthPercent ?? 0) < 0 ? 'danger' : 'accent',
+    },
+    {
+      label: t('home.openRequests'),
+      value: openRequests,
+      tone: openRequests ? 'warning' : 'text',
+    },
+  ];
+
+  return (
+    <Section title={t('home.overview')}>
+      <View style={styles.figures}>
+        {figures.map(({ label, value, tone }) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${value ?? t('home.unknown')}`}
+            style={[styles.figure, { backgroundColor: colors.card }]}
+          >
+            <Text variant="count" tone={value === undefined ? 'muted' : tone}>
+              {value ?? '–'}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <PlanUse />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
+  figure: {
+    flexGrow: 1,
+    flexBasis: '28%',
+    padding: space.gutter,
+    borderRadius: radius.row,
+  },
+});

@@ -1,0 +1,71 @@
+import { canEditJob, type Job } from '@pestwatch/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatInstant } from '../../locales/dates';
+import { useMe } from '../../store/session';
+import { Screen, StaleNotice, Text } from '../controls';
+import DetailHeader from '../header/DetailHeader';
+import PublishDialog from '../report/PublishDialog';
+import StandingPanel from '../report/StandingPanel';
+import JobClosingActions from './JobClosingActions';
+import JobFacts from './JobFacts';
+import JobFiles from './JobFiles';
+import JobMainActions from './JobMainActions';
+import JobPlace from './JobPlace';
+import JobStatusNotice from './JobStatusNotice';
+import JobStatusPill from './JobStatusPill';
+import TextBlock from './TextBlock';
+import TypeAvatar from './TypeAvatar';
+import { useJobWords } from './useJobWords';
+
+interface Props {
+  job: Job;
+  /** Why this may not be the latest version. */
+  error: Error | null;
+  onRefresh: () => Promise<unknown>;
+}
+
+export default function JobDetails({
+  job,
+  error,
+  onRefresh,
+}: Props): ReactElement {
+  const { t } = useTranslation('jobs');
+  const { membership } = useMe();
+  const words = useJobWords(job);
+  const [publishing, setPublishing] = useState(false);
+  const mayEdit = membership !== null && canEditJob(membership, job);
+
+  return (
+    <Screen
+      onRefresh={onRefresh}
+      footer={
+        mayEdit && (
+          <JobMainActions job={job} onPublish={() => setPublishing(true)} />
+        )
+      }
+    >
+      <DetailHeader
+        title={words.title}
+        subtitle={words.place}
+        avatar={<TypeAvatar type={job.type} />}
+        status={<JobStatusPill status={job.status} />}
+      />
+      <StaleNotice error={error} onRetry={onRefresh} />
+      <JobStatusNotice job={job} />
+      <StandingPanel jobId={job.id} />
+      <JobFacts job={job} />
+      <JobFiles job={job} />
+      <TextBlock title={t('field.notes')} text={job.notes} />
+      <JobPlace job={job} />
+      {mayEdit && <JobClosingActions job={job} />}
+      <Text variant="caption" tone="muted" center>
+        {t('detail.updatedAt', { at: formatInstant(job.updatedAt) })}
+        {!mayEdit && `\n${t('detail.readOnly')}`}
+      </Text>
+      {publishing && (
+        <PublishDialog jobId={job.id} onClose={() => setPublishing(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Job } from '@pestwatch/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section, StatRow } from '../controls';
+import { pointLabel } from './pointLabel';
+import SmallMap from './SmallMap';
+import { useJobWords } from './useJobWords';
+
+interface Props {
+  job: Job;
+}
+
+export default function JobPlace({ job }: Props): ReactElement {
+  const { t } = useTranslation('jobs');
+  const { place } = useJobWords(job);
+  const point =
+    job.lat === null || job.lng === null
+      ? null
+      : { lat: job.lat, lng: job.lng };
+  return (
+    <Section title={t('detail.location')}>
+      {point && <SmallMap {...point} type={job.type} label={t('detail.map')} />}
+      <StatRow
+        icon="location-dot"
+        tone={point ? 'accent' : 'warning'}
+        caption={t('field.address')}
+        value={place}
+        detail={point ? pointLabel(point) : t('detail.noPin')}
+      />
+      {job.status === 'published' && job.suburb && (
+        <StatRow
+          icon="eye"
+          tone="info"
+          caption={t('detail.publicPlace')}
+          value={job.suburb}
+          detail={t('detail.publicPlaceHint')}
+        />
+      )}
+    </Section>
+  );
+}

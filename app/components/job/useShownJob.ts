@@ -1,0 +1,21 @@
+import type { Job } from '@pestwatch/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { hasCode } from '../../api/errors';
+import { useJob } from '../../api/jobs';
+import { useIsOnlyOnPhone, useJobWithLocalWork } from '../../store/localJobs';
+
+interface ShownJob {
+  job: Job | undefined;
+  /** The server no longer has the job. `job` is then what this phone has not sent, if anything. */
+  gone: boolean;
+  query: UseQueryResult<Job>;
+}
+
+/** The server's job, or its cached copy, with this phone's unsent work laid over it. */
+export function useShownJob(jobId: string): ShownJob {
+  const onlyOnPhone = useIsOnlyOnPhone(jobId);
+  const query = useJob(jobId, { enabled: !onlyOnPhone });
+  const gone = hasCode(query.error, 'not_found');
+  const job = useJobWithLocalWork(jobId, gone ? undefined : query.data);
+  return { job, gone, query };
+}

@@ -1,0 +1,83 @@
+import type { PublicJob } from '@pestwatch/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { itemsOf, type PagedQuery } from '../../api/paging';
+import type { SearchArea } from '../../api/search';
+import { radius, space } from '../../theme';
+import { Notice, QueryView, Text } from '../controls';
+import MapCanvas from '../map/MapCanvas';
+import SearchResult from './SearchResult';
+
+interface Props {
+  query: PagedQuery<PublicJob>;
+  area: SearchArea;
+}
+
+export default function SearchMap({ query, area }: Props): ReactElement {
+  const { t } = useTranslation('search');
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const jobs = useMemo(() => itemsOf(query.data), [query.data]);
+  const pins = useMemo(
+    () =>
+      jobs.map(({ id, type, gridLat, gridLng }) => ({
+        id,
+        type,
+        lat: gridLat,
+        lng: gridLng,
+        cell: true,
+      })),
+    [jobs],
+  );
+  const chosen = jobs.filter(job => chosenIds.includes(job.id));
+
+  return (
+    <View style={styles.page}>
+      <QueryView
+        query={query}
+        isEmpty={() => jobs.length === 0}
+        empty={<Notice title={t('none')} message={t('noneHint')} />}
+      >
+        {() =>
+          query.hasNextPage && (
+            <Notice
+              message={t('map.partial', { count: jobs.length })}
+              action={{
+                label: t('map.more'),
+                onPress: () => void query.fetchNextPage(),
+              }}
+            />
+          )
+        }
+      </QueryView>
+      <MapCanvas
+        label={t('map.label')}
+        centre={area}
+        spanKm={area.radiusKm * 2}
+        circleKm={area.radiusKm}
+        pins={pins}
+        onPinsPress={setChosenIds}
+        style={styles.map}
+      />
+      {chosen.length > 0 ? (
+        <FlatList
+          data={chosen}
+          renderItem={({ item }) => <SearchResult job={item} area={area} />}
+          style={styles.chosen}
+          contentContainerStyle={styles.rows}
+        />
+      ) : (
+        <Text variant="caption" tone="muted" center>
+          {t('map.hint')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: space.inner },
+  map: { flex: 1, borderRadius: radius.block, overflow: 'hidden' },
+  chosen: { flexGrow: 0, maxHeight: 180 },
+  rows: { gap: space.inner },
+});

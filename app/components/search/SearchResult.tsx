@@ -1,0 +1,27 @@
+import type { PublicJob } from '@pestwatch/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import type { SearchArea } from '../../api/search';
+import PublicJobRow from '../job/PublicJobRow';
+
+interface Props {
+  job: PublicJob;
+  area: SearchArea;
+}
+
+function SearchResult({ job, area }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { lat, lng, radiusKm } = area;
+  const businessId = job.company.id;
+  return (
+    <PublicJobRow
+      job={job}
+      from={area}
+      onPress={() =>
+        navigation.navigate('Company', { businessId, lat, lng, radiusKm })
+      }
+    />
+  );
+}
+
+export default memo(SearchResult);
