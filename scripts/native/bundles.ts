@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import path from 'node:path';
+import { missingOnPhones } from './missingOnPhones';
 import { inRepo, readText, runScript, type Platform } from './tools';
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
@@ -16,6 +17,23 @@ const BROWSER_ONLY =
 
 const megabytes = (file: string): string =>
   `${(statSync(file).size / 1e6).toFixed(2)} MB`;
+
+/** The map page runs in a web view, and libraries test for what they use. */
+const NOT_OURS = /node_modules|\.generated\./;
+
+function browserOnlyCode(sourceMap: string): string[] {
+  const { sources, sourcesContent } = JSON.parse(readText(sourceMap)) as {
+    sources: string[];
+    sourcesContent: string[];
+  };
+  return sources.flatMap((file, index) => {
+    if (BROWSER_ONLY.test(file)) return file;
+    if (NOT_OURS.test(file)) return [];
+    return missingOnPhones(sourcesContent[index] ?? '').map(
+      use => `${file}: ${use}`,
+    );
+  });
+}
 
 export function checkBundle(platform: Platform, output: string): string {
   const bundle = path.join(output, `${platform}.js`);
@@ -36,11 +54,7 @@ export function checkBundle(platform: Platform, output: string): string {
     ...['--bundle-output', bundle, '--sourcemap-output', sourceMap],
     ...['--assets-dest', path.join(output, `${platform}-assets`)],
   );
-  const { sources } = JSON.parse(readText(sourceMap)) as { sources: string[] };
-  assert.deepEqual(
-    sources.filter(source => BROWSER_ONLY.test(source)),
-    [],
-  );
+  assert.deepEqual(browserOnlyCode(sourceMap), []);
 
   const hermesc = HERMESC[process.platform];
   assert.ok(hermesc, `Hermes has no compiler for ${process.platform}.`);

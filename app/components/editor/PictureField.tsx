@@ -56,7 +56,11 @@ export default function PictureField({ value, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 16 / 9, borderRadius: radius.row },
+  picture: {
+    aspectRatio: 16 / 9,
+    borderRadius: radius.row,
+    marginBottom: space.inner / 2,
+  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
   choose: { flex: 1 },
 });

@@ -73,6 +73,11 @@ const styles = StyleSheet.create({
   paragraph: {},
   hardbreak: {},
   strong: { fontFamily: fonts.semiBold },
+  // We ship no italic Poppins, and only a browser slants an upright one.
+  em: {
+    fontStyle: 'italic',
+    ...(Platform.OS !== 'web' && { fontFamily: 'System' }),
+  },
   link: {},
   httpsLink: { textDecorationLine: 'underline' },
   blockquote: { gap: space.inner, padding: space.gutter, borderLeftWidth: 2 },

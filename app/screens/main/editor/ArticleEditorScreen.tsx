@@ -3,6 +3,7 @@ import { articleInput, type ArticleInput } from '@pestwatch/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { publishArticle, uploadArticlePicture } from '../../../api/news';
 import {
   Button,
@@ -86,6 +87,7 @@ export default function ArticleEditorScreen({
         multiline
         label={t('article.body')}
         hint={t('article.bodyHint')}
+        style={styles.body}
       />
       <ArticlePreview control={control} />
       <Text variant="caption" tone="muted" center>
@@ -94,3 +96,5 @@ export default function ArticleEditorScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 280 } });
