@@ -9,26 +9,40 @@ import { queryString } from './testing/bruteForce';
 import { fillJobs } from './testing/fillJobs';
 import { HOME, readAllPages } from './testing/sampleJobs';
 
-const optional = <Value>(value: fc.Arbitrary<Value>) => fc.oneof(fc.constant(undefined), value);
+const optional = <Value>(value: fc.Arbitrary<Value>) =>
+  fc.oneof(fc.constant(undefined), value);
 
 test('every mix of filters pages through exactly its jobs, latest first', async () => {
   const server = await testServer();
   const { owner, inspector, rival } = await server.cast();
   const seed = fc.record({
-    author: fc.constantFrom(0, 1, 2).map(index => [owner, inspector, rival][index]!),
+    author: fc
+      .constantFrom(0, 1, 2)
+      .map(index => [owner, inspector, rival][index]!),
     job: fc.oneof(
-      { weight: 9, arbitrary: fc.record({ fields: jobNear(HOME), status: fc.constantFrom(...JOB_STATUSES) }) },
-      { weight: 1, arbitrary: fc.constant({ fields: EMPTY_JOB, status: 'draft' as const }) },
+      {
+        weight: 9,
+        arbitrary: fc.record({
+          fields: jobNear(HOME),
+          status: fc.constantFrom(...JOB_STATUSES),
+        }),
+      },
+      {
+        weight: 1,
+        arbitrary: fc.constant({ fields: EMPTY_JOB, status: 'draft' as const }),
+      },
     ),
     createdAt: fc.nat(3).map(days => new Date(daysAgo(days))),
   });
-  const seeds = fc.sample(fc.noBias(seed), { seed: 3, numRuns: 200 }).map(({ author, job, createdAt }) => ({
-    ...job,
-    id: randomUUID(),
-    businessId: author.businessId,
-    inspectorId: author.id,
-    createdAt,
-  }));
+  const seeds = fc
+    .sample(fc.noBias(seed), { seed: 3, numRuns: 200 })
+    .map(({ author, job, createdAt }) => ({
+      ...job,
+      id: randomUUID(),
+      businessId: author.businessId,
+      inspectorId: author.id,
+      createdAt,
+    }));
   await fillJobs(server.db, seeds);
   const place = ({ fields, createdAt, id }: (typeof seeds)[number]) =>
     `${fields.jobDate ?? createdAt.toISOString().slice(0, 10)} ${createdAt.toISOString()} ${id}`;
@@ -43,7 +57,10 @@ test('every mix of filters pages through exactly its jobs, latest first', async 
   });
   await fc.assert(
     fc.asyncProperty(filters, async filter => {
-      const listed = await readAllPages<Job>(inspector, `/jobs?${queryString({ ...filter, limit: 9 })}`);
+      const listed = await readAllPages<Job>(
+        inspector,
+        `/jobs?${queryString({ ...filter, limit: 9 })}`,
+      );
       const expected = seeds.filter(
         ({ businessId, inspectorId, status, fields: { type, jobDate } }) =>
           businessId === owner.businessId &&
@@ -59,8 +76,15 @@ test('every mix of filters pages through exactly its jobs, latest first', async 
   );
 });
 
-test("the inspector filter offers past members too, and nobody of another business", async () => {
+test('the inspector filter offers past members too, and nobody of another business', async () => {
   const { inspector } = await (await testServer()).cast();
-  const { items } = (await inspector.get<Page<JobInspector>>('/jobs/inspectors')).body;
-  expect(items.map(item => item.name)).toEqual(['Cole Colleague', 'Dee Deactivated', 'Ian Inspector', 'Olive Owner']);
+  const { items } = (
+    await inspector.get<Page<JobInspector>>('/jobs/inspectors')
+  ).body;
+  expect(items.map(item => item.name)).toEqual([
+    'Cole Colleague',
+    'Dee Deactivated',
+    'Ian Inspector',
+    'Olive Owner',
+  ]);
 });

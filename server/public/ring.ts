@@ -66,7 +66,9 @@ function reachInRow(centre: Point, row: number, km: number): number {
   const spare =
     haversineOfKm(km) - Math.sin((lat - centre.lat * RADIANS) / 2) ** 2;
   if (km <= 0 || spare < 0) return -1;
-  const share = spare / (Math.cos(lat) * Math.cos(centre.lat * RADIANS));
+  // At a pole the cosine can round to just under zero.
+  const share =
+    spare / Math.abs(Math.cos(lat) * Math.cos(centre.lat * RADIANS));
   return share >= 1
     ? COLUMNS / 2
     : (2 * Math.asin(Math.sqrt(share))) / RADIANS_PER_CELL;

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { distanceKm, gridPoint } from '@pestwatch/contract';
-import type { Company, JobFields, Page, Point, PublicJob } from '@pestwatch/contract';
+import type {
+  Company,
+  JobFields,
+  Page,
+  Point,
+  PublicJob,
+} from '@pestwatch/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { jobNear, pointNear } from '../jobs/testing/arbitraries';
@@ -16,7 +22,11 @@ test('Check 12: an archived job leaves the search, the map and its own address',
   const { id } = await publishNew(owner);
   const sightings = async () => [
     (await resident.get<Page<PublicJob>>(searchPath(HOME))).body.items.length,
-    (await resident.get<Page<unknown>>('/public/map?bounds=152,-28,154,-27&zoom=9')).body.items.length,
+    (
+      await resident.get<Page<unknown>>(
+        '/public/map?bounds=152,-28,154,-27&zoom=9',
+      )
+    ).body.items.length,
     (await resident.get(`/public/jobs/${id}`)).status,
   ];
   expect(await sightings()).toEqual([1, 1, 200]);
@@ -40,10 +50,19 @@ test('crowded cells and crowded towns are paged nearest first, then latest, with
   const jobs: (JobFields & { id: string })[] = fc
     .sample(fc.noBias(jobNear(HOME)), { seed: 7, numRuns: 3000 })
     .map(fields => ({ ...fields, id: randomUUID() }));
-  const author = { businessId: owner.businessId, inspectorId: owner.id, createdAt: new Date(0) };
+  const author = {
+    businessId: owner.businessId,
+    inspectorId: owner.id,
+    createdAt: new Date(0),
+  };
   await fillJobs(
     server.db,
-    jobs.map(fields => ({ ...author, id: fields.id, fields, status: 'published' })),
+    jobs.map(fields => ({
+      ...author,
+      id: fields.id,
+      fields,
+      status: 'published',
+    })),
   );
 
   const searches = fc.record({
@@ -57,13 +76,17 @@ test('crowded cells and crowded towns are paged nearest first, then latest, with
       const search = { ...point, ...rest };
       const found = await readAllPages<PublicJob>(owner, searchPath(search));
       expect(found.map(job => job.id).sort()).toEqual(
-        searchByHand(jobs, search).map(job => job.id).sort(),
+        searchByHand(jobs, search)
+          .map(job => job.id)
+          .sort(),
       );
-      const kmTo = (job: PublicJob) => distanceKm(point, { lat: job.gridLat, lng: job.gridLng });
+      const kmTo = (job: PublicJob) =>
+        distanceKm(point, { lat: job.gridLat, lng: job.gridLng });
       const misplaced = found.slice(1).filter((job, index) => {
         const before = found[index]!;
         const further = kmTo(job) - kmTo(before);
-        const sameCell = job.gridLat === before.gridLat && job.gridLng === before.gridLng;
+        const sameCell =
+          job.gridLat === before.gridLat && job.gridLng === before.gridLng;
         return further < -1e-9 || (sameCell && job.jobDate > before.jobDate);
       });
       expect(misplaced).toEqual([]);
@@ -80,13 +103,19 @@ test.each<Point & { radiusKm?: number; type?: string }>([
   const owner = await (await testServer()).owner();
   await publishNew(owner);
   await publishNew(owner, { lat: 0.005, lng: 0 });
-  expect((await owner.get(searchPath(search))).body).toEqual({ items: [], nextCursor: null });
+  expect((await owner.get(searchPath(search))).body).toEqual({
+    items: [],
+    nextCursor: null,
+  });
 });
 
 test('a cursor from elsewhere is refused', async () => {
   const resident = await (await testServer()).resident();
   const reply = await resident.get(searchPath({ ...HOME, cursor: 'nonsense' }));
-  expect([reply.status, Object.keys(reply.error?.fields ?? {})]).toEqual([422, ['cursor']]);
+  expect([reply.status, Object.keys(reply.error?.fields ?? {})]).toEqual([
+    422,
+    ['cursor'],
+  ]);
 });
 
 test("a company's profile counts its jobs only when given a whole point", async () => {
@@ -103,6 +132,11 @@ test("a company's profile counts its jobs only when given a whole point", async 
     closed: false,
     jobsNearby: null,
   });
-  expect((await resident.get<Company>(`${path}?${queryString(HOME)}`)).body.jobsNearby).toBe(1);
-  expect((await resident.get(`${path}?lat=1`)).error?.fields).toHaveProperty('lng');
+  expect(
+    (await resident.get<Company>(`${path}?${queryString(HOME)}`)).body
+      .jobsNearby,
+  ).toBe(1);
+  expect((await resident.get(`${path}?lat=1`)).error?.fields).toHaveProperty(
+    'lng',
+  );
 });

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 
-export const PDF = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+export const PDF = Buffer.from(
+  '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
+);
 
 export const pdfOfSize = (bytes: number) => Buffer.concat([PDF], bytes);
 
@@ -39,7 +41,14 @@ export async function pngClaiming(width: number, height: number) {
 /** The kinds of metadata that a picture carries. */
 export async function metadataIn(image: Buffer) {
   const found = await sharp(image).metadata();
-  const kinds = ['exif', 'xmp', 'iptc', 'icc', 'orientation', 'comments'] as const;
+  const kinds = [
+    'exif',
+    'xmp',
+    'iptc',
+    'icc',
+    'orientation',
+    'comments',
+  ] as const;
   return kinds.filter(kind => found[kind] !== undefined);
 }
 
@@ -48,7 +57,9 @@ export function filesOnDisk(dataDir: string) {
   return ['files', 'tmp']
     .map(name => join(dataDir, name))
     .filter(existsSync)
-    .flatMap(folder => readdirSync(folder, { recursive: true, withFileTypes: true }))
+    .flatMap(folder =>
+      readdirSync(folder, { recursive: true, withFileTypes: true }),
+    )
     .filter(entry => entry.isFile())
     .map(entry => join(entry.parentPath, entry.name));
 }

@@ -15,7 +15,8 @@ export async function uploadRig() {
     owner,
     jobPath,
     newPath,
-    attach: (bytes: Uint8Array, name?: string) => owner.upload<Attachment>(newPath(), bytes, name),
+    attach: (bytes: Uint8Array, name?: string) =>
+      owner.upload<Attachment>(newPath(), bytes, name),
     readJob: async () => (await owner.get<Job>(jobPath)).body,
     onDisk: () => filesOnDisk(server.services.settings.dataDir),
   };

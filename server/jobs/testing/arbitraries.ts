@@ -12,7 +12,9 @@ export const ANCHORS: Point[] = [
 ];
 
 export const between = (min: number, max: number) =>
-  fc.noBias(fc.integer({ min: 0, max: 1e6 })).map(n => min + ((max - min) * n) / 1e6);
+  fc
+    .noBias(fc.integer({ min: 0, max: 1e6 }))
+    .map(n => min + ((max - min) * n) / 1e6);
 
 export const wrapLongitude = (lng: number) => ((lng + 540) % 360) - 180;
 export const clampLatitude = (lat: number) => Math.max(-90, Math.min(90, lat));
@@ -23,20 +25,30 @@ export const pointNear = (anchor: Point) =>
     .tuple(fc.constantFrom(0.002, 0.02, 0.2, 2), between(-1, 1), between(-1, 1))
     .map(([degrees, north, east]) => ({
       lat: clampLatitude(anchor.lat + north * degrees),
-      lng: wrapLongitude(anchor.lng + east * degrees * (Math.abs(anchor.lat) > 89 ? 90 : 1)),
+      lng: wrapLongitude(
+        anchor.lng + east * degrees * (Math.abs(anchor.lat) > 89 ? 90 : 1),
+      ),
     }));
 
 export const daysAgo = (days: number) =>
-  new Date(Date.parse('2027-03-15') - days * 86_400_000).toISOString().slice(0, 10);
+  new Date(Date.parse('2027-03-15') - days * 86_400_000)
+    .toISOString()
+    .slice(0, 10);
 
 /** Fields that are complete enough to publish. */
 export const jobNear = (anchor: Point) =>
   fc
     .record({
       point: pointNear(anchor),
-      kind: fc.constantFrom<JobInput>(AS_GENERAL, { type: 'termite', details: TERMITE_JOB.details }),
+      kind: fc.constantFrom<JobInput>(AS_GENERAL, {
+        type: 'termite',
+        details: TERMITE_JOB.details,
+      }),
       species: fc.constantFrom('other', 'not-identified'),
       severity: fc.constantFrom('low', 'medium', 'high'),
       jobDate: fc.oneof(fc.nat(2), fc.nat(40), fc.nat(500)).map(daysAgo),
     })
-    .map(({ point, kind, ...rest }) => ({ ...TERMITE_JOB, ...point, ...kind, ...rest }) as JobFields);
+    .map(
+      ({ point, kind, ...rest }) =>
+        ({ ...TERMITE_JOB, ...point, ...kind, ...rest }) as JobFields,
+    );

@@ -1,4 +1,9 @@
-import { SEVERITIES, distanceKm, gridPoint, lastTwelveMonths } from '@pestwatch/contract';
+import {
+  SEVERITIES,
+  distanceKm,
+  gridPoint,
+  lastTwelveMonths,
+} from '@pestwatch/contract';
 import type { Job, JobFields, Point } from '@pestwatch/contract';
 import { daysAgo } from './arbitraries';
 
@@ -17,7 +22,10 @@ export const queryString = (query: object) =>
     Object.entries(query).filter(([, value]) => value !== undefined),
   ).toString();
 
-export function searchByHand<Item extends Placed>(jobs: Item[], search: Search): Item[] {
+export function searchByHand<Item extends Placed>(
+  jobs: Item[],
+  search: Search,
+): Item[] {
   const since = search.days === undefined ? '' : daysAgo(search.days);
   return jobs.filter(
     job =>
@@ -27,7 +35,10 @@ export function searchByHand<Item extends Placed>(jobs: Item[], search: Search):
   );
 }
 
-export function countBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
+export function countBy<Item>(
+  items: Item[],
+  keyOf: (item: Item) => string | null,
+) {
   const counts: Record<string, number> = {};
   for (const key of items.map(keyOf))
     if (key !== null) counts[key] = (counts[key] ?? 0) + 1;
@@ -38,7 +49,9 @@ export function statsByHand(jobs: Job[], today: string) {
   const year = lastTwelveMonths(today);
   const monthOf = (job: Job) => job.jobDate!.slice(0, 7);
   const counted = jobs.filter(
-    job => ['published', 'archived'].includes(job.status) && year.includes(monthOf(job)),
+    job =>
+      ['published', 'archived'].includes(job.status) &&
+      year.includes(monthOf(job)),
   );
   const byMonth = countBy(counted, monthOf);
   const points = counted.map(job => SEVERITIES.indexOf(job.severity!) + 1);
@@ -48,6 +61,8 @@ export function statsByHand(jobs: Job[], today: string) {
     bySpecies: countBy(counted, job => `${job.type} ${job.species}`),
     byInspector: countBy(counted, job => job.inspectorId),
     bySuburb: countBy(counted, job => job.suburb),
-    averageSeverity: points.length ? points.reduce((sum, n) => sum + n) / points.length : null,
+    averageSeverity: points.length
+      ? points.reduce((sum, n) => sum + n) / points.length
+      : null,
   };
 }

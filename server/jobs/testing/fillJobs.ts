@@ -28,7 +28,10 @@ function toRow(seed: SeedJob): JobRow {
   const suburb = seed.suburb ?? suburbFor(fields);
   const today = createdAt.slice(0, 10);
   return withKeys({
-    ...newDraft({ id, businessId, inspectorId, suburb, createdAt, today }, fields),
+    ...newDraft(
+      { id, businessId, inspectorId, suburb, createdAt, today },
+      fields,
+    ),
     status,
     publishedAt: status === 'draft' ? null : createdAt,
     ...(status === 'hidden' && { hiddenAt: createdAt, hiddenReason: 'Sample' }),

@@ -10,13 +10,19 @@ async function rebuildAreaCounts(tx: Tx): Promise<void> {
   const ofCell = sql`0, cell, type, count(*), sum(cell / ${columns}), sum(cell % ${columns}) from jobs`;
 
   await tx.deleteFrom('areaCounts').execute();
-  await sql`${insert} select "businessId", ${ofCell} where cell is not null group by 1, 3, 4 order by 1, 3, 4`.execute(tx);
-  await sql`${insert} select ${sql.lit(PUBLIC_SCOPE)}, ${ofCell} where status = 'published' group by 3, 4 order by 3, 4`.execute(tx);
+  await sql`${insert} select "businessId", ${ofCell} where cell is not null group by 1, 3, 4 order by 1, 3, 4`.execute(
+    tx,
+  );
+  await sql`${insert} select ${sql.lit(PUBLIC_SCOPE)}, ${ofCell} where status = 'published' group by 3, 4 order by 3, 4`.execute(
+    tx,
+  );
   for (const level of LEVELS.slice(1)) {
     await sql`${insert}
       select scope, ${sql.lit(level)}, area / ${columns} / 2 * ${columns} + area % ${columns} / 2, type,
         sum(count), sum("rowSum"), sum("columnSum")
-      from "areaCounts" where level = ${sql.lit(level - 1)} group by 1, 3, 4 order by 1, 3, 4`.execute(tx);
+      from "areaCounts" where level = ${sql.lit(level - 1)} group by 1, 3, 4 order by 1, 3, 4`.execute(
+      tx,
+    );
   }
 }
 
@@ -31,7 +37,9 @@ async function rebuildTallies(tx: Tx): Promise<void> {
   for (const [facet, value] of Object.entries(facets)) {
     await sql`insert into "jobTallies" ("businessId", facet, month, value, count)
       select "businessId", ${sql.lit(facet)}, substr("jobDate", 1, 7), ${value}, count(*) from jobs
-      where status in ('published', 'archived') and ${value} is not null group by 1, 3, 4`.execute(tx);
+      where status in ('published', 'archived') and ${value} is not null group by 1, 3, 4`.execute(
+      tx,
+    );
   }
 }
 
