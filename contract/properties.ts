@@ -30,7 +30,7 @@ export const property = z.object({
   address: z.string(),
   lat: z.number(),
   lng: z.number(),
-  radiusKm: z.number(),
+  radiusKm: propertyFields.shape.radiusKm,
   types: z.array(z.string()),
   alarmOn: z.boolean(),
 });

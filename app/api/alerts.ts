@@ -1,3 +1,116 @@
+import type { Alert, AlertPage } from '@pestwatch/contract';
+import {
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api } from './client';
+import { usePagedQuery, type PagedQuery } from './paging';
+import { queryClient } from './queryClient';
+import { requestKeys } from './requests';
+import { publicKey } from './search';
+
+const UNREAD_PREVIEW = 3;
+
+export const alertKeys = {
+  all: ['alerts'],
+  list: ['alerts', 'list'],
+  unread: ['alerts', 'unread'],
+  detail: (id: string) => ['alerts', 'detail', id],
+} as const;
+
+type AlertList = InfiniteData<AlertPage>;
+
+export function useAlertList(): PagedQuery<Alert> {
+  return usePagedQuery<Alert, AlertPage>({
+    queryKey: alertKeys.list,
+    path: '/alerts',
+    persist: true,
+  });
+}
+
+/** The newest few, with the count of them all. */
+export function useUnreadAlerts(): UseQueryResult<AlertPage> {
+  return useQuery({
+    queryKey: alertKeys.unread,
+    queryFn: ({ signal }) =>
+      api.get<AlertPage>('/alerts', {
+        params: { unread: true, limit: UNREAD_PREVIEW },
+        signal,
+      }),
+    meta: { persist: true },
+  });
+}
+
 export function useUnreadCount(): number {
-  return 0;
+  return useUnreadAlerts().data?.unreadCount ?? 0;
+}
+
+function findCachedAlert(id: string): Alert | undefined {
+  const pages = [
+    queryClient.getQueryData<AlertPage>(alertKeys.unread),
+    ...(queryClient.getQueryData<AlertList>(alertKeys.list)?.pages ?? []),
+  ];
+  return pages.flatMap(page => page?.items ?? []).find(item => item.id === id);
+}
+
+/** Starts from a list's copy, but always asks again: the job may have been withdrawn since. */
+export function useAlert(id: string): UseQueryResult<Alert> {
+  return useQuery({
+    queryKey: alertKeys.detail(id),
+    queryFn: ({ signal }) => api.get<Alert>(`/alerts/${id}`, { signal }),
+    initialData: () => findCachedAlert(id),
+    refetchOnMount: 'always',
+  });
+}
+
+/** Without ids, every alert is marked. */
+export async function markAlertsRead(ids?: string[]): Promise<void> {
+  await api.post('/alerts/read', { ids });
+  // Patched in place, because a refetch would load every page again.
+  queryClient.setQueryData<AlertList>(
+    alertKeys.list,
+    list =>
+      list && {
+        ...list,
+        pages: list.pages.map(page => ({
+          ...page,
+          items: page.items.map(item =>
+            !ids || ids.includes(item.id) ? { ...item, read: true } : item,
+          ),
+        })),
+      },
+  );
+  await queryClient.invalidateQueries({ queryKey: alertKeys.unread });
+}
+
+export function refreshAlerts(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: alertKeys.all });
+}
+
+/** Lets the bell and the lists follow a poll of unread alerts. */
+export async function followPoll(page: AlertPage): Promise<void> {
+  if (page.items.length < Math.min(page.unreadCount, UNREAD_PREVIEW)) {
+    return refreshAlerts();
+  }
+  // A whole neighbourhood polls at once, so what the poll already holds is not asked for again.
+  await queryClient.cancelQueries({ queryKey: alertKeys.unread });
+  queryClient.setQueryData<AlertPage>(alertKeys.unread, {
+    ...page,
+    items: page.items.slice(0, UNREAD_PREVIEW),
+  });
+  await queryClient.invalidateQueries({ queryKey: alertKeys.list });
+}
+
+const RECORD_KEYS = {
+  infestation: publicKey,
+  request: requestKeys.all,
+  news: ['news'],
+};
+
+/** An alert means that the records it is about have changed. */
+export function refreshRecordsOf(alerts: Alert[]): void {
+  for (const kind of new Set(alerts.map(alert => alert.kind))) {
+    void queryClient.invalidateQueries({ queryKey: RECORD_KEYS[kind] });
+  }
 }

@@ -31,8 +31,8 @@ export function matchAlarms(
       // SQLite keeps the order of a cross join: each window is one seek in the index.
       .crossJoin('properties')
       .where('alarmOn', '=', sql.lit(true))
-      .where('radiusKm', '=', sql<number>`windows.column1`)
-      .where('latBand', '=', sql<number>`windows.column2`)
+      .where(sql<SqlBool>`"radiusKm" = windows.column1`)
+      .where(sql<SqlBool>`"latBand" = windows.column2`)
       .where(sql<SqlBool>`lng between windows.column3 and windows.column4`)
       .where('types', 'like', `%"${job.type}"%`)
       .where(

@@ -7,10 +7,7 @@ export type PropertyColumns = Omit<
   'id' | 'userId' | 'createdAt'
 >;
 
-/** Fields as a request gives them, or as they were stored. */
-type Fields = Omit<PropertyFields, 'radiusKm'> & { radiusKm: number };
-
-export function propertyColumns(fields: Fields): PropertyColumns {
+export function propertyColumns(fields: PropertyFields): PropertyColumns {
   const { label, address = '', lat, lng, radiusKm, types, alarmOn } = fields;
   return {
     label,

@@ -1,4 +1,4 @@
-import type { Alert } from '@pestwatch/contract';
+import type { Alert, Property } from '@pestwatch/contract';
 import type { ColumnType, Generated } from 'kysely';
 
 export interface PropertyTable {
@@ -8,7 +8,7 @@ export interface PropertyTable {
   address: string;
   lat: number;
   lng: number;
-  radiusKm: number;
+  radiusKm: Property['radiusKm'];
   /** Derived from `lat` and `radiusKm`, for the index that matching reads. */
   latBand: number;
   /** A JSON array kept as text, so that matching can search it inside the index. */

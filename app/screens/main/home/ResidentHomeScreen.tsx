@@ -1,6 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { LoadingState } from '../../../components/controls';
+import { useTranslation } from 'react-i18next';
+import { useProperties } from '../../../api/properties';
+import PermissionBanner from '../../../components/alerts/PermissionBanner';
+import UnreadAlerts from '../../../components/alerts/UnreadAlerts';
+import { Screen } from '../../../components/controls';
+import NearbyActivity from '../../../components/property/NearbyActivity';
+import PropertyRows from '../../../components/property/PropertyRows';
+import LockedDrafts from '../../../components/report/LockedDrafts';
 
 export default function ResidentHomeScreen(): ReactElement {
-  return <LoadingState />;
+  const { t } = useTranslation('alerts');
+  const queryClient = useQueryClient();
+  const hasAlarm = useProperties().data?.some(({ alarmOn }) => alarmOn);
+
+  return (
+    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+      <LockedDrafts />
+      <UnreadAlerts />
+      <PropertyRows title={t('home.properties')} />
+      {hasAlarm && <PermissionBanner />}
+      <NearbyActivity />
+    </Screen>
+  );
 }

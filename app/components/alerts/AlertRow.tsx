@@ -1,0 +1,53 @@
+import type { Alert } from '@pestwatch/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { followLink, linkTo } from '../../alerts/alertLink';
+import { describeAlert } from '../../alerts/describeAlert';
+import { useCatalogue } from '../../api/catalogue';
+import { formatAgo } from '../../locales/dates';
+import { StatRow, StatusPill } from '../controls';
+import { SEVERITY_TONES } from '../job/jobTones';
+import usePestName from './usePestName';
+
+const KIND_ICONS = {
+  infestation: 'ban',
+  request: 'calendar-check',
+  news: 'newspaper',
+};
+
+export default function AlertRow({ alert }: { alert: Alert }): ReactElement {
+  const { t } = useTranslation(['alerts', 'common']);
+  const { typeIcon } = useCatalogue();
+  const { title, body } = describeAlert(alert, usePestName());
+  const { job, read, withdrawn } = alert;
+
+  const ago = formatAgo(alert.createdAt);
+  const unreadTone = job ? SEVERITY_TONES[job.severity] : 'accent';
+  const summary = job
+    ? t('infestation.summary', {
+        suburb: job.suburb,
+        distance: alert.distanceKm,
+      })
+    : body;
+
+  return (
+    <StatRow
+      leadingIcon={job ? typeIcon(job.type) : KIND_ICONS[alert.kind]}
+      tone={read || withdrawn ? 'muted' : unreadTone}
+      caption={read ? ago : `${t('unread')} · ${ago}`}
+      value={title}
+      detail={withdrawn ? undefined : summary}
+      trailing={
+        job ? (
+          <StatusPill
+            label={t(`common:severity.${job.severity}`)}
+            tone={SEVERITY_TONES[job.severity]}
+          />
+        ) : (
+          withdrawn && <StatusPill label={t('withdrawn.label')} tone="muted" />
+        )
+      }
+      onPress={() => followLink(linkTo(alert))}
+    />
+  );
+}
