@@ -11,7 +11,8 @@ const MISSING = [
   /\bAbortSignal\.(any|timeout|abort)\(|\.throwIfAborted\(/,
   /\bURL\.(canParse|parse)\(/,
   /\bcrypto\.(randomUUID|subtle)\b/,
-  /\b(structuredClone|TextDecoder|DOMException|localStorage|indexedDB)\b/,
+  /\bstructuredClone\(|\b(new|instanceof) (TextDecoder|DOMException)\b/,
+  /\b(localStorage|indexedDB)\.\w/,
   /\bdocument\.(body|createElement|addEventListener)\b|\bwindow\.(location|addEventListener)\b/,
 ];
 
