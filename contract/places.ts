@@ -89,11 +89,13 @@ function degreesOf(parts: (string | undefined)[]): number {
   return sign === '-' || /[SW]/i.test(side) ? -size : size;
 }
 
-/** Reads coordinates as map and compass apps copy them: decimals, degrees and minutes, or a link. */
+/** Reads coordinates as map and compass apps copy them: decimal points or commas, degrees and minutes, or a link. */
 export function parseCoordinates(typed: string): Point | null {
   const text = typed.trim().replace(/\s+/g, ' ').replace(/[−–]/g, '-');
   const link = LINKS.map(pattern => pattern.exec(text)).find(Boolean);
-  const pair = link ? `${link[1]},${link[2]}` : text;
+  const pair = link
+    ? `${link[1]},${link[2]}`
+    : text.replace(/(\d),(\d{4,})(?![\d.])/g, '$1.$2');
   const parts = TWO_ANGLES.exec(pair);
   // Two bare whole numbers are more likely a unit and a house.
   if (!parts || !/[.°]|^-/.test(pair)) return null;

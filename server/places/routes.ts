@@ -1,8 +1,12 @@
 import { geocodeQuery, pageOf, place } from '@pestwatch/contract';
 import type { Routes } from '../http/routes';
+import { gazetteer } from './gazetteer';
 import { geocode } from './geocode';
 
-export const placeRoutes: Routes = app => {
+export const placeRoutes: Routes = (app, { db }) => {
+  // Loaded now, so that no request waits for it.
+  gazetteer();
+
   app.get(
     '/geocode',
     {
@@ -15,7 +19,7 @@ export const placeRoutes: Routes = app => {
     async ({ query: { q, lat, lng } }) => {
       const near =
         lat === undefined || lng === undefined ? undefined : { lat, lng };
-      return { items: geocode(q, near), nextCursor: null };
+      return { items: await geocode(db, q, near), nextCursor: null };
     },
   );
 };

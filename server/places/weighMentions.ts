@@ -59,9 +59,9 @@ function cityWords(words: Word[], start: number, locality: Locality): number {
 }
 
 function postcodePoints(word: Word, locality: Locality): number {
-  if (locality.region.country !== 'AU') return 0;
   const postcode = postcodeOf(word);
   if (locality.postcodes.includes(postcode)) return POINTS.ownPostcode;
+  if (locality.region.country !== 'AU') return 0;
   const isNeighbour = gazetteer()
     .inPostcode(postcode)
     .some(id => withinKm(locality, gazetteer().pointOf(id), NEIGHBOURING_KM));
@@ -128,6 +128,12 @@ function namesStreet(
   );
 }
 
+/** The "St" of "Smith St" is not the town of Street. */
+const isStreetsType = (words: Word[], { start, end }: Mention): boolean =>
+  end === start + 1 &&
+  isStreetType(words[start]!.spelling) &&
+  !isSuburbPosition(words, start);
+
 /** The mentions that read as the address's locality, each with its fit. */
 export function weighMentions(
   words: Word[],
@@ -136,6 +142,7 @@ export function weighMentions(
   const matches: SuburbMatch[] = [];
   for (const mention of mentions) {
     const { id, start, end, kind } = mention;
+    if (isStreetsType(words, mention)) continue;
     const locality = gazetteer().locality(id);
     if (namesStreet(words, mention, locality)) continue;
     const fit =

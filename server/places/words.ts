@@ -18,9 +18,9 @@ export interface Span {
 }
 
 const MAX_WORDS = 24;
-// A range such as "69-95" or "12a - 14" is one word.
+// A range such as "69-95" or "12a - 14" is one word, and so is "N.S.W".
 const WORD =
-  /\d+[a-z]?\s?[-–]\s?\d+[a-z]?(?![\p{L}\d])|[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`]*|&/giu;
+  /\d+[a-z]?\s?[-–]\s?\d+[a-z]?(?![\p{L}\d])|(?:[a-z]\.)+[a-z](?![\p{L}\d])|[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`]*|&/giu;
 const PLAIN = /^[a-z\d]+$/;
 
 function spellingOf(typed: string): string {
@@ -29,7 +29,7 @@ function spellingOf(typed: string): string {
   if (lower === '&') return 'and';
   return lower
     .normalize('NFKD')
-    .replace(/[\p{M}\s'’`]/gu, '')
+    .replace(/[\p{M}\s.'’`]/gu, '')
     .replace('–', '-')
     .replaceAll('ß', 'ss');
 }
@@ -61,6 +61,18 @@ export const spelledKeyOf = (words: Word[]): string =>
 
 export const nameKey = (name: string): string => keyOf(wordsOf(name));
 
+/** Those words as they were typed, without the punctuation that follows them. */
+export const textOf = (
+  text: string,
+  words: Word[],
+  { start, end }: Span,
+): string =>
+  start < end
+    ? text
+        .slice(words[start]?.offset, words[end]?.offset)
+        .replace(/[\s,;(]+$/, '')
+    : '';
+
 export const hasDigit = (word: Word): boolean => /\d/.test(word.spelling);
 
 /** Every key that is one letter added, dropped, changed or swapped away, at or before `lastPosition`. */
@@ -84,7 +96,7 @@ export function titleCase(name: string): string {
   if (name !== name.toUpperCase()) return name;
   return name
     .toLowerCase()
-    .replace(/(?<=^|[\s(/-]|\b[od]['’]|\bmc)\p{L}/gu, letter =>
+    .replace(/(?<=^|[\s(/.-]|\b[od]['’]|\bmc)\p{L}/gu, letter =>
       letter.toUpperCase(),
     )
     .replace(/(?<= )(Of|And)(?= )/g, word => word.toLowerCase())

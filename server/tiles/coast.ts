@@ -10,7 +10,7 @@ import {
   pieceNumber,
 } from './coastFiles';
 import { readRange } from './fileRange';
-import { lngLatOf } from './mercator';
+import { lngLatOf, type Ring, signedArea } from './mercator';
 
 async function readPiece(piece: TileAddress): Promise<CoastPiece> {
   const size = Int32Array.BYTES_PER_ELEMENT;
@@ -21,8 +21,8 @@ async function readPiece(piece: TileAddress): Promise<CoastPiece> {
   return JSON.parse((await promisify(gunzip)(packed)).toString());
 }
 
-function ringOf(steps: number[], piece: TileAddress): [number, number][] {
-  const ring: [number, number][] = [];
+function ringOf(steps: number[], piece: TileAddress): Ring {
+  const ring: Ring = [];
   let { x, y } = piece;
   for (let at = 0; at < steps.length; at += 2) {
     x += steps[at]! / PIECE_EXTENT;
@@ -33,6 +33,11 @@ function ringOf(steps: number[], piece: TileAddress): [number, number][] {
   }
   return ring;
 }
+
+/** Inland, the ocean's outline and the continent's hole in it both become the whole tile. */
+const coversAnything = (sea: LegacyFeature): boolean =>
+  sea.type === 3 &&
+  sea.geometry.reduce((area, ring) => area + signedArea(ring), 0) > 0;
 
 /** The sea that lies in a tile. */
 export async function seaIn({
@@ -50,5 +55,5 @@ export async function seaIn({
     { type: 'MultiPolygon', coordinates },
     { maxZoom: z, indexMaxZoom: 0 },
   );
-  return cutter.getTile(z, x, y)?.features ?? [];
+  return cutter.getTile(z, x, y)?.features.filter(coversAnything) ?? [];
 }

@@ -13,3 +13,13 @@ export function boundsOf(tile: TileAddress): [number, number, number, number] {
   const [east, south] = lngLatOf({ z: tile.z, x: tile.x + 1, y: tile.y + 1 });
   return [west, south, east, north];
 }
+
+export type Ring = [number, number][];
+
+/** In a vector tile, positive for an outline and negative for a hole. */
+export function signedArea(ring: Ring): number {
+  return ring.reduce((area, [x, y], at) => {
+    const [nextX, nextY] = ring[(at + 1) % ring.length]!;
+    return area + (x * nextY - nextX * y) / 2;
+  }, 0);
+}

@@ -70,7 +70,10 @@ export function mergeAustralia(towns: SourceLocality[]): SourceLocality[] {
     namesakes.sort(
       (a, b) =>
         Number(a.boxesOnly) - Number(b.boxesOnly) ||
-        Number(a.informal) - Number(b.informal),
+        Number(a.informal) - Number(b.informal) ||
+        // A suburb's usual postcode is the one that its neighbours share.
+        rowsByPostcode.get(b.postcode)!.length -
+          rowsByPostcode.get(a.postcode)!.length,
     );
     for (const row of namesakes) {
       const town = townFor(

@@ -1,0 +1,131 @@
+import { distanceKm, type Point } from '@pestwatch/contract';
+import type { Db } from '../../db/database';
+import type { StreetRow } from '../../db/schema/addresses';
+import type { SuburbMatch } from '../weighMentions';
+import { hasDigit, keyOf, nameKey, type Word } from '../words';
+import { nearestStreets, stemBegins, stemIn, streetsInCities } from './queries';
+import { AGREEMENTS, type AreaMatch, citySpans, matchArea } from './streetArea';
+import {
+  matchName,
+  type NameMatch,
+  type Opening,
+  openingsIn,
+  slippedStems,
+  stemsAt,
+  unfinishedStem,
+} from './streetName';
+
+export interface StreetMatch {
+  street: StreetRow;
+  name: NameMatch;
+  area: AreaMatch;
+  /** It may be offered, but only after the suburbs. */
+  isDoubtful: boolean;
+}
+
+interface Search {
+  words: Word[];
+  /** Every reading of the text as a suburb. */
+  suburbs: SuburbMatch[];
+  bestSuburb: SuburbMatch | undefined;
+  near: Point | undefined;
+}
+
+const MAX_OPENINGS = 4;
+const MAX_NAMED_CITIES = 8;
+
+/** The readings of the words from `from` on that fit them best. */
+function suburbsAfter(suburbs: SuburbMatch[], from: number): SuburbMatch[] {
+  const after = suburbs.filter(({ start }) => start >= from);
+  const bestFit = Math.max(...after.map(({ fit }) => fit));
+  return after.filter(({ fit }) => fit >= bestFit - 1);
+}
+
+function readAs(
+  street: StreetRow,
+  opening: Opening,
+  { words, suburbs, bestSuburb }: Search,
+): StreetMatch[] {
+  const name = matchName(words, opening, street.name, bestSuburb);
+  const area =
+    name && matchArea(words, name.end, street, suburbsAfter(suburbs, name.end));
+  if (!name || !area) return [];
+  const isSuburbsName =
+    bestSuburb !== undefined && bestSuburb.start <= name.start;
+  const isDoubtful =
+    area.agreement === 'neighbouring' ||
+    (!name.house &&
+      (isSuburbsName || (!name.isWhole && area.agreement !== 'named')));
+  return [{ street, name, area, isDoubtful }];
+}
+
+/** Ways to find streets, from the quickest and surest down. */
+function lookUps(
+  db: Db,
+  openings: Opening[],
+  { words, suburbs, bestSuburb, near }: Search,
+): (() => Promise<StreetRow[]>)[] {
+  const afterFirstWord = openings[0]!.start + 1;
+  const stems = openings.flatMap(opening => stemsAt(words, opening));
+  const postcodes = words.filter(hasDigit).map(word => word.spelling);
+  const namedCities = suburbsAfter(suburbs, afterFirstWord)
+    .slice(0, MAX_NAMED_CITIES)
+    .map(({ locality }) => nameKey(locality.name));
+  const typedCities = citySpans(words, afterFirstWord).map(({ start, end }) =>
+    keyOf(words.slice(start, end)),
+  );
+  const mainOpening = openings.findLast(({ house }) => house) ?? openings[0]!;
+  const namedPlace =
+    bestSuburb && bestSuburb.start > mainOpening.start && bestSuburb.locality;
+  const anchor = namedPlace || near || { lat: 0, lng: 0 };
+  const unfinished = unfinishedStem(words, mainOpening);
+
+  return [
+    () => streetsInCities(db, stems, [...namedCities, ...typedCities]),
+    () =>
+      nearestStreets(
+        db,
+        unfinished ? stemBegins(unfinished) : stemIn(stems),
+        postcodes,
+        anchor,
+      ),
+    async () =>
+      unfinished ? nearestStreets(db, stemIn(stems), postcodes, anchor) : [],
+    async () =>
+      namedCities.length > 0
+        ? streetsInCities(db, slippedStems(words, mainOpening), namedCities)
+        : [],
+  ];
+}
+
+/** The imported streets that the text could mean, best first. */
+export async function matchStreets(
+  db: Db,
+  search: Search,
+): Promise<StreetMatch[]> {
+  const { words, bestSuburb, near } = search;
+  const openings = openingsIn(words, bestSuburb).slice(-MAX_OPENINGS);
+  if (openings.length === 0) return [];
+
+  const matches: StreetMatch[] = [];
+  for (const lookUp of lookUps(db, openings, search)) {
+    for (const street of await lookUp()) {
+      matches.push(
+        ...openings.flatMap(opening => readAs(street, opening, search)),
+      );
+    }
+    if (matches.some(match => !match.isDoubtful)) break;
+  }
+
+  const kmTo = ({ street }: StreetMatch): number =>
+    near ? distanceKm(near, street) : 0;
+  return matches.sort(
+    (a, b) =>
+      Number(a.isDoubtful) - Number(b.isDoubtful) ||
+      AGREEMENTS.indexOf(a.area.agreement) -
+        AGREEMENTS.indexOf(b.area.agreement) ||
+      Number(b.name.isWhole) - Number(a.name.isWhole) ||
+      b.name.end - b.name.start - (a.name.end - a.name.start) ||
+      kmTo(a) - kmTo(b),
+  );
+}

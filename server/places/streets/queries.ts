@@ -1,0 +1,81 @@
+import type { Point } from '@pestwatch/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { compileOnce } from '../../db/compileOnce';
+import type { Db } from '../../db/database';
+import type { StreetRow } from '../../db/schema/addresses';
+
+const MOST_STREETS = 30;
+
+/** Pads a list to a power of two, so that few differently shaped statements are prepared. */
+function padded(values: string[]): string[] {
+  const distinct = [...new Set(values)];
+  const length = 2 ** Math.ceil(Math.log2(Math.max(distinct.length, 8)));
+  return Array.from({ length }, (_, at) => distinct[at] ?? '?');
+}
+
+export function streetsInCities(
+  db: Db,
+  stems: string[],
+  cityKeys: string[],
+): Promise<StreetRow[]> {
+  return db
+    .selectFrom('streets')
+    .selectAll()
+    .where('stem', 'in', padded(stems))
+    .where('cityKey', 'in', padded(cityKeys))
+    .limit(MOST_STREETS * 4)
+    .execute();
+}
+
+export const stemIn = (stems: string[]): Expression<SqlBool> =>
+  sql`stem in (${sql.join(padded(stems))})`;
+
+export const stemBegins = (prefix: string): Expression<SqlBool> =>
+  sql`stem >= ${prefix} and stem < ${`${prefix}\uffff`}`;
+
+/** The streets in one of the postcodes, then the nearest. */
+export function nearestStreets(
+  db: Db,
+  named: Expression<SqlBool>,
+  postcodes: string[],
+  { lat, lng }: Point,
+): Promise<StreetRow[]> {
+  const shrink = Math.cos((lat * Math.PI) / 180);
+  // The index alone answers the inner query, which matters for a name that thousands of towns have.
+  const nearest = db
+    .selectFrom('streets')
+    .select('id')
+    .where(named)
+    .orderBy(sql`postcode in (${sql.join(padded(postcodes))})`, 'desc')
+    .orderBy(sql`abs(lat - ${lat}) + abs(lng - ${lng}) * ${shrink}`)
+    .limit(MOST_STREETS);
+  return db
+    .selectFrom('streets')
+    .selectAll()
+    .where('id', 'in', nearest)
+    .execute();
+}
+
+/** The houses whose numbers are closest to `number`, ranges that hold it first. */
+export const housesAround = compileOnce(
+  (db, args: { streetId: number; number: number }) =>
+    db
+      .selectFrom('houses')
+      .selectAll()
+      .where('streetId', '=', args.streetId)
+      .orderBy(
+        sql`abs("firstNumber" - ${args.number}) + abs("lastNumber" - ${args.number}) - ("lastNumber" - "firstNumber")`,
+      )
+      .orderBy('number')
+      .limit(12),
+);
+
+export const middleOfStreet = compileOnce((db, args: { streetId: number }) =>
+  db
+    .selectFrom('houses')
+    .select(({ fn }) => [
+      fn.avg<number | null>('lat').as('lat'),
+      fn.avg<number | null>('lng').as('lng'),
+    ])
+    .where('streetId', '=', args.streetId),
+);

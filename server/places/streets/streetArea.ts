@@ -1,0 +1,128 @@
+import { withinKm } from '@pestwatch/contract';
+import type { StreetRow } from '../../db/schema/addresses';
+import { gazetteer, type Locality } from '../gazetteer';
+import { qualifierStarts } from '../mentions';
+import { UNIT_WORDS } from '../vocabulary';
+import { CITY, qualifierPoints, type SuburbMatch } from '../weighMentions';
+import {
+  hasDigit,
+  keyOf,
+  nameKey,
+  type Span,
+  spelledKeyOf,
+  type Word,
+} from '../words';
+
+/** How the words after a street's name bear on one street of that name, from the surest down. */
+export const AGREEMENTS = ['named', 'possible', 'neighbouring'] as const;
+
+export interface AreaMatch {
+  agreement: (typeof AGREEMENTS)[number];
+  /** Where the words about the area begin. */
+  start: number;
+}
+
+const SUBURB_KM = 10;
+const NEIGHBOUR_KM = 5;
+/** More than a neighbouring postcode costs, and less than another state does. */
+const TOLERATED_POINTS = 3;
+const MAX_CITY_WORDS = 4;
+
+/** Every run of words that could be a city's name. */
+export function citySpans(words: Word[], from: number): Span[] {
+  const spans: Span[] = [];
+  for (let start = from; start < words.length; start++) {
+    const limit = Math.min(words.length, start + MAX_CITY_WORDS);
+    for (let end = start + 1; end <= limit; end++) spans.push({ start, end });
+  }
+  return spans;
+}
+
+/** The street's own state and postcode, in a form that typed ones can be weighed against. */
+function localityOf(street: StreetRow): Locality {
+  const nearest = gazetteer().nearest(street);
+  const names = [...nearest.region.names, street.region.toLowerCase()];
+  return {
+    ...nearest,
+    postcodes: [street.postcode],
+    region: { ...nearest.region, names },
+  };
+}
+
+function citySpan(
+  words: Word[],
+  from: number,
+  { cityKey }: StreetRow,
+  suburbs: SuburbMatch[],
+): Span | undefined {
+  if (!cityKey) return undefined;
+  const rest = words.slice(from);
+  if ([keyOf(rest), spelledKeyOf(rest)].some(key => cityKey.startsWith(key))) {
+    return { start: from, end: words.length };
+  }
+  return (
+    suburbs.find(({ locality }) => nameKey(locality.name) === cityKey) ??
+    citySpans(words, from).find(
+      ({ start, end }) =>
+        keyOf(words.slice(start, end)) === cityKey &&
+        // "Melbourne" within "South Melbourne" names another suburb.
+        !suburbs.some(
+          other =>
+            other.kind === 'name' &&
+            other.start <= start &&
+            other.end >= end &&
+            other.end - other.start > end - start,
+        ),
+    )
+  );
+}
+
+/** Whether the words from `nameEnd` on could be the area of this street. `suburbs` are the best readings of them. */
+export function matchArea(
+  words: Word[],
+  nameEnd: number,
+  street: StreetRow,
+  suburbs: SuburbMatch[],
+): AreaMatch | null {
+  const from =
+    UNIT_WORDS.has(words[nameEnd]?.spelling ?? '') &&
+    hasDigit(words[nameEnd + 1] ?? words[nameEnd]!)
+      ? nameEnd + 2
+      : nameEnd;
+  if (from >= words.length) return { agreement: 'possible', start: from };
+  const own = localityOf(street);
+
+  const city = citySpan(words, from, street, suburbs);
+  if (city) {
+    const points = qualifierPoints(words, city.end, own);
+    const isNamesake = suburbs.some(
+      ({ end, locality }) =>
+        qualifierPoints(words, end, locality) > points + TOLERATED_POINTS,
+    );
+    return isNamesake ? null : { agreement: 'named', start: city.start };
+  }
+
+  const named = suburbs.filter(
+    ({ kind }) => kind === 'name' || kind === 'alias',
+  );
+  const start =
+    named[0]?.start ?? Math.max(from, Math.min(...qualifierStarts(words)));
+  const holdsStreet = ({ locality }: SuburbMatch): boolean =>
+    locality.population >= CITY.population
+      ? withinKm(locality, street, CITY.radiusKm)
+      : !street.city && withinKm(locality, street, SUBURB_KM);
+  const hasPostcode = words
+    .slice(from)
+    .some(word => word.spelling === street.postcode);
+
+  if (hasPostcode && (!street.city || named.length === 0)) {
+    return { agreement: 'named', start };
+  }
+  if (named.some(holdsStreet)) return { agreement: 'possible', start };
+  if (named.some(({ locality }) => withinKm(locality, street, NEIGHBOUR_KM))) {
+    return { agreement: 'neighbouring', start };
+  }
+  return qualifierPoints(words, from, own) > 0
+    ? { agreement: 'possible', start: from }
+    : null;
+}
