@@ -29,13 +29,13 @@ export class Refused extends Error {
 }
 
 /** Calls the API and throws `Refused` on a refusal. FormData goes as multipart. */
-export async function call<Reply = unknown>(
+export async function send(
   url: string,
   token: string | null,
   method: string,
   path: string,
   body?: unknown,
-): Promise<Reply> {
+): Promise<Response> {
   const isJson = body !== undefined && !(body instanceof FormData);
   const reply = await fetch(`${url}/api/v1${path}`, {
     method,
@@ -45,8 +45,15 @@ export async function call<Reply = unknown>(
     },
     body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
   });
-  const text = await reply.text();
-  if (!reply.ok) throw new Refused(`${method} ${path}`, reply.status, text);
+  if (!reply.ok)
+    throw new Refused(`${method} ${path}`, reply.status, await reply.text());
+  return reply;
+}
+
+export async function call<Reply = unknown>(
+  ...request: Parameters<typeof send>
+): Promise<Reply> {
+  const text = await (await send(...request)).text();
   return (text ? JSON.parse(text) : undefined) as Reply;
 }
 
@@ -244,10 +251,6 @@ export async function download(
   token: string,
   path: string,
 ): Promise<Buffer> {
-  const reply = await fetch(url + path, {
-    headers: { authorization: `Bearer ${token}` },
-  });
-  if (!reply.ok)
-    throw new Refused(`GET ${path}`, reply.status, await reply.text());
+  const reply = await send(url, token, 'GET', path.replace('/api/v1', ''));
   return Buffer.from(await reply.arrayBuffer());
 }

@@ -49,18 +49,21 @@ export async function startServer(
     );
   });
 
+  const run = (args: string[]) =>
+    promisify(execFile)(process.execPath, [command, ...args], { env });
+
   return {
     url,
     dataDir,
     pid: child.pid!,
     output: () => output,
 
+    run,
+
     async cli(args: string[], stdin = '') {
-      const run = promisify(execFile)(process.execPath, [command, ...args], {
-        env,
-      });
-      run.child.stdin!.end(stdin);
-      return (await run).stdout;
+      const running = run(args);
+      running.child.stdin!.end(stdin);
+      return (await running).stdout;
     },
 
     /** The outbox's messages, oldest first. */
