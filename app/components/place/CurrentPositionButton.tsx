@@ -13,7 +13,7 @@ export default function CurrentPositionButton({
   onPosition,
 }: Props): ReactElement {
   const { t } = useTranslation('places');
-  const { request, busy, problem } = usePositionRequest(onPosition);
+  const { request, busy, failure } = usePositionRequest(onPosition);
   return (
     <View style={styles.stack}>
       <Button
@@ -24,7 +24,7 @@ export default function CurrentPositionButton({
         busy={busy}
         onPress={request}
       />
-      {problem && <Notice tone="warning" message={problem} />}
+      {failure && <Notice tone="warning" message={t(`position.${failure}`)} />}
     </View>
   );
 }

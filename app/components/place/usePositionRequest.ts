@@ -1,6 +1,5 @@
 import type { Point } from '@pestwatch/contract';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { currentPosition } from '../../device/position';
 
 export type OnPosition = (point: Point, accuracyM: number) => void;
@@ -8,13 +7,12 @@ export type OnPosition = (point: Point, accuracyM: number) => void;
 interface PositionRequest {
   request: () => void;
   busy: boolean;
-  /** Why the last request gave nothing, and what to do instead. */
-  problem: string | null;
+  /** Why the last request gave nothing. */
+  failure: 'denied' | 'unavailable' | null;
 }
 
 /** Takes a fresh fix for each request, so that an earlier place is never handed out again. */
 export function usePositionRequest(onPosition: OnPosition): PositionRequest {
-  const { t } = useTranslation('places');
   const [state, setState] = useState<
     'idle' | 'busy' | 'denied' | 'unavailable'
   >('idle');
@@ -39,9 +37,6 @@ export function usePositionRequest(onPosition: OnPosition): PositionRequest {
   return {
     request: () => void request(),
     busy: state === 'busy',
-    problem:
-      state === 'denied' || state === 'unavailable'
-        ? t(`position.${state}`)
-        : null,
+    failure: state === 'idle' || state === 'busy' ? null : state,
   };
 }

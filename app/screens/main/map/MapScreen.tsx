@@ -1,6 +1,113 @@
-import type { ReactElement } from 'react';
-import { LoadingState } from '../../../components/controls';
+import type { Point } from '@pestwatch/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCatalogue } from '../../../api/catalogue';
+import type { MapSide } from '../../../api/map';
+import { FilterPills, Screen, toast } from '../../../components/controls';
+import MapButton from '../../../components/map/MapButton';
+import MapCanvas from '../../../components/map/MapCanvas';
+import type { MapPin, MapView } from '../../../components/map/mapTypes';
+import { usePositionRequest } from '../../../components/place/usePositionRequest';
+import { useMe } from '../../../store/session';
+import { space } from '../../../theme';
+import CellJobs from './CellJobs';
+import MapNotes from './MapNotes';
+import SpotJobs from './SpotJobs';
+import { NEIGHBOURHOOD_KM, useHomeFrame } from './useHomeFrame';
+import { useMapPins } from './useMapPins';
 
 export default function MapScreen(): ReactElement {
-  return <LoadingState />;
+  const { t } = useTranslation(['places', 'common']);
+  const navigation = useNavigation();
+  const { business } = useMe();
+  const { catalogue, typeName } = useCatalogue();
+  const [chosenSide, setChosenSide] = useState<MapSide>('own');
+  const [type, setType] = useState<string | null>(null);
+  const [view, setView] = useState<MapView | null>(null);
+  const [pressed, setPressed] = useState<MapPin[]>([]);
+  const [located, setLocated] = useState<{ centre: Point; recentre: number }>();
+  const side = business ? chosenSide : 'public';
+  const home = useHomeFrame();
+  const { pins, ...status } = useMapPins(side, type, view);
+  const position = usePositionRequest(centre =>
+    setLocated(last => ({ centre, recentre: (last?.recentre ?? 0) + 1 })),
+  );
+  const closeList = (): void => setPressed([]);
+
+  useEffect(() => {
+    if (position.failure) toast(t(`tab.${position.failure}`));
+  }, [position.failure, t]);
+
+  function openPins(ids: string[]): void {
+    const [jobId, another] = ids;
+    if (side === 'own' && jobId && !another) {
+      navigation.navigate('JobDetail', { jobId });
+    } else setPressed(pins.filter(pin => ids.includes(pin.id)));
+  }
+
+  const [firstPressed] = pressed;
+  return (
+    <Screen scroll={false} padded={false}>
+      <View style={styles.filters}>
+        {business && (
+          <FilterPills<MapSide>
+            label={t('tab.view')}
+            options={[
+              { value: 'own', label: t('tab.own'), icon: 'briefcase' },
+              { value: 'public', label: t('tab.public'), icon: 'eye' },
+            ]}
+            value={side}
+            onChange={next => {
+              setChosenSide(next);
+              closeList();
+            }}
+          />
+        )}
+        <FilterPills<string | null>
+          label={t('tab.type')}
+          options={[
+            { value: null, label: t('common:all') },
+            ...catalogue.types.map(({ id }) => ({
+              value: id,
+              label: typeName(id),
+            })),
+          ]}
+          value={type}
+          onChange={setType}
+        />
+      </View>
+      <View style={styles.fill}>
+        <MapCanvas
+          {...(located ? { ...located, spanKm: NEIGHBOURHOOD_KM / 3 } : home)}
+          label={t('tab.map')}
+          pins={pins}
+          onViewChange={setView}
+          onPinsPress={openPins}
+          buttons={
+            <MapButton
+              icon="location-crosshairs"
+              label={t('tab.locate')}
+              disabled={position.busy}
+              onPress={position.request}
+            />
+          }
+          style={styles.fill}
+        />
+        <MapNotes side={side} {...status} />
+        {firstPressed &&
+          (firstPressed.cell ? (
+            <CellJobs cell={firstPressed} type={type} onClose={closeList} />
+          ) : (
+            <SpotJobs jobIds={pressed.map(pin => pin.id)} onClose={closeList} />
+          ))}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.gutter, paddingVertical: 2 },
+  fill: { flex: 1 },
+});
