@@ -76,7 +76,11 @@ export default function SearchScreen(): ReactElement {
               { value: 'list', label: t('list'), icon: 'list' },
               { value: 'map', label: t('map.title'), icon: 'map' },
             ]}
-            onChange={setView}
+            onChange={next => {
+              setView(next);
+              // The map needs the room.
+              setFiltering(false);
+            }}
           />
           <Text variant="caption" tone="muted">
             {t('summary', {
