@@ -61,14 +61,17 @@ const test = base.extend<{
             if (!live) await page.routeWebSocket(/live/, () => {});
           },
         });
-        async function poll() {
-          const answered = page.waitForResponse(
-            /alerts\?(since=.*)?unread=true$/,
-          );
-          await page.clock.fastForward(30_000);
-          await (await answered).finished();
-        }
-        await page.waitForLoadState('networkidle');
+        // A leap of the clock times out a call that is in flight, and then the poll needs another leap.
+        const poll = () =>
+          expect(() =>
+            Promise.all([
+              page.waitForEvent('requestfinished', {
+                predicate: request => request.url().endsWith('unread=true'),
+                timeout: 3000,
+              }),
+              page.clock.fastForward(30_000),
+            ]),
+          ).toPass();
         await expect(
           page.getByRole('heading', { name: 'My properties' }),
         ).toBeVisible();
