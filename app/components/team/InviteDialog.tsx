@@ -25,16 +25,12 @@ export default function InviteDialog({
     resolver: zodResolver(inviteInput),
     defaultValues: { email: '' },
   });
-  const { submit, busy, failure } = useSubmit(
-    form,
-    async ({ email }) => {
-      const invite = await withSeat(() => sendInvite(email));
-      if (!invite) return;
-      form.reset();
-      onSent(invite);
-    },
-    { already_a_member: 'email' },
-  );
+  const { submit, busy, failure } = useSubmit(form, async ({ email }) => {
+    const invite = await withSeat(() => sendInvite(email));
+    if (!invite) return;
+    form.reset();
+    onSent(invite);
+  });
 
   return (
     <Dialog
