@@ -96,6 +96,7 @@ test('a password is reset with the mailed code, which signs other devices out', 
   await button(page, 'Sign in').click();
   await expect(tab(page, 'Home')).toBeVisible();
 
+  await oldPhone.evaluate(() => dispatchEvent(new Event('visibilitychange')));
   await expect(
     shown(oldPhone, 'Your session has ended. Sign in again.'),
   ).toBeVisible();

@@ -80,7 +80,7 @@ test('F16: a code redeemed on its eighth day is told to have expired, and the ow
     email: resident.email,
   });
   // The served build has no clock to set, so the invite is made 7 days older instead.
-  const database = new Database(join(server.dataDir, 'pestwatch.sqlite'), {
+  const database = new Database(join(server.dataDir, 'pestwatch.db'), {
     fileMustExist: true,
   });
   database

@@ -7,6 +7,7 @@ import { sendInvite } from '../../api/team';
 import { FIELD_KINDS } from '../auth/fieldKinds';
 import { withSeat } from '../billing/upgradePrompt';
 import { Dialog, ErrorNotice, FormTextField, useSubmit } from '../controls';
+import { usePrompts } from '../controls/prompts';
 
 interface Props {
   visible: boolean;
@@ -21,6 +22,7 @@ export default function InviteDialog({
   onDismiss,
 }: Props): ReactElement {
   const { t } = useTranslation(['team', 'common']);
+  const offeringPro = usePrompts(state => state.waiting.length > 0);
   const form = useForm({
     resolver: zodResolver(inviteInput),
     defaultValues: { email: '' },
@@ -34,7 +36,7 @@ export default function InviteDialog({
 
   return (
     <Dialog
-      visible={visible}
+      visible={visible && !offeringPro}
       title={t('invite.action')}
       onDismiss={onDismiss}
       actions={[
