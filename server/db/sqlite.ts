@@ -1,86 +1,117 @@
 import { randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  SqliteDialect,
-  SqliteDriver,
-  SqliteQueryCompiler,
-} from 'kysely';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import type {
+  CompiledQuery,
   DatabaseConnection,
+  Dialect,
   Driver,
-  QueryCompiler,
+  QueryResult,
   SelectModifierNode,
-  SqliteDatabase,
-  SqliteDialectConfig,
-  SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { SQLITE_DECLARED } from './columns';
+import { GroupCommit, LOCK_TIMEOUT_MS } from './groupCommit';
+import { prepare } from './sqliteStatement';
+import type { Statement } from './sqliteStatement';
 
-const BUSY_TIMEOUT_MS = 10_000;
 const CACHED_STATEMENTS = 500;
 
-type Row = Record<string, unknown>;
-
-const bindable = (values: readonly unknown[]): unknown[] =>
-  values.map(value => (typeof value === 'boolean' ? Number(value) : value));
-
-/** Gives a statement PostgreSQL's manners: booleans go in, and booleans and parsed JSON come out. */
-function portable(
-  statement: Sqlite.Statement<unknown[], Row>,
-): SqliteStatement {
-  const columns = statement.reader ? statement.columns() : [];
-  const declared = (type: string): string[] =>
-    columns.filter(column => column.type === type).map(column => column.name);
-  const booleans = declared(SQLITE_DECLARED.boolean);
-  const documents = declared(SQLITE_DECLARED.json);
-
-  function revive(row: Row): Row {
-    for (const name of booleans)
-      if (row[name] !== null) row[name] = row[name] === 1;
-    for (const name of documents)
-      if (row[name] !== null) row[name] = JSON.parse(row[name] as string);
-    return row;
-  }
-
-  return {
-    reader: statement.reader,
-    run: values => statement.run(bindable(values)),
-    all: values => statement.all(bindable(values)).map(revive),
-    *iterate(values) {
-      for (const row of statement.iterate(bindable(values))) yield revive(row);
-    },
-  };
+interface Store {
+  sqlite: Sqlite.Database;
+  commits: GroupCommit;
+  statements: LRUCache<string, Statement>;
 }
 
-function connect(file: string): SqliteDatabase {
-  const sqlite = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+function openStore(file: string): Store {
+  const sqlite = new Sqlite(file, { timeout: LOCK_TIMEOUT_MS });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.function('gen_random_uuid', () => randomUUID());
-
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: CACHED_STATEMENTS,
-    memoMethod: text => portable(sqlite.prepare<unknown[], Row>(text)),
-  });
   return {
-    prepare: text => statements.memo(text),
-    close: () => void sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
+    sqlite,
+    commits: new GroupCommit(sqlite),
+    statements: new LRUCache({
+      max: CACHED_STATEMENTS,
+      memoMethod: text => prepare(sqlite, text),
+    }),
   };
 }
 
-/** Takes the write lock at once. A transaction that asked for it later could fail against another process. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(
-    connection: DatabaseConnection,
-  ): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+/** One caller's share of the single connection. A transaction is one long write, from its beginning to its end. */
+class Borrower implements DatabaseConnection {
+  private turn:
+    | {
+        keep: () => void;
+        undo: (cause: unknown) => void;
+        committed: Promise<void>;
+      }
+    | undefined;
+  private lastFault: unknown;
+
+  constructor(private readonly store: Store) {}
+
+  async executeQuery<Row>({
+    sql,
+    parameters,
+  }: CompiledQuery): Promise<QueryResult<Row>> {
+    const { sqlite, commits, statements } = this.store;
+    const statement = statements.memo(sql);
+    const run = (): QueryResult<Row> =>
+      statement.run(parameters) as QueryResult<Row>;
+    if (!this.turn)
+      return statement.writes ? commits.write(run) : commits.read(run);
+
+    // Once SQLite has undone a transaction by itself, each further statement would commit on its own.
+    if (!sqlite.inTransaction) throw this.lastFault;
+    try {
+      return run();
+    } catch (error) {
+      throw (this.lastFault = error);
+    }
   }
+
+  streamQuery(): never {
+    throw new Error('Queries are paged, not streamed.');
+  }
+
+  begin(): Promise<void> {
+    return new Promise((begun, failed) => {
+      const committed: Promise<void> = this.store.commits.write(
+        () =>
+          new Promise<void>((keep, undo) => {
+            this.turn = { keep, undo, committed };
+            begun();
+          }),
+      );
+      committed.catch(failed);
+    });
+  }
+
+  async commit(): Promise<void> {
+    const { turn } = this;
+    this.turn = undefined;
+    turn?.keep();
+    await turn?.committed;
+  }
+
+  async rollback(): Promise<void> {
+    this.turn?.undo(this.lastFault);
+    this.turn = undefined;
+  }
+}
+
+function createDriver(file: string): Driver {
+  let store: Store;
+  return {
+    init: async () => void (store = openStore(file)),
+    acquireConnection: async () => new Borrower(store),
+    beginTransaction: borrower => (borrower as Borrower).begin(),
+    commitTransaction: borrower => (borrower as Borrower).commit(),
+    rollbackTransaction: borrower => (borrower as Borrower).rollback(),
+    releaseConnection: async () => {},
+    destroy: () => store.commits.close(),
+  };
 }
 
 /** Leaves out `for update` and its kin, since a transaction here already holds the only write lock. */
@@ -90,19 +121,9 @@ class LocklessCompiler extends SqliteQueryCompiler {
   }
 }
 
-class PortableDialect extends SqliteDialect {
-  constructor(private readonly config: SqliteDialectConfig) {
-    super(config);
-  }
-
-  override createDriver(): Driver {
-    return new ImmediateDriver(this.config);
-  }
-
-  override createQueryCompiler(): QueryCompiler {
-    return new LocklessCompiler();
-  }
-}
-
-export const sqliteDialect = (file: string): SqliteDialect =>
-  new PortableDialect({ database: async () => connect(file) });
+export const sqliteDialect = (file: string): Dialect => ({
+  createDriver: () => createDriver(file),
+  createQueryCompiler: () => new LocklessCompiler(),
+  createAdapter: () => new SqliteAdapter(),
+  createIntrospector: db => new SqliteIntrospector(db),
+});
