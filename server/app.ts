@@ -11,7 +11,7 @@ import { JSON_BODY_BYTES, acceptBodies } from './http/bodies';
 import { serveBrowserApp } from './http/browserApp';
 import { compileSerializer, compileValidator } from './http/compilers';
 import { sendRefusal } from './http/errorHandler';
-import { addSafetyHeaders, compressReplies } from './http/headers';
+import { addApiHeaders, compressReplies } from './http/headers';
 import { loggerOptions } from './http/logging';
 import type { LogSink } from './http/logging';
 import { describeRoutes } from './http/openapi';
@@ -76,21 +76,19 @@ export async function buildApp({
   };
 
   const routes: RouteOptions[] = [];
-  await addSafetyHeaders(app);
   await compressReplies(app);
   await acceptBodies(app);
   await app.register(websocket, {
     options: { maxPayload: SOCKET_MESSAGE_BYTES },
+    // A bad frame or a dropped connection is the client's doing, and must not fill the log.
+    errorHandler: (_error, socket) => socket.terminate(),
   });
-  await serveBrowserApp(app);
+  await app.register(serveBrowserApp);
   await describeRoutes(app);
   await app.register(
     async api => {
       api.addHook('onRoute', route => void routes.push(route));
-      api.addHook('onRequest', (_request, reply, done) => {
-        reply.header('cache-control', 'no-store');
-        done();
-      });
+      addApiHeaders(api);
       guardRoutes(api, services);
       for (const addRoutes of FEATURES) {
         await api.register(async scope =>

@@ -2,11 +2,13 @@ import { sep } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { distPath } from '../paths';
+import { addPageHeaders } from './headers';
 import { Refusal } from './refusal';
 
 /** Serves the browser build, and its page for any address that a person opens outside the API. */
 export async function serveBrowserApp(app: FastifyInstance): Promise<void> {
   const hashedFiles = distPath('web', 'assets') + sep;
+  await addPageHeaders(app);
   await app.register(serveStatic, {
     root: distPath('web'),
     cacheControl: false,

@@ -50,7 +50,7 @@ export function clientOf(app: FastifyInstance, token?: string) {
     name = 'file',
   ) {
     const payload = new FormData();
-    payload.append('file', new Blob([bytes]), name);
+    payload.append('file', new Blob([new Uint8Array(bytes)]), name);
     return send<Body>(path, { method: 'PUT', payload });
   }
 
