@@ -1,4 +1,4 @@
-import type { Job } from '@pestwatch/contract';
+import { businessCanMove, type Job } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The moves that cannot be undone, kept at the foot of the page and away from the thumb's usual targets. */
-export default function JobClosingActions({ job }: Props): ReactElement {
+export default function JobClosingActions({ job }: Props): ReactElement | null {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const archive = useArchiveJob(job.id);
@@ -41,6 +41,7 @@ export default function JobClosingActions({ job }: Props): ReactElement {
     toast(t('delete.done'));
   };
 
+  if (!businessCanMove(job.status, 'archived') && !filing) return null;
   return (
     <View style={styles.actions}>
       {job.status === 'published' && (

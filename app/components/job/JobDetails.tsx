@@ -54,8 +54,8 @@ export default function JobDetails({
       <StaleNotice error={error} onRetry={onRefresh} />
       <JobStatusNotice job={job} />
       <StandingPanel jobId={job.id} />
-      <JobFacts job={job} />
       <JobFiles job={job} />
+      <JobFacts job={job} />
       <TextBlock title={t('field.notes')} text={job.notes} />
       <JobPlace job={job} />
       {mayEdit && <JobClosingActions job={job} />}

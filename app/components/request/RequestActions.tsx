@@ -29,7 +29,7 @@ const FINAL_MOVES = ['completed', 'declined', 'cancelled'] as const;
 export default function RequestActions({
   request,
   moves,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { t } = useTranslation('requests');
   const move = useMoveRequest(request.id);
   const [scheduledAt, setScheduledAt] = useState<string | null>(null);
@@ -61,6 +61,7 @@ export default function RequestActions({
     if (sure) send({ status });
   };
 
+  if (moves.length === 0 && !move.error) return null;
   return (
     <View style={styles.actions}>
       <ErrorNotice error={refused ? null : move.error} />

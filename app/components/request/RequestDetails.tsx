@@ -2,7 +2,11 @@ import { requestMoves, type InspectionRequest } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAgo, formatDay, formatInstant } from '../../locales/dates';
+import {
+  formatDay,
+  formatInstant,
+  formatInstantDay,
+} from '../../locales/dates';
 import { useMe } from '../../store/session';
 import { Avatar, LinkRow, Notice, Section, StatRow } from '../controls';
 import DetailHeader from '../header/DetailHeader';
@@ -36,7 +40,9 @@ export default function RequestDetails({ request }: Props): ReactElement {
     <>
       <DetailHeader
         title={otherParty}
-        subtitle={t('detail.sent', { ago: formatAgo(request.createdAt) })}
+        subtitle={t('detail.sent', {
+          day: formatInstantDay(request.createdAt),
+        })}
         avatar={<Avatar name={otherParty} />}
         status={<RequestStatusPill status={status} />}
       />

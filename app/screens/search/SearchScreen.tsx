@@ -61,7 +61,7 @@ export default function SearchScreen(): ReactElement {
       {(!place || !typed) && (
         <CurrentPositionButton
           onPosition={({ lat, lng }) => {
-            setTyped('');
+            setTyped(t('currentPosition'));
             setPlace({ name: t('here'), lat, lng });
           }}
         />

@@ -1,3 +1,4 @@
+import type { Job } from '@pestwatch/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlan } from '../../../api/billing';
@@ -48,6 +49,7 @@ export default function BusinessHomeScreen(): ReactElement {
   const jobs = useJobsWithLocalWork(
     useMemo(() => itemsOf(recent.data), [recent.data]),
   );
+  const isSent = (job: Job): boolean => !unsent.some(({ id }) => id === job.id);
 
   const queries = [stats, plan, openRequests, recent, drafts];
   const error = queries.find(query => query.error)?.error;
@@ -59,8 +61,6 @@ export default function BusinessHomeScreen(): ReactElement {
     <Screen onRefresh={refresh}>
       <BusinessIdentity />
       <Problem error={error} onRetry={refresh} />
-      <MonthFigures stats={stats.data} openRequests={openRequests.data} />
-      <BusinessShortcuts />
       <JobsBlock
         title={t('home.unsent', { count: unsent.length })}
         jobs={unsent}
@@ -72,10 +72,12 @@ export default function BusinessHomeScreen(): ReactElement {
           />
         )}
       />
+      <MonthFigures stats={stats.data} openRequests={openRequests.data} />
+      <BusinessShortcuts />
       <JobsBlock
         title={t('home.ready')}
         status="draft"
-        jobs={ready.filter(job => !unsent.some(({ id }) => id === job.id))}
+        jobs={ready.filter(isSent)}
         renderJob={job => (
           <JobRow
             key={job.id}
@@ -92,7 +94,7 @@ export default function BusinessHomeScreen(): ReactElement {
       />
       <JobsBlock
         title={t('home.recent')}
-        jobs={jobs}
+        jobs={jobs.filter(isSent)}
         renderJob={job => (
           <JobRow
             key={job.id}

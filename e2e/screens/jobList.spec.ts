@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+import { shot } from '../support/shots';
+import { expect, test } from '../support/test';
+import {
+  button,
+  choose,
+  confirmWith,
+  daysAgo,
+  openTab,
+  pickDate,
+  rows,
+  shown,
+} from './jobScreens';
+
+const cards = (page: Page) => rows(page, /Job date/);
+
+test('the list filters by status, type, inspector and date', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const inspector = await api.inspector(owner, 'Priya Raghunathan-Whitfield');
+  await api.publish(owner, { address: '1 First St', jobDate: daysAgo(1) });
+  await api.draft(inspector, { address: '2 Second St', jobDate: daysAgo(5) });
+  await api.publish(inspector, {
+    address: 'Unit 14, 3 Third St, Paddington QLD 4064',
+    jobDate: daysAgo(9),
+    type: 'general',
+    severity: 'medium',
+  });
+  const page = await phone(owner);
+  await openTab(page, 'Jobs');
+  await expect(cards(page)).toHaveText([/First/, /Second/, /Third/]);
+  await shot(page, 'jobs');
+
+  await choose(page, 'Published');
+  await expect(cards(page)).toHaveText([/First/, /Third/]);
+  await button(page, 'Show filters').click();
+  await choose(page, 'General pest');
+  await expect(cards(page)).toHaveText([/Third/]);
+  await choose(page, 'Draft');
+  await button(page, 'Show all jobs').click();
+
+  await button(page, 'Inspector: Everyone').click();
+  await page.getByRole('menuitem', { name: inspector.name }).click();
+  await expect(cards(page)).toHaveText([/Second/, /Third/]);
+  await rows(page, /^From:/).click();
+  await pickDate(page, daysAgo(5));
+  await expect(cards(page)).toHaveText([/Second/]);
+  await shot(page, 'jobs-filters');
+  await rows(page, /^To:/).click();
+  await pickDate(page, daysAgo(6));
+  await expect(shown(page, 'This is before the From date.')).toBeVisible();
+
+  await button(page, 'Clear filters').click();
+  await expect(cards(page)).toHaveCount(3);
+});
+
+test('a long list pages to its end, draws only what is near, and is not fetched again for one change', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.publish(owner, { address: 'Oldest St', jobDate: daysAgo(200) });
+  for (let day = 0; day < 130; day++)
+    await api.draft(owner, { address: `${day} Row St`, jobDate: daysAgo(day) });
+  const page = await phone(owner);
+  const laterPages: string[] = [];
+  page.on('request', request => {
+    if (request.url().includes('cursor=')) laterPages.push(request.url());
+  });
+  await openTab(page, 'Jobs');
+
+  const oldest = rows(page, 'Oldest St');
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(oldest).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await expect.poll(() => cards(page).count()).toBeLessThan(50);
+
+  await oldest.click();
+  await button(page, 'Archive job').click();
+  await confirmWith(page, 'Archive');
+  await expect(shown(page, 'Job archived')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+
+  await expect(oldest).toContainText('Archived');
+  expect(laterPages).toHaveLength(2);
+});

@@ -1,0 +1,44 @@
+import { dayIn } from '@pestwatch/contract';
+import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns';
+import { TIME_ZONE } from '../support/api';
+
+export const daysAgo = (days: number) =>
+  dayIn(TIME_ZONE, subDays(new Date(), days));
+
+export const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
+
+export const choose = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+/** The rows or cards whose words include these. */
+export const rows = (page: Page, words: string | RegExp) =>
+  page.getByRole('button', { name: words });
+
+/** Text on the screen in front; the screens behind it stay in the page. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export const confirmWith = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+/** Fills the date dialog that is open. */
+export async function pickDate(page: Page, value: string) {
+  await page.getByRole('dialog').locator('input').fill(value);
+  await confirmWith(page, 'Done');
+}
+
+export async function searchFor(page: Page, suburb: string) {
+  await page.getByLabel('Address or suburb').fill(suburb);
+  await rows(page, new RegExp(`^${suburb}`))
+    .first()
+    .click();
+}
+
+/** The app's own files still load, as they do on a phone; every call to the server fails. */
+export const loseSignal = (page: Page) =>
+  page.route('**/api/v1/**', route => route.abort('internetdisconnected'));

@@ -1,0 +1,62 @@
+import { HOME, kmNorth } from '../support/places';
+import { shot } from '../support/shots';
+import { expect, test } from '../support/test';
+import { button, choose, daysAgo, openTab, rows, shown } from './jobScreens';
+
+test('search narrows by radius, type and period, and a pin leads to its company', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.publish(owner);
+  await api.publish(owner, { ...kmNorth(HOME, 3), type: 'general' });
+  await api.publish(owner, { ...kmNorth(HOME, 8), severity: 'low' });
+  await api.publish(owner, { ...kmNorth(HOME, -3), jobDate: daysAgo(200) });
+  const page = await phone(await api.resident(), { geolocation: HOME });
+  const results = rows(page, 'Sample Pest Control');
+  await openTab(page, 'Search');
+  await shot(page, 'search-start');
+
+  await button(page, 'Use current position').click();
+  await expect(results).toHaveCount(2);
+  await expect(page.getByText('Latrobe')).toHaveCount(0);
+  await button(page, 'Show filters').click();
+  await choose(page, '10 km');
+  await expect(results).toHaveCount(3);
+  await choose(page, '365 days');
+  await expect(results).toHaveCount(4);
+  await shot(page, 'search-filters');
+  await choose(page, 'General pest');
+  await expect(results).toHaveText([/German cockroach/]);
+  await choose(page, 'All types');
+  await choose(page, '1 km');
+  await expect(results).toHaveCount(1);
+
+  await choose(page, 'Map');
+  await expect(results).toHaveCount(0);
+  await page
+    .getByTitle('Map of reports')
+    .contentFrame()
+    .locator('.leaflet-marker-icon')
+    .click();
+  await shot(page, 'search-map');
+  await results.click();
+  await expect(shown(page, 'Reported within 1 km')).toBeVisible();
+  await expect(shown(page, /^1 job$/)).toBeVisible();
+});
+
+test('a closed company says so and offers no request', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.publish(owner);
+  await owner.call('POST', '/business/close', { password: owner.password });
+  const page = await phone(await api.resident(), { geolocation: HOME });
+  await openTab(page, 'Search');
+  await button(page, 'Use current position').click();
+  await rows(page, 'Sample Pest Control').click();
+
+  await expect(shown(page, 'This company has closed')).toBeVisible();
+  await expect(button(page, 'Request inspection')).toBeHidden();
+});
