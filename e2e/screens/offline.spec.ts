@@ -1,0 +1,220 @@
+import { photoFile } from '../support/photos';
+import { HOME } from '../support/places';
+import { shot } from '../support/shots';
+import { expect, signIn, test } from '../support/test';
+import {
+  attach,
+  beginTermiteReport,
+  button,
+  editJob,
+  goOffline,
+  goOnline,
+  jobsOf,
+  notes,
+  openJob,
+  pill,
+  pinHere,
+  tab,
+  words,
+} from './reportForm';
+
+test('Check 9: a draft with a photo is saved offline, survives a reload, and reaches another device', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const page = await phone(await api.inspector(owner), { geolocation: HOME });
+  await goOffline(page);
+  await beginTermiteReport(page);
+  await pinHere(page);
+  await attach(page, 'Take photo', await photoFile('subfloor.jpg'));
+  await expect(button(page, 'Open subfloor.jpg')).toBeVisible();
+
+  await button(page, 'Publish').click();
+  await expect(words(page, 'Publishing needs a connection')).toBeVisible();
+  await expect(button(page, 'Publish now')).toBeDisabled();
+  await shot(page, 'offline-publish');
+  await button(page, 'Cancel').click();
+  await button(page, 'Save as draft').click();
+
+  await page.reload();
+  await expect(words(page, 'On this phone')).toBeVisible();
+  await shot(page, 'offline-home');
+  await openJob(page, 'Subterranean termite');
+  await expect(button(page, 'Open subfloor.jpg').locator('img')).toBeAttached();
+  await shot(page, 'offline-detail');
+  expect(await jobsOf(owner)).toEqual([]);
+
+  await goOnline(page);
+  await expect
+    .poll(() => jobsOf(owner))
+    .toMatchObject([
+      { status: 'draft', attachments: [{ name: 'subfloor.jpg' }] },
+    ]);
+  const other = await phone(owner);
+  await expect(words(other, 'Ready to publish')).toBeVisible();
+  await openJob(other, 'Subterranean termite');
+  await expect(
+    button(other, 'Open subfloor.jpg').locator('img'),
+  ).toBeAttached();
+});
+
+test('F6: after a kill and a 401 the form is back as typed, and another account sees none of it', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const inspector = await api.inspector(owner);
+  const page = await phone(inspector);
+  await goOffline(page);
+  await beginTermiteReport(page);
+  await notes(page).pressSequentially('Mud leads under the bathr');
+  const profile = page.context();
+  await page.close();
+
+  // Changing the password elsewhere ends this phone's session.
+  const password = 'another long password';
+  await inspector.call('POST', '/me/password', {
+    currentPassword: inspector.password,
+    newPassword: password,
+  });
+  await profile.setOffline(false);
+  const relaunched = await profile.newPage();
+  await relaunched.goto('/');
+  await expect(words(relaunched, 'Your session has ended')).toBeVisible();
+
+  await signIn(relaunched, owner);
+  await tab(relaunched, 'New report').click();
+  await expect(notes(relaunched)).toHaveValue('');
+  await button(relaunched, 'Back').click();
+  await tab(relaunched, 'Account').click();
+  await button(relaunched, 'Sign out').click();
+  expect(await jobsOf(owner)).toEqual([]);
+
+  await signIn(relaunched, { ...inspector, password });
+  await expect(notes(relaunched)).toHaveValue('Mud leads under the bathr');
+  await expect(pill(relaunched, 'Moderate')).toBeChecked();
+  await expect
+    .poll(() => jobsOf(owner))
+    .toMatchObject([{ inspectorId: inspector.id }]);
+});
+
+test('F7: a draft deleted elsewhere is explained, and can be kept as a new one', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const inspector = await api.inspector(owner);
+  const { id } = await api.draft(inspector);
+  const page = await phone(inspector);
+  await editJob(page, 'Subterranean termite');
+  await goOffline(page);
+  await notes(page).fill('Worth keeping');
+  await button(page, 'Save as draft').click();
+  await owner.call('DELETE', `/jobs/${id}`);
+
+  await goOnline(page);
+  await expect(
+    words(page, 'This draft was deleted on another device'),
+  ).toBeVisible();
+  await shot(page, 'offline-deleted');
+  await button(page, 'Keep as a new draft').click();
+  await expect
+    .poll(() => jobsOf(owner))
+    .toMatchObject([{ notes: 'Worth keeping' }]);
+  await expect(words(page, 'Worth keeping')).toBeVisible();
+});
+
+test('F8: the owner’s species and the inspector’s notes both survive, and only a clash asks', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const inspector = await api.inspector(owner);
+  const { id, version } = await api.draft(inspector);
+  const page = await phone(inspector);
+  await editJob(page, 'Subterranean termite');
+  await goOffline(page);
+  await notes(page).fill('Live in the bearer');
+  await pill(page, 'Low').click();
+  await owner.call('PUT', `/jobs/${id}`, {
+    species: 'coptotermes-lacteus',
+    severity: 'medium',
+    baseVersion: version,
+  });
+
+  await goOnline(page);
+  await expect(pill(page, 'Milk termite')).toBeChecked();
+  await expect(button(page, /^Keep mine/)).toHaveCount(1);
+  await button(page, 'Keep mine: Severity').scrollIntoViewIfNeeded();
+  await shot(page, 'offline-clash');
+  await button(page, 'Keep mine: Severity').click();
+  await expect
+    .poll(() => jobsOf(owner))
+    .toMatchObject([
+      {
+        species: 'coptotermes-lacteus',
+        notes: 'Live in the bearer',
+        severity: 'low',
+      },
+    ]);
+});
+
+test('signing out warns about unsent work, which is sent after the next sign-in', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const page = await phone(owner);
+  await goOffline(page);
+  await beginTermiteReport(page);
+  await button(page, 'Save as draft').click();
+  await tab(page, 'Account').click();
+  await button(page, 'Sign out').click();
+  await expect(
+    words(page, '1 report has not reached the server'),
+  ).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  await goOnline(page);
+  await signIn(page, owner);
+  await expect.poll(() => jobsOf(owner)).toHaveLength(1);
+});
+
+test('a deactivated inspector’s drafts are locked until reactivation or a confirmed discard', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const inspector = await api.inspector(owner);
+  const setStatus = (status: string) =>
+    owner.call('PATCH', `/team/${inspector.id}`, { status });
+  const page = await phone(inspector);
+  async function draftThenBeDeactivated() {
+    await goOffline(page);
+    await beginTermiteReport(page);
+    await button(page, 'Save as draft').click();
+    await setStatus('deactivated');
+    await goOnline(page);
+    await expect(words(page, '1 unsent report is locked')).toBeVisible();
+  }
+
+  await draftThenBeDeactivated();
+  await expect(page.getByText('Subterranean termite')).toHaveCount(0);
+  await shot(page, 'offline-locked');
+  await setStatus('active');
+  await page.reload();
+  await expect.poll(() => jobsOf(owner)).toHaveLength(1);
+  await expect(words(page, 'Not sent yet')).toBeHidden();
+
+  await draftThenBeDeactivated();
+  await button(page, 'Discard unsent work').click();
+  await button(page, 'Discard').click();
+  await expect(words(page, 'is locked')).toBeHidden();
+  await setStatus('active');
+  await page.reload();
+  await expect(tab(page, 'New report')).toBeVisible();
+  await expect(words(page, 'Not sent yet')).toBeHidden();
+  expect(await jobsOf(owner)).toHaveLength(1);
+});
