@@ -137,6 +137,16 @@ test('a failing file backs off alone, and stays until the server confirms it', a
   expect(removed).toEqual(['2', '1']);
 });
 
+test('removing a failing file does not wait out its backoff', async () => {
+  const { queue, answers, draft, connect, wait } = setUp();
+  answers.set('upload 1', NO_ANSWER);
+  draft('a', '1');
+  await connect();
+  queue.detach('a', '1');
+  await wait(0);
+  expect(queue.list()).toEqual([]);
+});
+
 test('a refused job waits for the user and blocks no other', async () => {
   const { queue, calls, answers, draft, connect, wait } = setUp();
   answers.set('save a', refused('invalid'));

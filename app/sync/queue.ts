@@ -102,7 +102,7 @@ export class JobQueue {
   }
 
   detach(id: string, fileId: string): void {
-    this.apply(id, job => withoutFile(job, fileId));
+    this.apply(id, job => retried(withoutFile(job, fileId), fileId));
   }
 
   /** The user pressed Save: everything goes out now, held changes included. */

@@ -33,10 +33,10 @@ export class Sender {
     this.wake();
   }
 
-  /** Forgets the backoff, since whatever caused it may be over. */
+  /** Tries everything now, whatever it was waiting for. */
   wake(): void {
     for (const { id } of this.records.all())
-      this.records.setActivity(id, { delays: {} });
+      this.records.setActivity(id, { delays: {}, quietAt: 0 });
     this.hurry(this.awaitedId);
   }
 

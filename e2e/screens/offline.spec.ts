@@ -29,6 +29,8 @@ test('Check 9: a draft with a photo is saved offline, survives a reload, and rea
   await pinHere(page);
   await attach(page, 'Take photo', await photoFile('subfloor.jpg'));
   await expect(button(page, 'Open subfloor.jpg')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Remove subfloor.jpg')).toBeVisible();
 
   await button(page, 'Publish').click();
   await expect(words(page, 'Publishing needs a connection')).toBeVisible();

@@ -11,7 +11,7 @@ import { tick, type Flight } from './link';
 import { User, type Pick } from './user';
 import { pdfOf, Phone } from './phone';
 
-const RUNS = Number(process.env.SYNC_RUNS ?? 100);
+const RUNS = Number(process.env.SYNC_RUNS ?? 200);
 const STEPS = 150;
 const ROUNDS_TO_SETTLE = 12;
 

@@ -1,7 +1,9 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { PickedPlace } from '../place/pickedPlace';
 import PlacePicker from '../place/PlacePicker';
 import { useEditReport, useReport } from './reportContext';
+import { useRoomBelow } from './useRoomBelow';
 
 export default function PlaceField(): ReactElement {
   const edit = useEditReport();
@@ -16,22 +18,25 @@ export default function PlaceField(): ReactElement {
     () => (lat === null || lng === null ? null : { lat, lng }),
     [lat, lng],
   );
-  const change = useCallback(
-    (place: PickedPlace) =>
-      edit({
-        address: place.address,
-        lat: place.point?.lat ?? null,
-        lng: place.point?.lng ?? null,
-      }),
-    [edit],
-  );
+  const [field, makeRoom] = useRoomBelow();
+
+  function change(place: PickedPlace): void {
+    edit({
+      address: place.address,
+      lat: place.point?.lat ?? null,
+      lng: place.point?.lng ?? null,
+    });
+    makeRoom();
+  }
 
   return (
-    <PlacePicker
-      value={{ address, point }}
-      type={type}
-      error={error}
-      onChange={change}
-    />
+    <View ref={field}>
+      <PlacePicker
+        value={{ address, point }}
+        type={type}
+        error={error}
+        onChange={change}
+      />
+    </View>
   );
 }

@@ -21,7 +21,7 @@ import PlaceField from './PlaceField';
 import PublishDialog from './PublishDialog';
 import { ReportContext } from './reportContext';
 import { useReportChecks } from './useReportChecks';
-import { useScrollToProblem } from './useScrollToProblem';
+import { ScrollToContext, useFormScroll } from './useFormScroll';
 
 type Move = 'public' | 'private';
 
@@ -30,7 +30,7 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   const navigation = useNavigation<ScreenProps<'ReportForm'>['navigation']>();
   const queue = useJobQueue();
   const { report, check } = useReportChecks(jobId);
-  const { anchors, scrollToProblem } = useScrollToProblem();
+  const { anchors, scrollTo, scrollToProblem } = useFormScroll();
   const status = useLocalJob(jobId, job => job?.server?.status ?? 'draft');
   const isDraft = status === 'draft';
   const [move, setMove] = useState<Move | null>(null);
@@ -85,12 +85,14 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
       <Screen footer={footer} scrollRef={anchors.scroll}>
         <View ref={anchors.content} style={styles.sections}>
           <FormNotices jobId={jobId} status={status} />
-          <PestSection ref={anchors.pest} />
-          <DetailsSection ref={anchors.details} />
-          <FormSection ref={anchors.job} title={t('section.job')}>
-            <JobDateField />
-            <PlaceField />
-          </FormSection>
+          <ScrollToContext value={scrollTo}>
+            <PestSection ref={anchors.pest} />
+            <DetailsSection ref={anchors.details} />
+            <FormSection ref={anchors.job} title={t('section.job')}>
+              <JobDateField />
+              <PlaceField />
+            </FormSection>
+          </ScrollToContext>
           <FilesSection jobId={jobId} />
           <View ref={anchors.notes}>
             <NotesField />

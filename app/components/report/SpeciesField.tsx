@@ -1,13 +1,14 @@
 import { searchSpecies, type Species } from '@pestwatch/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
 import { rememberSpecies, useRecentSpecies } from '../../store/recentSpecies';
 import { useMe } from '../../store/session';
 import { Button, Field, FilterPills, SearchBox, Text } from '../controls';
 import { useEditReport, useReport } from './reportContext';
 import SpeciesRow from './SpeciesRow';
+import { useRoomBelow } from './useRoomBelow';
 
 const SHORTCUTS = 3;
 
@@ -29,6 +30,7 @@ export default function SpeciesField({ type, list }: Props): ReactElement {
     () => useRecentSpecies.getState().chosen[listKey] ?? [],
   );
   const [typed, setTyped] = useState('');
+  const [search, makeRoom] = useRoomBelow();
   const [browsing, setBrowsing] = useState(false);
 
   const ids = list.map(({ id }) => id);
@@ -58,12 +60,17 @@ export default function SpeciesField({ type, list }: Props): ReactElement {
         value={species}
         onChange={pick}
       />
-      <SearchBox
-        label={t('species.search')}
-        placeholder={t('species.search')}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <View ref={search}>
+        <SearchBox
+          label={t('species.search')}
+          placeholder={t('species.search')}
+          value={typed}
+          onChangeText={text => {
+            setTyped(text);
+            makeRoom();
+          }}
+        />
+      </View>
       {found.map(entry => (
         <SpeciesRow
           key={entry.id}

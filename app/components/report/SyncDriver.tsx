@@ -19,7 +19,8 @@ export default function SyncDriver(): null {
     sender.connect(jobConnection());
     const stops = [
       onlineManager.subscribe(online => sender.setOnline(online)),
-      focusManager.subscribe(focused => focused && sender.wake()),
+      // Leaving the app counts too: it is the last chance to send what was just typed.
+      focusManager.subscribe(() => sender.wake()),
       () => sender.connect(null),
     ];
 

@@ -1,5 +1,11 @@
 import type { FieldErrors } from '@pestwatch/contract';
-import { createRef, useState, type RefObject } from 'react';
+import {
+  createContext,
+  createRef,
+  useCallback,
+  useState,
+  type RefObject,
+} from 'react';
 import type { ScrollView, View } from 'react-native';
 
 /** The form's sections from the top, each with the paths of its fields. */
@@ -16,8 +22,13 @@ interface Anchors extends Record<Anchor, RefObject<View | null>> {
   scroll: RefObject<ScrollView | null>;
 }
 
-export function useScrollToProblem(): {
+type ScrollTo = (view: View | null) => void;
+
+export const ScrollToContext = createContext<ScrollTo>(() => undefined);
+
+export function useFormScroll(): {
   anchors: Anchors;
+  scrollTo: ScrollTo;
   scrollToProblem(problems: FieldErrors): void;
 } {
   const [anchors] = useState<Anchors>(() => ({
@@ -29,15 +40,23 @@ export function useScrollToProblem(): {
     notes: createRef(),
   }));
 
+  const scrollTo = useCallback<ScrollTo>(
+    view => {
+      const { content, scroll } = anchors;
+      if (content.current)
+        view?.measureLayout(content.current, (_x, y) =>
+          scroll.current?.scrollTo({ y }),
+        );
+    },
+    [anchors],
+  );
+
   function scrollToProblem(problems: FieldErrors): void {
     const first = SECTIONS.find(([, paths]) =>
       Object.keys(problems).some(path => paths.test(path)),
     );
-    if (!first || !anchors.content.current) return;
-    anchors[first[0]].current?.measureLayout(anchors.content.current, (_x, y) =>
-      anchors.scroll.current?.scrollTo({ y }),
-    );
+    if (first) scrollTo(anchors[first[0]].current);
   }
 
-  return { anchors, scrollToProblem };
+  return { anchors, scrollTo, scrollToProblem };
 }
