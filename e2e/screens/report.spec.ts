@@ -19,6 +19,7 @@ import {
   editJob,
   jobsOf,
   notes,
+  openJob,
   pickDate,
   pill,
   pinHere,
@@ -254,6 +255,22 @@ test('an untouched form makes no draft, and a clean inspection is filed privatel
   await expect
     .poll(() => jobsOf(owner))
     .toMatchObject([{ status: 'archived', publishedAt: null }]);
+});
+
+test('publishing an incomplete draft says what is missing and leads to the form', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.draft(owner, { severity: null });
+  const page = await phone(owner);
+  await openJob(page, 'Subterranean termite');
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('dialog')).toContainText('Choose the severity.');
+  await button(page, 'Edit report').click();
+  await pill(page, 'Low').click();
+  await publish(page);
+  await expect(words(page, 'Report published')).toBeVisible();
 });
 
 test('an old job warns before publishing, and a lost reply is safe to try again', async ({

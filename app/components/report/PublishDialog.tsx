@@ -1,6 +1,8 @@
 import type { Job } from '@pestwatch/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../api/errorMessage';
 import { hasCode, isUnreachable } from '../../api/errors';
 import { usePreview, usePublishJob } from '../../api/publishing';
 import { promptUpgrade } from '../billing/upgradePrompt';
@@ -22,6 +24,7 @@ export default function PublishDialog({
   onDone,
 }: MoveDialogProps): ReactElement {
   const { t } = useTranslation(['report', 'common']);
+  const navigation = useNavigation();
   const sent = useSentFirst(jobId);
   const preview = usePreview(jobId, sent);
   const publish = usePublishJob();
@@ -47,6 +50,11 @@ export default function PublishDialog({
     });
   }
 
+  function edit(): void {
+    onClose();
+    navigation.navigate('ReportForm', { jobId });
+  }
+
   function failure(): ReactElement {
     if (hasCode(publish.error, 'stale_version'))
       return <Notice tone="warning" message={t('publish.changed')} />;
@@ -62,6 +70,15 @@ export default function PublishDialog({
       );
     if (shown) return <PublicPreview job={shown.shown} />;
     if (preview.isFetching || !preview.isError) return <LoadingState />;
+    if (hasCode(preview.error, 'invalid'))
+      return (
+        <Notice
+          tone="warning"
+          title={t('publish.incomplete')}
+          message={errorMessage(preview.error)}
+          action={{ label: t('standing.edit'), onPress: edit }}
+        />
+      );
     const retry = { label: t('common:retry'), onPress: preview.refetch };
     return isUnreachable(preview.error) ? (
       <Notice tone="warning" message={t('publish.offline')} action={retry} />
