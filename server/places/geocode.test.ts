@@ -75,6 +75,13 @@ test('two suburbs of one name are both offered, the nearer first', async () => {
   );
 });
 
+test('a slip that spells another suburb is offered only when the meant one is near', async () => {
+  expect(await labelsFor('Maddington', BRISBANE)).toContain(
+    'Paddington QLD 4064',
+  );
+  expect(await labelsFor('Maddington')).toEqual(['Maddington WA 6109']);
+});
+
 test('a postcode alone offers each of its suburbs', async () => {
   expect(await labelsFor('4064')).toEqual(
     expect.arrayContaining(['Paddington QLD 4064', 'Milton QLD 4064']),

@@ -54,6 +54,7 @@ test('addresses resolve to the house, the street or the suburb, however they are
     '4/20 ACLAND STREET SAINT KILDA': `address 20 ${acland}`,
     'Unit 9, 20 Acland St 3182': `address 20 ${acland}`,
     '20 Acland St Apt 3, St Kilda': `address 20 ${acland}`,
+    'Rear flat, 20 Acland St, St Kilda': `address 20 ${acland}`,
     '20 Acland St, Melbourne': `address 20 ${acland}`,
     '20 Acland St, St Kida': `address 20 ${acland}`,
     '20 Acalnd St, St Kilda': `address 20 ${acland}`,

@@ -14,6 +14,7 @@ const WORLD_CITY_POPULATION = 250_000;
 const ABROAD_POINTS = { worldCity: -1, town: -3.5 };
 /** A match this far behind the best is not worth offering. */
 const OFFER_MARGIN = 4;
+const NEARBY_KM = 100;
 
 /** Every locality that the text could mean, in no order. */
 export function matchSuburbs(words: Word[], near?: Point): SuburbMatch[] {
@@ -57,8 +58,12 @@ export function rankSuburbs(
     );
   const lowest = Math.max(MIN_FIT, (ranked[0]?.score ?? 0) - OFFER_MARGIN);
   const seen = new Set<number>();
+  // Beside a name that was spelled right, a slip is likely only if it is close by.
+  const isSpelledRight = ranked[0]?.match.kind === 'name';
+  const isLikely = (match: SuburbMatch, km: number): boolean =>
+    match.kind !== 'slip' || !isSpelledRight || (!!near && km <= NEARBY_KM);
   return ranked
-    .filter(({ score }) => score >= lowest)
+    .filter(({ match, score, km }) => score >= lowest && isLikely(match, km))
     .map(({ match }) => match)
     .filter(({ id }) => !seen.has(id) && seen.add(id));
 }

@@ -16,7 +16,7 @@ export interface TileSource {
 
 const CACHE_BYTES = 8 * 2 ** 20;
 /** More than fit on a tile: the page draws the most populous that have room. */
-const NAMES_PER_TILE = 60;
+const NAMES_PER_TILE = 150;
 
 function namesIn(tile: TileAddress): LegacyFeature[] {
   const features = gazetteer()

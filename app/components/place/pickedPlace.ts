@@ -17,4 +17,4 @@ export interface SourcedPoint {
 }
 
 /** What a map shows when nothing is known of where the user is. */
-export const AUSTRALIA = { centre: { lat: -27, lng: 134 }, spanKm: 3000 };
+export const AUSTRALIA = { centre: { lat: -27, lng: 134 }, spanKm: 4000 };

@@ -44,7 +44,8 @@ export const stemOf = (name: Word[]): string =>
 
 function houseBefore(words: Word[], start: number): HouseNumber | null {
   const before = words[start - 1];
-  const isUnit = UNIT_WORDS.has(words[start - 2]?.spelling ?? '');
+  const isUnit =
+    !before?.opensPart && UNIT_WORDS.has(words[start - 2]?.spelling ?? '');
   return before && !isUnit ? parseHouseNumber(before.spelling) : null;
 }
 

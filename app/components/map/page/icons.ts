@@ -1,6 +1,8 @@
 import { type DivIcon, divIcon } from 'leaflet';
 
 const TARGET_PX = 48;
+/** From the middle of a drop to its tip. */
+const DROP_TIP_PX = 20;
 const compactNumber = new Intl.NumberFormat('en', { notation: 'compact' });
 
 function span(className: string, background = ''): HTMLElement {
@@ -31,7 +33,7 @@ export const dropIcon = (
     html: button(label, span('drop', colour)),
     className,
     iconSize: [TARGET_PX, TARGET_PX],
-    iconAnchor: [TARGET_PX / 2, TARGET_PX],
+    iconAnchor: [TARGET_PX / 2, TARGET_PX / 2 + DROP_TIP_PX],
   });
 
 /** A count in a ring that is shared out among the colours. */

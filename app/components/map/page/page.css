@@ -18,7 +18,14 @@ body,
   -webkit-touch-callout: none;
 }
 
+/* Only the round button takes taps, so that its corners do not cover a neighbour. */
+#map .leaflet-marker-icon {
+  pointer-events: none;
+}
+
 .pin {
+  pointer-events: auto;
+  border-radius: 50%;
   display: grid;
   place-items: center;
   width: 100%;
@@ -40,11 +47,10 @@ body,
   box-sizing: border-box;
   width: 28px;
   height: 28px;
-  border: 2px solid var(--paper);
+  border: 2px solid #fff;
   border-radius: 50% 50% 50% 0;
   box-shadow: -1px 1px 3px #0006;
-  /* The tip ends at the bottom of the 48 px target, on the point itself. */
-  transform: translateY(4px) rotate(-45deg);
+  transform: rotate(-45deg);
 }
 
 .drop::after {
@@ -52,11 +58,11 @@ body,
   width: 9px;
   height: 9px;
   border-radius: 50%;
-  background: var(--paper);
+  background: #fff;
 }
 
 .draggable .drop {
-  transform: translateY(-1px) rotate(-45deg) scale(1.25);
+  transform: translateY(-5px) rotate(-45deg) scale(1.25);
 }
 
 .ring {

@@ -15,7 +15,7 @@ import { countIcon, dropIcon, totalOf } from './icons';
 
 type Sums = Pick<DrawnPin, 'counts'>;
 
-const CLUSTER_PX = 44;
+const CLUSTER_PX = 52;
 const HALF_CELL = 0.5 / CELLS_PER_DEGREE;
 const ZOOM_STEP = 2;
 

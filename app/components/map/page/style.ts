@@ -7,6 +7,7 @@ import {
   LineLabelPlacement,
   LineLabelSymbolizer,
   LineSymbolizer,
+  Padding,
   type PaintRule,
   PolygonSymbolizer,
 } from 'protomaps-leaflet';
@@ -112,6 +113,7 @@ export const paintRules = (colours: MapColours): PaintRule[] => [
   ...roadRules(colours.road, 0),
 ];
 
+const PLACE_GAP_PX = 9;
 const CITY_POPULATION = 100_000;
 
 /** Earlier rules win where labels would overlap. */
@@ -132,14 +134,17 @@ export function labelRules(colours: MapColours): LabelRule[] {
       dataLayer: 'places',
       filter: ofKind('locality', 'macrohood', 'neighbourhood'),
       sort: (a, b) => Number(b.population ?? 0) - Number(a.population ?? 0),
-      symbolizer: new CenteredTextSymbolizer({
-        ...text,
-        lineHeight: 1.2,
-        font: (_zoom, feature) =>
-          Number(feature?.props.population) >= CITY_POPULATION
-            ? '600 14px system-ui, sans-serif'
-            : '500 12px system-ui, sans-serif',
-      }),
+      symbolizer: new Padding(
+        PLACE_GAP_PX,
+        new CenteredTextSymbolizer({
+          ...text,
+          lineHeight: 1.2,
+          font: (_zoom, feature) =>
+            Number(feature?.props.population) >= CITY_POPULATION
+              ? '600 14px system-ui, sans-serif'
+              : '500 12px system-ui, sans-serif',
+        }),
+      ),
     },
     {
       dataLayer: 'roads',

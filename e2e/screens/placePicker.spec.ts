@@ -1,0 +1,191 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  distanceKm,
+  parseCoordinates,
+  type Page as ListPage,
+  type Property,
+} from '@pestwatch/contract';
+import type { Page } from '@playwright/test';
+import type { Account } from '../support/api';
+import { HOME, kmNorth } from '../support/places';
+import { shot } from '../support/shots';
+import { expect, test } from '../support/test';
+
+const SYDNEY = { lat: -33.87, lng: 151.21 };
+
+async function openPicker(page: Page) {
+  await page.getByRole('button', { name: 'Add a property' }).click();
+  await page.getByLabel('Label').fill('Home');
+  return {
+    address: page.getByRole('textbox', { name: 'Address' }),
+    suggestions: page
+      .getByRole('group', { name: 'Suggestions' })
+      .getByRole('button'),
+    pinSet: page.getByText('Pin set'),
+    press: (name: string) => page.getByRole('button', { name }).last().click(),
+  };
+}
+
+async function save(page: Page, account: Account) {
+  const button = page.getByRole('button', { name: 'Save property' });
+  await button.click();
+  await expect(button).toBeHidden();
+  return (await account.call<ListPage<Property>>('GET', '/properties'))
+    .items[0]!;
+}
+
+test('F13: a suburb is only a start, and the pin is tapped and dragged into place', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident, { geolocation: SYDNEY });
+  const { address, suggestions, pinSet, press } = await openPicker(page);
+
+  await address.pressSequentially('3/12 oxford st paddi');
+  await expect(suggestions.first()).toContainText('Paddington NSW');
+  await expect(suggestions.nth(1)).toContainText('Paddington QLD');
+  await shot(page, 'picker-suggestions');
+  await suggestions.first().click();
+  await expect(address).toHaveValue('3/12 oxford st, Paddington NSW 2021');
+  await expect(page.getByText('Suburb only')).toBeVisible();
+  await expect(pinSet).toBeHidden();
+  await shot(page, 'picker-suburb');
+
+  await press('Place the pin');
+  await expect(page.getByText('This map has no streets here')).toBeVisible();
+  const map = page.frameLocator('iframe[title="Map with a pin to move"]');
+  const pin = map.getByRole('button', { name: 'Pin' });
+  const coordinates = page.getByRole('textbox', { name: 'Coordinates' });
+  const pinned = async () => parseCoordinates(await coordinates.inputValue())!;
+  await expect(pin).toBeVisible();
+  await shot(page, 'picker-editor');
+  const middle = await pinned();
+
+  await map.locator('#map').click({ position: { x: 100, y: 80 } });
+  await expect
+    .poll(async () => (await pinned()).lat)
+    .toBeGreaterThan(middle.lat);
+  const tapped = await pinned();
+  await pin.hover();
+  await page.mouse.down();
+  await page.mouse.move(250, (await pin.boundingBox())!.y + 60, { steps: 5 });
+  await page.mouse.up();
+  await expect
+    .poll(async () => (await pinned()).lng)
+    .toBeGreaterThan(tapped.lng);
+  const dragged = await pinned();
+
+  await press('Confirm pin');
+  await expect(pinSet).toBeVisible();
+  await shot(page, 'picker-set');
+  expect(distanceKm(await save(page, resident), dragged)).toBeLessThan(0.002);
+});
+
+test('an imported house needs no pin, and changing the address asks again', async ({
+  api,
+  phone,
+  server,
+}) => {
+  const file = join(server.dataDir, 'addresses.csv');
+  await writeFile(
+    file,
+    `LON,LAT,NUMBER,STREET,CITY\n${HOME.lng},${HOME.lat},12,LATROBE TERRACE,PADDINGTON\n`,
+  );
+  expect(await server.cli(['import-addresses', file])).toBe(
+    'Imported 1 row.\n',
+  );
+  const resident = await api.resident();
+  const page = await phone(resident, { viewport: { width: 360, height: 740 } });
+  const { address, suggestions, pinSet, press } = await openPicker(page);
+
+  await address.fill('12 latr');
+  await expect(suggestions).toHaveText([
+    /12 Latrobe Terrace, Paddington.*Exact address/,
+  ]);
+  await suggestions.click();
+  await expect(pinSet).toBeVisible();
+
+  await address.fill('Rear flat, 12 Latrobe Terrace, Paddington');
+  await expect(pinSet).toBeHidden();
+  await shot(page, 'picker-again');
+  await press('Keep the same pin');
+  expect(await save(page, resident)).toMatchObject({
+    ...HOME,
+    address: 'Rear flat, 12 Latrobe Terrace, Paddington',
+  });
+});
+
+test('F12: each press takes a fresh position, and a rough one needs confirming', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident, { geolocation: HOME });
+  const { pinSet, press } = await openPicker(page);
+  await expect(pinSet).toBeHidden();
+  await press('Use current position');
+  await expect(page.getByText('Your position, to about 8 m')).toBeVisible();
+
+  const next = kmNorth(HOME, 5);
+  const moveTo = (accuracy: number) =>
+    page
+      .context()
+      .setGeolocation({ latitude: next.lat, longitude: next.lng, accuracy });
+  await moveTo(3000);
+  await press('Use current position');
+  await expect(page.getByText('Rough position')).toBeVisible();
+  await expect(pinSet).toBeHidden();
+
+  await moveTo(12);
+  await press('Use current position');
+  await expect(pinSet).toBeVisible();
+  expect(await save(page, resident)).toMatchObject(next);
+});
+
+test('with location denied and no connection, pasted coordinates still set the pin', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident);
+  const { address, pinSet, press } = await openPicker(page);
+  await press('Use current position');
+  await expect(page.getByText(/Type the address instead/)).toBeVisible();
+
+  await press('Place the pin');
+  await press('Confirm pin');
+  await expect(page.getByText('Tap the map to place the pin')).toBeVisible();
+  await press('Cancel');
+
+  await page.context().setOffline(true);
+  await address.fill('Paddington');
+  await expect(
+    page.getByText(/cannot be looked up without a connection/),
+  ).toBeVisible();
+  await shot(page, 'picker-offline');
+  await address.fill(`${HOME.lat}, ${HOME.lng}`);
+  await press('Use these coordinates');
+  await expect(pinSet).toBeVisible();
+  await page.context().setOffline(false);
+  expect(await save(page, resident)).toMatchObject(HOME);
+});
+
+test('the form scrolls when the wheel turns over its map', async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.resident(), {
+    geolocation: HOME,
+    viewport: { width: 360, height: 640 },
+  });
+  await (await openPicker(page)).press('Use current position');
+  const map = page.getByTitle('Map of the chosen place');
+  const before = (await map.boundingBox())!;
+  await page.mouse.move(180, before.y + before.height / 2);
+  await page.mouse.wheel(0, 80);
+  await expect
+    .poll(async () => (await map.boundingBox())!.y)
+    .toBeLessThan(before.y);
+});
