@@ -24,7 +24,8 @@ const cache = queryClient.getQueryCache();
 
 // The cache is bounded by count, not age: yesterday's jobs are still wanted with no signal.
 cache.subscribe(({ type }) => {
-  if (type !== 'observerRemoved') return;
+  if (type !== 'observerRemoved' || cache.getAll().length <= MOST_IDLE_QUERIES)
+    return;
   const worth = (query: Query): number => Number(query.meta?.persist === true);
   cache
     .findAll({ predicate: query => query.getObserversCount() === 0 })

@@ -95,7 +95,7 @@ test('the owner edits the business profile', async ({ api, phone }) => {
   await button(page, 'Save').click();
   await expect(
     shown(page, 'Give a time zone like Australia/Sydney.'),
-  ).toBeVisible();
+  ).toBeInViewport();
   await inspect(page, 'business-profile');
 
   await field(page, 'Time zone').fill('Australia/Perth');

@@ -28,7 +28,7 @@ export default function Dialog({
   actions,
   children,
 }: Props): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
 
@@ -44,7 +44,10 @@ export default function Dialog({
         <View
           style={[
             styles.dialog,
-            { backgroundColor: colors.page, borderColor: colors.hairline },
+            {
+              backgroundColor: colors.page,
+              borderColor: dark ? colors.outline : colors.hairline,
+            },
           ]}
         >
           <Text role="heading" variant="title" center style={styles.title}>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { RevealContext } from './useReveal';
 
 interface Props {
   label: string;
@@ -24,7 +25,7 @@ export default function Overlay({
         onPress={onDismiss}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
-      {children}
+      <RevealContext value={null}>{children}</RevealContext>
     </View>
   );
   // iOS presents one Modal at a time, which would lose a question asked from inside a dialog.

@@ -5,7 +5,7 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from 'react';
 import {
   KeyboardAvoidingView,
@@ -18,6 +18,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import { useRefreshControl } from './useRefreshControl';
+import { RevealContext, useReveal } from './useReveal';
 
 interface Props {
   children: ReactNode;
@@ -28,7 +29,7 @@ interface Props {
   scroll?: boolean;
   padded?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export default function Screen({
@@ -44,6 +45,9 @@ export default function Screen({
   const { left, right, bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
+  const ownScroller = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownScroller;
+  const { reveal, onScroll } = useReveal(scroller);
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
   const content = [padded && styles.padded, contentStyle];
@@ -70,13 +74,15 @@ export default function Screen({
       >
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, content]}
           >
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
           </ScrollView>
         ) : (
           <View style={[styles.fill, content]}>{children}</View>
