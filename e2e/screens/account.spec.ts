@@ -164,3 +164,27 @@ test('closing the business leaves its owner a resident', async ({
   await expect(tab(page, 'Search')).toBeVisible();
   expect((await owner.call<Me>('GET', '/me')).business).toBeNull();
 });
+
+test('long names fit a small phone', async ({ api, phone }) => {
+  const owner = await api.owner(
+    {
+      name: 'Greater Sunshine Coast Hinterland Termite and General Pest Management Services Pty Ltd',
+    },
+    'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh',
+  );
+  await owner.call('POST', '/invites', {
+    email:
+      'a.very.long.mailbox.name.for.an.inspector@a-long-company-domain.example.com',
+  });
+  const page = await phone(owner, { viewport: { width: 360, height: 640 } });
+
+  await tab(page, 'Account').click();
+  await expect(shown(page, /^Owner, Greater Sunshine/)).toBeInViewport({
+    ratio: 1,
+  });
+  await inspect(page, 'small-account');
+  await openFromAccount(page, 'Team');
+  await expect(shown(page, 'Invited')).toBeInViewport({ ratio: 1 });
+  await expect(shown(page, /^a\.very\.long/)).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'small-team');
+});

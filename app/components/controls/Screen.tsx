@@ -29,6 +29,7 @@ interface Props {
   scroll?: boolean;
   padded?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  /** For a screen that does its own scrolling to problems. */
   scrollRef?: RefObject<ScrollView | null>;
 }
 
@@ -45,8 +46,7 @@ export default function Screen({
   const { left, right, bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
-  const ownScroller = useRef<ScrollView>(null);
-  const scroller = scrollRef ?? ownScroller;
+  const scroller = useRef<ScrollView>(null);
   const { reveal, onScroll } = useReveal(scroller);
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
@@ -74,7 +74,7 @@ export default function Screen({
       >
         {scroll ? (
           <ScrollView
-            ref={scroller}
+            ref={scrollRef ?? scroller}
             onScroll={onScroll}
             scrollEventThrottle={16}
             tabIndex={0}

@@ -20,7 +20,7 @@ import { renderWithApp, signInAs } from '../../testing/render';
 
 const press = async (name: string | RegExp, role = 'button') => {
   const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
+  await act(async () => void fireEvent.press(target));
 };
 
 function EmailForm({ send }: { send: (input: object) => Promise<unknown> }) {
