@@ -39,8 +39,11 @@ test("Android's permission is undecided until it has been asked for", async () =
 });
 
 test("a company's name is not read as markup on Android", async () => {
-  await showNotification({ ...alert('1'), body: '<b>Ants & Co' }, 'Alerts');
-  expect(displayed()[0]?.body).toBe('&lt;b>Ants &amp; Co');
+  await showNotification(
+    { ...alert('1'), body: '<b>Ants & Co\nToday' },
+    'Alerts',
+  );
+  expect(displayed()[0]?.body).toBe('&lt;b>Ants &amp; Co<br>Today');
 });
 
 test('several alerts go under one summary on Android, and need none on iOS', async () => {

@@ -87,7 +87,7 @@ async function display(
 /** Android reads a notification's text as HTML, and it holds names that people typed. */
 function asPlainText(text: string): string {
   return Platform.OS === 'android'
-    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
     : text;
 }
 

@@ -71,13 +71,9 @@ const styles = StyleSheet.create({
   heading5: heading,
   heading6: heading,
   paragraph: {},
-  hardbreak: {},
   strong: { fontFamily: fonts.semiBold },
-  // We ship no italic Poppins, and only a browser slants an upright one.
-  em: {
-    fontStyle: 'italic',
-    ...(Platform.OS !== 'web' && { fontFamily: 'System' }),
-  },
+  // We ship no italic Poppins, and a phone does not slant an upright one.
+  em: { fontFamily: 'System', fontStyle: 'italic' },
   link: {},
   httpsLink: { textDecorationLine: 'underline' },
   blockquote: { gap: space.inner, padding: space.gutter, borderLeftWidth: 2 },

@@ -77,4 +77,6 @@ export const MARKDOWN_RULES: RenderRules = {
   blocklink: link,
   text,
   image,
+  // The words on either side are already separate blocks.
+  hardbreak: () => null,
 };

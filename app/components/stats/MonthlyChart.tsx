@@ -19,6 +19,8 @@ import { BANDS, bandStep } from './chartScale';
 const HEIGHT = 208;
 const TOP = 26;
 const FLOOR = HEIGHT - 28;
+const ABOVE_DOT = 10;
+const BELOW_DOT = 18;
 const DIGIT_WIDTH = 8;
 const LABEL = { fontFamily: fonts.regular, fontSize: 12 };
 
@@ -43,6 +45,12 @@ export default function MonthlyChart({
     y: yOf(month.count),
   }));
   const line = dots.map(({ x, y }) => `${x},${y}`).join(' ');
+  // In a dip, the line would run through a count set above its dot.
+  const countY = (y: number, index: number): number => {
+    const neighbours = [dots[index - 1], dots[index + 1]];
+    const inDip = neighbours.every(dot => !dot || dot.y < y);
+    return inDip && y + BELOW_DOT < FLOOR ? y + BELOW_DOT : y - ABOVE_DOT;
+  };
   const spoken = months
     .map(({ month, count }) =>
       t('common:labelled', {
@@ -102,7 +110,7 @@ export default function MonthlyChart({
             strokeWidth={1.5}
             strokeLinejoin="round"
           />
-          {dots.map(({ month, count, x, y }) => (
+          {dots.map(({ month, count, x, y }, index) => (
             <Fragment key={month}>
               <Circle
                 cx={x}
@@ -116,7 +124,7 @@ export default function MonthlyChart({
                 <SvgText
                   {...LABEL}
                   x={x}
-                  y={y - 10}
+                  y={countY(y, index)}
                   textAnchor="middle"
                   fill={colors.text}
                 >
