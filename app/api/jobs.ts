@@ -61,6 +61,8 @@ export function useJob(
     queryFn: ({ signal }) => fetchJob(id, signal),
     initialData: () => findCachedJob(id),
     initialDataUpdatedAt: 0,
+    // With no signal, a list may hold a later version than the one last opened.
+    select: job => findCachedJob(id) ?? job,
     meta: { persist: true },
     enabled,
   });
