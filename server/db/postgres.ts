@@ -5,6 +5,7 @@ import { DatabaseUnavailable } from './faults';
 
 const POOL_SIZE = 10;
 export const CONNECT_TIMEOUT_MS = 5000;
+export const KEEP_ALIVE_MS = 30_000;
 
 // A prepared statement lives as long as its connection, so their number and size are bounded.
 const NAMED_STATEMENTS = 500;
@@ -51,6 +52,7 @@ export function postgresDialect(connectionString: string): PostgresDialect {
     idleTimeoutMillis: 5 * 60_000,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     application_name: 'pestwatch',
     // Compiling a plan to machine code takes longer than any of our queries.
     options: '-c jit=off',

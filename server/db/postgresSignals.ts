@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { z } from 'zod';
 import type { Db } from './database';
-import { CONNECT_TIMEOUT_MS } from './postgres';
+import { CONNECT_TIMEOUT_MS, KEEP_ALIVE_MS } from './postgres';
 import { localSignals } from './signals';
 import type { Signals, Topic } from './signals';
 
@@ -45,7 +45,7 @@ export async function postgresSignals(
       connectionString,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
-      keepAliveInitialDelayMillis: 30_000,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     });
     client = attempt;
     attempt.on('error', () => void attempt.end());
