@@ -147,6 +147,8 @@ describe('a file from a spreadsheet gives the same result', () => {
     ['with a title and empty rows', `Addresses\n\n${FILE}\n,,,,,,,\n`],
     ['with another header', FILE.replace(HEADER, ` ${HEADER.toLowerCase()} `)],
     ['without leading zeros', FILE.replace(',0800', ',800')],
+    ['with grouped thousands', FILE.replaceAll(',3182', ',3\u202F182')],
+    ['with negatives in brackets', FILE.replace(/-(\d+\.\d+)/g, '($1)')],
     ['with formatted numbers', FILE.replace(',451,', ',451.0,')],
   ])('%s', async (_, content) => {
     const [plain, saved] = [await testServer(), await testServer()];
@@ -185,8 +187,8 @@ test('skipped rows are counted by reason, and the rest are imported', async () =
 
 test('a file that cannot be read is refused with the cause', async () => {
   const server = await testServer();
-  await expect(load(server, 'name,phone\nA,1\n')).rejects.toThrow(
-    'no header row has the columns LON, LAT, NUMBER, STREET',
+  await expect(load(server, 'LON,LAT,STREET\n1,2,A ST\n')).rejects.toThrow(
+    'its header lacks NUMBER.',
   );
   await expect(
     load(server, `${HEADER}\n1,2,3,"A ST\n1,2,4,A ST\n`),

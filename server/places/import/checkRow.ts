@@ -23,11 +23,15 @@ export type SkipReason = keyof typeof SKIP_REASONS;
 
 const MAX_TEXT_CHARS = 200;
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
+const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
 const DATE =
   /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|^\d+([/.-])\d+\2\d+/i;
 
 function degreesOf(cell: string, bound: number): number | null {
-  const text = cell.replace(',', '.').replace('−', '-');
+  const text = cell
+    .replace(',', '.')
+    .replace('−', '-')
+    .replace(ACCOUNTING_NEGATIVE, '-$1$2');
   return DECIMAL.test(text) && Math.abs(Number(text)) <= bound
     ? Number(text)
     : null;
@@ -36,7 +40,7 @@ function degreesOf(cell: string, bound: number): number | null {
 /** Undoes a spreadsheet's formatting of a whole number, such as "1,020" or "20.0". */
 const unformatted = (cell: string): string =>
   cell
-    .replace(/^(\d{1,3})[,.'’](\d{3})(?=$|[.,]0+$)/, '$1$2')
+    .replace(/^(\d{1,3})[,.'’ ](\d{3})(?=$|[.,]0+$)/, '$1$2')
     .replace(/^(\d+)[.,]0+$/, '$1');
 
 /** The row as an address, or the reason why it is not one. */

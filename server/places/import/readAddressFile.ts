@@ -33,7 +33,10 @@ const HEADER_ALIASES: Record<string, string> = {
 
 // A NUL cannot be stored in PostgreSQL.
 const tidy = (cell = ''): string =>
-  cell.replace(/[\s\p{Cc}\p{Cf}]+/gu, ' ').trim();
+  cell
+    .normalize('NFKC')
+    .replace(/[\s\p{Cc}\p{Cf}]+/gu, ' ')
+    .trim();
 
 const columnName = (cell: string): string => {
   const name = tidy(cell).toUpperCase();
@@ -56,6 +59,7 @@ function openRows(path: string, delimiter: string, to?: number) {
 
 /** A spreadsheet may have used another separator, and put a title above the header. */
 async function findHeader(path: string): Promise<Header> {
+  let missing: readonly string[] = REQUIRED;
   for (const delimiter of DELIMITERS) {
     let rowNumber = 0;
     try {
@@ -66,16 +70,16 @@ async function findHeader(path: string): Promise<Header> {
       )) {
         const names = (row as string[]).map(columnName);
         rowNumber++;
-        if (REQUIRED.every(name => names.includes(name))) {
-          return { delimiter, rowNumber, names };
-        }
+        const absent = REQUIRED.filter(name => !names.includes(name));
+        if (absent.length === 0) return { delimiter, rowNumber, names };
+        if (absent.length < missing.length) missing = absent;
       }
     } catch (error) {
       if (!(error instanceof CsvError)) throw error;
     }
   }
   throw new OperatorError(
-    `${path} is not an OpenAddresses CSV: no header row has the columns ${REQUIRED.join(', ')}. Unpack it first if it is compressed.`,
+    `${path} is not an OpenAddresses CSV: its header lacks ${missing.join(', ')}. A compressed or GeoJSON file has to be turned into CSV first.`,
   );
 }
 

@@ -11,6 +11,7 @@ import {
   type Span,
   spelledKeyOf,
   type Word,
+  wordsOf,
 } from '../words';
 
 /** How the words after a street's name bear on one street of that name, from the surest down. */
@@ -41,7 +42,7 @@ export function citySpans(words: Word[], from: number): Span[] {
 /** The street's own state and postcode, in a form that typed ones can be weighed against. */
 function localityOf(street: StreetRow): Locality {
   const nearest = gazetteer().nearest(street);
-  const names = [...nearest.region.names, street.region.toLowerCase()];
+  const names = [...nearest.region.names, spelledKeyOf(wordsOf(street.region))];
   return {
     ...nearest,
     postcodes: [street.postcode],

@@ -18,7 +18,9 @@ export function whenTold<Kind extends ToPage['kind']>(
 // Android's web view sends to the document and does not bubble, so only capturing hears it.
 window.addEventListener(
   'message',
-  ({ data }: MessageEvent<string>) => {
+  ({ data }: MessageEvent<unknown>) => {
+    // Browser extensions post to frames too.
+    if (typeof data !== 'string' || !data.startsWith('{')) return;
     const message: ToPage = JSON.parse(data);
     handlers[message.kind]?.(message as never);
   },
