@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
 import { inRange, rangeTable } from '../map/ranges';
@@ -34,6 +35,10 @@ export interface RingRow extends PublicJobRow, SearchKey {
 type RingQuery = (db: Db, ring: Ring) => Promise<RingRow[]>;
 type KeyColumn = 'cell' | 'eraCell';
 
+/** SQLite prepares a statement again on every run if its limit is a bare parameter. */
+const rowLimit = (rows: number): RawBuilder<number> =>
+  sql`cast(${rows} as integer)`;
+
 const ORDER = sql`haversine, "jobDate" desc, ring.id desc`;
 
 function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
@@ -49,10 +54,10 @@ function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
       select * from (${candidates}) as ring
       where haversine <= ${ring.outer} and (haversine > ${ring.haversine}
         or (haversine = ${ring.haversine} and ("jobDate", id) < (${ring.jobDate}, ${ring.id})))
-      limit ${ring.cap}`;
+      limit ${rowLimit(ring.cap)}`;
     const query = sql<RingRow>`
       select ring.*, (select name from businesses where businesses.id = ring."businessId") as "companyName"
-      from (select *, count(*) over () as seen from (${matches}) as ring order by ${ORDER} limit ${ring.limit}) as ring
+      from (select *, count(*) over () as seen from (${matches}) as ring order by ${ORDER} limit ${rowLimit(ring.limit)}) as ring
       order by ${ORDER}`;
     return { compile: () => query.compile(db) };
   });
