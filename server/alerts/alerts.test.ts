@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gridPoint } from '@pestwatch/contract';
 import type {
   AlertPage,
@@ -5,7 +6,9 @@ import type {
   InspectionRequest,
 } from '@pestwatch/contract';
 import { describe, expect, test } from 'vitest';
+import { transact } from '../db/transaction';
 import { testServer } from '../testing/testServer';
+import { createInfestationAlerts } from './createAlerts';
 import {
   GENERAL,
   HOME,
@@ -238,6 +241,34 @@ test('deleting an account removes its alerts, and those that name it to a busine
 });
 
 test.each(['properties', 'users'] as const)(
+  'a deletion from %s during a publish takes its new alert too',
+  async table => {
+    const { server, inspector, resident, home } = await street();
+    const job = await draftJob(inspector);
+
+    let deletion: Promise<unknown> | undefined;
+    await transact(server.db, async tx => {
+      await createInfestationAlerts(tx, server.services, {
+        ...job,
+        ...HOME,
+        type: 'termite',
+      });
+      deletion = server.db
+        .deleteFrom(table)
+        .where('id', 'in', [home.id, resident.id])
+        .execute();
+      // Time for the deletion to start waiting for this transaction.
+      await sleep(200);
+    });
+
+    await deletion;
+    expect(await server.db.selectFrom('alerts').selectAll().execute()).toEqual(
+      [],
+    );
+  },
+);
+
+test.each(['properties', 'users'] as const)(
   'a publish survives a deletion from %s that commits during it',
   async table => {
     const { server, inspector, resident, rival, home } = await street();
@@ -251,7 +282,7 @@ test.each(['properties', 'users'] as const)(
       .execute();
     const publishing = inspector.post(`/jobs/${id}/publish`);
     // Time for the publish to reach the row that the deletion holds.
-    await new Promise(resolve => setTimeout(resolve, 200));
+    await sleep(200);
     await deletion.commit().execute();
 
     expect((await publishing).status).toBe(200);

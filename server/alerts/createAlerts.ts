@@ -4,11 +4,12 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { randomId } from '../db/columns';
 import type { Tx } from '../db/database';
+import { holdRecipients } from '../db/recipientsLock';
 import { afterCommit } from '../db/transaction';
 import type { Services } from '../services';
 import { matchAlarms } from './matchAlarms';
 
-type AlertServices = Pick<Services, 'clock' | 'signals'>;
+type AlertServices = Pick<Services, 'clock' | 'signals' | 'engine'>;
 
 const SHARED_ID_CHARS = 14;
 
@@ -28,7 +29,7 @@ export interface PublishedJob extends Point {
 /** Call it once, in the transaction that publishes the job. It returns nothing, because the publisher must learn nothing. */
 export async function createInfestationAlerts(
   tx: Tx,
-  { clock, signals }: AlertServices,
+  { clock, signals, engine }: AlertServices,
   job: PublishedJob,
 ): Promise<void> {
   const owner = tx
@@ -39,9 +40,8 @@ export async function createInfestationAlerts(
     .where('status', '=', 'active');
 
   const matches = matchAlarms(tx, job)
-    .innerJoin('users', 'users.id', 'properties.userId')
-    .where('users.id', 'not in', owner)
-    .where('users.id', '!=', job.inspectorId ?? '')
+    .where('properties.userId', 'not in', owner)
+    .where('properties.userId', '!=', job.inspectorId ?? '')
     .select(eb => [
       batchIds().as('id'),
       'properties.userId',
@@ -50,14 +50,14 @@ export async function createInfestationAlerts(
       eb.val(job.id).as('jobId'),
       'properties.id as propertyId',
     ])
-    // Waits for a deletion that is under way, then leaves that row out, where the foreign key would fail the publish.
-    .forKeyShare(['users', 'properties']);
+    // In this order, each page of the index of users' alerts is visited once.
+    .orderBy('properties.userId');
 
+  await holdRecipients(tx, engine);
   const alerted = await tx
     .insertInto('alerts')
     .columns(['id', 'userId', 'kind', 'createdAt', 'jobId', 'propertyId'])
     .expression(matches)
-    .onConflict(conflict => conflict.doNothing())
     .returning('userId')
     .execute();
   const userIds = [...new Set(alerted.map(alert => alert.userId))];
@@ -94,7 +94,7 @@ export async function createRequestAlert(
 /** One for every user but the author, in one statement. */
 export async function createNewsAlerts(
   tx: Tx,
-  { clock, signals }: AlertServices,
+  { clock, signals, engine }: AlertServices,
   article: { id: string; authorId: string },
 ): Promise<void> {
   const readers = tx
@@ -106,8 +106,8 @@ export async function createNewsAlerts(
       eb.val(clock().toISOString()).as('createdAt'),
       eb.val(article.id).as('articleId'),
     ])
-    .where('users.id', '!=', article.authorId)
-    .forKeyShare();
+    .where('users.id', '!=', article.authorId);
+  await holdRecipients(tx, engine);
   await tx
     .insertInto('alerts')
     .columns(['id', 'userId', 'kind', 'createdAt', 'articleId'])

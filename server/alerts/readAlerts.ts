@@ -107,7 +107,8 @@ const findPage = compileOnce((db, args: PageArgs) =>
     )
     .orderBy('alerts.createdAt', 'desc')
     .orderBy('alerts.id', 'desc')
-    .limit(args.limit),
+    // SQLite would compile the statement anew for each bare parameter here.
+    .limit(sql<number>`cast(${args.limit} as integer)`),
 );
 
 const sortKey = z.tuple([z.iso.datetime(), uuid]);

@@ -1,10 +1,14 @@
-import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import type { Alert } from '@pestwatch/contract';
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { sampleAlert } from '../../alerts/testing/sampleAlert';
 import { api } from '../../api/client';
 import { openLiveSignals } from '../../api/liveSignals';
+import {
+  cancelAllNotifications,
+  notificationPermission,
+  showNotification,
+} from '../../device/notifications';
 import { reportTap } from '../../device/notificationTaps';
 import { openScreen } from '../../navigation/navigationRef';
 import { endSession, updateMe, useSession } from '../../store/session';
@@ -13,6 +17,12 @@ import { renderWithApp, signInAs } from '../../testing/render';
 import AlertDriver from './AlertDriver';
 
 jest.mock('../../api/liveSignals');
+jest.mock('../../device/notifications', () => ({
+  ...jest.requireActual('../../device/notifications'),
+  notificationPermission: jest.fn(async () => 'granted'),
+  showNotification: jest.fn(),
+  cancelAllNotifications: jest.fn(),
+}));
 jest.mock('../../navigation/navigationRef');
 
 const live = { reconnect: jest.fn(), close: jest.fn() };
@@ -47,7 +57,7 @@ function arrive(...alerts: Alert[]) {
 }
 
 const shown = () =>
-  jest.mocked(notifee.displayNotification).mock.calls.map(([banner]) => banner);
+  jest.mocked(showNotification).mock.calls.map(([banner]) => banner);
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -79,7 +89,7 @@ test('F14: a live signal raises one banner, and a restart does not repeat it', a
       data: { alertId: 'a' },
     },
   ]);
-  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+  expect(cancelAllNotifications).not.toHaveBeenCalled();
 });
 
 test('F15: a withdrawn alert raises no banner, not even when its job is shown again', async () => {
@@ -106,13 +116,7 @@ test('a kind that is switched off raises no banner, and the others still do', as
 
 test('without permission nothing is raised, then or after it is given', async () => {
   await launch();
-  const allowed = await notifee.getNotificationSettings();
-  jest
-    .mocked(notifee.getNotificationSettings)
-    .mockResolvedValueOnce({
-      ...allowed,
-      authorizationStatus: AuthorizationStatus.DENIED,
-    });
+  jest.mocked(notificationPermission).mockResolvedValueOnce('denied');
   await arrive(sampleAlert('a'));
   await arrive();
 
@@ -148,7 +152,7 @@ test('signing out closes the socket and clears the banners, and the next account
   await launch();
   await settle(endSession);
   expect(live.close).toHaveBeenCalledTimes(1);
-  expect(notifee.cancelAllNotifications).toHaveBeenCalledTimes(1);
+  expect(cancelAllNotifications).toHaveBeenCalledTimes(1);
 
   unread.push(sampleAlert('from-before'));
   await settle(() => signInAs('owner'));

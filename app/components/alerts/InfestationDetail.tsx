@@ -1,24 +1,21 @@
 import type { Alert, PublicJob } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
 import { formatDay } from '../../locales/dates';
-import { radius } from '../../theme';
 import {
   Avatar,
   EntityCard,
+  LinkRow,
   Section,
   StatRow,
   StatusPill,
   Text,
 } from '../controls';
-import MapCanvas from '../map/MapCanvas';
+import SmallMap from '../job/SmallMap';
 import { SEVERITY_TONES } from '../job/jobTones';
 import usePestName from './usePestName';
-
-const MAP_SPAN_KM = 1.6;
 
 interface Props {
   alert: Alert;
@@ -30,11 +27,7 @@ export default function InfestationDetail({ alert, job }: Props): ReactElement {
   const navigation = useNavigation();
   const { typeName, typeIcon, typeColor } = useCatalogue();
   const pestName = usePestName();
-  const { id, type, gridLat: lat, gridLng: lng } = job;
-  const pins = useMemo(
-    () => [{ id, type, lat, lng, cell: true }],
-    [id, type, lat, lng],
-  );
+  const { type, gridLat: lat, gridLng: lng } = job;
 
   return (
     <>
@@ -64,22 +57,21 @@ export default function InfestationDetail({ alert, job }: Props): ReactElement {
             property: alert.propertyLabel,
           })}
         />
-        <MapCanvas
-          still
+        <SmallMap
+          cell
+          lat={lat}
+          lng={lng}
+          type={type}
           label={t('detail.map')}
-          centre={{ lat, lng }}
-          spanKm={MAP_SPAN_KM}
-          pins={pins}
-          style={styles.map}
         />
         <Text variant="caption" tone="muted">
           {t('detail.cell')}
         </Text>
       </Section>
-      <StatRow
-        icon="chevron-right"
-        caption={t('detail.company')}
-        value={job.company.name}
+      <LinkRow
+        icon="building"
+        detail={t('detail.company')}
+        label={job.company.name}
         onPress={() =>
           navigation.navigate('Company', {
             businessId: job.company.id,
@@ -91,7 +83,3 @@ export default function InfestationDetail({ alert, job }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 200, borderRadius: radius.row, overflow: 'hidden' },
-});

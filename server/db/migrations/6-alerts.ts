@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Kysely } from 'kysely';
 import type { ColumnTypes } from '../columns';
+import { RECIPIENTS_LOCK } from '../recipientsLock';
 
 export async function up(
   db: Kysely<unknown>,
@@ -9,9 +10,7 @@ export async function up(
   await db.schema
     .createTable('alerts')
     .addColumn('id', types.key, column => column.primaryKey())
-    .addColumn('userId', types.key, column =>
-      column.notNull().references('users.id').onDelete('cascade'),
-    )
+    .addColumn('userId', types.key, column => column.notNull())
     .addColumn('kind', types.key, column => column.notNull())
     .addColumn('read', types.boolean, column =>
       column.notNull().defaultTo(false),
@@ -19,9 +18,7 @@ export async function up(
     .addColumn('createdAt', types.instant, column => column.notNull())
     // No foreign key: the alert outlives its job, and then reads as withdrawn.
     .addColumn('jobId', types.key)
-    .addColumn('propertyId', types.key, column =>
-      column.references('properties.id').onDelete('cascade'),
-    )
+    .addColumn('propertyId', types.key)
     .addColumn('requestId', types.key, column =>
       column.references('inspectionRequests.id').onDelete('cascade'),
     )
@@ -37,8 +34,8 @@ export async function up(
     .createIndex('alertsOncePerJob')
     .unique()
     .on('alerts')
-    .columns(['propertyId', 'jobId'])
-    .where('propertyId', 'is not', null)
+    .columns(['jobId', 'propertyId'])
+    .where('jobId', 'is not', null)
     .execute();
   await db.schema
     .createIndex('alertsByRequest')
@@ -46,4 +43,37 @@ export async function up(
     .column('requestId')
     .where(sql.ref('requestId'), 'is not', null)
     .execute();
+
+  await deleteAlertsWith(db, types, 'users', '"userId" = old.id');
+  await deleteAlertsWith(
+    db,
+    types,
+    'properties',
+    '"userId" = old."userId" and "propertyId" = old.id',
+  );
+}
+
+/**
+ * Does the work of a cascading foreign key. A real one would look up and lock a user and a
+ * property for each of a publish's thousands of alerts, which takes longer than writing them.
+ */
+async function deleteAlertsWith(
+  db: Kysely<unknown>,
+  { engine }: ColumnTypes,
+  table: string,
+  condition: string,
+): Promise<void> {
+  const name = `delete_alerts_of_${table}`;
+  const trigger = `create trigger ${name} after delete on ${table} for each row`;
+  const deletion = `delete from alerts where ${condition};`;
+  const statements =
+    engine === 'sqlite'
+      ? [`${trigger} begin ${deletion} end`]
+      : [
+          `create function ${name}() returns trigger language plpgsql as $$ begin
+            perform pg_advisory_xact_lock(${RECIPIENTS_LOCK}); ${deletion} return null;
+          end $$`,
+          `${trigger} execute function ${name}()`,
+        ];
+  for (const statement of statements) await sql.raw(statement).execute(db);
 }
