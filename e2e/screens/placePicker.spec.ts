@@ -141,7 +141,7 @@ test('F12: each press takes a fresh position, and a rough one needs confirming',
   await moveTo(12);
   await press('Use current position');
   await expect(pinSet).toBeVisible();
-  expect(await save(page, resident)).toMatchObject(next);
+  expect(await save(page, resident)).toMatchObject({ ...next });
 });
 
 test('with location denied and no connection, pasted coordinates still set the pin', async ({
@@ -169,7 +169,7 @@ test('with location denied and no connection, pasted coordinates still set the p
   await press('Use these coordinates');
   await expect(pinSet).toBeVisible();
   await page.context().setOffline(false);
-  expect(await save(page, resident)).toMatchObject(HOME);
+  expect(await save(page, resident)).toMatchObject({ ...HOME });
 });
 
 test('the form scrolls when the wheel turns over its map', async ({

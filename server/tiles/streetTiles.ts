@@ -49,7 +49,7 @@ export async function streetTiles(
         .digest('hex')
         .slice(0, 12),
       maxZoom: Math.min(header.maxZoom, MAX_TILE_ZOOM),
-      attribution: `${elsewhere.info.attribution}, Protomaps`,
+      attribution: elsewhere.info.attribution,
       streets: header.maxZoom >= STREETS_ZOOM ? streets : null,
     },
     async tile(address) {

@@ -14,7 +14,7 @@ import { COUNT_MARK } from './messages';
 import { useDrawnPins } from './useDrawnPins';
 import { useMapPage } from './useMapPage';
 
-const STREET_SPAN_KM = 0.2;
+const STREET_SPAN_KM = 0.15;
 /** Without streets, a closer view than this would show nothing but the pin. */
 const SUBURB_SPAN_KM = 2;
 
