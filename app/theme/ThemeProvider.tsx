@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useSettings } from '../store/settings';
 import { paperTheme } from './libraryThemes';
+import { useIsDark } from './useIsDark';
 import { DARK, LIGHT, ThemeContext } from './useTheme';
 
 export default function ThemeProvider({
@@ -10,10 +10,7 @@ export default function ThemeProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const choice = useSettings(settings => settings.theme);
-  const system = useColorScheme();
-  const theme =
-    (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
+  const theme = useIsDark() ? DARK : LIGHT;
   const paper = useMemo(() => paperTheme(theme), [theme]);
 
   return (

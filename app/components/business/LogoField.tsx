@@ -21,19 +21,20 @@ export default function LogoField({
   onChange,
   error,
 }: Props): ReactElement {
-  const { t } = useTranslation('business');
-  const [problem, setProblem] = useState<'denied' | 'failed' | null>(null);
+  const { t } = useTranslation(['business', 'device']);
+  const [problem, setProblem] = useState<
+    'denied' | 'unavailable' | 'failed' | null
+  >(null);
 
   async function pick(): Promise<void> {
     const result = await pickPhotos(1);
     setProblem(null);
     if (result.outcome === 'picked') onChange(result.files[0] ?? null);
-    else if (result.outcome !== 'cancelled')
-      setProblem(result.outcome === 'denied' ? 'denied' : 'failed');
+    else if (result.outcome !== 'cancelled') setProblem(result.outcome);
   }
 
   return (
-    <Field error={problem ? t(`logo.${problem}`) : error}>
+    <Field error={problem ? t(`device:picker.${problem}`) : error}>
       <Touchable onPress={pick} style={styles.row}>
         {value ? (
           <Image aria-hidden source={{ uri: value.uri }} style={styles.logo} />

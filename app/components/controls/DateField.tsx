@@ -1,11 +1,9 @@
 import { clamp, endOfDay, format, parseISO } from 'date-fns';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { formatDay } from '../../locales/dates';
-import ChoiceButton from './ChoiceButton';
 import DateDialog from './DateDialog';
-import Field from './Field';
+import PickerField from './PickerField';
 
 /** Every date here is a plain `YYYY-MM-DD`. */
 interface Props {
@@ -30,31 +28,19 @@ export default function DateField({
   onClear,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   const earliest = min ? parseISO(min) : undefined;
   const latest = max ? endOfDay(parseISO(max)) : undefined;
   const now = new Date();
 
-  function clear(): void {
-    setOpen(false);
-    onClear?.();
-  }
-
   return (
-    <Field label={label} error={error}>
-      <ChoiceButton
-        label={label}
-        icon="calendar-day"
-        choice={value ? formatDay(value) : undefined}
-        placeholder={placeholder ?? t('chooseDate')}
-        invalid={!!error}
-        open={open}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-      />
-      {open && (
+    <PickerField
+      label={label}
+      icon="calendar-day"
+      choice={value ? formatDay(value) : undefined}
+      placeholder={placeholder ?? t('chooseDate')}
+      error={error}
+    >
+      {close => (
         <DateDialog
           title={label}
           mode="date"
@@ -68,14 +54,21 @@ export default function DateField({
           }
           min={earliest}
           max={latest}
-          onClear={value && onClear ? clear : undefined}
-          onDismiss={() => setOpen(false)}
+          onClear={
+            value && onClear
+              ? () => {
+                  close();
+                  onClear();
+                }
+              : undefined
+          }
+          onDismiss={close}
           onPick={date => {
-            setOpen(false);
+            close();
             onChange(format(date, 'yyyy-MM-dd'));
           }}
         />
       )}
-    </Field>
+    </PickerField>
   );
 }

@@ -1,11 +1,9 @@
 import { addHours, parseISO, startOfHour } from 'date-fns';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { formatInstant } from '../../locales/dates';
-import ChoiceButton from './ChoiceButton';
 import DateDialog from './DateDialog';
-import Field from './Field';
+import PickerField from './PickerField';
 
 interface Props {
   label: string;
@@ -24,22 +22,15 @@ export default function DateTimeField({
   error,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   return (
-    <Field label={label} error={error}>
-      <ChoiceButton
-        label={label}
-        icon="clock"
-        choice={value ? formatInstant(value) : undefined}
-        placeholder={t('chooseDateTime')}
-        invalid={!!error}
-        open={open}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-      />
-      {open && (
+    <PickerField
+      label={label}
+      icon="clock"
+      choice={value ? formatInstant(value) : undefined}
+      placeholder={t('chooseDateTime')}
+      error={error}
+    >
+      {close => (
         <DateDialog
           title={label}
           mode="datetime"
@@ -49,13 +40,13 @@ export default function DateTimeField({
               : startOfHour(addHours(min ?? new Date(), 1))
           }
           min={min}
-          onDismiss={() => setOpen(false)}
+          onDismiss={close}
           onPick={date => {
-            setOpen(false);
+            close();
             onChange(date.toISOString());
           }}
         />
       )}
-    </Field>
+    </PickerField>
   );
 }

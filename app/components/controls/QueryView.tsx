@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { hasCode } from '../../api/errors';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import StaleNotice from './StaleNotice';
@@ -24,7 +25,8 @@ export default function QueryView<Data>({
   const { data, error } = query;
   const retry = (): void => void query.refetch();
 
-  if (data === undefined) {
+  // A record that was withdrawn or deleted must not linger from the cache.
+  if (data === undefined || hasCode(error, 'not_found')) {
     return error && !query.isFetching ? (
       <ErrorState error={error} onRetry={retry} />
     ) : (

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import {
   Button,
   confirm,
+  DateField,
   Dropdown,
   ErrorNotice,
   FormTextField,
@@ -125,6 +126,12 @@ test.each([
   ],
   ['empty', '', null, ['Nothing yet']],
   [
+    'gone',
+    'Jobs',
+    new ApiError('refused', { code: 'not_found' }),
+    ['That did not load'],
+  ],
+  [
     'offline with data',
     'Jobs',
     new ApiError('unreachable'),
@@ -150,4 +157,20 @@ test.each([
 test("a server's sentence is never read as a key or a template", () => {
   const text = 'common:save. {{name}} $t(save)';
   expect(sentence(text)).toBe(text);
+});
+
+test('an empty date field opens on the nearest day that is allowed, and gives a plain date', async () => {
+  const onChange = jest.fn();
+  renderWithApp(
+    <DateField
+      label="Job date"
+      value={null}
+      max="2020-02-29"
+      onChange={onChange}
+    />,
+  );
+  await press('Job date: Choose a date');
+  await press('Done');
+  expect(onChange).toHaveBeenCalledWith('2020-02-29');
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
