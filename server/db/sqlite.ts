@@ -6,6 +6,7 @@ import type {
   DatabaseConnection,
   Dialect,
   Driver,
+  LimitNode,
   QueryResult,
   SelectModifierNode,
 } from 'kysely';
@@ -114,16 +115,23 @@ function createDriver(file: string): Driver {
   };
 }
 
-/** Leaves out `for update` and its kin, since a transaction here already holds the only write lock. */
-class LocklessCompiler extends SqliteQueryCompiler {
+class Compiler extends SqliteQueryCompiler {
+  /** Leaves out `for update` and its kin, since a transaction here already holds the only write lock. */
   protected override visitSelectModifier(node: SelectModifierNode): void {
     if (!node.modifier?.startsWith('For')) super.visitSelectModifier(node);
+  }
+
+  /** With a bare parameter as its limit, SQLite would plan a cached statement again on every run. */
+  protected override visitLimit(node: LimitNode): void {
+    this.append('limit cast(');
+    this.visitNode(node.limit);
+    this.append(' as integer)');
   }
 }
 
 export const sqliteDialect = (file: string): Dialect => ({
   createDriver: () => createDriver(file),
-  createQueryCompiler: () => new LocklessCompiler(),
+  createQueryCompiler: () => new Compiler(),
   createAdapter: () => new SqliteAdapter(),
   createIntrospector: db => new SqliteIntrospector(db),
 });
