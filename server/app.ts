@@ -10,7 +10,7 @@ import { guardRoutes } from './http/access';
 import { JSON_BODY_BYTES, acceptBodies } from './http/bodies';
 import { serveBrowserApp } from './http/browserApp';
 import { compileSerializer, compileValidator } from './http/compilers';
-import { sendRefusal } from './http/errorHandler';
+import { refuseConnection, sendRefusal } from './http/errorHandler';
 import { addApiHeaders, compressReplies } from './http/headers';
 import { loggerOptions } from './http/logging';
 import type { LogSink } from './http/logging';
@@ -56,6 +56,7 @@ export async function buildApp({
     connectionTimeout: SILENT_CONNECTION_MS,
     return503OnClosing: false,
     frameworkErrors: sendRefusal,
+    clientErrorHandler: refuseConnection,
   });
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { chmod, readdir, stat, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import type { Me, SignedIn } from '@pestwatch/contract';
 import { sql } from 'kysely';
@@ -79,8 +80,10 @@ test('an unreachable PostgreSQL and a damaged SQLite file each get one plain lin
   );
 });
 
-test('shutdown finishes a request in flight, then exits cleanly', async () => {
+test('shutdown drops an unused connection, finishes a request in flight, then exits cleanly', async () => {
   const server = await serve(await freshEnv());
+  const unused = connect(Number(server.url.port), server.url.hostname);
+  await once(unused, 'connect');
   const inFlight = request(new URL('/api/v1/auth/sign-up', server.url), {
     method: 'POST',
     headers: { 'content-type': 'application/json', expect: '100-continue' },
@@ -88,6 +91,7 @@ test('shutdown finishes a request in flight, then exits cleanly', async () => {
   await once(inFlight, 'continue');
 
   const stopped = server.stop();
+  await once(unused, 'close');
   await expect
     .poll(() => server.call('GET', '/health').catch(() => 'closed'), {
       timeout: 20_000,

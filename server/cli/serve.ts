@@ -1,4 +1,4 @@
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { codeOf } from '../db/faults';
@@ -28,27 +28,42 @@ async function listen(
 const stopSignal = (): Promise<unknown> =>
   new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
-/** Takes no new connections, and lets the requests in flight finish. */
-async function shutDown(app: FastifyInstance): Promise<void> {
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-  const deadline = setTimeout(
-    () => app.server.closeAllConnections(),
-    SHUTDOWN_GRACE_MS,
-  );
-  await app.close();
-  clearInterval(sweep);
-  clearTimeout(deadline);
+/** Returns the function that stops taking connections, and lets the requests in flight finish. */
+function prepareShutdown(app: FastifyInstance): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', socket => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+
+  function closeIdle(): void {
+    app.server.closeIdleConnections();
+    // Browsers open connections ahead of need, and Node counts those as busy.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
+  return async () => {
+    const sweep = setInterval(closeIdle, 50);
+    const deadline = setTimeout(
+      () => sockets.forEach(socket => socket.destroy()),
+      SHUTDOWN_GRACE_MS,
+    );
+    await app.close();
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  };
 }
 
 export const serve = (): Promise<void> =>
   withDatabase(async ({ settings, ...database }) => {
     const { app } = await buildApp({ settings, database });
+    const shutDown = prepareShutdown(app);
     try {
       const address = await listen(app, settings);
       const stopped = stopSignal();
       console.log(`PestWatch is ready at ${address}`);
       await stopped;
     } finally {
-      await shutDown(app);
+      await shutDown();
     }
   });

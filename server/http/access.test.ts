@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { LIVE_SESSION_ENDED } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
-import { makeCall, prepareCall, routeNames } from '../testing/sampleCalls';
+import { makeCall, prepareCall, routeNames } from '../testing/makeCall';
 import type { RouteName } from '../testing/sampleCalls';
 import { testServer } from '../testing/testServer';
 import type { TestServer } from '../testing/testServer';

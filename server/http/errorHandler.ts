@@ -1,13 +1,17 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { codeOf, isDiskFull, isMissingParent, isOutage } from '../db/faults';
 import { Refusal } from './refusal';
 
 const invalid = (message: string) => (): Refusal =>
   new Refusal('invalid', { message });
+const malformed = invalid('The request is malformed or incomplete.');
 const oneFile = invalid('Send one file, as the multipart field "file".');
 
-/** What Fastify and its plugins throw at a bad request, in the API's own words. */
+/** What Node, Fastify and its plugins throw at a bad request, in the API's own words. */
 const FRAMEWORK_REFUSALS: Record<string, () => Refusal> = {
+  HPE_HEADER_OVERFLOW: () => new Refusal('too_large'),
   FST_ERR_CTP_BODY_TOO_LARGE: () => new Refusal('too_large'),
   FST_ERR_CTP_INVALID_JSON_BODY: invalid('The request is not valid JSON.'),
   FST_ERR_CTP_INVALID_MEDIA_TYPE: invalid(
@@ -36,9 +40,7 @@ function refusalFor(error: unknown): Refusal {
       ? Number(error.statusCode)
       : 500;
   if (status === 403 || status === 404) return new Refusal('not_found');
-  return status < 500
-    ? invalid('The request is malformed or incomplete.')()
-    : new Refusal('internal');
+  return status < 500 ? malformed() : new Refusal('internal');
 }
 
 export function sendRefusal(
@@ -60,4 +62,18 @@ export function sendRefusal(
     .header('cache-control', 'no-store')
     .type('application/json; charset=utf-8')
     .send(refusal.body);
+}
+
+/** Answers what Node could not read as HTTP, such as an address of many kilobytes. */
+export function refuseConnection(error: Error, socket: Socket): void {
+  const { status, body } = (FRAMEWORK_REFUSALS[codeOf(error)] ?? malformed)();
+  const json = JSON.stringify(body);
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'content-type: application/json; charset=utf-8',
+    `content-length: ${Buffer.byteLength(json)}`,
+    'connection: close',
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${json}`);
+  socket.destroy();
 }

@@ -72,6 +72,14 @@ test('an unknown or malformed address is refused in the usual shape', async () =
   expect(outcome(await stranger.get('/jobs/%E0%A4'))).toBe('invalid');
 });
 
+test('an address too long to read is refused in the usual shape', async () => {
+  const origin = await (await testServer()).listen();
+  const reply = await fetch(
+    `${origin}${API_PREFIX}/geocode?q=${'x'.repeat(20_000)}`,
+  );
+  expect(await reply.json()).toMatchObject({ error: { code: 'too_large' } });
+});
+
 test("the API's replies are neither cached nor sniffed", async () => {
   const { headers } = await (await testServer()).stranger.get('/health');
   expect(headers).toMatchObject({
@@ -96,9 +104,14 @@ test.each(['/', '/jobs/some-id'])(
     );
 
     const [script = ''] = /\/assets\/[^"]+\.js/.exec(page.body) ?? [];
-    expect((await app.inject(script)).headers['cache-control']).toContain(
-      'immutable',
-    );
+    const { headers } = await app.inject({
+      url: script,
+      headers: { 'accept-encoding': 'gzip' },
+    });
+    expect(headers).toMatchObject({
+      'cache-control': expect.stringContaining('immutable'),
+      'content-encoding': 'gzip',
+    });
     expect((await app.inject('/assets/gone.js')).statusCode).toBe(404);
   },
 );

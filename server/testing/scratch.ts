@@ -11,10 +11,14 @@ export interface Scratch {
   remove(): Promise<void>;
 }
 
-async function administer(url: string, statement: string): Promise<void> {
+async function administer(url: string, ...statements: string[]): Promise<void> {
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  try {
+    for (const statement of statements) await client.query(statement);
+  } finally {
+    await client.end();
+  }
 }
 
 /** An empty data folder and, under TEST_DATABASE_URL, an empty database. */
@@ -26,7 +30,11 @@ export async function createScratch(): Promise<Scratch> {
   if (!adminUrl) return { dataDir, remove: removeFolder };
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(adminUrl, `create database ${name}`);
+  await administer(
+    adminUrl,
+    `create database ${name}`,
+    `alter database ${name} set synchronous_commit = off`,
+  );
   return {
     dataDir,
     databaseUrl: Object.assign(new URL(adminUrl), { pathname: name }).href,
