@@ -2,16 +2,15 @@ import type { Job } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import { subMonths, parseISO, format } from 'date-fns';
 import { photoFile } from '../support/photos';
-import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button, inspect } from './accountSteps';
 import {
-  button,
   choose,
   daysAgo,
   loseSignal,
+  mention,
   openTab,
   rows,
-  shown,
 } from './jobScreens';
 
 const figure = (page: Page, name: string) =>
@@ -27,7 +26,7 @@ test('a new business sees no jobs, "new" growth and its first steps', async ({
   await expect(figure(page, 'Jobs this month: 0')).toBeVisible();
   await expect(figure(page, 'Change from last month: new')).toBeVisible();
   await expect(rows(page, 'Add your inspectors')).toBeVisible();
-  await shot(page, 'home-first-run');
+  await inspect(page, 'home-first-run');
   await rows(page, 'File your first report').click();
   await expect(page.getByRole('heading', { name: 'New report' })).toBeVisible();
 
@@ -50,17 +49,17 @@ test('a ready draft is published from home, and the figures follow', async ({
 
   await expect(figure(page, 'Change from last month: 0%')).toBeVisible();
   await expect(button(page, 'Publish')).toHaveCount(1);
-  await shot(page, 'home');
+  await inspect(page, 'home');
   await rows(page, 'Latrobe').scrollIntoViewIfNeeded();
-  await shot(page, 'home-jobs');
+  await inspect(page, 'home-jobs');
   await button(page, 'Publish').click();
   await button(page, 'Publish now').click();
 
   await expect(figure(page, 'Jobs this month: 2')).toBeVisible();
   await expect(figure(page, 'Change from last month: +100%')).toBeVisible();
-  await expect(shown(page, '3 of 20')).toBeVisible();
+  await expect(mention(page, '3 of 20')).toBeVisible();
   await expect(rows(page, '9 Ready St')).toContainText('Published');
-  await expect(shown(page, 'Ready to publish')).toBeHidden();
+  await expect(mention(page, 'Ready to publish')).toBeHidden();
 });
 
 test('with no signal, a cold start opens home, the recent jobs and a job', async ({
@@ -80,15 +79,15 @@ test('with no signal, a cold start opens home, the recent jobs and a job', async
   await loseSignal(page);
   await page.reload();
 
-  await expect(shown(page, 'Showing what was last loaded')).toBeVisible();
+  await expect(mention(page, 'Showing what was last loaded')).toBeVisible();
   await expect(figure(page, 'Jobs this month: 1')).toBeVisible();
-  await shot(page, 'home-offline');
+  await inspect(page, 'home-offline');
   await openTab(page, 'Jobs');
   await choose(page, 'Published');
   await expect(rows(page, '8 Draft Rd')).toBeHidden();
   await rows(page, '7 Saved St').click();
-  await expect(shown(page, 'Under the deck')).toBeVisible();
-  await expect(shown(page, 'Showing what was last loaded')).toBeVisible();
+  await expect(mention(page, 'Under the deck')).toBeVisible();
+  await expect(mention(page, 'Showing what was last loaded')).toBeVisible();
 });
 
 test('work that is only on the phone is listed with its standing, and its photo opens', async ({
@@ -111,20 +110,20 @@ test('work that is only on the phone is listed with its standing, and its photo 
   await expect(button(page, 'Save as draft')).toBeHidden();
   await page.goto('/');
 
-  await expect(shown(page, 'Not sent yet (1)')).toBeVisible();
-  await shot(page, 'home-unsent');
+  await expect(mention(page, 'Not sent yet (1)')).toBeVisible();
+  await inspect(page, 'home-unsent');
   await openTab(page, 'Jobs');
-  await expect(shown(page, 'On this phone')).toBeVisible();
-  await shot(page, 'jobs-unsent');
+  await expect(mention(page, 'On this phone')).toBeVisible();
+  await inspect(page, 'jobs-unsent');
   await rows(page, 'No address yet').click();
-  await shot(page, 'job-unsent');
+  await inspect(page, 'job-unsent');
   await button(page, 'Open joist.jpg').click();
   await expect(button(page, 'Zoom in')).toBeVisible();
 
   await page.unrouteAll();
   await page.goto('/');
   await expect(rows(page, 'No address yet')).toHaveText(/Draft/);
-  await expect(shown(page, 'Not sent yet')).toBeHidden();
+  await expect(mention(page, 'Not sent yet')).toBeHidden();
   const { items } = await owner.call<{ items: Job[] }>('GET', '/jobs');
   expect(items[0]?.attachments).toHaveLength(1);
 });

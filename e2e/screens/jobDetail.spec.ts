@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Job } from '@pestwatch/contract';
 import { fileForm, outcomeOf, type Account } from '../support/api';
 import { photoFile } from '../support/photos';
-import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button, inspect } from './accountSteps';
 import {
-  button,
+  choose,
   confirmWith,
   loseSignal,
+  mention,
   openTab,
   rows,
   searchFor,
-  shown,
 } from './jobScreens';
 
 const BLANK_PDF = Buffer.from(
@@ -50,17 +50,17 @@ test('a job shows every field, and its photos and PDF open in turn', async ({
     'the <b>rear</b> bearer',
     '-27.46110, 153.00170',
   ]) {
-    await expect(shown(page, text)).toBeVisible();
+    await expect(mention(page, text)).toBeVisible();
   }
-  await shot(page, 'job');
-  await shown(page, 'Last changed').scrollIntoViewIfNeeded();
+  await inspect(page, 'job');
+  await mention(page, 'Last changed').scrollIntoViewIfNeeded();
   await expect(page.getByTitle('Map of the job')).toBeVisible();
-  await shot(page, 'job-foot');
+  await inspect(page, 'job-foot');
 
   await button(page, 'Open bearer.jpg').click();
-  await expect(shown(page, '1 of 3')).toBeVisible();
+  await expect(mention(page, '1 of 3')).toBeVisible();
   await expect(button(page, 'Zoom in')).toBeVisible();
-  await shot(page, 'viewer');
+  await inspect(page, 'viewer');
   await page.mouse.move(300, 400);
   await page.mouse.down();
   await page.mouse.move(100, 400, { steps: 4 });
@@ -93,18 +93,20 @@ test('Check 12: public search no longer returns an archived job', async ({
   const page = await phone(owner);
   await rows(page, 'Latrobe').click();
   await button(page, 'Archive job').click();
-  await shot(page, 'archive');
+  await inspect(page, 'archive');
   await confirmWith(page, 'Cancel');
   await button(page, 'Archive job').click();
   await confirmWith(page, 'Archive');
-  await expect(shown(page, 'no longer shows on the public map')).toBeVisible();
+  await expect(
+    mention(page, 'no longer shows on the public map'),
+  ).toBeVisible();
   await expect(button(page, 'Archive job')).toBeHidden();
 
   await resident.reload();
   await searchFor(resident, 'Paddington QLD');
-  await expect(shown(resident, 'No reports found')).toBeVisible();
-  await expect(shown(resident, 'not mean there are no pests')).toBeVisible();
-  await shot(resident, 'search-none');
+  await expect(mention(resident, 'No reports found')).toBeVisible();
+  await expect(mention(resident, 'not mean there are no pests')).toBeVisible();
+  await inspect(resident, 'search-none');
 });
 
 test('archiving without a signal says so, and can be tried again', async ({
@@ -124,7 +126,7 @@ test('archiving without a signal says so, and can be tried again', async ({
   await page.unrouteAll();
   await failure.getByRole('button', { name: 'Retry' }).click();
 
-  await expect(shown(page, 'Job archived')).toBeVisible();
+  await expect(mention(page, 'Job archived')).toBeVisible();
 });
 
 test('a draft is deleted after a question, and another phone explains where it went', async ({
@@ -141,7 +143,7 @@ test('a draft is deleted after a question, and another phone explains where it w
   const page = await phone(owner);
   await rows(page, 'Latrobe').click();
   await button(page, 'Delete draft').scrollIntoViewIfNeeded();
-  await shot(page, 'job-draft');
+  await inspect(page, 'job-draft');
   await button(page, 'Delete draft').click();
   await confirmWith(page, 'Delete');
   await expect(rows(page, 'File your first report')).toBeVisible();
@@ -150,7 +152,7 @@ test('a draft is deleted after a question, and another phone explains where it w
     .toMatchObject({ status: 404 });
 
   await rows(other, 'Latrobe').click();
-  await expect(shown(other, 'deleted on another device')).toBeVisible();
+  await expect(mention(other, 'deleted on another device')).toBeVisible();
   await button(other, 'Go to jobs').click();
   await expect(other.getByRole('radio', { name: 'Draft' })).toBeVisible();
   await expect(rows(other, 'Latrobe')).toBeHidden();
@@ -165,7 +167,7 @@ test('an inspector reads a colleague’s job and is offered no change to it', as
   const page = await phone(await api.inspector(owner));
   await rows(page, 'Latrobe').click();
 
-  await expect(shown(page, 'Only the owner or the inspector')).toBeVisible();
+  await expect(mention(page, 'Only the owner or the inspector')).toBeVisible();
   for (const name of ['Edit', 'Publish', 'File privately', 'Delete draft'])
     await expect(button(page, name)).toBeHidden();
 });
@@ -185,8 +187,33 @@ test('a hidden job gives its reason and cannot be moved, and a deleted inspector
   const page = await phone(owner);
   await rows(page, 'Latrobe').click();
 
-  await expect(shown(page, 'The same job was reported twice.')).toBeVisible();
-  await expect(shown(page, 'Former member')).toBeVisible();
+  await expect(mention(page, 'The same job was reported twice.')).toBeVisible();
+  await expect(mention(page, 'Former member')).toBeVisible();
   await expect(button(page, 'Archive job')).toBeHidden();
-  await shot(page, 'job-hidden');
+  await inspect(page, 'job-hidden');
+});
+
+test('an incomplete draft is not published until it is edited, and every screen then shows the change', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.draft(owner, { severity: null });
+  const page = await phone(owner);
+  await openTab(page, 'Jobs');
+  await rows(page, 'Latrobe').click();
+
+  await button(page, 'Publish').click();
+  await expect(mention(page, 'Choose the severity')).toBeVisible();
+  await inspect(page, 'job-incomplete');
+  await confirmWith(page, 'Edit report');
+  await choose(page, 'Medium');
+  await button(page, 'Save as draft').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  await button(page, 'Publish').click();
+  await button(page, 'Publish now').click();
+
+  await expect(button(page, 'Archive job')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(rows(page, 'Latrobe')).toHaveText(/Published.*Medium/);
 });

@@ -1,15 +1,14 @@
 import type { Page } from '@playwright/test';
-import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button, inspect } from './accountSteps';
 import {
-  button,
   choose,
   confirmWith,
   daysAgo,
+  mention,
   openTab,
   pickDate,
   rows,
-  shown,
 } from './jobScreens';
 
 const cards = (page: Page) => rows(page, /Job date/);
@@ -31,7 +30,7 @@ test('the list filters by status, type, inspector and date', async ({
   const page = await phone(owner);
   await openTab(page, 'Jobs');
   await expect(cards(page)).toHaveText([/First/, /Second/, /Third/]);
-  await shot(page, 'jobs');
+  await inspect(page, 'jobs');
 
   await choose(page, 'Published');
   await expect(cards(page)).toHaveText([/First/, /Third/]);
@@ -47,10 +46,10 @@ test('the list filters by status, type, inspector and date', async ({
   await rows(page, /^From:/).click();
   await pickDate(page, daysAgo(5));
   await expect(cards(page)).toHaveText([/Second/]);
-  await shot(page, 'jobs-filters');
+  await inspect(page, 'jobs-filters');
   await rows(page, /^To:/).click();
   await pickDate(page, daysAgo(6));
-  await expect(shown(page, 'This is before the From date.')).toBeVisible();
+  await expect(mention(page, 'This is before the From date.')).toBeVisible();
 
   await button(page, 'Clear filters').click();
   await expect(cards(page)).toHaveCount(3);
@@ -82,7 +81,7 @@ test('a long list pages to its end, draws only what is near, and is not fetched 
   await oldest.click();
   await button(page, 'Archive job').click();
   await confirmWith(page, 'Archive');
-  await expect(shown(page, 'Job archived')).toBeVisible();
+  await expect(mention(page, 'Job archived')).toBeVisible();
   await button(page, 'Back').click();
   await page.context().setOffline(true);
   await page.context().setOffline(false);

@@ -2,15 +2,12 @@ import { dayIn } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 import { TIME_ZONE } from '../support/api';
+import { button, tab } from './accountSteps';
 
 export const daysAgo = (days: number) =>
   dayIn(TIME_ZONE, subDays(new Date(), days));
 
-export const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
+export const openTab = (page: Page, name: string) => tab(page, name).click();
 
 export const choose = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).click();
@@ -19,12 +16,12 @@ export const choose = (page: Page, name: string) =>
 export const rows = (page: Page, words: string | RegExp) =>
   page.getByRole('button', { name: words });
 
-/** Text on the screen in front; the screens behind it stay in the page. */
-export const shown = (page: Page, text: string | RegExp) =>
+/** The first text on the screen in front that includes this. */
+export const mention = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 
 export const confirmWith = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  button(page.getByRole('dialog'), name).click();
 
 /** Fills the date dialog that is open. */
 export async function pickDate(page: Page, value: string) {

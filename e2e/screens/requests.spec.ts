@@ -2,18 +2,17 @@ import type { InspectionRequest, RequestPage } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import type { Account, Api } from '../support/api';
 import { HOME } from '../support/places';
-import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button, inspect } from './accountSteps';
 import {
-  button,
   choose,
   confirmWith,
   daysAgo,
+  mention,
   openTab,
   pickDate,
   rows,
   searchFor,
-  shown,
 } from './jobScreens';
 
 const inDays = (days: number) => daysAgo(-days);
@@ -21,7 +20,7 @@ const inDays = (days: number) => daysAgo(-days);
 async function openCompany(page: Page) {
   await openTab(page, 'Search');
   await searchFor(page, 'Paddington QLD');
-  await shot(page, 'search');
+  await inspect(page, 'search');
   await rows(page, 'Sample Pest Control').click();
 }
 
@@ -50,17 +49,17 @@ test('Check 8: a request goes from a search to the business, and its acceptance 
   const resident = await phone(account);
 
   await openCompany(resident);
-  await expect(shown(resident, 'PMT-0-12345')).toBeVisible();
-  await expect(shown(resident, 'Self-declared')).toBeVisible();
-  await shot(resident, 'company');
+  await expect(mention(resident, 'PMT-0-12345')).toBeVisible();
+  await expect(mention(resident, 'Self-declared')).toBeVisible();
+  await inspect(resident, 'company');
   await button(resident, 'Request inspection').click();
   await addDate(resident, inDays(3));
   await addDate(resident, inDays(2));
   await resident.getByLabel('Message').fill('Mud tubes under the deck.');
   await resident.getByRole('checkbox', { name: 'may contact me' }).click();
-  await shot(resident, 'request-form');
+  await inspect(resident, 'request-form');
   await button(resident, 'Send request').click();
-  await expect(shown(resident, 'when the company answers')).toBeVisible();
+  await expect(mention(resident, 'when the company answers')).toBeVisible();
 
   const business = await phone(owner);
   await expect(
@@ -68,24 +67,24 @@ test('Check 8: a request goes from a search to the business, and its acceptance 
   ).toBeVisible();
   await button(business, 'Requests').click();
   await expect(rows(business, account.name)).toContainText('Pending');
-  await shot(business, 'requests');
+  await inspect(business, 'requests');
   await rows(business, account.name).click();
   for (const text of ['Mud tubes', account.email, '40 Given Tce'])
-    await expect(shown(business, text)).toBeVisible();
-  await shot(business, 'request');
+    await expect(mention(business, text)).toBeVisible();
+  await inspect(business, 'request');
   await button(business, 'Accept').click();
-  await expect(shown(business, 'Choose the date of the')).toBeVisible();
+  await expect(mention(business, 'Choose the date of the')).toBeVisible();
   await rows(business, /^Inspection date and time/).click();
   await pickDate(business, `${inDays(2)}T09:30`);
   await button(business, 'Accept').click();
   await expect(button(business, 'Mark completed')).toBeVisible();
 
-  await expect(shown(resident, /^Accepted$/)).toBeVisible();
+  await expect(mention(resident, /^Accepted$/)).toBeVisible();
   await resident.goto('/');
   await button(resident, 'Notifications, 1 unread').click();
   await rows(resident, 'Inspection accepted').click();
-  await expect(shown(resident, '9:30')).toBeVisible();
-  await shot(resident, 'request-accepted');
+  await expect(mention(resident, '9:30')).toBeVisible();
+  await inspect(resident, 'request-accepted');
 });
 
 test('the form names what is missing, takes a new property, and sends once when a reply is lost', async ({
@@ -101,19 +100,19 @@ test('the form names what is missing, takes a new property, and sends once when 
 
   await button(page, 'Send request').click();
   for (const text of ['Choose the property', 'at least one date', 'consent'])
-    await expect(shown(page, text)).toBeVisible();
-  await shot(page, 'request-form-errors');
+    await expect(mention(page, text)).toBeVisible();
+  await inspect(page, 'request-form-errors');
 
   await button(page, 'Add a property').click();
   await page.getByLabel('Label').fill('Cottage');
   await button(page, 'Use current position').click();
-  await expect(shown(page, 'Pin set')).toBeVisible();
+  await expect(mention(page, 'Pin set')).toBeVisible();
   await button(page, 'Save property').click();
   await expect(button(page, 'Property: Cottage')).toBeVisible();
   await page.getByRole('checkbox', { name: 'may contact me' }).click();
   await addDate(page, daysAgo(1));
   await button(page, 'Send request').click();
-  await expect(shown(page, 'has passed')).toBeVisible();
+  await expect(mention(page, 'has passed')).toBeVisible();
   await rows(page, /^Remove /).click();
   await addDate(page, inDays(1));
 
@@ -127,7 +126,7 @@ test('the form names what is missing, takes a new property, and sends once when 
   );
   await button(page, 'Send request').click();
   await button(page, 'Retry').click();
-  await expect(shown(page, 'when the company answers')).toBeVisible();
+  await expect(mention(page, 'when the company answers')).toBeVisible();
   expect((await owner.call<RequestPage>('GET', '/requests')).items).toEqual([
     expect.objectContaining({ message: 'Wings on the sill.' }),
   ]);
@@ -148,7 +147,7 @@ test('the owner declines and completes, and an inspector only reads', async ({
   const inspector = await phone(await api.inspector(owner));
   await button(inspector, 'Requests').click();
   await rows(inspector, 'Dana').click();
-  await expect(shown(inspector, 'The owner of the business')).toBeVisible();
+  await expect(mention(inspector, 'The owner of the business')).toBeVisible();
   await expect(button(inspector, 'Accept')).toBeHidden();
 
   const page = await phone(owner);
@@ -165,7 +164,7 @@ test('the owner declines and completes, and an inspector only reads', async ({
     await expect(rows(page, name)).toContainText(status);
   }
   await choose(page, 'Pending');
-  await expect(shown(page, 'No requests with this status')).toBeVisible();
+  await expect(mention(page, 'No requests with this status')).toBeVisible();
   await button(page, 'Back').click();
   await expect(
     page.getByRole('group', { name: 'Open requests: 0' }),
@@ -187,7 +186,7 @@ test('the resident cancels a request from their list', async ({
   await button(page, 'Cancel request').click();
   await confirmWith(page, 'Cancel request');
 
-  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+  await expect(mention(page, /^Cancelled$/)).toBeVisible();
   expect(await owner.call('GET', `/requests/${id}`)).toMatchObject({
     status: 'cancelled',
   });

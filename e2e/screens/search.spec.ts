@@ -1,7 +1,7 @@
 import { HOME, kmNorth } from '../support/places';
-import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
-import { button, choose, daysAgo, openTab, rows, shown } from './jobScreens';
+import { button, inspect } from './accountSteps';
+import { choose, daysAgo, mention, openTab, rows } from './jobScreens';
 
 test('search narrows by radius, type and period, and a pin leads to its company', async ({
   api,
@@ -15,7 +15,7 @@ test('search narrows by radius, type and period, and a pin leads to its company'
   const page = await phone(await api.resident(), { geolocation: HOME });
   const results = rows(page, 'Sample Pest Control');
   await openTab(page, 'Search');
-  await shot(page, 'search-start');
+  await inspect(page, 'search-start');
 
   await button(page, 'Use current position').click();
   await expect(results).toHaveCount(2);
@@ -25,7 +25,7 @@ test('search narrows by radius, type and period, and a pin leads to its company'
   await expect(results).toHaveCount(3);
   await choose(page, '365 days');
   await expect(results).toHaveCount(4);
-  await shot(page, 'search-filters');
+  await inspect(page, 'search-filters');
   await choose(page, 'General pest');
   await expect(results).toHaveText([/German cockroach/]);
   await choose(page, 'All types');
@@ -39,10 +39,10 @@ test('search narrows by radius, type and period, and a pin leads to its company'
     .contentFrame()
     .locator('.leaflet-marker-icon')
     .click();
-  await shot(page, 'search-map');
+  await inspect(page, 'search-map');
   await results.click();
-  await expect(shown(page, 'Reported within 1 km')).toBeVisible();
-  await expect(shown(page, /^1 job$/)).toBeVisible();
+  await expect(mention(page, 'Reported within 1 km')).toBeVisible();
+  await expect(mention(page, /^1 job$/)).toBeVisible();
 });
 
 test('a closed company says so and offers no request', async ({
@@ -57,6 +57,6 @@ test('a closed company says so and offers no request', async ({
   await button(page, 'Use current position').click();
   await rows(page, 'Sample Pest Control').click();
 
-  await expect(shown(page, 'This company has closed')).toBeVisible();
+  await expect(mention(page, 'This company has closed')).toBeVisible();
   await expect(button(page, 'Request inspection')).toBeHidden();
 });

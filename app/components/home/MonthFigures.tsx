@@ -1,7 +1,7 @@
 import type { Stats } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space, useTheme, type Tone } from '../../theme';
 import PlanUse from '../billing/PlanUse';
 import { Section, Text } from '../controls';
@@ -18,12 +18,16 @@ interface Figure {
   tone?: Tone;
 }
 
+const FIGURE_WIDTH = 86;
+
 export default function MonthFigures({
   stats,
   openRequests,
 }: Props): ReactElement {
   const { t } = useTranslation('jobs');
   const { colors } = useTheme();
+  // Large text wraps the figures onto more rows, where it would break their words.
+  const flexBasis = FIGURE_WIDTH * useWindowDimensions().fontScale;
   const figures: Figure[] = [
     { label: t('home.thisMonth'), value: stats?.thisMonth },
     {
@@ -47,7 +51,7 @@ export default function MonthFigures({
             accessible
             role="group"
             aria-label={`${label}: ${value ?? t('home.unknown')}`}
-            style={[styles.figure, { backgroundColor: colors.card }]}
+            style={[styles.figure, { backgroundColor: colors.card, flexBasis }]}
           >
             <Text variant="count" tone={value === undefined ? 'muted' : tone}>
               {value ?? '–'}
@@ -67,8 +71,8 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
   figure: {
     flexGrow: 1,
-    flexBasis: '28%',
-    padding: space.gutter,
+    paddingVertical: space.gutter,
+    paddingHorizontal: 10,
     borderRadius: radius.row,
   },
 });

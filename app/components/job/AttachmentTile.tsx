@@ -46,7 +46,6 @@ export default function AttachmentTile({ file }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    width: '31.5%',
     aspectRatio: 1,
     borderRadius: radius.tile,
     overflow: 'hidden',

@@ -21,7 +21,9 @@ export default function JobFiles({ job }: Props): ReactElement | null {
       {job.attachments.length > 0 && (
         <View style={styles.grid}>
           {job.attachments.map(file => (
-            <AttachmentTile key={file.id} file={file} />
+            <View key={file.id} style={styles.cell}>
+              <AttachmentTile file={file} />
+            </View>
           ))}
         </View>
       )}
@@ -31,5 +33,6 @@ export default function JobFiles({ job }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.inner / 2 },
+  cell: { width: '33.33%', padding: space.inner / 2 },
 });

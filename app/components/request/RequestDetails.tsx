@@ -65,7 +65,7 @@ export default function RequestDetails({ request }: Props): ReactElement {
           icon="calendar-days"
           tone="info"
           caption={t('preferredDates')}
-          value={request.preferredDates.map(formatDay).join(', ')}
+          value={request.preferredDates.map(formatDay).join('\n')}
         />
       </Section>
       <TextBlock title={t('message')} text={request.message} />
