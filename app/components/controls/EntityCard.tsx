@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import ProgressBar from './ProgressBar';
 import Text from './Text';
 import Touchable from './Touchable';
+import WordsAndPill from './WordsAndPill';
+
+/** Three fit across a small phone, and fewer as text grows. */
+const TILE_WIDTH = 86;
 
 interface Props {
   title: string;
@@ -28,27 +32,30 @@ export default function EntityCard({
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
       <Touchable onPress={onPress} style={styles.main}>
         <View style={styles.head}>
           {leading}
-          <View style={styles.words}>
+          <WordsAndPill pill={trailing}>
             <Text>{title}</Text>
             {!!subtitle && (
               <Text variant="caption" tone="muted">
                 {subtitle}
               </Text>
             )}
-          </View>
-          {!!trailing && <View>{trailing}</View>}
+          </WordsAndPill>
         </View>
         {tiles.length > 0 && (
           <View style={styles.tiles}>
             {tiles.map(({ caption, value }) => (
               <View
                 key={caption}
-                style={[styles.tile, { backgroundColor: colors.page }]}
+                style={[
+                  styles.tile,
+                  { flexBasis, backgroundColor: colors.page },
+                ]}
               >
                 <Text variant="caption" tone="muted">
                   {caption}
@@ -83,11 +90,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.block,
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
-  words: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
     padding: space.inner,
     borderRadius: radius.tile,
   },

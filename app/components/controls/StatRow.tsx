@@ -4,6 +4,7 @@ import { radius, space, useTheme, type Tone } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import WordsAndPill from './WordsAndPill';
 
 interface Props {
   caption?: string;
@@ -39,7 +40,7 @@ export default function StatRow({
       <Touchable onPress={onPress} style={styles.main}>
         <View style={[styles.tick, { backgroundColor: tint }]} />
         {!!leadingIcon && <Icon name={leadingIcon} size={18} color={tint} />}
-        <View style={styles.words}>
+        <WordsAndPill pill={trailing}>
           {!!caption && (
             <Text variant="caption" tone="muted">
               {caption}
@@ -51,8 +52,7 @@ export default function StatRow({
               {detail}
             </Text>
           )}
-        </View>
-        {!!trailing && <View>{trailing}</View>}
+        </WordsAndPill>
         {!!icon && <Icon name={icon} size={18} color={tint} />}
       </Touchable>
       {!!control && <View style={styles.control}>{control}</View>}
@@ -73,6 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   tick: { width: 2, height: 20, borderRadius: 1 },
-  words: { flex: 1 },
   control: { paddingRight: 6 },
 });

@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Text } from '../controls';
+import WordsAndPill from '../controls/WordsAndPill';
 
 interface Props {
   title: string;
@@ -24,7 +25,7 @@ export default function DetailHeader({
       headerTitle: () => (
         <View style={styles.row}>
           {avatar}
-          <View style={styles.words}>
+          <WordsAndPill pill={status}>
             <Text role="heading" numberOfLines={2}>
               {title}
             </Text>
@@ -33,8 +34,7 @@ export default function DetailHeader({
                 {subtitle}
               </Text>
             )}
-          </View>
-          <View>{status}</View>
+          </WordsAndPill>
         </View>
       ),
     });
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.inner,
     paddingRight: space.inner,
   },
-  words: { flex: 1 },
 });
