@@ -57,6 +57,7 @@ export const attachmentRoutes: Routes = (app, services) => {
         services,
         reply,
         await fileAt(request.params, memberOf(request)),
+        'confidential',
       ),
   );
 
@@ -72,7 +73,7 @@ export const attachmentRoutes: Routes = (app, services) => {
     },
     async (request, reply) => {
       const { key } = await fileAt(request.params, memberOf(request));
-      return sendThumbnail(services, reply, key);
+      return sendThumbnail(services, reply, key, 'confidential');
     },
   );
 

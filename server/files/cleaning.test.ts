@@ -136,6 +136,6 @@ test("a file's name stays text, and its download is named for what it is", async
       "inline; filename*=UTF-8''Plan%20%22%C3%A9%22%20%3Cb%3Ex%3A%201.html.pdf",
     'x-content-type-options': 'nosniff',
     'content-security-policy': "default-src 'none'; sandbox",
-    'cache-control': 'private, no-cache',
+    'cache-control': 'no-store',
   });
 });

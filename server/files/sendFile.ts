@@ -21,15 +21,22 @@ function disposition({ name = 'file', mime }: FileToSend): string {
   return `inline; filename*=UTF-8''${encoded}`;
 }
 
+/**
+ * A file never changes, but the right to see it does, so a cache has to ask each time.
+ * A job's files must not outlive a sign-out on the phone, so they are not cached at all.
+ */
+const CACHE_CONTROL = { shared: 'private, no-cache', confidential: 'no-store' };
+type Secrecy = keyof typeof CACHE_CONTROL;
+
 export async function sendFile(
   { settings }: Services,
   reply: FastifyReply,
   file: FileToSend,
+  secrecy: Secrecy = 'shared',
 ): Promise<FastifyReply> {
-  // A file never changes, but the right to see it does, so a cache has to ask each time.
   const caching = {
     etag: `"${file.key}"`,
-    'cache-control': 'private, no-cache',
+    'cache-control': CACHE_CONTROL[secrecy],
   };
   if (reply.request.headers['if-none-match'] === caching.etag)
     return reply.code(304).headers(caching).send();
@@ -55,10 +62,12 @@ export function sendThumbnail(
   services: Services,
   reply: FastifyReply,
   key: string,
+  secrecy?: Secrecy,
 ): Promise<FastifyReply> {
-  return sendFile(services, reply, {
+  const file = {
     key: thumbnailName(key),
     mime: 'image/jpeg',
     name: 'thumbnail',
-  });
+  };
+  return sendFile(services, reply, file, secrecy);
 }

@@ -4,9 +4,9 @@ import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { insertJobs } from './insertJobs';
 import { editable, lockJob } from './jobAccess';
 import { newDraft, toColumns } from './jobColumns';
-import { insertJob } from './saveJob';
 
 /** Leaves an empty row behind, also for an id never seen: its first save may still be on the way. */
 export function deleteDraft(
@@ -26,7 +26,8 @@ export function deleteDraft(
   };
 
   return transact(services.db, async tx => {
-    if (await insertJob(tx, tombstone)) return;
+    const [neverSeen] = await insertJobs(tx, [tombstone]);
+    if (neverSeen) return;
     const stored = await lockJob(tx, id);
     if (stored?.businessId === businessId && stored.status === 'deleted')
       return;

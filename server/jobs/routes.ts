@@ -18,10 +18,11 @@ import { viewJob } from './jobView';
 import { listJobs } from './listJobs';
 import { archiveJob, publishJob } from './moveJob';
 import { previewJob } from './previewJob';
-import { saveJob } from './saveJob';
+import { jobSaver } from './saveJob';
 
 export const jobRoutes: Routes = (app, services) => {
   const { db } = services;
+  const saveJob = jobSaver(services);
   const config = { access: 'member' } as const;
 
   app.put(
@@ -35,8 +36,7 @@ export const jobRoutes: Routes = (app, services) => {
         response: { 200: job, 409: jobConflictReply },
       },
     },
-    request =>
-      saveJob(services, memberOf(request), request.params.id, request.body),
+    request => saveJob(memberOf(request), request.params.id, request.body),
   );
 
   app.get(

@@ -8,42 +8,25 @@ import {
   standardOf,
 } from '@pestwatch/contract';
 import type { Job, JobInput } from '@pestwatch/contract';
-import type { Insertable } from 'kysely';
-import { compileOnce } from '../db/compileOnce';
-import type { Db } from '../db/database';
-import type { JobRow, JobTable } from '../db/schema/jobs';
+import type { JobRow } from '../db/schema/jobs';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { batched } from './batched';
 import { changeJob } from './changeJob';
+import { insertJobs } from './insertJobs';
 import { editable, findJob, lockJob } from './jobAccess';
 import { requireStandard, staleVersion } from './jobChecks';
-import { newDraft, suburbFor, toColumns } from './jobColumns';
-import { VIEWED_COLUMNS, toJob, viewJob } from './jobView';
+import { newDraft, suburbFor } from './jobColumns';
+import { toJob, viewJob } from './jobView';
 
-const INSERTED_COLUMNS = [...VIEWED_COLUMNS, 'businessId', 'listDate'] as const;
-
-const insertUnlessTaken = compileOnce((db, row: Insertable<JobTable>) =>
-  db
-    .insertInto('jobs')
-    .values(
-      Object.fromEntries(
-        INSERTED_COLUMNS.map(column => [column, row[column]]),
-      ) as Insertable<JobTable>,
-    )
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returning('version'),
-);
-
-/** Whether the row went in. It does not when its id is taken, by a job or by a deleted draft. */
-export async function insertJob(db: Db, job: JobRow): Promise<boolean> {
-  return (await insertUnlessTaken(db, toColumns(job))).length > 0;
-}
+type InsertDraft = (draft: JobRow) => Promise<boolean>;
 
 /** One statement and no transaction. Gives nothing when the job exists already. */
 async function createDraft(
   { db, clock }: Services,
+  insertDraft: InsertDraft,
   member: Member,
   id: string,
   input: JobInput,
@@ -65,7 +48,7 @@ async function createDraft(
     { id, businessId, inspectorId, suburb, createdAt, today },
     fields,
   );
-  return (await insertJob(db, draft))
+  return (await insertDraft(draft))
     ? toJob(draft, businessId, member.name)
     : undefined;
 }
@@ -91,14 +74,13 @@ function editJob(
 }
 
 /** An edit of a job that the server lacks, as after a restore from a backup, creates it: the phone may hold the only copy. */
-export async function saveJob(
+export function jobSaver(
   services: Services,
-  member: Member,
-  id: string,
-  input: JobInput,
-): Promise<Job> {
-  return (
-    (await createDraft(services, member, id, input)) ??
-    editJob(services, member, id, input)
+): (member: Member, id: string, input: JobInput) => Promise<Job> {
+  const insertDraft = batched((drafts: JobRow[]) =>
+    insertJobs(services.db, drafts),
   );
+  return async (member, id, input) =>
+    (await createDraft(services, insertDraft, member, id, input)) ??
+    editJob(services, member, id, input);
 }

@@ -118,6 +118,18 @@ test('a repeated edit changes nothing, and a stale one gets the stored job', asy
   }
 });
 
+test('of parallel first saves of one id, the one that is confirmed is the one stored', async () => {
+  const owner = await (await testServer()).owner();
+  const path = `/jobs/${randomUUID()}`;
+  const replies = await Promise.all(
+    ['a', 'b', 'c'].map(notes => owner.put(path, { notes })),
+  );
+  const confirmed = replies.filter(reply => reply.status === 200);
+  expect(confirmed.map(reply => reply.body)).toEqual([
+    (await owner.get(path)).body,
+  ]);
+});
+
 test('of parallel edits of one version, one wins', async () => {
   const owner = await (await testServer()).owner();
   const path = `/jobs/${(await saveDraft(owner)).id}`;

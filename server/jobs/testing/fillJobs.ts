@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { JobFields, JobStatus } from '@pestwatch/contract';
-import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { JobRow } from '../../db/schema/jobs';
 import { transact } from '../../db/transaction';
@@ -63,6 +62,5 @@ export async function fillJobs(
   }
   await insertRows(db, rows);
   await transact(db, rebuildSummaries);
-  await sql`analyze`.execute(db);
   onProgress?.(count);
 }
