@@ -1,4 +1,4 @@
-import type { Point } from '@pestwatch/contract';
+import { distanceKm, type Point } from '@pestwatch/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTestServer } from '../testing/createTestServer';
@@ -94,6 +94,11 @@ test.each(['12 Ipswich Rd', '12 Smith St', '12 Smith Stre', 'qxzv wjjk', '!!'])(
     expect(await labelsFor(text)).toEqual([]);
   },
 );
+
+test('a locality that the source put on another continent is found near its postcode', async () => {
+  const [kempton] = await lookUp(resident, 'Kempton NSW 2583');
+  expect(distanceKm(kempton!, SYDNEY)).toBeLessThan(300);
+});
 
 test('mail centres are not suburbs', async () => {
   expect((await labelsFor('Stafford BC')).join()).not.toContain('Stafford Bc');

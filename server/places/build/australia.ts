@@ -5,6 +5,11 @@ import type { SourceLocality } from './sourceLocality';
 
 /** Entries of one name and state that lie closer than this are one locality. */
 const SAME_PLACE_KM = 25;
+const STRAY_KM = 250;
+
+/** From the Cocos Islands to Norfolk Island. */
+const isInAustralia = ({ lat, lng }: Point): boolean =>
+  lat < -9 && lat > -55 && lng > 96 && lng < 169;
 
 function groupBy<Item>(
   items: Item[],
@@ -45,6 +50,22 @@ function townFor(
     );
 }
 
+/** A point far from a postcode whose other localities lie together is a namesake's, some of them overseas. */
+function withinItsPostcode(
+  row: PostalRow,
+  postcodeRows: PostalRow[],
+): PostalRow {
+  const others = postcodeRows
+    .filter(other => other.name !== row.name)
+    .sort((a, b) => a.lat - b.lat);
+  const middle = others[others.length >> 1];
+  if (!middle || kmToNearest(row, others) < STRAY_KM) return row;
+  const together = others.filter(other => withinKm(other, middle, STRAY_KM));
+  return together.length >= Math.max(2, others.length / 2)
+    ? { ...row, lat: middle.lat, lng: middle.lng, informal: true }
+    : row;
+}
+
 /** Where the source did not know a name it gave a neighbour's point, which must keep the neighbour's name. */
 function demoteBorrowedPoints(suburbs: SourceLocality[]): void {
   const byPoint = groupBy(suburbs, ({ lat, lng }) => `${lat} ${lng}`);
@@ -59,7 +80,11 @@ function demoteBorrowedPoints(suburbs: SourceLocality[]): void {
 
 /** Names, states and postcodes come from the postal list; points and populations from GeoNames where it has them. */
 export function mergeAustralia(towns: SourceLocality[]): SourceLocality[] {
-  const rows = readPostalRows();
+  const sourceRows = readPostalRows();
+  const sourceByPostcode = groupBy(sourceRows, row => row.postcode);
+  const rows = sourceRows
+    .map(row => withinItsPostcode(row, sourceByPostcode.get(row.postcode)!))
+    .filter(isInAustralia);
   const townsByIdentity = groupBy(towns, identityOf);
   const rowsByPostcode = groupBy(rows, row => row.postcode);
   const unlisted = new Set(towns);
