@@ -1,0 +1,195 @@
+import type {
+  Alert,
+  Article,
+  InspectionRequest,
+  Job,
+  Page as ListPage,
+  Property,
+} from '@pestwatch/contract';
+import type { Page } from '@playwright/test';
+import { fillWithSamples } from '../../scripts/demoData';
+import type { Account } from '../support/api';
+import { seriousViolations } from '../support/axe';
+import { shot } from '../support/shots';
+import { expect, test } from '../support/test';
+
+const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
+const LARGE_TEXT = 1.5;
+
+type Samples = Awaited<ReturnType<typeof fillWithSamples>>;
+type Addresses = Record<string, string>;
+
+const first = async <Item>(account: Account, path: string) =>
+  (await account.call<ListPage<Item>>('GET', path)).items[0]!;
+
+const TOURS: Record<
+  string,
+  (samples: Samples) => Promise<[Account | null, Addresses]>
+> = {
+  stranger: async () => [
+    null,
+    { signIn: '/sign-in', signUp: '/sign-up', reset: '/reset-password' },
+  ],
+
+  async inspector({ inspector }) {
+    const job = await first<Job>(
+      inspector,
+      `/jobs?status=published&inspectorId=${inspector.id}`,
+    );
+    const draft = await first<Job>(inspector, '/jobs?status=draft');
+    return [
+      inspector,
+      {
+        home: '/',
+        jobs: '/jobs',
+        job: `/jobs/${job.id}`,
+        draft: `/jobs/${draft.id}`,
+        photo: `/jobs/${job.id}/files/${job.attachments[0]!.id}`,
+        map: '/map',
+        stats: '/stats',
+        account: '/account',
+        newReport: '/report',
+        editReport: `/report/${draft.id}`,
+      },
+    ];
+  },
+
+  async owner({ owner }) {
+    const request = await first<InspectionRequest>(owner, '/requests');
+    return [
+      owner,
+      {
+        home: '/',
+        team: '/team',
+        requests: '/requests/business',
+        request: `/request/${request.id}`,
+        account: '/account',
+        subscription: '/account/subscription',
+        business: '/account/business',
+        transfer: '/account/transfer',
+        close: '/account/close',
+      },
+    ];
+  },
+
+  async resident({ resident, owner }) {
+    const { items: alerts } = await resident.call<ListPage<Alert>>(
+      'GET',
+      '/alerts',
+    );
+    const alert = alerts.find(({ kind }) => kind === 'infestation')!;
+    const home = await first<Property>(resident, '/properties');
+    const company = `/companies/${owner.businessId}`;
+    return [
+      resident,
+      {
+        home: '/',
+        notifications: '/notifications',
+        alert: `/notifications/${alert.id}`,
+        activity: `/activity/${alert.jobId}`,
+        search: '/search',
+        map: '/map',
+        company: `${company}?lat=${home.lat}&lng=${home.lng}&radiusKm=5`,
+        requestForm: `${company}/request`,
+        requests: '/requests/resident',
+        properties: '/properties',
+        property: `/property/${home.id}`,
+      },
+    ];
+  },
+
+  async reader({ resident }) {
+    const article = await first<Article>(resident, '/news');
+    return [
+      resident,
+      {
+        news: '/news',
+        article: `/news/${article.id}`,
+        account: '/account',
+        profile: '/account/profile',
+        password: '/account/password',
+        banners: '/account/notifications',
+        delete: '/account/delete',
+        join: '/join',
+        onboarding: '/set-up',
+      },
+    ];
+  },
+
+  editor: async ({ editor }) => [
+    editor,
+    { home: '/', write: '/editor/write', hidden: '/editor/hidden' },
+  ],
+};
+
+/** A browser has no text size setting that reaches pixel sizes, so this does what a phone's does. Icons keep their size. */
+function enlargeText(scale: number) {
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>('[dir], input, textarea, span'),
+  ]
+    .map(element => ({ element, style: getComputedStyle(element) }))
+    .filter(({ style }) => style.fontFamily.includes('Poppins'))
+    .map(({ element, style }) => ({
+      element,
+      size: parseFloat(style.fontSize),
+      line: parseFloat(style.lineHeight),
+      most: Number(
+        element.closest<HTMLElement>('[data-max-scale]')?.dataset.maxScale ??
+          scale,
+      ),
+    }));
+  for (const { element, size, line, most } of texts) {
+    element.style.fontSize = `${size * Math.min(scale, most)}px`;
+    if (line) element.style.lineHeight = `${line * Math.min(scale, most)}px`;
+  }
+}
+
+/** Text that runs off the side of the screen, other than in a row that scrolls sideways. */
+function textOffScreen() {
+  const scrollsSideways = (element: Element | null): boolean =>
+    !!element &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir]')]
+    .filter(
+      element =>
+        element.checkVisibility() &&
+        element.getBoundingClientRect().right > innerWidth + 1 &&
+        !scrollsSideways(element),
+    )
+    .map(element => element.textContent);
+}
+
+async function inspect(page: Page, name: string) {
+  await page.waitForLoadState('networkidle');
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    expect
+      .soft(await seriousViolations(page), `${name}, ${colorScheme}`)
+      .toEqual([]);
+  }
+  await shot(page, name);
+  await page.evaluate(enlargeText, LARGE_TEXT);
+  expect
+    .soft(await page.evaluate(textOffScreen), `${name}, with large text`)
+    .toEqual([]);
+  await shot(page, `${name}-large`);
+}
+
+for (const [who, tourOf] of Object.entries(TOURS)) {
+  test(`the ${who}'s screens are accessible in both themes, and fit a small phone with large text`, async ({
+    api,
+    phone,
+  }) => {
+    test.slow();
+    const [account, addresses] = await tourOf(await fillWithSamples(api));
+    const page = await phone(account, SMALL_PHONE);
+    for (const [name, address] of Object.entries(addresses)) {
+      await page.goto(address);
+      await inspect(page, `${who}-${name}`);
+      expect
+        .soft(new URL(page.url()).pathname)
+        .toContain(address.split('?')[0]);
+    }
+  });
+}
