@@ -1,12 +1,11 @@
 import { LIMITS } from '@pestwatch/contract';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { sql } from 'kysely';
 import { planInForce } from '../billing/plan';
-import { compileOnce } from '../db/compileOnce';
 import type { Db, Tx } from '../db/database';
 import { afterCommit } from '../db/transaction';
 import type { Caller } from '../http/access';
 import type { Services } from '../services';
+import { findSession } from './findSession';
 import { digest, randomToken } from './secrets';
 
 export const SESSION_IDLE_MS = LIMITS.sessionIdleDays * millisecondsInDay;
@@ -14,38 +13,13 @@ export const SESSION_IDLE_MS = LIMITS.sessionIdleDays * millisecondsInDay;
 /** Use is recorded this rarely, so that a read stays a read. */
 const TOUCH_AFTER_MS = millisecondsInHour;
 
-const findSession = compileOnce((db, args: { id: string }) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('memberships', join =>
-      join
-        .onRef('memberships.userId', '=', 'users.id')
-        .on('memberships.status', '=', sql.lit('active')),
-    )
-    .leftJoin('businesses', 'businesses.id', 'memberships.businessId')
-    .select([
-      'sessions.userId',
-      'sessions.lastUsedAt',
-      'users.name',
-      'users.role',
-      'memberships.role as memberRole',
-      'memberships.businessId',
-      'businesses.name as businessName',
-      'businesses.timeZone',
-      'businesses.plan',
-      'businesses.planExpiresAt',
-    ])
-    .where('sessions.id', '=', args.id),
-);
-
 /** Who holds this token, and their rights at this moment, in one query. */
 export async function authenticate(
   { db, clock, log }: Services,
   token: string,
 ): Promise<Caller | null> {
   const sessionId = digest(token);
-  const [row] = await findSession(db, { id: sessionId });
+  const row = await findSession(db, sessionId);
   if (!row) return null;
 
   const now = clock();

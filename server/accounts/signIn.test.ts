@@ -151,3 +151,17 @@ test("signing out ends that device's session and push token, and tells its live 
   expect(await pushTokens()).toEqual(['tablet']);
   expect(ended).toHaveLength(1);
 });
+
+test('requests that arrive together are each answered as their own caller', async () => {
+  const server = await testServer();
+  const people = await Promise.all(times(20, () => server.resident()));
+  const replies = await Promise.all(
+    [server.as({ token: 'made-up' }), ...people].map(caller =>
+      caller.get<Partial<Me>>('/me'),
+    ),
+  );
+  expect(replies.map(reply => reply.body.user?.id)).toEqual([
+    undefined,
+    ...people.map(person => person.id),
+  ]);
+});
