@@ -60,6 +60,8 @@ test('F4: when photo 4 of 5 fails, Publish waits and Retry sends only that one',
     ...(await Promise.all([1, 2, 3, 4, 5].map(n => photoFile(`${n}.jpg`)))),
   );
   await expect(words(page, '4 of 5 sent')).toBeVisible();
+  // With the clock stopped no backoff runs out, so only Retry can send the photo.
+  await page.clock.setFixedTime(Date.now());
   await button(page, 'Retry 4.jpg').scrollIntoViewIfNeeded();
   await shot(page, 'report-file-failed');
   await button(page, 'Publish').click();
@@ -68,11 +70,8 @@ test('F4: when photo 4 of 5 fails, Publish waits and Retry sends only that one',
   await expect(button(page, 'Publish now')).toBeDisabled();
   await shot(page, 'report-publish-waits');
 
-  await page.exposeFunction('mend', () => (broken = false));
-  await retry.evaluate(node =>
-    node.addEventListener('pointerdown', () => Reflect.get(window, 'mend')()),
-  );
-  await retry.click({ delay: 200 });
+  broken = false;
+  await retry.click();
   await button(page, 'Publish now').click();
   await expect(words(page, 'Report published')).toBeVisible();
   expect(delivered).toHaveLength(5);
