@@ -82,6 +82,15 @@ export class JobRecords {
     this.announce(false);
   }
 
+  /** Until a record has it, a new file counts as trash, so a kill while it is copied leaks nothing. */
+  expectFile(name: string): void {
+    this.attempt(() => this.noteTrash([name]));
+  }
+
+  keepFile(name: string): void {
+    this.attempt(() => this.erase(`trash/${name}`));
+  }
+
   /** Keeps the job's record, even once it is synced, until its form is left. */
   holdOpen(id: string): void {
     this.openForms.add(id);

@@ -147,6 +147,15 @@ test('removing a failing file does not wait out its backoff', async () => {
   expect(queue.list()).toEqual([]);
 });
 
+test('a file that a kill left copied but not attached is removed at the next launch', () => {
+  const { queue, removed, draft, start } = setUp();
+  queue.expectFile('attached');
+  draft('a', 'attached');
+  queue.expectFile('stray');
+  start();
+  expect(removed).toEqual(['stray']);
+});
+
 test('a refused job waits for the user and blocks no other', async () => {
   const { queue, calls, answers, draft, connect, wait } = setUp();
   answers.set('save a', refused('invalid'));

@@ -96,9 +96,15 @@ export class JobQueue {
     );
   }
 
+  /** Call before copying a file into the app's own storage. */
+  expectFile(storedName: string): void {
+    this.records.expectFile(storedName);
+  }
+
   /** The file must already be in the app's own storage. */
   attach(id: string, file: Omit<QueuedFile, 'refusal'>): void {
     this.applyInForm(id, job => withFile(job, { ...file, refusal: null }));
+    this.records.keepFile(file.storedName);
   }
 
   detach(id: string, fileId: string): void {

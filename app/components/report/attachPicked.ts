@@ -53,6 +53,7 @@ export async function attachPicked(
   };
   try {
     const drawable = await canDraw(picked.uri);
+    queue.expectFile(id);
     const { sizeBytes } = await stageFile(picked, id);
     const mime = mimeOf(await stagedHead(id));
     if (mime === null) return refuse(reasonFor('unsupported_file'));
