@@ -19,9 +19,6 @@ const hasCode =
 export const isDiskFull = hasCode(
   /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/,
 );
-export const isDuplicate = hasCode(
-  /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/,
-);
 export const isMissingParent = hasCode(
   /^(SQLITE_CONSTRAINT_FOREIGNKEY|23503)$/,
 );

@@ -89,3 +89,22 @@ test('while another process holds the write lock, reads go on and writes wait', 
   await ours;
   expect(committed()).toEqual(['theirs', 'ours']);
 });
+
+test('a refusal never tells of a write whose commit then fails', async () => {
+  const { db, committed } = await notesFile();
+  const [, refused] = await Promise.allSettled([
+    transact(db, tx => add(tx, 'first')),
+    transact(db, async tx => {
+      throw new Error(`There is already ${await count(tx)} note`);
+    }),
+    transact(db, async tx => {
+      // Unlike most, this kind of statement takes the whole transaction with it.
+      await sql`insert or rollback into notes (rowid) values (1)`.execute(tx);
+    }),
+  ]);
+
+  expect(committed()).toEqual([]);
+  expect(refused).toMatchObject({
+    reason: { code: 'SQLITE_CONSTRAINT_ROWID' },
+  });
+});

@@ -14,6 +14,7 @@ interface Writer {
 /**
  * Lets the writes that arrive together share one commit, and so one wait for the disk.
  * Each has a savepoint and fails alone. None is confirmed, or seen by a reader, before that commit.
+ * A failure waits for it too, since it may tell of an earlier write in the group, as a stale version does.
  */
 export class GroupCommit {
   private waiting: Writer[] = [];
@@ -86,22 +87,23 @@ export class GroupCommit {
 
   private async runGroup(writers: Writer[]): Promise<void> {
     const { savepoint, release, undo, commit } = this.control;
-    const results = new Map<Writer, unknown>();
+    const answers: (() => void)[] = [];
     try {
       for (const writer of writers) {
         savepoint.run();
         try {
-          results.set(writer, await writer.work());
+          const result = await writer.work();
+          answers.push(() => writer.resolve(result));
         } catch (error) {
           // Some faults, such as a full disk, make SQLite undo the whole group.
           if (!this.sqlite.inTransaction) throw error;
           undo.run();
-          writer.reject(error);
+          answers.push(() => writer.reject(error));
         }
         release.run();
       }
       commit.run();
-      for (const [writer, result] of results) writer.resolve(result);
+      for (const answer of answers) answer();
     } catch (error) {
       for (const writer of writers) writer.reject(error);
       if (this.sqlite.inTransaction) this.sqlite.exec('rollback');

@@ -97,8 +97,13 @@ class Borrower implements DatabaseConnection {
   }
 
   async rollback(): Promise<void> {
-    this.turn?.undo(this.lastFault);
+    const { turn, lastFault } = this;
     this.turn = undefined;
+    turn?.undo(lastFault);
+    await turn?.committed.catch((error: unknown) => {
+      // Any other error is the group's, which was not committed.
+      if (error !== lastFault) throw error;
+    });
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Db, Tx } from './database';
-import { isDeadlock } from './faults';
+import { DatabaseUnavailable, isDeadlock } from './faults';
 
 const ATTEMPTS = 3;
 
@@ -26,8 +26,9 @@ export async function transact<Result>(
         });
       });
     } catch (error) {
-      // When the rollback fails too, the first error is the one that names the cause.
-      const cause = failure ?? error;
+      // When the connection is lost before the rollback, the first error is the one that names the cause.
+      const cause =
+        error instanceof DatabaseUnavailable ? (failure ?? error) : error;
       if (isDeadlock(cause) && attempt < ATTEMPTS) continue;
       throw cause;
     }
