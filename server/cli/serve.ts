@@ -1,12 +1,15 @@
 import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
+import { openDatabase } from '../db/database';
 import { codeOf } from '../db/faults';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
 import { withDatabase } from './withDatabase';
 
 const SHUTDOWN_GRACE_MS = 30_000;
+/** Room for the longest statement, which alerts every user to an article. */
+const QUERY_TIMEOUT_MS = 60_000;
 
 async function listen(
   app: FastifyInstance,
@@ -54,16 +57,19 @@ function prepareShutdown(app: FastifyInstance): () => Promise<void> {
   };
 }
 
-export const serve = (): Promise<void> =>
-  withDatabase(async ({ settings, ...database }) => {
-    const { app } = await buildApp({ settings, database });
-    const shutDown = prepareShutdown(app);
-    try {
-      const address = await listen(app, settings);
-      const stopped = stopSignal();
-      console.log(`PestWatch is ready at ${address}`);
-      await stopped;
-    } finally {
-      await shutDown();
-    }
-  });
+export async function serve(): Promise<void> {
+  // A migration may run for longer than a request's query, so it has connections of its own.
+  const settings = await withDatabase(async migrated => migrated.settings);
+  const database = openDatabase(settings, { queryTimeoutMs: QUERY_TIMEOUT_MS });
+  const { app } = await buildApp({ settings, database });
+  const shutDown = prepareShutdown(app);
+  try {
+    const address = await listen(app, settings);
+    const stopped = stopSignal();
+    console.log(`PestWatch is ready at ${address}`);
+    await stopped;
+  } finally {
+    await shutDown();
+    await database.db.destroy();
+  }
+}

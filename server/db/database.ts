@@ -29,13 +29,24 @@ export interface Database {
   engine: Engine;
 }
 
+interface DatabaseOptions {
+  sqliteFile?: string;
+  /** How long PostgreSQL may take to answer. Left out, it may take as long as it likes. */
+  queryTimeoutMs?: number;
+}
+
 /** Opens PostgreSQL when the settings name one, and otherwise the SQLite file. */
 export function openDatabase(
   settings: Pick<Settings, 'databaseUrl' | 'dataDir'>,
-  sqliteFile: string = databaseFile(settings.dataDir),
+  {
+    sqliteFile = databaseFile(settings.dataDir),
+    queryTimeoutMs,
+  }: DatabaseOptions = {},
 ): Database {
   const url = settings.databaseUrl;
-  const dialect = url ? postgresDialect(url) : sqliteDialect(sqliteFile);
+  const dialect = url
+    ? postgresDialect(url, queryTimeoutMs)
+    : sqliteDialect(sqliteFile);
   return {
     db: new Kysely<Tables>({ dialect }),
     engine: url ? 'postgres' : 'sqlite',

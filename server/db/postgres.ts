@@ -26,31 +26,37 @@ function statementName(text: string, values: unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
-/** What the server did not say itself, the connection did. */
-function rethrow(error: unknown): never {
-  throw error instanceof pg.DatabaseError
-    ? error
-    : new DatabaseUnavailable(error);
-}
-
 function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
+  let broken: DatabaseUnavailable | undefined;
+  // What the server did not say itself, the connection did.
+  const rethrow = (error: unknown): never => {
+    if (error instanceof pg.DatabaseError) throw error;
+    throw (broken = new DatabaseUnavailable(error));
+  };
+  // After a time-out, a rollback or the next borrower would queue behind the query that hangs.
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client
-      .query({ name: statementName(text, values), text, values })
-      .catch(rethrow);
+    broken
+      ? Promise.reject(broken)
+      : client
+          .query({ name: statementName(text, values), text, values })
+          .catch(rethrow);
   return {
     query: query as unknown as PostgresPoolClient['query'],
-    release: (discard?: boolean) => client.release(discard),
+    release: (discard?: boolean) => client.release(broken ?? discard),
   };
 }
 
-export function postgresDialect(connectionString: string): PostgresDialect {
+export function postgresDialect(
+  connectionString: string,
+  queryTimeoutMs?: number,
+): PostgresDialect {
   const pool = new pg.Pool({
     connectionString,
     types,
     max: POOL_SIZE,
     idleTimeoutMillis: 5 * 60_000,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     application_name: 'pestwatch',

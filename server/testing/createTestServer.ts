@@ -60,7 +60,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const cleanUps: (() => Promise<unknown>)[] = [remove];
 
   function open(): Database {
-    const database = openDatabase(settings, ':memory:');
+    const database = openDatabase(settings, { sqliteFile: ':memory:' });
     cleanUps.unshift(() => database.db.destroy());
     return database;
   }
