@@ -18,6 +18,7 @@ test.each([
   '+61 412 345 678',
   '(415) 555-0132',
   '+61 (0)2 9123 4567',
+  '(415) 555\u20110132',
 ])('the phone number %s is kept as typed', typed =>
   expect(phone.parse(typed)).toBe(typed),
 );
@@ -64,4 +65,8 @@ test('an impossible date is refused', () => {
 test('0 in a query is a latitude, and an empty value is not', () => {
   expect(queryNumber(latitude).parse('0')).toBe(0);
   expect(queryNumber(latitude).safeParse('').success).toBe(false);
+});
+
+test('a phone number pasted from contacts loses its invisible marks', () => {
+  expect(phone.parse('\u202a+61 412 345 678\u202c')).toBe('+61 412 345 678');
 });

@@ -42,8 +42,12 @@ export const currentPassword = z
   );
 
 export const phone = requiredText(30, 'Enter a phone number.')
+  // A number copied from a phone's contacts comes wrapped in invisible marks.
+  .overwrite(typed =>
+    typed.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ''),
+  )
   .regex(
-    /^\(?\+?[\d\s().\-–/]+$/,
+    /^\(?\+?[\d\s()./\u2010-\u2014-]+$/,
     'Use digits, with spaces, brackets, dashes or + if you like.',
   )
   .regex(/^\D*(\d\D*){6,15}$/, 'A phone number has 6 to 15 digits.');
@@ -55,7 +59,14 @@ export const typedCode = requiredText(40, 'Enter the code.').overwrite(code =>
 
 const degrees = (name: string, bound: number): z.ZodNumber => {
   const message = `${name} is a number from -${bound} to ${bound}.`;
-  return z.number(message).min(-bound, message).max(bound, message);
+  return (
+    z
+      .number(message)
+      .min(-bound, message)
+      .max(bound, message)
+      // PostgreSQL refuses to square a distance as small as 1e-200, and one such alarm would stop others publishing.
+      .overwrite(angle => (Math.abs(angle) < 1e-12 ? 0 : angle))
+  );
 };
 export const latitude = degrees('Latitude', 90);
 export const longitude = degrees('Longitude', 180);
