@@ -1,15 +1,20 @@
 import { z } from 'zod';
-import { latitude, longitude, queryNumber, requiredText } from './fields';
+import {
+  latitude,
+  longitude,
+  pageQuery,
+  queryNumber,
+  requiredText,
+} from './fields';
 import type { Point } from './geo';
 import { LIMITS } from './limits';
 
 /** With `lat` and `lng`, equal matches come nearest first. */
-export const geocodeQuery = z.object({
+export const geocodeQuery = pageQuery.extend({
   q: requiredText(LIMITS.addressChars, 'Type an address or suburb.'),
   lat: queryNumber(latitude).optional(),
   lng: queryNumber(longitude).optional(),
 });
-export type GeocodeQuery = z.infer<typeof geocodeQuery>;
 
 export const place = z.object({
   label: z.string(),

@@ -1,5 +1,5 @@
 import { uuid } from '@pestwatch/contract';
-import type { Page } from '@pestwatch/contract';
+import type { Page, PageQuery } from '@pestwatch/contract';
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -41,4 +41,13 @@ export function toPage<Row>(
         ? null
         : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   };
+}
+
+/** Pages a short list that was read whole. */
+export function pageWithin<Item>(
+  all: Item[],
+  { limit, cursor }: PageQuery,
+): Page<Item> {
+  const [start] = readCursor(cursor, z.tuple([z.int().min(0)])) ?? [0];
+  return toPage(all.slice(start), limit, () => [start + limit]);
 }

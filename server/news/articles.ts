@@ -6,16 +6,14 @@ import {
   type Page,
   type PageQuery,
 } from '@pestwatch/contract';
-import { z } from 'zod';
 import { createNewsAlerts } from '../alerts/createAlerts';
 import type { Db } from '../db/database';
 import type { ArticleRow } from '../db/schema/news';
 import { transact } from '../db/transaction';
-import { readCursor, toPage } from '../http/paging';
+import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
+import { API_PREFIX } from '../http/routes';
 import type { Services } from '../services';
-
-const feedCursor = z.tuple([z.iso.datetime(), uuid]);
 
 export function toArticle({
   imageKey,
@@ -24,7 +22,7 @@ export function toArticle({
 }: ArticleRow): Article {
   // The key in the address makes a replaced picture load afresh.
   const url = (size: string): string | null =>
-    imageKey && `/api/v1/news/${article.id}/image${size}?v=${imageKey}`;
+    imageKey && `${API_PREFIX}/news/${article.id}/image${size}?v=${imageKey}`;
   return { ...article, imageUrl: url(''), thumbnailUrl: url('/thumbnail') };
 }
 
@@ -40,7 +38,7 @@ export async function listArticles(
   db: Db,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Article>> {
-  const after = readCursor(cursor, feedCursor);
+  const after = readCursor(cursor, creationKey);
   let query = db
     .selectFrom('articles')
     .selectAll()

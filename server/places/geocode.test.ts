@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTestServer } from '../testing/createTestServer';
 import type { Person, TestServer } from '../testing/testServer';
+import { readAllPages } from '../jobs/testing/sampleJobs';
 import { lookUp } from './testing/lookUp';
 
 const BRISBANE = { lat: -27.47, lng: 153.03 };
@@ -60,6 +61,12 @@ describe('the suburb comes first', () => {
     ['Ponsonby Rd, Auckland NZ', 'Auckland, New Zealand'],
     ['München', 'Munich, Germany'],
     ['sao paulo', 'São Paulo, Brazil'],
+    ['12 Smith St Richmond NSW2753', 'Richmond NSW 2753'],
+    ['Sydney city', 'Sydney NSW 2000'],
+    ['Alice Springs NT 870', 'Alice Springs NT 0870'],
+    ['Second Valley', 'Second Valley SA 5204'],
+    ['350 5th Ave NYC', 'New York City, NY, United States'],
+    ['San Fran', 'San Francisco, CA, United States'],
     ['London', 'London, United Kingdom'],
   ])('for "%s"', async (text, label) => {
     expect((await labelsFor(text))[0]).toBe(label);
@@ -139,4 +146,13 @@ test('any text gets an answer', async () => {
     }),
     { seed: 4, numRuns: 200 },
   );
+});
+
+test('the matches can be read a page at a time', async () => {
+  const path = '/geocode?q=richmond&limit=3';
+  const all = await lookUp(resident, 'richmond');
+  expect((await resident.get(path)).body).toMatchObject({
+    items: all.slice(0, 3),
+  });
+  expect(await readAllPages(resident, path)).toEqual(all);
 });

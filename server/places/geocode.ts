@@ -7,6 +7,7 @@ import {
 } from '@pestwatch/contract';
 import type { Db } from '../db/database';
 import { matchSuburbs, rankSuburbs } from './matchSuburbs';
+import { postcodeOf } from './mentions';
 import { matchStreets } from './streets/matchStreets';
 import { streetPlaces } from './streets/streetPlaces';
 import { suburbOf } from './suburbOf';
@@ -19,7 +20,7 @@ const MAX_STREETS = 6;
 function suburbPlace(text: string, words: Word[], match: SuburbMatch): Place {
   const { name, region, postcodes, lat, lng } = match.locality;
   const postcode =
-    postcodes.find(code => words.some(word => word.spelling === code)) ??
+    postcodes.find(code => words.some(word => postcodeOf(word) === code)) ??
     postcodes[0];
   const label = `${name}${region.suffix}${postcode ? ` ${postcode}` : ''}`;
   const street = textOf(text, words, { start: 0, end: match.start }).slice(

@@ -24,6 +24,7 @@ const FILE = `${HEADER}
 130.841,-12.461,5,CAVENAGH STREET,,DARWIN,NT,0800
 -73.991,40.744,21,West 27 Street,,,,10010
 -74.002,40.749,451,West 27 Street,,,,10001
+-73.985,40.748,350,5 AVENUE,,NEW YORK,NY,10118
 `;
 
 async function load(server: TestServer, content: string | Buffer) {
@@ -50,6 +51,9 @@ test('addresses resolve to the house, the street or the suburb, however they are
   const acland = 'Acland Street, St Kilda VIC 3182';
   const expected = {
     '20 Acland St, St Kilda VIC 3182': `address 20 ${acland}`,
+    '350 Fifth Ave, New York': 'address 350 5 Avenue, New York NY 10118',
+    '350 5th Ave #4 NYC': 'address 350 5 Avenue, New York NY 10118',
+    '21 W27th St': 'address 21 West 27 Street, Gramercy Park 10010',
     '20 acland st st kilda': `address 20 ${acland}`,
     '4/20 ACLAND STREET SAINT KILDA': `address 20 ${acland}`,
     'Unit 9, 20 Acland St 3182': `address 20 ${acland}`,

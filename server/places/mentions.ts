@@ -102,6 +102,11 @@ export function prefixMentions(
     if (spelledKeyOf(typed).length < MIN_PREFIX_LETTERS) return [];
     const ids = [...prefixes]
       .flatMap(prefix => gazetteer().startingWith(prefix))
+      // Abroad, an alias is a name that few would type: Quito is also San Francisco de Quito.
+      .filter(
+        ({ id, alias }) =>
+          !alias || gazetteer().regionOf(id).country === country,
+      )
       .map(hit => hit.id);
     return likeliest(ids, country, near).map((id): Mention => ({
       ...span,

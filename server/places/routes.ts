@@ -1,4 +1,5 @@
 import { geocodeQuery, pageOf, place } from '@pestwatch/contract';
+import { pageWithin } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { gazetteer } from './gazetteer';
 import { geocode } from './geocode';
@@ -16,10 +17,10 @@ export const placeRoutes: Routes = (app, { db }) => {
         response: { 200: pageOf(place) },
       },
     },
-    async ({ query: { q, lat, lng } }) => {
+    async ({ query: { q, lat, lng, ...page } }) => {
       const near =
         lat === undefined || lng === undefined ? undefined : { lat, lng };
-      return { items: await geocode(db, q, near), nextCursor: null };
+      return pageWithin(await geocode(db, q, near), page);
     },
   );
 };

@@ -63,10 +63,17 @@ const PLACE_WORDS = table([
   'gardens gdns',
   'harbour harbor',
   'centre center ctr',
+  'newyork nyc',
 ]);
 
+/** "Fifth Ave" and "5th Ave" are one street. */
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'
+    .split(' ')
+    .map((word, at) => [String(at + 1), word]);
+
 const KEY_FORMS = new Map(
-  [...STREET_TYPES, ...DIRECTIONS, ...PLACE_WORDS].flatMap(
+  [...STREET_TYPES, ...DIRECTIONS, ...PLACE_WORDS, ...ORDINALS].flatMap(
     ([keyForm = '', ...others]) => others.map(other => [other, keyForm]),
   ),
 );
@@ -79,6 +86,8 @@ export const UNIT_WORDS = new Set(
     ' ',
   ),
 );
+/** They follow a city's name to mean its middle. */
+export const CENTRE_WORDS = new Set(['city', 'cbd']);
 export const CORNER_WORDS = new Set(['cnr', 'crn', 'corner', 'of', 'and']);
 
 export function keyFormOf(spelling: string): string {

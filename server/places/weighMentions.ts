@@ -1,7 +1,7 @@
 import { withinKm } from '@pestwatch/contract';
 import { gazetteer, type Locality } from './gazetteer';
 import { isSuburbPosition, type Mention, postcodeOf } from './mentions';
-import { isStreetType } from './vocabulary';
+import { CENTRE_WORDS, isStreetType } from './vocabulary';
 import { hasDigit, keyOf, spelledKeyOf, type Word } from './words';
 
 export interface SuburbMatch extends Mention {
@@ -90,7 +90,7 @@ export function qualifierPoints(
     else if (at === words.length - 1 && beginsQualifier(word, locality)) {
       points += POINTS.unfinishedQualifier;
     } else if (hasDigit(word)) points += postcodePoints(word, locality);
-    else strays++;
+    else if (!CENTRE_WORDS.has(word.spelling)) strays++;
     at += explained || 1;
   }
   return points + Math.min(strays, MAX_STRAY_WORDS) * POINTS.strayWord;

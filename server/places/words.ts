@@ -18,9 +18,9 @@ export interface Span {
 }
 
 const MAX_WORDS = 24;
-// A range such as "69-95" or "12a - 14" is one word, and so is "N.S.W".
+// A range such as "69-95" or "12a - 14" is one word, and so is "N.S.W". "VIC3121" and "W26th" are two.
 const WORD =
-  /\d+[a-z]?\s?[-–]\s?\d+[a-z]?(?![\p{L}\d])|(?:[a-z]\.)+[a-z](?![\p{L}\d])|[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`]*|&/giu;
+  /\d+[a-z]?\s?[-–]\s?\d+[a-z]?(?![\p{L}\d])|(?:[a-z]\.)+[a-z](?![\p{L}\d])|[nsew](?=\d)|[a-z]{2,3}(?=\d{4})|[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`]*|&/giu;
 const PLAIN = /^[a-z\d]+$/;
 
 function spellingOf(typed: string): string {

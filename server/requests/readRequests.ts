@@ -1,4 +1,4 @@
-import { OPEN_REQUEST_STATUSES, uuid } from '@pestwatch/contract';
+import { OPEN_REQUEST_STATUSES } from '@pestwatch/contract';
 import type {
   InspectionRequest,
   RequestListQuery,
@@ -7,14 +7,11 @@ import type {
 } from '@pestwatch/contract';
 import { expressionBuilder } from 'kysely';
 import type { Expression, InferResult, SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { Db, Tables } from '../db/database';
 import { memberOf } from '../http/access';
 import type { Caller } from '../http/access';
-import { readCursor, toPage } from '../http/paging';
+import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
-
-const cursorKey = z.tuple([z.iso.datetime(), uuid]);
 
 /** Every read goes through this, since a request holds a resident's contact details. */
 function seenBy(caller: Caller, side?: RequestSide): Expression<SqlBool> {
@@ -64,7 +61,7 @@ export async function listRequests(
   { side, status, limit, cursor }: RequestListQuery,
 ): Promise<RequestPage> {
   const seen = seenBy(caller, side);
-  const after = readCursor(cursor, cursorKey);
+  const after = readCursor(cursor, creationKey);
 
   let page = withParties(db)
     .where(seen)
