@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { mapKeyOf, placeOfKey } from './cells';
 import { levelFor } from './levels';
-import { inRange, packRanges, rangeTable } from './ranges';
+import { packRanges, selectInRanges } from './ranges';
 import type { KeyRange } from './ranges';
 import { readAreas, toMapArea } from './readAreas';
 import type { Area } from './readAreas';
@@ -24,11 +24,11 @@ async function readPins(
 ): Promise<MapArea[]> {
   if (areas.length === 0) return [];
   const types = new Set(areas.flatMap(area => Object.keys(area.byType)));
-  const { rows } = await sql<Point & { id: string; type: string }>`
-    select jobs.id, jobs.type, lat, lng
-    from ${rangeTable(packRanges(areas.map(mapKeysOf)))} cross join jobs
-    where "businessId" = ${businessId} and jobs.type in (${sql.join([...types])})
-      and "mapKey" is not null and ${inRange('jobs.mapKey')}`.execute(db);
+  const { rows } = await selectInRanges<Point & { id: string; type: string }>(db, {
+ ranges: packRanges(areas.map(mapKeysOf)), table: 'jobs', key: 'mapKey',
+ select: sql`jobs.id, jobs.type, lat, lng`,
+ where: sql`"businessId" = ${businessId} and jobs.type in (${sql.join([...types])}) and "mapKey" is not null`,
+}).execute(db);
   return rows.map(({ id, type, lat, lng }) => ({
     lat,
     lng,

@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import type { AreaCountTable } from '../db/schema/jobs';
 import { pointOfPlace } from './cells';
 import { areaRanges } from './levels';
-import { inRange, packRanges, rangeTable } from './ranges';
+import { packRanges, selectInRanges } from './ranges';
 
 export type Area = Omit<AreaCountTable, 'scope' | 'type'> &
   Pick<MapArea, 'byType'>;
@@ -18,12 +18,11 @@ interface View {
 
 const selectCounts = compileOnce((db, { scope, level, ranges }: View) => ({
   compile: () =>
-    sql<Omit<AreaCountTable, 'scope' | 'level'>>`
-      select area, counts.type, count, "rowSum", "columnSum"
-      from ${rangeTable(ranges)} cross join "areaCounts" as counts
-      where scope = ${scope} and level = ${level} and ${inRange('counts.area')} and count > 0`.compile(
-      db,
-    ),
+    selectInRanges<Omit<AreaCountTable, 'scope' | 'level'>>(db, {
+ ranges, table: 'areaCounts', key: 'area',
+ select: sql`area, "areaCounts".type, count, "rowSum", "columnSum"`,
+ where: sql`scope = ${scope} and level = ${level} and count > 0`,
+}).compile(db),
 }));
 
 /** The areas that overlap the bounds and hold a job, from south-west to north-east. */

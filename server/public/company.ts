@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { logoUrl } from '../business/view';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
-import { inRange, packRanges, rangeTable } from '../map/ranges';
+import { packRanges, selectInRanges } from '../map/ranges';
 import { centreAt, haversineFrom, haversineWithin, ringRanges } from './ring';
 
 async function countNearby(
@@ -12,11 +12,13 @@ async function countNearby(
   point: Point,
   radiusKm: number,
 ): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    select count(*) as count
-    from ${rangeTable(packRanges(ringRanges(point, 0, radiusKm)))} cross join jobs
-    where status = 'published' and "businessId" = ${businessId} and ${inRange('jobs.cell')}
-      and ${haversineFrom(centreAt(point))} <= ${haversineWithin(radiusKm)}`.execute(
+  const nearby = selectInRanges(db, {
+ ranges: packRanges(ringRanges(point, 0, radiusKm)), table: 'jobs', key: 'cell',
+ select: sql`cell`,
+ where: sql`status = 'published' and "businessId" = ${businessId}
+      and ${haversineFrom(centreAt(point))} <= ${haversineWithin(radiusKm)}`,
+});
+  const { rows } = await sql<{ count: number }>`select count(*) as count from (${nearby}) as nearby`.execute(
     db,
   );
   return rows[0]?.count ?? 0;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
-import { inRange, rangeTable } from '../map/ranges';
+import { selectInRanges } from '../map/ranges';
 import type { PublicJobRow } from './publicJob';
 import { haversineFrom } from './ring';
 import type { Centre } from './ring';
@@ -43,15 +43,15 @@ const ORDER = sql`haversine, "jobDate" desc, ring.id desc`;
 
 function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
   return compileOnce((db, ring: Ring) => {
-    // The limit that limits nothing stops both engines from working the haversine out again at each use.
-    const candidates = sql`
-      select jobs.id, jobs.type, species, severity, "jobDate", cell, suburb, "businessId", ${haversineFrom(ring)} as haversine
-      from ${rangeTable(ring.ranges)} cross join jobs
-      where status = 'published' and jobs.type in (${sql.join(types.map(type => sql.lit(type)))})
-        and ${inRange(`jobs.${column}`)} and "jobDate" >= ${ring.since}
-      limit ${sql.lit(NO_LIMIT)}`;
+    const candidates = selectInRanges(db, {
+ ranges: ring.ranges, table: 'jobs', key: column,
+ select: sql`jobs.id, jobs.type, species, severity, "jobDate", cell, suburb, "businessId", ${haversineFrom(ring)} as haversine`,
+ where: sql`status = 'published' and "jobDate" >= ${ring.since}
+        and jobs.type in (${sql.join(types.map(type => sql.lit(type)))})`,
+});
+    // The limit that limits nothing stops the haversine from being worked out again at each use.
     const matches = sql`
-      select * from (${candidates}) as ring
+      select * from (${candidates} limit ${sql.lit(NO_LIMIT)}) as ring
       where haversine <= ${ring.outer} and (haversine > ${ring.haversine}
         or (haversine = ${ring.haversine} and ("jobDate", id) < (${ring.jobDate}, ${ring.id})))
       limit ${rowLimit(ring.cap)}`;
