@@ -14,6 +14,7 @@ import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/paging';
 import { VIEWED_COLUMNS, toJob } from './jobView';
+import { onPostgres } from './onPostgres';
 
 const cursorKey = z.tuple([plainDate, freeText(30), uuid]);
 
@@ -58,7 +59,14 @@ const selectUnfiltered = compileOnce((db, stretch: Stretch) =>
  * Each pair of status and type is one run of an index, already in list order.
  * Merging a page from each run costs the same however rare the filter's matches are.
  */
-function matching(query: JobListQuery, stretch: Stretch): RawBuilder<SqlBool> {
+function matching(
+  db: Db,
+  query: JobListQuery,
+  stretch: Stretch,
+): RawBuilder<SqlBool> {
+  // SQLite keeps no statistics here, and would walk the whole list by date.
+  const index = query.inspectorId ? 'jobsByInspector' : 'jobsByKind';
+  const byIndex = onPostgres(db) ? sql`` : sql`indexed by ${sql.id(index)}`;
   const ofInspector = query.inspectorId
     ? sql`and jobs."inspectorId" = ${query.inspectorId}`
     : sql``;
@@ -72,7 +80,7 @@ function matching(query: JobListQuery, stretch: Stretch): RawBuilder<SqlBool> {
         ofTypes.push(sql`jobs.type is null`);
       return ofTypes.map(
         ofType => sql`select * from (
-        select id, "listDate", "createdAt" from jobs
+        select id, "listDate", "createdAt" from jobs ${byIndex}
         where ${within(stretch)} and jobs.status = ${sql.lit(status)} and ${ofType} ${ofInspector}
         order by ${LIST_ORDER} limit ${stretch.limit}) as run`,
       );
@@ -100,7 +108,7 @@ export async function listJobs(
 ): Promise<Page<Job>> {
   const stretch = stretchOf(businessId, query);
   const rows = await (query.status || query.type || query.inspectorId
-    ? selectPage(db, matching(query, stretch), stretch.limit).execute()
+    ? selectPage(db, matching(db, query, stretch), stretch.limit).execute()
     : selectUnfiltered(db, stretch));
   const { items, nextCursor } = toPage(rows, query.limit, row => [
     row.listDate,

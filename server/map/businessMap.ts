@@ -24,11 +24,16 @@ async function readPins(
 ): Promise<MapArea[]> {
   if (areas.length === 0) return [];
   const types = new Set(areas.flatMap(area => Object.keys(area.byType)));
-  const { rows } = await selectInRanges<Point & { id: string; type: string }>(db, {
- ranges: packRanges(areas.map(mapKeysOf)), table: 'jobs', key: 'mapKey',
- select: sql`jobs.id, jobs.type, lat, lng`,
- where: sql`"businessId" = ${businessId} and jobs.type in (${sql.join([...types])}) and "mapKey" is not null`,
-}).execute(db);
+  const { rows } = await selectInRanges<Point & { id: string; type: string }>(
+    db,
+    {
+      ranges: packRanges(areas.map(mapKeysOf)),
+      table: 'jobs',
+      key: 'mapKey',
+      select: sql`jobs.id, jobs.type, lat, lng`,
+      where: sql`"businessId" = ${businessId} and jobs.type in (${sql.join([...types])}) and "mapKey" is not null`,
+    },
+  ).execute(db);
   return rows.map(({ id, type, lat, lng }) => ({
     lat,
     lng,

@@ -1,6 +1,7 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
+import { onPostgres } from '../jobs/onPostgres';
 
 /** First and last key, both included. */
 export type KeyRange = readonly [first: number, last: number];
@@ -30,7 +31,7 @@ export function selectInRanges<Row>(
 ): RawBuilder<Row> {
   const matches = sql`${sql.table(table)} where ${where} and ${sql.ref(key)}
     between cast(ranges.key as bigint) and cast(cast(ranges.value as text) as bigint)`;
-  return db.getExecutor().adapter instanceof PostgresAdapter
+  return onPostgres(db)
     ? sql`select hits.* from json_each(${ranges}) as ranges
         cross join lateral (select ${select} from ${matches} offset 0) as hits`
     : sql`select ${select} from json_each(${ranges}) as ranges cross join ${matches}`;

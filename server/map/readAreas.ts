@@ -19,10 +19,12 @@ interface View {
 const selectCounts = compileOnce((db, { scope, level, ranges }: View) => ({
   compile: () =>
     selectInRanges<Omit<AreaCountTable, 'scope' | 'level'>>(db, {
- ranges, table: 'areaCounts', key: 'area',
- select: sql`area, "areaCounts".type, count, "rowSum", "columnSum"`,
- where: sql`scope = ${scope} and level = ${level} and count > 0`,
-}).compile(db),
+      ranges,
+      table: 'areaCounts',
+      key: 'area',
+      select: sql`area, "areaCounts".type, count, "rowSum", "columnSum"`,
+      where: sql`scope = ${scope} and level = ${level} and count > 0`,
+    }).compile(db),
 }));
 
 /** The areas that overlap the bounds and hold a job, from south-west to north-east. */

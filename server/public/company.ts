@@ -13,14 +13,16 @@ async function countNearby(
   radiusKm: number,
 ): Promise<number> {
   const nearby = selectInRanges(db, {
- ranges: packRanges(ringRanges(point, 0, radiusKm)), table: 'jobs', key: 'cell',
- select: sql`cell`,
- where: sql`status = 'published' and "businessId" = ${businessId}
+    ranges: packRanges(ringRanges(point, 0, radiusKm)),
+    table: 'jobs',
+    key: 'cell',
+    select: sql`cell`,
+    where: sql`status = 'published' and "businessId" = ${businessId}
       and ${haversineFrom(centreAt(point))} <= ${haversineWithin(radiusKm)}`,
-});
-  const { rows } = await sql<{ count: number }>`select count(*) as count from (${nearby}) as nearby`.execute(
-    db,
-  );
+  });
+  const { rows } = await sql<{
+    count: number;
+  }>`select count(*) as count from (${nearby}) as nearby`.execute(db);
   return rows[0]?.count ?? 0;
 }
 

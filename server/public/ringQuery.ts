@@ -44,11 +44,13 @@ const ORDER = sql`haversine, "jobDate" desc, ring.id desc`;
 function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
   return compileOnce((db, ring: Ring) => {
     const candidates = selectInRanges(db, {
- ranges: ring.ranges, table: 'jobs', key: column,
- select: sql`jobs.id, jobs.type, species, severity, "jobDate", cell, suburb, "businessId", ${haversineFrom(ring)} as haversine`,
- where: sql`status = 'published' and "jobDate" >= ${ring.since}
+      ranges: ring.ranges,
+      table: 'jobs',
+      key: column,
+      select: sql`jobs.id, jobs.type, species, severity, "jobDate", cell, suburb, "businessId", ${haversineFrom(ring)} as haversine`,
+      where: sql`status = 'published' and "jobDate" >= ${ring.since}
         and jobs.type in (${sql.join(types.map(type => sql.lit(type)))})`,
-});
+    });
     // The limit that limits nothing stops the haversine from being worked out again at each use.
     const matches = sql`
       select * from (${candidates} limit ${sql.lit(NO_LIMIT)}) as ring
