@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  uuid,
   type Article,
   type ArticleInput,
   type Page,
