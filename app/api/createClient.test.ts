@@ -136,6 +136,25 @@ test.each([
   expect(await outcome).toMatchObject(expected);
 });
 
+test.each([
+  [
+    'F5: a photo that the system buffered whole has 60 s to leave',
+    60,
+    { id: 'photo' },
+  ],
+  ['a buffered upload that is never answered ends', 90, { timedOut: true }],
+])('%s', async (_name, seconds, expected) => {
+  const { client, sent } = setUp();
+  const { config, answer, outcome } = await sent(
+    client.upload('/file', new FormData()),
+  );
+  const bytes = { loaded: 600_000, total: 600_000 };
+  config.onUploadProgress?.(bytes as AxiosProgressEvent);
+  await jest.advanceTimersByTimeAsync(seconds * 1000);
+  answer(200, { id: 'photo' });
+  expect(await outcome).toMatchObject(expected);
+});
+
 test("an ended session signs out with the server's message, but a wrong password does not", async () => {
   const { client, sent, onSignedOut } = setUp();
   for (const code of ['wrong_credentials', 'not_signed_in'] as const) {

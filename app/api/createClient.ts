@@ -9,6 +9,15 @@ import { readFailure } from './readFailure';
 
 const API_ROOT = '/api/v1';
 const TIMEOUT_MS = 15_000;
+const WEAK_LINK_BYTES_PER_MS = 8;
+const LONGEST_DRAIN_MS = 75_000;
+
+/**
+ * An upload's progress counts what the system has taken, and it takes a whole
+ * photo at once. This is how long those bytes may then need to leave, unseen.
+ */
+const drainMs = (bytes: number): number =>
+  Math.min(bytes / WEAK_LINK_BYTES_PER_MS, LONGEST_DRAIN_MS);
 
 export interface Credentials {
   serverUrl: string;
@@ -103,7 +112,9 @@ export function createClient(
       if (settled || loaded <= moved) return;
       moved = loaded;
       clearTimeout(timer);
-      timer = setTimeout(abort, timeoutMs);
+      const unseenMs =
+        progressEvent === 'onUploadProgress' ? drainMs(loaded) : 0;
+      timer = setTimeout(abort, timeoutMs + unseenMs);
       if (total) onProgress?.(loaded / total);
     };
 
