@@ -1,0 +1,31 @@
+import { useSession } from '../store/session';
+
+const STOOD_DOWN = 'pestwatch.stoodDown';
+
+const isMember = ({ session } = useSession.getState()): boolean =>
+  Boolean(session?.me.business);
+
+/** Whether this page was loaded in order to give way to another tab. */
+export function hasStoodDown(): boolean {
+  const stoodDown = sessionStorage.getItem(STOOD_DOWN) !== null;
+  sessionStorage.removeItem(STOOD_DOWN);
+  return stoodDown;
+}
+
+/**
+ * Two tabs would run two queues on one storage, and each would write over the
+ * other's drafts. So for a member of a business, only the latest tab stays.
+ */
+export function keepToOneTab(): void {
+  const tabs = new BroadcastChannel('pestwatch.tabs');
+  tabs.onmessage = () => {
+    if (!isMember()) return;
+    sessionStorage.setItem(STOOD_DOWN, '1');
+    // A reload also ends the calls in flight, whose answers would be stored.
+    location.reload();
+  };
+  if (isMember()) tabs.postMessage(null);
+  useSession.subscribe((now, before) => {
+    if (isMember(now) && !isMember(before)) tabs.postMessage(null);
+  });
+}
