@@ -115,10 +115,6 @@ export async function showNotificationGroup(
   for (const item of items) await display(item, grouping);
 }
 
-export function cancelNotification(id: string): Promise<void> {
-  return notifee.cancelNotification(id);
-}
-
 export function cancelAllNotifications(): Promise<void> {
   return notifee.cancelAllNotifications();
 }

@@ -49,7 +49,7 @@ export function showNotificationGroup(
   return showNotification(summary, channelName);
 }
 
-export async function cancelNotification(id: string): Promise<void> {
+async function cancelNotification(id: string): Promise<void> {
   shown.get(id)?.close();
   shown.delete(id);
 }

@@ -1,6 +1,5 @@
 import { mimeOf } from './fileType';
 import {
-  listStaged,
   removeStaged,
   stagedForm,
   stagedHead,
@@ -26,7 +25,6 @@ test("F2: a staged photo outlives the picker's temporary file", async () => {
   expect(await stageFile(picked(), 'a')).toEqual({ name: 'a', sizeBytes: 7 });
 
   expect(memoryFs.files.has('/tmp/roof void.jpg')).toBe(false);
-  expect(await listStaged()).toEqual(['a']);
   expect(mimeOf(await stagedHead('a'))).toBe('image/jpeg');
 });
 
@@ -60,7 +58,7 @@ test('a removed file can be removed again, but not uploaded', async () => {
   await removeStaged('a');
 
   await expect(stagedForm('a')).rejects.toThrow('gone');
-  expect(await listStaged()).toEqual([]);
+  expect(memoryFs.files.size).toBe(0);
 });
 
 test.each([

@@ -66,13 +66,6 @@ export async function removeStaged(name: string): Promise<void> {
   if (await hasStaged(name)) await fs.unlink(pathOf(name));
 }
 
-export async function listStaged(): Promise<string[]> {
-  if (!(await fs.exists(folder()))) return [];
-  return (await fs.readdir(folder())).map(file =>
-    file.slice(0, -EXTENSION.length),
-  );
-}
-
 export async function pickedForm(picked: PickedFile): Promise<FormData> {
   return formOf(picked.uri, picked.name);
 }

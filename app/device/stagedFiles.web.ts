@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 import { heldBlob, holdBlob, releaseBlob } from './blobUris.web';
 import { HEAD_BYTES } from './fileType';
 import type { PickedFile, StagedFile } from './types';
@@ -63,10 +63,6 @@ export async function removeStaged(name: string): Promise<void> {
   const uri = shownUris.get(name);
   if (uri) releaseBlob(uri);
   shownUris.delete(name);
-}
-
-export function listStaged(): Promise<string[]> {
-  return keys<string>(store);
 }
 
 export async function pickedForm(picked: PickedFile): Promise<FormData> {

@@ -1,6 +1,6 @@
 import * as disk from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { photoFile } from '../support/photos';
@@ -30,8 +30,12 @@ const staged = await vi.importActual<{
   hasStaged(name: string): Promise<boolean>;
   stagedUri(name: string): Promise<string>;
   removeStaged(name: string): Promise<void>;
-  listStaged(): Promise<string[]>;
 }>('../../app/device/stagedFiles');
+
+const stagedNames = async () =>
+  (await disk.readdir(join(folders.documents, 'staged'))).map(
+    file => parse(file).name,
+  );
 
 async function offlineDraftWithPhotos() {
   const root = await disk.mkdtemp(join(tmpdir(), 'pestwatch-phone-'));
@@ -51,7 +55,7 @@ async function offlineDraftWithPhotos() {
         ? disk.readFile(fileURLToPath(await staged.stagedUri(name)))
         : undefined,
     remove: staged.removeStaged,
-    names: staged.listStaged,
+    names: stagedNames,
   });
   const { phone } = setting;
   phone.queue.sender.setOnline(false);
@@ -68,7 +72,7 @@ test('F2: photos still upload after the OS clears the picker’s files', async (
   await phone.restart();
   await phone.sync();
   expect(await fileNames(id)).toEqual(['a.jpg', 'b.jpg']);
-  await expect.poll(staged.listStaged).toEqual([]);
+  await expect.poll(stagedNames).toEqual([]);
 });
 
 test('F3: photos still open and upload after the documents folder moves', async () => {

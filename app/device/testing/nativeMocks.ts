@@ -15,7 +15,6 @@ jest.mock('@notifee/react-native', () => ({
     openNotificationSettings: jest.fn(async () => undefined),
     createChannel: jest.fn(async () => 'alerts'),
     displayNotification: jest.fn(async () => 'id'),
-    cancelNotification: jest.fn(async () => undefined),
     cancelAllNotifications: jest.fn(async () => undefined),
     getInitialNotification: jest.fn(async () => null),
     onForegroundEvent: jest.fn(),
