@@ -9,6 +9,7 @@ import type {
 import { endSession, startSession } from '../store/session';
 import { api, chosenServerUrl } from './client';
 import { createClient, type ApiClient, type Credentials } from './createClient';
+import { hasCode, isUnreachable } from './errors';
 
 function clientAs(credentials: Credentials): ApiClient {
   return createClient({ credentials: () => credentials });
@@ -26,8 +27,26 @@ async function enter(
 
 export const signIn = (input: SignInInput): Promise<void> =>
   enter('/auth/sign-in', input);
-export const signUp = (input: SignUpInput): Promise<void> =>
-  enter('/auth/sign-up', input);
+
+let unansweredEmail: string | undefined;
+
+/** Safe to repeat: if an earlier try made the account but its reply was lost, this one signs in. */
+export async function signUp(input: SignUpInput): Promise<void> {
+  const { email, password } = input;
+  try {
+    await enter('/auth/sign-up', input);
+  } catch (error) {
+    if (isUnreachable(error)) unansweredEmail = email;
+    if (
+      email !== unansweredEmail ||
+      !hasCode(error, 'email_taken', 'invite_used')
+    )
+      throw error;
+    await signIn({ email, password }).catch(failure => {
+      throw isUnreachable(failure) ? failure : error;
+    });
+  }
+}
 
 /** Takes effect at once, also offline: the token is forgotten here whether or not the server hears of it. */
 export function signOut(session: Credentials): void {

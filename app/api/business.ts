@@ -2,7 +2,7 @@ import type { Business, BusinessInput } from '@pestwatch/contract';
 import { pickedForm } from '../device/stagedFiles';
 import type { PickedFile } from '../device/types';
 import { updateMe } from '../store/session';
-import { api, refreshMe } from './client';
+import { api, changeMembership } from './client';
 import { hasCode } from './errors';
 import { queryClient } from './queryClient';
 
@@ -32,14 +32,16 @@ export async function saveBusiness(
   });
 }
 
-export async function transferBusiness(userId: string): Promise<void> {
-  await api.post('/business/transfer', { userId });
-  await refreshMe();
+export function transferBusiness(userId: string): Promise<void> {
+  return changeMembership(
+    api.post('/business/transfer', { userId }),
+    me => me.membership?.role === 'inspector',
+  );
 }
 
-export async function closeBusiness(input: {
-  password: string;
-}): Promise<void> {
-  await api.post('/business/close', input);
-  await refreshMe();
+export function closeBusiness(input: { password: string }): Promise<void> {
+  return changeMembership(
+    api.post('/business/close', input),
+    me => me.business === null,
+  );
 }

@@ -76,10 +76,16 @@ export function useJobInspectors(): UseQueryResult<Inspector[]> {
   });
 }
 
+/** After a move that failed: its reply may have been lost, or another device may have moved first. */
+export function recheckJob(id: string): void {
+  api.get<Job>(`/jobs/${id}`).then(rememberJob, () => undefined);
+}
+
 export function useArchiveJob(id: string): UseMutationResult<Job, Error, void> {
   return useMutation({
     mutationFn: () => api.post<Job>(`/jobs/${id}/archive`),
     onSuccess: rememberJob,
+    onError: () => recheckJob(id),
   });
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from './client';
 import { rememberJob } from './jobCache';
+import { recheckJob } from './jobs';
 
 export interface Preview {
   job: Job;
@@ -41,5 +42,6 @@ export function usePublishJob(): UseMutationResult<Job, Error, Job> {
     mutationFn: ({ id, version }: Job) =>
       api.post<Job>(`/jobs/${id}/publish`, { baseVersion: version }),
     onSuccess: job => rememberJob(job),
+    onError: (_error, { id }) => recheckJob(id),
   });
 }

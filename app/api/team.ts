@@ -1,7 +1,7 @@
 import type { Invite, SentInvite, TeamMember } from '@pestwatch/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { PLAN_KEY } from './billing';
-import { api, refreshMe } from './client';
+import { api, changeMembership } from './client';
 import { fetchAll } from './paging';
 import { queryClient } from './queryClient';
 
@@ -26,10 +26,18 @@ export function useTeam(): UseQueryResult<Team> {
   });
 }
 
-async function changingTeam<Reply>(call: Promise<Reply>): Promise<Reply> {
-  const reply = await call;
+function refreshTeam(): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: PLAN_KEY });
-  await queryClient.invalidateQueries({ queryKey: TEAM_KEY });
+  return queryClient.invalidateQueries({ queryKey: TEAM_KEY });
+}
+
+async function changingTeam<Reply>(call: Promise<Reply>): Promise<Reply> {
+  const reply = await call.catch(error => {
+    // A call that seems to have failed may have been carried out.
+    void refreshTeam();
+    throw error;
+  });
+  await refreshTeam();
   return reply;
 }
 
@@ -52,7 +60,9 @@ export function setMemberStatus(
   return changingTeam(api.patch(`/team/${userId}`, { status }));
 }
 
-export async function redeemInvite(input: { code: string }): Promise<void> {
-  await api.post('/invites/redeem', input);
-  await refreshMe();
+export function redeemInvite(input: { code: string }): Promise<void> {
+  return changeMembership(
+    api.post('/invites/redeem', input),
+    me => me.business !== null,
+  );
 }
