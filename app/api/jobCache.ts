@@ -1,6 +1,6 @@
 import type { Attachment, Job, Page } from '@pestwatch/contract';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import type { JobFilter } from './jobListing';
+import { isOlder, type JobFilter } from './jobListing';
 import { PLAN_KEY } from './billing';
 import { withJob, withoutJob } from './jobPages';
 import { itemsOf } from './paging';
@@ -52,7 +52,10 @@ export function findCachedJob(id: string): Job | undefined {
     .map(([, list]) => itemsOf(list).find(job => job.id === id));
   return [queryClient.getQueryData<Job>(jobKeys.detail(id)), ...listed]
     .filter(job => job !== undefined)
-    .sort((one, other) => other.version - one.version)[0];
+    .reduce<Job | undefined>(
+      (latest, job) => (latest && !isOlder(latest, job) ? latest : job),
+      undefined,
+    );
 }
 
 export function putInLists(job: Job): void {
@@ -72,7 +75,7 @@ function cacheJob(job: Job): void {
 
 /** Shows the server's answer to a write on every screen. */
 export function rememberJob(job: Job): void {
-  if ((findCachedJob(job.id)?.version ?? 0) > job.version) return;
+  if (isOlder(job, findCachedJob(job.id))) return;
   cacheJob(job);
   if (job.status === 'draft') return;
   for (const queryKey of [statsKey, PLAN_KEY, publicKey, jobKeys.map])

@@ -31,3 +31,11 @@ export function inListOrder(one: Job, other: Job): number {
     latestFirst(one.id, other.id)
   );
 }
+
+/** Of two copies of one job. The time decides first, since a restore from a backup turns versions back. */
+export function isOlder(job: Job, than: Job | null | undefined): boolean {
+  if (!than) return false;
+  return job.updatedAt === than.updatedAt
+    ? job.version < than.version
+    : job.updatedAt < than.updatedAt;
+}

@@ -76,6 +76,11 @@ export function useStanding(jobId: string): Standing {
   return useLocalJob(jobId, standingOf);
 }
 
+export function useIsAddingFiles(jobId: string): boolean {
+  const queue = useJobQueue();
+  return useLocalJob(jobId, () => queue.isAddingFiles(jobId));
+}
+
 export function useStagedFiles(jobId: string): StagedAttachment[] {
   const { queued, unsaved, sending, delays } = useLocalJob(jobId, job => ({
     queued: job?.queued.files.length ? job.queued.files : undefined,

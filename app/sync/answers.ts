@@ -4,17 +4,33 @@ import {
   type Job,
   type JobFields,
 } from '@pestwatch/contract';
+import { isOlder } from '../api/jobListing';
 import {
   fieldsOf,
   withServerJob,
   type LocalJob,
   type QueuedFile,
 } from './localJob';
-import { afterDoubt, afterLanding, sendable } from './merge';
+import { afterDoubt, afterLanding, sendable, type Edit } from './merge';
 import type { Refusal } from './ports';
 
 export const meansDeleted = ({ code }: Refusal): boolean =>
   code === 'job_deleted' || code === 'not_found';
+
+function editAfter(
+  { server, queued: { edit } }: LocalJob,
+  sent: JobFields,
+  stored: Job,
+  accepted: boolean,
+): Edit {
+  const before = fieldsOf(server);
+  // Only this phone knew a new job's id, so if the job exists its first save has landed.
+  if (accepted || server === null) return afterLanding(edit, before, sent);
+  // The server went back to a backup, so wherever the phone differs, it is the later.
+  if (stored.version < server.version && isOlder(stored, server))
+    return { ...edit, base: fieldsOf(stored) };
+  return afterDoubt(edit, before, sent, fieldsOf(stored));
+}
 
 /** The server answered a save with its copy: the save's own result, or someone else's. */
 export function afterSave(
@@ -23,13 +39,10 @@ export function afterSave(
   stored: Job,
   accepted: boolean,
 ): LocalJob {
-  const before = fieldsOf(job.server);
-  // Only this phone knew a new job's id, so if the job exists its first save has landed.
-  const edit =
-    accepted || job.server === null
-      ? afterLanding(job.queued.edit, before, sent)
-      : afterDoubt(job.queued.edit, before, sent, fieldsOf(stored));
-  const queued = { ...job.queued, edit };
+  const queued = {
+    ...job.queued,
+    edit: editAfter(job, sent, stored, accepted),
+  };
   return withServerJob({ ...job, queued, sent: null }, stored);
 }
 

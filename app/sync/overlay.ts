@@ -1,5 +1,10 @@
 import type { Job } from '@pestwatch/contract';
-import { inListOrder, matchesFilter, type JobFilter } from '../api/jobListing';
+import {
+  inListOrder,
+  isOlder,
+  matchesFilter,
+  type JobFilter,
+} from '../api/jobListing';
 import {
   settled,
   withServerJob,
@@ -24,8 +29,7 @@ export function withLocalWork(
   fetched: Job | undefined,
   author: Author,
 ): Job {
-  const newer =
-    fetched && !local.sent && fetched.version >= (local.server?.version ?? 0);
+  const newer = fetched && !local.sent && !isOlder(fetched, local.server);
   const job = newer ? settled(withServerJob(local, fetched)) : local;
   return {
     id: job.id,

@@ -1,4 +1,5 @@
 import type { Job, JobFields } from '@pestwatch/contract';
+import { isOlder } from '../api/jobListing';
 import { JobRecords } from './jobRecords';
 import {
   fieldsOf,
@@ -33,6 +34,8 @@ export class JobQueue {
   private readonly listeners = new Set<() => void>();
   /** Open forms that nobody has changed. They are neither stored nor sent. */
   private readonly untouched = new Map<string, LocalJob>();
+  /** Jobs whose picked files are still on their way in, and whether their form was left meanwhile. */
+  private readonly adding = new Map<string, { left: boolean }>();
 
   constructor(
     scope: QueueScope,
@@ -63,7 +66,7 @@ export class JobQueue {
   }
 
   openNew(id: string, defaults: Partial<JobFields>): void {
-    this.records.holdOpen(id);
+    this.holdOpen(id);
     if (this.get(id)) return;
     this.untouched.set(id, withFields(this.blank(id, null), defaults));
     this.announce();
@@ -71,17 +74,18 @@ export class JobQueue {
 
   /** Opens a job's form, or brings an open one up to date with a fresher copy. */
   open(id: string, server: Job | undefined): void {
-    this.records.holdOpen(id);
+    this.holdOpen(id);
     if (!server) return;
     const stored = this.records.get(id);
     if (!stored) {
       this.untouched.set(id, this.blank(id, server));
       this.announce();
-    } else if (!stored.sent && server.version >= (stored.server?.version ?? 0))
+    } else if (!stored.sent && !isOlder(server, stored.server))
       this.apply(id, job => withServerJob(job, server));
   }
 
   close(id: string): void {
+    if (this.adding.has(id)) return void this.adding.set(id, { left: true });
     this.untouched.delete(id);
     this.records.release(id);
     this.sender.nudge();
@@ -94,6 +98,28 @@ export class JobQueue {
       job => withActivity(withFields(job, patch), { quietAt }),
       { minor: true },
     );
+  }
+
+  isAddingFiles(id: string): boolean {
+    return this.adding.has(id);
+  }
+
+  /** Scaling photos takes seconds. The job stays open for them, even if its form is left. */
+  async addFiles(
+    id: string,
+    pickAndAttach: () => Promise<void>,
+  ): Promise<void> {
+    if (this.adding.has(id)) return;
+    this.adding.set(id, { left: false });
+    this.announce();
+    try {
+      await pickAndAttach();
+    } finally {
+      const left = this.adding.get(id)?.left;
+      this.adding.delete(id);
+      if (left) this.close(id);
+      this.announce();
+    }
   }
 
   /** Call before copying a file into the app's own storage. */
@@ -167,6 +193,11 @@ export class JobQueue {
     this.records.release(id);
     this.sender.nudge();
     return copy.id;
+  }
+
+  private holdOpen(id: string): void {
+    if (this.adding.has(id)) this.adding.set(id, { left: false });
+    this.records.holdOpen(id);
   }
 
   private blank(id: string, server: Job | null): LocalJob {

@@ -30,6 +30,8 @@ export class Sender {
 
   setOnline(online: boolean): void {
     this.online = online;
+    // A call on a network that has gone would hold the queue until it timed out.
+    if (!online) this.current?.abort.abort();
     this.wake();
   }
 

@@ -1,12 +1,14 @@
 import { LIMITS } from '@pestwatch/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { pickPdfs, pickPhotos, takePhoto } from '../../device/pickers';
 import type { PickResult } from '../../device/types';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
+import { useIsAddingFiles } from '../../store/localJobs';
 import { radius, space, useTheme } from '../../theme';
-import { Icon, Notice, Text, Touchable } from '../controls';
+import { Icon, Notice, Spinner, Text, toast, Touchable } from '../controls';
 import { attachPicked, fileCount, noMoreFilesReason } from './attachPicked';
 
 type Picker = (room: number) => Promise<PickResult>;
@@ -24,9 +26,16 @@ export default function FileButtons({
 }): ReactElement {
   const { t } = useTranslation('report');
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const queue = useJobQueue();
+  const adding = useIsAddingFiles(jobId);
   const used = useLocalJob(jobId, fileCount);
   const [refusals, setRefusals] = useState<string[]>([]);
+
+  function refuse(reason: string): void {
+    if (navigation.isFocused()) setRefusals(earlier => [...earlier, reason]);
+    else toast(reason);
+  }
 
   async function add(pick: Picker): Promise<void> {
     const room = LIMITS.attachmentsPerJob - used;
@@ -35,13 +44,12 @@ export default function FileButtons({
     const result = await pick(room);
     if (result.outcome === 'cancelled') return;
     if (result.outcome !== 'picked')
-      return setRefusals([t(`files.${result.outcome}`)]);
+      return refuse(t(`files.${result.outcome}`));
 
     for (const file of result.files) {
       const reason = await attachPicked(queue, jobId, file);
-      if (reason === null) continue;
-      const refusal = t('files.refused', { name: file.name, reason });
-      setRefusals(earlier => [...earlier, refusal]);
+      if (reason !== null)
+        refuse(t('files.refused', { name: file.name, reason }));
     }
   }
 
@@ -51,7 +59,8 @@ export default function FileButtons({
         {SOURCES.map(({ label, icon, pick }) => (
           <Touchable
             key={label}
-            onPress={() => add(pick)}
+            disabled={adding}
+            onPress={() => queue.addFiles(jobId, () => add(pick))}
             style={[styles.source, { backgroundColor: colors.card }]}
           >
             <Icon name={icon} size={20} tone="accent" />
@@ -61,6 +70,14 @@ export default function FileButtons({
           </Touchable>
         ))}
       </View>
+      {adding && (
+        <View role="status" style={styles.adding}>
+          <Spinner color={colors.muted} />
+          <Text variant="caption" tone="muted">
+            {t('files.adding')}
+          </Text>
+        </View>
+      )}
       {refusals.length > 0 && (
         <Notice tone="danger" message={refusals.join('\n')} />
       )}
@@ -77,6 +94,7 @@ export default function FileButtons({
 
 const styles = StyleSheet.create({
   sources: { flexDirection: 'row', gap: space.inner },
+  adding: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
   source: {
     flex: 1,
     minHeight: 72,

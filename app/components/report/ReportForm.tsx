@@ -44,7 +44,8 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
 
   function save(): void {
     if (!meets()) return;
-    if (queue.isBlank(jobId)) toast(t('form.nothingToSave'));
+    if (queue.isBlank(jobId) && !queue.isAddingFiles(jobId))
+      toast(t('form.nothingToSave'));
     else {
       queue.save(jobId);
       const saved = isDraft ? 'form.draftSaved' : 'form.changesSaved';

@@ -1,0 +1,194 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { photoFile } from '../support/photos';
+import { HOME } from '../support/places';
+import { sharedFile } from '../support/shared';
+import { shot } from '../support/shots';
+import { expect, test } from '../support/test';
+import {
+  attach,
+  beginTermiteReport,
+  button,
+  goOffline,
+  goOnline,
+  jobsOf,
+  notes,
+  openJob,
+  pinHere,
+  tab,
+  words,
+} from './reportForm';
+
+const EVERY_CALL = '**/api/v1/**';
+
+/** A phone takes seconds to scale a batch of photos. This one takes until the function given is called. */
+async function holdScaling(page: Page) {
+  await page.evaluate(`{
+    const decode = createImageBitmap;
+    const held = new Promise(release => (window.releaseScaling = release));
+    window.createImageBitmap = photo => held.then(() => decode(photo));
+  }`);
+  return () => page.evaluate('releaseScaling()');
+}
+
+test('photos that are still being scaled when the form is saved reach the draft', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const page = await phone(inspector);
+  await beginTermiteReport(page);
+  const finishScaling = await holdScaling(page);
+  await attach(page, 'Take photo', await photoFile('joist.jpg'));
+  await button(page, 'Save as draft').click();
+  await expect.poll(() => jobsOf(inspector)).toHaveLength(1);
+
+  await finishScaling();
+  await expect
+    .poll(() => jobsOf(inspector))
+    .toMatchObject([{ attachments: [{ name: 'joist.jpg' }] }]);
+  await page.reload();
+  await expect(tab(page, 'Jobs')).toBeVisible();
+});
+
+test('Publish waits for photos that are still being scaled', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const page = await phone(inspector, { geolocation: HOME });
+  await beginTermiteReport(page);
+  await pinHere(page);
+  const finishScaling = await holdScaling(page);
+  await attach(page, 'Take photo', await photoFile('joist.jpg'));
+  await button(page, 'Publish').click();
+  await expect(words(page, 'Synced')).toBeVisible();
+  await expect(words(page, 'Sending the report and its files')).toBeVisible();
+
+  await finishScaling();
+  await button(page, 'Publish now').click();
+  await expect
+    .poll(() => jobsOf(inspector))
+    .toMatchObject([
+      { status: 'published', attachments: [{ name: 'joist.jpg' }] },
+    ]);
+});
+
+test('real files and a reload, over a link that loses most calls, make one job with each file once', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const page = await phone(inspector, { geolocation: HOME });
+  const tries = new Map<string, number>();
+  await page.route(EVERY_CALL, async route => {
+    const call = route.request().method() + route.request().url();
+    const tried = tries.get(call) ?? 0;
+    tries.set(call, tried + 1);
+    await (tried % 2 === 0 ? route.abort() : route.continue());
+  });
+  const photos = [
+    'iphone.heic',
+    'orientation-6.jpg',
+    'phone-full-size.jpg',
+    'photo.webp',
+  ];
+  const documents = ['one-page.pdf', 'with-image.pdf'];
+  const real = (names: string[]) =>
+    Promise.all(
+      names.map(async name => ({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: await readFile(sharedFile(`files/${name}`)),
+      })),
+    );
+
+  await beginTermiteReport(page);
+  await pinHere(page);
+  await attach(page, 'Choose photos', ...(await real(photos)));
+  await attach(page, 'Add PDF', ...(await real(documents)));
+  await expect(words(page, '6 of 10 files')).toBeVisible();
+  await page.reload();
+  await button(page, 'Save as draft').dblclick();
+
+  const fileNames = async () =>
+    (await jobsOf(inspector)).map(job =>
+      job.attachments.map(({ name }) => name.split('.')[0]).sort(),
+    );
+  await expect
+    .poll(fileNames, { timeout: 60_000 })
+    .toEqual([[...photos, ...documents].map(n => n.split('.')[0]).sort()]);
+});
+
+test('calls that hang end in Retry, and the report is published once the link is back', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const page = await phone(inspector, {
+    geolocation: HOME,
+    prepare: opened => opened.clock.install(),
+  });
+  let hanging = true;
+  await page.route(EVERY_CALL, route => (hanging ? null : route.continue()));
+  await beginTermiteReport(page);
+  await pinHere(page);
+  await notes(page).fill('Under the bathroom');
+  await button(page, 'Publish').click();
+  await expect(words(page, 'Sending the report and its files')).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await expect(words(page, 'The report is kept as a draft')).toBeVisible();
+
+  hanging = false;
+  await expect(async () => {
+    await page.clock.fastForward(15_000);
+    await expect(button(page, 'Publish now')).toBeEnabled({ timeout: 5_000 });
+  }).toPass();
+  await button(page, 'Publish now').dblclick();
+  await expect
+    .poll(() => jobsOf(inspector))
+    .toMatchObject([{ status: 'published', notes: 'Under the bathroom' }]);
+});
+
+test('the browser’s Back and Forward in the middle of a report keep one draft', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const page = await phone(inspector);
+  await beginTermiteReport(page);
+  await notes(page).fill('Half a sente');
+  await page.goBack();
+  await expect(tab(page, 'Jobs')).toBeVisible();
+  await page.goForward();
+  await button(page, 'Back').click();
+  await openJob(page, 'Subterranean termite');
+  await expect(words(page, 'Half a sente')).toBeVisible();
+  await expect.poll(() => jobsOf(inspector)).toHaveLength(1);
+});
+
+test('a second browser tab takes the draft over, so neither writes over the other', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const first = await phone(inspector);
+  await goOffline(first);
+  await beginTermiteReport(first);
+  await notes(first).fill('Typed in one tab');
+
+  const second = await first.context().newPage();
+  await second.goto('/');
+  await expect(notes(second)).toHaveValue('Typed in one tab');
+  await notes(second).fill('Finished in the other');
+  await second.close();
+  await goOnline(first);
+  await expect(words(first, 'open in another tab')).toBeVisible();
+  await shot(first, 'other-tab');
+
+  await button(first, 'Use it here').click();
+  await expect(notes(first)).toHaveValue('Finished in the other');
+  await expect
+    .poll(() => jobsOf(inspector))
+    .toMatchObject([{ notes: 'Finished in the other' }]);
+});
