@@ -25,8 +25,8 @@ const cursorKey = z.tuple([z.number().min(0).max(1), plainDate, uuid]);
 /** A longer period takes in most jobs anyway, so it reads the index that has no eras. */
 const MAX_DAYS_BY_ERA = 366;
 
-/** Searches in one area, about 9 km a side, start from the density that the last of them met. */
-const HINT_LEVEL = 4;
+/** A search starts from the density that the last one like it met within the same 9 km, or else the same 140 km. */
+const HINT_LEVELS = [4, 8];
 const HINTS = 20_000;
 const DEFAULT_DENSITY = 50 / haversineOfKm(2);
 
@@ -78,13 +78,18 @@ export function jobSearch({
     const { since, eras } = periodOf(query.days, clock());
     const ringQuery = ringQueryFor(types, eras ? 'eraCell' : 'cell');
     const centre = centreAt(query);
-    const hint = `${areaKeyOf(placeOfPoint(query), HINT_LEVEL)} ${query.type} ${query.days}`;
+    const place = placeOfPoint(query);
+    const hints = HINT_LEVELS.map(
+      level =>
+        `${level} ${areaKeyOf(place, level)} ${query.type} ${query.days}`,
+    );
 
     const { rows, density } = await widenRings({
       after: { haversine, jobDate, id },
       radius,
       wanted: query.limit + 1,
-      density: densities.get(hint) ?? DEFAULT_DENSITY,
+      density:
+        hints.map(hint => densities.get(hint)).find(Boolean) ?? DEFAULT_DENSITY,
       readRing(after, outer, limit, cap) {
         const cells = ringRanges(
           query,
@@ -103,7 +108,7 @@ export function jobSearch({
         });
       },
     });
-    densities.set(hint, density);
+    for (const hint of hints) densities.set(hint, density);
 
     const page = toPage(rows, query.limit, row => [
       row.haversine,
