@@ -291,3 +291,24 @@ test.each(['properties', 'users'] as const)(
     ).toEqual([{ userId: rival.id }]);
   },
 );
+
+test('a former owner who is deactivated keeps no alert that names a resident', async () => {
+  const { owner, inspector, resident, home } = await street();
+  await resident.post('/requests', {
+    businessId: owner.businessId,
+    propertyId: home.id,
+    preferredDates: ['2027-03-20'],
+    contactConsent: true,
+  });
+  await owner.post('/business/transfer', { userId: inspector.id });
+  expect(await alertsOf(owner)).toHaveLength(1);
+  await inspector.patch(`/team/${owner.id}`, { status: 'deactivated' });
+  expect(await alertsOf(owner)).toEqual([]);
+});
+
+test('an alarm a vanishing distance from the equator does not stop a publish there', async () => {
+  const { owner, resident } = await street();
+  await addAlarm(resident, { lat: 1e-200, lng: 5e-324 });
+  await publishJob(owner, { lat: 0, lng: 0 });
+  expect(await alertsOf(resident)).toHaveLength(1);
+});

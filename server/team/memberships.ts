@@ -58,10 +58,19 @@ export async function deactivate(
     .where(eb => eb.and({ ...members, status: 'active' }))
     .returning('userId')
     .execute();
-  if (ended.length > 0)
-    await setRole(
-      tx,
-      ended.map(member => member.userId),
-      'resident',
-    );
+  const userIds = ended.map(member => member.userId);
+  if (userIds.length === 0) return;
+  await setRole(tx, userIds, 'resident');
+  // An owner's alerts name the residents who wrote to the business.
+  await tx
+    .deleteFrom('alerts')
+    .where('userId', 'in', userIds)
+    .where('requestId', 'in', eb =>
+      eb
+        .selectFrom('inspectionRequests')
+        .select('inspectionRequests.id')
+        .where('businessId', '=', members.businessId)
+        .whereRef('residentId', '!=', 'alerts.userId'),
+    )
+    .execute();
 }
