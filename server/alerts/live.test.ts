@@ -163,3 +163,9 @@ test('a phone that has stopped answering does not hold up shutdown', async () =>
   live.socket.resume();
   expect(await live.closed).not.toBe(LIVE_SESSION_ENDED);
 });
+
+test('a request that is not a WebSocket is told so', async () => {
+  const reply = await (await testServer()).stranger.get('/alerts/live');
+  expect(reply.status).toBe(422);
+  expect(reply.error?.message).toContain('WebSocket');
+});

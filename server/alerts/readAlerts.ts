@@ -1,10 +1,9 @@
-import { roughDistanceKm, uuid } from '@pestwatch/contract';
+import { roughDistanceKm } from '@pestwatch/contract';
 import type { Alert, AlertListQuery, AlertPage } from '@pestwatch/contract';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
-import { readCursor, toPage } from '../http/paging';
+import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { PUBLIC_JOB_COLUMNS, toPublicJob } from '../public/publicJob';
 import type { PublicJobRow } from '../public/publicJob';
@@ -107,11 +106,9 @@ const findPage = compileOnce((db, args: PageArgs) =>
     )
     .orderBy('alerts.createdAt', 'desc')
     .orderBy('alerts.id', 'desc')
-    // SQLite would compile the statement anew for each bare parameter here.
-    .limit(sql<number>`cast(${args.limit} as integer)`),
+    .limit(args.limit),
 );
 
-const sortKey = z.tuple([z.iso.datetime(), uuid]);
 const AFTER_ALL = ['~', '~'] as const;
 
 export async function listAlerts(
@@ -119,7 +116,7 @@ export async function listAlerts(
   userId: string,
   { limit, cursor, since, unread }: AlertListQuery,
 ): Promise<AlertPage> {
-  const [beforeTime, beforeId] = readCursor(cursor, sortKey) ?? AFTER_ALL;
+  const [beforeTime, beforeId] = readCursor(cursor, creationKey) ?? AFTER_ALL;
   const rows = await findPage(db, {
     userId,
     since: since ? new Date(since).toISOString() : '',

@@ -5,6 +5,7 @@ import {
   idParams,
   markReadInput,
 } from '@pestwatch/contract';
+import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
 import { liveSockets } from './liveSockets';
@@ -55,13 +56,21 @@ export const alertRoutes: Routes = (app, services) => {
   );
 
   // A browser's WebSocket cannot send a header, and a token in the address would reach logs.
-  app.get(
-    '/alerts/live',
-    {
-      websocket: true,
-      config: { access: 'anyone' },
-      schema: { summary: 'Be told when there are new alerts' },
+  app.route({
+    method: 'GET',
+    url: '/alerts/live',
+    config: { access: 'anyone' },
+    schema: {
+      summary:
+        'Open a WebSocket, send {token}, and be told when there are new alerts',
+      response: { 101: noContent },
     },
-    socket => live.accept(socket),
-  );
+    wsHandler: socket => live.accept(socket),
+    handler() {
+      throw new Refusal('invalid', {
+        message:
+          'Open this address as a WebSocket. A proxy has to pass the upgrade on.',
+      });
+    },
+  });
 };

@@ -55,6 +55,8 @@ export function sendRefusal(
       refusal.code,
     );
   }
+  // Closing on a client that is still sending would lose it the refusal. The rest is read and thrown away.
+  if (refusal.code === 'too_large') reply.removeHeader('connection');
   const { retryAfterSeconds } = refusal.particulars;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { outcome } from '../testing/replies';
 import { testServer } from '../testing/testServer';
 import { JSON_BODY_BYTES } from './bodies';
@@ -80,6 +82,18 @@ test('an address too long to read is refused in the usual shape', async () => {
   expect(await reply.json()).toMatchObject({ error: { code: 'too_large' } });
 });
 
+test('a client that is still sending an oversize body gets its refusal', async () => {
+  const origin = await (await testServer()).listen();
+  const upload = request(`${origin}${API_PREFIX}/auth/sign-in`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+  });
+  onTestFinished(() => void upload.destroy());
+  const answered = once(upload, 'response');
+  await once(upload.end(Buffer.alloc(32 * 2 ** 20, ' ')), 'finish');
+  expect(await answered).toMatchObject([{ statusCode: 413 }]);
+});
+
 test("the API's replies are neither cached nor sniffed", async () => {
   const { headers } = await (await testServer()).stranger.get('/health');
   expect(headers).toMatchObject({
@@ -125,7 +139,7 @@ test('the OpenAPI document describes every route, and is compressed on request',
   const { paths } = JSON.parse(gunzipSync(reply.rawPayload).toString());
 
   for (const { method, url, schema } of routes.filter(
-    route => route.method !== 'HEAD' && !route.websocket,
+    route => route.method !== 'HEAD',
   )) {
     expect(schema?.response, url).toBeDefined();
     expect(

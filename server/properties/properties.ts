@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CATALOGUE, LIMITS, findReportType, uuid } from '@pestwatch/contract';
+import { CATALOGUE, LIMITS, findReportType } from '@pestwatch/contract';
 import type {
   Page,
   PageQuery,
@@ -7,11 +7,10 @@ import type {
   PropertyFields,
   PropertyInput,
 } from '@pestwatch/contract';
-import { z } from 'zod';
 import { lockUser } from '../accounts/users';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
-import { readCursor, toPage } from '../http/paging';
+import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { propertyColumns, toProperty } from './propertyRow';
@@ -102,14 +101,12 @@ export async function deleteProperty(
   );
 }
 
-const sortKey = z.tuple([z.iso.datetime(), uuid]);
-
 export async function listProperties(
   db: Db,
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Property>> {
-  const [createdAt, id] = readCursor(cursor, sortKey) ?? ['', ''];
+  const [createdAt, id] = readCursor(cursor, creationKey) ?? ['', ''];
   const rows = await db
     .selectFrom('properties')
     .selectAll()
