@@ -24,8 +24,6 @@ const sessionQuery = (count: number) =>
         'memberships.businessId',
         'businesses.name as businessName',
         'businesses.timeZone',
-        'businesses.plan',
-        'businesses.planExpiresAt',
       ])
       .where(
         'sessions.id',

@@ -1,6 +1,5 @@
 import { LIMITS } from '@pestwatch/contract';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { planInForce } from '../billing/plan';
 import type { Db, Tx } from '../db/database';
 import { afterCommit } from '../db/transaction';
 import type { Caller } from '../http/access';
@@ -48,10 +47,9 @@ export async function authenticate(
           businessId,
           businessName,
           timeZone,
-          plan: planInForce(row, now),
         }
       : null;
-  return { sessionId, userId, name, role, member };
+  return { sessionId, userId, role, member };
 }
 
 /** Returns the new session's token. */

@@ -1,4 +1,4 @@
-import type { Membership, Plan, User } from '@pestwatch/contract';
+import type { Membership, User } from '@pestwatch/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate } from '../accounts/sessions';
 import type { Services } from '../services';
@@ -14,14 +14,11 @@ export interface Member {
   businessId: string;
   businessName: string;
   timeZone: string;
-  /** The plan in force. */
-  plan: Plan;
 }
 
 export interface Caller {
   sessionId: string;
   userId: string;
-  name: string;
   role: User['role'];
   member: Member | null;
 }
