@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { refreshAlerts } from './alerts';
 import { api } from './client';
+import { hasCode } from './errors';
 import { fetchAll } from './paging';
 import { queryClient } from './queryClient';
 
@@ -71,7 +72,11 @@ export function useDeleteProperty(
   id: string,
 ): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => api.delete(`/properties/${id}`),
+    mutationFn: () =>
+      api.delete(`/properties/${id}`).catch(error => {
+        // An earlier try, whose reply was lost, has deleted it.
+        if (!hasCode(error, 'not_found')) throw error;
+      }),
     onSuccess: () => changeList(list => list.filter(item => item.id !== id)),
   });
 }

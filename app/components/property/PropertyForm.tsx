@@ -98,7 +98,10 @@ export default function PropertyForm({
       confirmLabel: t('common:delete'),
       danger: true,
     });
-    if (!agreed) return;
+    if (agreed) deleteNow();
+  }
+
+  function deleteNow(): void {
     // The form is gone once the list drops the property, so `mutate`'s callbacks would not run.
     remove.mutateAsync().then(
       () => finish(t('delete.done')),
@@ -199,7 +202,7 @@ export default function PropertyForm({
       <Text variant="caption" tone="muted">
         {t('form.fromNow')}
       </Text>
-      <ErrorNotice error={remove.error} />
+      <ErrorNotice error={remove.error} onRetry={deleteNow} />
       {property && (
         <Button
           variant="danger"

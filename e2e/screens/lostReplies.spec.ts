@@ -1,0 +1,98 @@
+import type { Invite } from '@pestwatch/contract';
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/test';
+import { field, openFromAccount, signUp } from './accountSteps';
+import { button, openJob, pill, publish, tab, words } from './reportForm';
+
+/** The next such write reaches the server, and its answer never reaches the phone. */
+async function loseNextReply(page: Page, path: string) {
+  let lost = false;
+  await page.route(`**/api/v1${path}`, async route => {
+    if (lost || route.request().method() === 'GET') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
+
+test('a sign-up whose reply was lost gets in on Retry', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const { code, email } = await owner.call<Invite>('POST', '/invites', {
+    email: 'field@example.com',
+  });
+  const page = await phone();
+  await loseNextReply(page, '/auth/sign-up');
+  await signUp(page, { as: { code }, name: 'Field Inspector', email });
+  await button(page, 'Retry').click();
+  await expect(tab(page, 'New report')).toBeVisible();
+});
+
+test('a code whose redemption lost its reply leads into the business on Retry', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const resident = await api.resident();
+  const { code } = await owner.call<Invite>('POST', '/invites', {
+    email: resident.email,
+  });
+  const page = await phone(resident);
+  // The account is read at launch, which would reveal the membership by itself.
+  await Promise.all([page.waitForResponse('**/me'), page.goto('/join')]);
+  await loseNextReply(page, '/invites/redeem');
+  await field(page, 'Invite code').fill(code);
+  await button(page, 'Join business').click();
+  await button(page, 'Retry').click();
+  await expect(tab(page, 'New report')).toBeVisible();
+});
+
+test('an invite whose reply was lost still shows in Team', async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.owner());
+  await openFromAccount(page, 'Team');
+  await loseNextReply(page, '/invites');
+  await button(page, 'Invite inspector').click();
+  await field(page, "Inspector's email").fill('field@example.com');
+  await button(page, 'Send invite').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(words(page, 'field@example.com')).toBeVisible();
+});
+
+test('a job whose publishing lost its reply stops showing as a draft', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  await api.draft(inspector);
+  const page = await phone(inspector);
+  await openJob(page, 'Subterranean termite');
+  await loseNextReply(page, '/jobs/*/publish');
+  await publish(page);
+  await expect(words(page, 'No answer came')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Publish')).toBeHidden();
+  await button(page, 'Back').click();
+  await pill(page, 'Published').click();
+  await expect(words(page, 'Subterranean termite')).toBeVisible();
+});
+
+test('a property whose deletion lost its reply goes on Retry', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  await api.property(resident);
+  const page = await phone(resident);
+  await button(page, /Alarm on/).click();
+  await loseNextReply(page, '/properties/*');
+  await button(page, 'Delete property').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await button(page, 'Retry').click();
+  await expect(words(page, 'Set an alarm on your home')).toBeVisible();
+});
