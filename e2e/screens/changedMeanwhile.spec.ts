@@ -15,6 +15,7 @@ import {
   goOnline,
   jobsOf,
   notes,
+  openJob,
   pill,
   tab,
   words,
@@ -49,6 +50,9 @@ test('an unsent edit reaches a server restored from an older backup, and undoes 
   const restored = await startServer({ DATA_DIR: backup, PORT });
   try {
     await goOnline(page);
+    // The backup is also older than this phone's session.
+    await expect(words(page, 'Your session has ended')).toBeVisible();
+    await signIn(page, inspector);
     await expect
       .poll(() => jobsOf(inspector))
       .toMatchObject([
@@ -58,6 +62,7 @@ test('an unsent edit reaches a server restored from an older backup, and undoes 
           attachments: [{ name: 'joist.jpg' }],
         },
       ]);
+    await openJob(page, 'Subterranean termite');
     await expect(words(page, 'Wednesday')).toBeVisible();
     await expect(words(page, 'Needs attention')).toBeHidden();
   } finally {
