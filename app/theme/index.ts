@@ -1,3 +1,5 @@
 export * from './geometry';
 export * from './palettes';
+export { textSize, useFontScale } from './textScale';
+export { useIsLargeText } from './useIsLargeText';
 export { useTheme, type AppTheme } from './useTheme';

@@ -12,6 +12,7 @@ import type { Account } from '../support/api';
 import { seriousViolations } from '../support/axe';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { setTextScale, textFaults } from './largeText';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 const LARGE_TEXT = 1.5;
@@ -122,44 +123,6 @@ const TOURS: Record<
   ],
 };
 
-/** A browser has no text size setting that reaches pixel sizes, so this does what a phone's does. Icons keep their size. */
-function enlargeText(scale: number) {
-  const texts = [
-    ...document.querySelectorAll<HTMLElement>('[dir], input, textarea, span'),
-  ]
-    .map(element => ({ element, style: getComputedStyle(element) }))
-    .filter(({ style }) => style.fontFamily.includes('Poppins'))
-    .map(({ element, style }) => ({
-      element,
-      size: parseFloat(style.fontSize),
-      line: parseFloat(style.lineHeight),
-      most: Number(
-        element.closest<HTMLElement>('[data-max-scale]')?.dataset.maxScale ??
-          scale,
-      ),
-    }));
-  for (const { element, size, line, most } of texts) {
-    element.style.fontSize = `${size * Math.min(scale, most)}px`;
-    if (line) element.style.lineHeight = `${line * Math.min(scale, most)}px`;
-  }
-}
-
-/** Text that runs off the side of the screen, other than in a row that scrolls sideways. */
-function textOffScreen() {
-  const scrollsSideways = (element: Element | null): boolean =>
-    !!element &&
-    (getComputedStyle(element).overflowX === 'auto' ||
-      scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll('[dir]')]
-    .filter(
-      element =>
-        element.checkVisibility() &&
-        element.getBoundingClientRect().right > innerWidth + 1 &&
-        !scrollsSideways(element),
-    )
-    .map(element => element.textContent);
-}
-
 async function inspect(page: Page, name: string) {
   await page.waitForLoadState('networkidle');
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -168,12 +131,13 @@ async function inspect(page: Page, name: string) {
       .soft(await seriousViolations(page), `${name}, ${colorScheme}`)
       .toEqual([]);
   }
+  expect.soft(await textFaults(page), name).toEqual([]);
   await shot(page, name);
-  await page.evaluate(enlargeText, LARGE_TEXT);
-  expect
-    .soft(await page.evaluate(textOffScreen), `${name}, with large text`)
-    .toEqual([]);
+
+  await setTextScale(page, LARGE_TEXT);
+  expect.soft(await textFaults(page), `${name}, with large text`).toEqual([]);
   await shot(page, `${name}-large`);
+  await setTextScale(page, 1);
 }
 
 for (const [who, tourOf] of Object.entries(TOURS)) {
@@ -193,3 +157,18 @@ for (const [who, tourOf] of Object.entries(TOURS)) {
     }
   });
 }
+
+test("text follows the browser's text size, up to its cap", async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.owner(), SMALL_PHONE);
+  const heading = page.getByRole('heading', { name: 'Overview' });
+  const tabLabel = page.getByRole('tab').getByText('Jobs');
+  await expect(heading).toHaveCSS('font-size', '16px');
+
+  await setTextScale(page, 2);
+  await expect(heading).toHaveCSS('font-size', '32px');
+  await expect(tabLabel).toHaveCSS('font-size', '15.6px');
+  expect(await textFaults(page)).toEqual([]);
+});

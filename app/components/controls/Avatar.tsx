@@ -44,7 +44,7 @@ export default function Avatar({
     <Icon name={icon} size={size * 0.42} color={ink} />
   ) : (
     <Text
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       style={[
         styles.initials,
         { color: ink, fontSize, lineHeight: fontSize * 1.5 },

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useFontScale, useTheme } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+
+/** Two fit across, and one when text is large. */
+const TILE_WIDTH = 148;
 
 interface Props {
   icon: string;
@@ -19,10 +22,11 @@ export default function CountTile({
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const flexBasis = TILE_WIDTH * useFontScale();
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.card }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colors.card }]}
     >
       <Icon name={icon} size={20} tone="accent" />
       <View style={styles.words}>
@@ -36,8 +40,7 @@ export default function CountTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
-    minHeight: 64,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gutter,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
-import { fonts, radius, space, TOUCH, useTheme } from '../../theme';
+import { fonts, radius, space, textSize, TOUCH, useTheme } from '../../theme';
 import Icon from './Icon';
 
 export interface InputBoxProps extends TextInputProps {
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: 0,
     fontFamily: fonts.regular,
-    fontSize: 14,
+    ...textSize(14),
     includeFontPadding: false,
   },
   lines: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },

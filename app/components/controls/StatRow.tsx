@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../../theme';
+import { radius, space, useFontScale, useTheme, type Tone } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 import WordsAndPill from './WordsAndPill';
+
+/** With less room than this beside it, the control moves below. */
+const LEAST_WIDTH = 160;
 
 interface Props {
   caption?: string;
@@ -34,10 +37,11 @@ export default function StatRow({
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const flexBasis = LEAST_WIDTH * useFontScale();
   const tint = color ?? colors[tone];
   return (
     <View style={[styles.row, { backgroundColor: colors.card }]}>
-      <Touchable onPress={onPress} style={styles.main}>
+      <Touchable onPress={onPress} style={[styles.main, { flexBasis }]}>
         <View style={[styles.tick, { backgroundColor: tint }]} />
         {!!leadingIcon && <Icon name={leadingIcon} size={18} color={tint} />}
         <WordsAndPill pill={trailing}>
@@ -61,9 +65,16 @@ export default function StatRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.row },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    borderRadius: radius.row,
+  },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,5 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   tick: { width: 2, height: 20, borderRadius: 1 },
-  control: { paddingRight: 6 },
+  control: { paddingRight: 6, paddingVertical: 6 },
 });

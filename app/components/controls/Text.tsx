@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { fonts, useTheme, type Tone } from '../../theme';
+import { fonts, textSize, useTheme, type Tone } from '../../theme';
 
-interface Props extends TextProps {
-  variant?: 'heading' | 'title' | 'body' | 'caption' | 'count';
+/** The size of the letters and of the line. */
+const SIZES = {
+  heading: [20, 28],
+  title: [16, 24],
+  body: [14, 21],
+  caption: [12, 18],
+  count: [20, 28],
+} satisfies Record<string, [number, number]>;
+
+interface Props extends Omit<TextProps, 'allowFontScaling'> {
+  variant?: keyof typeof SIZES;
   tone?: Tone;
   center?: boolean;
 }
@@ -16,11 +25,13 @@ export default function Text({
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const cap = props.maxFontSizeMultiplier;
   return (
     <NativeText
       {...props}
       style={[
         styles[variant],
+        !!cap && textSize(...SIZES[variant], cap),
         { color: colors[tone] },
         center && styles.center,
         style,
@@ -30,10 +41,10 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
-  heading: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 28 },
-  title: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 24 },
-  body: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 21 },
-  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
-  count: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 28 },
+  heading: { fontFamily: fonts.medium, ...textSize(...SIZES.heading) },
+  title: { fontFamily: fonts.medium, ...textSize(...SIZES.title) },
+  body: { fontFamily: fonts.medium, ...textSize(...SIZES.body) },
+  caption: { fontFamily: fonts.regular, ...textSize(...SIZES.caption) },
+  count: { fontFamily: fonts.bold, ...textSize(...SIZES.count) },
   center: { textAlign: 'center' },
 });

@@ -1,21 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../../theme';
-
-const LARGEST_SCALE_SIDE_BY_SIDE = 1.3;
+import { StyleSheet, View } from 'react-native';
+import { space, useIsLargeText } from '../../theme';
 
 interface Props {
   pill?: ReactNode;
+  /** A line that runs on under the pill. */
+  below?: ReactNode;
   children: ReactNode;
 }
 
-/** The lines of a row with its status beside them, or below them when large text needs the width. */
-export default function WordsAndPill({ pill, children }: Props): ReactElement {
-  const beside = useWindowDimensions().fontScale <= LARGEST_SCALE_SIDE_BY_SIDE;
+/** The lines of a row with its status beside them, or under them when large text needs the width. */
+export default function WordsAndPill({
+  pill,
+  below,
+  children,
+}: Props): ReactElement {
+  if (useIsLargeText() || !pill) {
+    return (
+      <View style={styles.fill}>
+        {children}
+        {below}
+        {!!pill && <View style={styles.under}>{pill}</View>}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.fill, beside ? styles.row : styles.column]}>
-      <View style={beside && styles.fill}>{children}</View>
-      {!!pill && <View>{pill}</View>}
+    <View style={styles.fill}>
+      <View style={styles.row}>
+        <View style={styles.fill}>{children}</View>
+        <View>{pill}</View>
+      </View>
+      {below}
     </View>
   );
 }
@@ -23,5 +38,5 @@ export default function WordsAndPill({ pill, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
-  column: { gap: 4 },
+  under: { paddingTop: 4 },
 });

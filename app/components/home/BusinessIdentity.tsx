@@ -16,7 +16,7 @@ export default function BusinessIdentity(): ReactElement | null {
         <Text variant="title" role="heading" numberOfLines={2}>
           {business.name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted">
           {t(`home.role.${membership.role}`, { name: user.name })}
         </Text>
       </View>

@@ -1,8 +1,8 @@
 import type { Stats } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useFontScale, useTheme, type Tone } from '../../theme';
 import PlanUse from '../billing/PlanUse';
 import { Section, Text } from '../controls';
 import { growthLabel } from '../job/growthLabel';
@@ -27,7 +27,7 @@ export default function MonthFigures({
   const { t } = useTranslation('jobs');
   const { colors } = useTheme();
   // Large text wraps the figures onto more rows, where it would break their words.
-  const flexBasis = FIGURE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = FIGURE_WIDTH * useFontScale();
   const figures: Figure[] = [
     { label: t('home.thisMonth'), value: stats?.thisMonth },
     {

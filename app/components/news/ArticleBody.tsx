@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
-import { fonts, radius, space, useTheme } from '../../theme';
+import { fonts, radius, space, textSize, useTheme } from '../../theme';
 import { MARKDOWN_RULES } from './markdownRules';
 
 const parser = MarkdownIt({ html: false, typographer: true });
@@ -47,25 +47,24 @@ export default function ArticleBody({
 
 const code = {
   fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
-  fontSize: 14,
+  ...textSize(14, 21),
 };
 const heading = {
   fontFamily: fonts.semiBold,
-  fontSize: 16,
+  ...textSize(16, 26),
   marginTop: space.inner,
 };
 const marker = { minWidth: 24, paddingRight: 6 };
-const cell = { flex: 1, padding: space.inner, fontSize: 14 };
+const cell = { flex: 1, padding: space.inner, ...textSize(14, 21) };
 
 const styles = StyleSheet.create({
   body: {
     fontFamily: fonts.regular,
-    fontSize: 16,
-    lineHeight: 26,
+    ...textSize(16, 26),
     gap: space.gutter,
   },
-  heading1: { ...heading, fontSize: 20, lineHeight: 28 },
-  heading2: { ...heading, fontSize: 18 },
+  heading1: { ...heading, ...textSize(20, 28) },
+  heading2: { ...heading, ...textSize(18, 26) },
   heading3: heading,
   heading4: heading,
   heading5: heading,
@@ -82,7 +81,6 @@ const styles = StyleSheet.create({
   code_inline: code,
   block: {
     ...code,
-    lineHeight: 21,
     padding: space.gutter,
     borderRadius: radius.tile,
   },

@@ -43,7 +43,9 @@ export default function BarItem({
 
 const styles = StyleSheet.create({
   item: {
-    flex: 1,
+    // A long label takes more than its fifth of the bar, to stay on one line.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 80,
     alignItems: 'center',
     gap: 4,
