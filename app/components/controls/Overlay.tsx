@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import ToastHost from './ToastHost';
 import { RevealContext } from './useReveal';
 
 interface Props {
@@ -10,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A layer above the whole app, for dialogs and menus. */
+/** A layer above the whole app, for dialogs and menus. It covers the app's toasts, so it shows them itself. */
 export default function Overlay({
   label,
   scrim,
@@ -26,6 +27,7 @@ export default function Overlay({
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
       <RevealContext value={null}>{children}</RevealContext>
+      <ToastHost />
     </View>
   );
   // iOS presents one Modal at a time, which would lose a question asked from inside a dialog.

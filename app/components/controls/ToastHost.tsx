@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useTheme } from '../../theme';
 import Text from './Text';
@@ -10,13 +10,24 @@ const ABOVE_TAB_BAR = 92;
 
 /** Lets touches through, so a toast never stands between a thumb and a button. */
 export default function ToastHost(): ReactElement | null {
-  const { id, message } = useToast();
+  const host = useId();
+  const id = useToast(state => state.id);
+  const message = useToast(state =>
+    state.hosts.at(-1) === host ? state.message : null,
+  );
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
+    useToast.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
+    return () =>
+      useToast.setState(({ hosts }) => ({
+        hosts: hosts.filter(other => other !== host),
+      }));
+  }, [host]);
+
+  useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
       () => useToast.setState({ message: null }),
       SHOWN_MS,
