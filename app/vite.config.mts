@@ -33,8 +33,6 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{html,js,css,ttf,svg}'],
         maximumFileSizeToCacheInBytes: 5 * 2 ** 20,
-        // Paper bundles its own icon font, which none of the controls in use draws.
-        globIgnores: ['**/MaterialDesignIcons*'],
         navigateFallbackDenylist: [/^\/api\//],
         inlineWorkboxRuntime: true,
         clientsClaim: true,

@@ -22,6 +22,10 @@
   font-family: 'FontAwesome6Free-Solid';
   src: url('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf');
 }
+@font-face {
+  font-family: 'FontAwesome6Free-Regular';
+  src: url('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Regular.ttf');
+}
 
 html,
 body,

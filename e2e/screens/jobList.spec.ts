@@ -11,7 +11,7 @@ import {
   rows,
 } from './jobScreens';
 
-const cards = (page: Page) => rows(page, /Job date/);
+const cards = (page: Page) => rows(page, / severity/);
 
 test('the list filters by status, type, inspector and date', async ({
   api,

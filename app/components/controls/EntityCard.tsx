@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
+import FactTiles, { type Fact } from './FactTiles';
 import ProgressBar from './ProgressBar';
 import Text from './Text';
 import Touchable from './Touchable';
 import WordsAndPill from './WordsAndPill';
-
-/** Three fit across a small phone, and fewer as text grows. */
-const TILE_WIDTH = 86;
 
 interface Props {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  tiles?: { caption: string; value: string | number }[];
+  tiles?: Fact[];
   progress?: number;
   onPress?: () => void;
   /** Shown below the part that `onPress` covers, so it may hold buttons. */
@@ -32,39 +30,25 @@ export default function EntityCard({
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
       <Touchable onPress={onPress} style={styles.main}>
         <View style={styles.head}>
           {leading}
-          <WordsAndPill pill={trailing}>
+          <WordsAndPill
+            pill={trailing}
+            below={
+              !!subtitle && (
+                <Text variant="caption" tone="muted">
+                  {subtitle}
+                </Text>
+              )
+            }
+          >
             <Text>{title}</Text>
-            {!!subtitle && (
-              <Text variant="caption" tone="muted">
-                {subtitle}
-              </Text>
-            )}
           </WordsAndPill>
         </View>
-        {tiles.length > 0 && (
-          <View style={styles.tiles}>
-            {tiles.map(({ caption, value }) => (
-              <View
-                key={caption}
-                style={[
-                  styles.tile,
-                  { flexBasis, backgroundColor: colors.page },
-                ]}
-              >
-                <Text variant="caption" tone="muted">
-                  {caption}
-                </Text>
-                <Text numberOfLines={2}>{value}</Text>
-              </View>
-            ))}
-          </View>
-        )}
+        {tiles.length > 0 && <FactTiles facts={tiles} />}
         {progress !== undefined && (
           <ProgressBar value={progress} label={title} />
         )}
@@ -86,14 +70,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.gutter,
     marginBottom: -space.gutter,
     padding: space.gutter,
-    gap: space.gutter,
+    gap: 10,
     borderRadius: radius.block,
   },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: {
-    flexGrow: 1,
-    padding: space.inner,
-    borderRadius: radius.tile,
-  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

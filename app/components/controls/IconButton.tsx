@@ -5,7 +5,8 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 interface Props {
-  icon: string;
+  /** An icon's name, or a drawing. */
+  icon: string | ReactElement;
   label: string;
   onPress: () => void;
   filled?: boolean;
@@ -33,7 +34,11 @@ export default function IconButton({
         disabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={18} tone={tone} />
+      {typeof icon === 'string' ? (
+        <Icon name={icon} size={18} tone={tone} />
+      ) : (
+        icon
+      )}
     </Touchable>
   );
 }

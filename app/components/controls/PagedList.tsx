@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { itemsOf, type PagedQuery } from '../../api/paging';
 import { space } from '../../theme';
@@ -32,6 +32,10 @@ export default function PagedList<Fetched, Item = Fetched>({
     () => items ?? (itemsOf(data) as unknown as Item[]),
     [items, data],
   );
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => renderItem(item),
+    [renderItem],
+  );
   const refreshControl = useRefreshControl(query.refetch);
   const retry = (): void => void query.refetch();
   const loadMore = (): void => void query.fetchNextPage();
@@ -52,7 +56,7 @@ export default function PagedList<Fetched, Item = Fetched>({
   return (
     <FlatList
       data={shown}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={renderRow}
       keyExtractor={keyOf}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

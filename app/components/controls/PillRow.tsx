@@ -6,6 +6,8 @@ interface Props {
   role: 'radiogroup' | 'group';
   label: string;
   wrap?: boolean;
+  /** A button that scrolls with the pills. */
+  leading?: ReactNode;
   children: ReactNode;
 }
 
@@ -13,6 +15,7 @@ export default function PillRow({
   role,
   label,
   wrap,
+  leading,
   children,
 }: Props): ReactElement {
   const row = (
@@ -31,14 +34,22 @@ export default function PillRow({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.content}
     >
+      {leading}
       {row}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  // Reaches into the gutter, so that pills run off the screen's edge and are not cut short of it.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  content: {
+    alignItems: 'center',
+    gap: space.inner,
+    paddingHorizontal: space.gutter,
+  },
   row: { flexDirection: 'row', columnGap: space.inner },
   wrap: { flexWrap: 'wrap' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnreadCount } from '../../api/alerts';
 import { fonts, radius, useTheme } from '../../theme';
-import { IconButton, Text } from '../controls';
+import { Icon, IconButton, Text } from '../controls';
 
 const MOST_SHOWN = 99;
 
@@ -16,7 +16,7 @@ export default function Bell(): ReactElement {
   return (
     <View>
       <IconButton
-        icon="bell"
+        icon={<Icon name="bell" outlined size={20} />}
         label={count ? t('bellUnread', { count }) : t('bell')}
         onPress={() => navigation.navigate('Notifications')}
       />
@@ -28,7 +28,7 @@ export default function Bell(): ReactElement {
           <Text
             variant="caption"
             center
-            allowFontScaling={false}
+            maxFontSizeMultiplier={1}
             style={[styles.count, { color: colors.onPrimary }]}
           >
             {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}

@@ -5,6 +5,9 @@ import { space } from '../../theme';
 import { Text } from '../controls';
 import WordsAndPill from '../controls/WordsAndPill';
 
+/** A header does not scroll away, so it leaves most of the screen to the page. */
+const MOST_SCALE = 1.3;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -25,15 +28,28 @@ export default function DetailHeader({
       headerTitle: () => (
         <View style={styles.row}>
           {avatar}
-          <WordsAndPill pill={status}>
-            <Text role="heading" numberOfLines={2}>
+          <WordsAndPill
+            pill={status}
+            below={
+              !!subtitle && (
+                <Text
+                  variant="caption"
+                  tone="muted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MOST_SCALE}
+                >
+                  {subtitle}
+                </Text>
+              )
+            }
+          >
+            <Text
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MOST_SCALE}
+            >
               {title}
             </Text>
-            {!!subtitle && (
-              <Text variant="caption" tone="muted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
           </WordsAndPill>
         </View>
       ),

@@ -45,6 +45,7 @@ export default function PushedHeader({
               variant="title"
               center
               numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
               {title}

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../api/online';
-import { chooseTheme } from '../../store/settings';
 import { fonts, space, useTheme } from '../../theme';
-import { IconButton, StatusPill, Text } from '../controls';
+import { StatusPill, Text } from '../controls';
 import Bell from './Bell';
 import Logo from './Logo';
+import ThemeToggle from './ThemeToggle';
 
 export default function RootHeader(): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const online = useOnline();
 
@@ -34,7 +34,7 @@ export default function RootHeader(): ReactElement {
         <Text
           role="heading"
           variant="title"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1}
           style={styles.name}
         >
           {t('common:appName')}
@@ -42,11 +42,7 @@ export default function RootHeader(): ReactElement {
       </View>
       <View style={styles.end}>
         <Bell />
-        <IconButton
-          icon={dark ? 'sun' : 'moon'}
-          label={t(dark ? 'toLight' : 'toDark')}
-          onPress={() => chooseTheme(dark ? 'light' : 'dark')}
-        />
+        <ThemeToggle />
       </View>
     </View>
   );

@@ -2,9 +2,11 @@ import type { Job } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStanding } from '../../store/localJobs';
 import { EntityCard } from '../controls';
 import StandingPill from '../report/StandingPill';
 import JobStatusPill from './JobStatusPill';
+import { SEVERITY_TONES } from './jobTones';
 import TypeAvatar from './TypeAvatar';
 import { useJobWords } from './useJobWords';
 
@@ -16,20 +18,24 @@ function JobCard({ job }: Props): ReactElement {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const words = useJobWords(job);
+  const synced = useStanding(job.id).kind === 'synced';
   return (
     <EntityCard
       title={words.title}
       subtitle={words.place}
       leading={<TypeAvatar type={job.type} />}
-      trailing={<JobStatusPill status={job.status} />}
+      trailing={<JobStatusPill status={job.status} synced={synced} />}
       tiles={[
-        { caption: t('field.date'), value: words.date },
-        { caption: t('field.severity'), value: words.severity },
-        { caption: t('field.inspector'), value: words.inspector },
-      ]}
+        job.jobDate && { value: words.date },
+        job.severity && {
+          value: t('list.severity', { severity: words.severity }),
+          tone: SEVERITY_TONES[job.severity],
+        },
+        { value: words.inspector },
+      ].filter(fact => !!fact)}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
     >
-      <StandingPill jobId={job.id} hideSynced={job.status !== 'draft'} />
+      {!synced && <StandingPill jobId={job.id} />}
     </EntityCard>
   );
 }

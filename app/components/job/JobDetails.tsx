@@ -52,8 +52,8 @@ export default function JobDetails({
         status={<JobStatusPill status={job.status} />}
       />
       <StaleNotice error={error} onRetry={onRefresh} />
-      <JobStatusNotice job={job} />
       <StandingPanel jobId={job.id} />
+      <JobStatusNotice job={job} />
       <JobFiles job={job} />
       <JobFacts job={job} />
       <TextBlock title={t('field.notes')} text={job.notes} />

@@ -43,28 +43,26 @@ export default function JobFilterBar({
 
   return (
     <View style={styles.bar}>
-      <View style={styles.row}>
-        <View style={styles.grow}>
-          <FilterPills
-            label={t('filter.status')}
-            value={status ?? null}
-            options={[
-              { value: null, label: t('common:all') },
-              ...JOB_STATUSES.map(value => ({
-                value,
-                label: t(`common:jobStatus.${value}`),
-              })),
-            ]}
-            onChange={value => change({ status: value ?? undefined })}
+      <FilterPills
+        label={t('filter.status')}
+        value={status ?? null}
+        options={[
+          { value: null, label: t('common:all') },
+          ...JOB_STATUSES.map(value => ({
+            value,
+            label: t(`common:jobStatus.${value}`),
+          })),
+        ]}
+        onChange={value => change({ status: value ?? undefined })}
+        leading={
+          <IconButton
+            icon={open ? 'chevron-up' : 'sliders'}
+            label={t(open ? 'filter.hide' : 'filter.show')}
+            filled
+            onPress={() => setOpen(!open)}
           />
-        </View>
-        <IconButton
-          icon={open ? 'chevron-up' : 'sliders'}
-          label={t(open ? 'filter.hide' : 'filter.show')}
-          filled
-          onPress={() => setOpen(!open)}
-        />
-      </View>
+        }
+      />
       {open && (
         <>
           <TypeFilter value={type} onChange={next => change({ type: next })} />

@@ -40,6 +40,6 @@ export default function JobMainActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.inner },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

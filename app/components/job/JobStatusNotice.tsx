@@ -2,14 +2,16 @@ import type { Job } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../controls';
+import DraftNotice from './DraftNotice';
 
 interface Props {
   job: Job;
 }
 
-/** Why a finished job is not public. */
+/** Why a job is not public. */
 export default function JobStatusNotice({ job }: Props): ReactElement | null {
   const { t } = useTranslation('jobs');
+  if (job.status === 'draft') return <DraftNotice job={job} />;
   if (job.status === 'hidden') {
     return (
       <Notice

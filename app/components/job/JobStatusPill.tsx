@@ -6,11 +6,15 @@ import { STATUS_TONES } from './jobTones';
 
 interface Props {
   status: JobStatus;
+  /** A draft says so, since it might otherwise be on one phone only. */
+  synced?: boolean;
 }
 
-export default function JobStatusPill({ status }: Props): ReactElement {
-  const { t } = useTranslation('common');
-  return (
-    <StatusPill label={t(`jobStatus.${status}`)} tone={STATUS_TONES[status]} />
-  );
+export default function JobStatusPill({ status, synced }: Props): ReactElement {
+  const { t } = useTranslation(['common', 'jobs']);
+  const label =
+    status === 'draft' && synced
+      ? t('jobs:list.syncedDraft')
+      : t(`jobStatus.${status}`);
+  return <StatusPill label={label} tone={STATUS_TONES[status]} />;
 }

@@ -19,16 +19,11 @@ export const STANDING_LOOKS: Record<
 
 interface Props {
   jobId: string;
-  hideSynced?: boolean;
 }
 
-export default function StandingPill({
-  jobId,
-  hideSynced,
-}: Props): ReactElement | null {
+export default function StandingPill({ jobId }: Props): ReactElement {
   const { t } = useTranslation('report');
   const standing = useStanding(jobId);
-  if (hideSynced && standing.kind === 'synced') return null;
 
   return (
     <View style={styles.standing}>

@@ -2,6 +2,7 @@ import type { TeamMember } from '@pestwatch/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { setMemberStatus } from '../../api/team';
 import { withSeat } from '../billing/upgradePrompt';
 import {
@@ -59,7 +60,8 @@ export default function MemberCard({
           <ErrorNotice error={change.error} />
           <Button
             compact
-            variant="outline"
+            variant="link"
+            style={styles.action}
             label={action}
             aria-label={t('actionFor', { action, name })}
             busy={change.isPending}
@@ -70,3 +72,7 @@ export default function MemberCard({
     </EntityCard>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', marginLeft: 36, marginVertical: -10 },
+});
