@@ -4,6 +4,7 @@ import { itemsOf, type PagedQuery } from '../../api/paging';
 import { space } from '../../theme';
 import ErrorNotice from './ErrorNotice';
 import ErrorState from './ErrorState';
+import ListRow from './ListRow';
 import LoadingState from './LoadingState';
 import StaleNotice from './StaleNotice';
 import { useRefreshControl } from './useRefreshControl';
@@ -33,7 +34,7 @@ export default function PagedList<Fetched, Item = Fetched>({
     [items, data],
   );
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => renderItem(item),
+    ({ item }: { item: Item }) => <ListRow item={item} render={renderItem} />,
     [renderItem],
   );
   const refreshControl = useRefreshControl(query.refetch);
@@ -62,8 +63,10 @@ export default function PagedList<Fetched, Item = Fetched>({
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={7}
+      // Small, frequent batches: each has to fit in a frame or two on a slow phone.
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={20}
+      windowSize={5}
       onEndReachedThreshold={2}
       onEndReached={
         query.hasNextPage && !isFetching && !error ? loadMore : undefined
@@ -84,17 +87,11 @@ export default function PagedList<Fetched, Item = Fetched>({
           <ErrorNotice error={error} onRetry={loadMore} />
         ) : null
       }
-      ItemSeparatorComponent={Gap}
     />
   );
-}
-
-function Gap(): ReactElement {
-  return <View style={styles.gap} />;
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.block },
   header: { gap: space.inner, paddingVertical: space.inner },
-  gap: { height: space.inner },
 });
