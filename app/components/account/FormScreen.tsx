@@ -11,13 +11,14 @@ interface Props {
 
 /** A form with its one action, and that action's failure, pinned below it. */
 export default function FormScreen({
-  submission: { submit, busy, failure },
+  submission: { submit, busy, failure, attempt },
   action,
   danger,
   children,
 }: Props): ReactElement {
   return (
     <Screen
+      attempt={attempt}
       contentStyle={styles.fields}
       footer={
         <>

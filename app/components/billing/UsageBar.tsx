@@ -26,7 +26,7 @@ export default function UsageBar({
       style={[styles.row, { backgroundColor: colors.card }]}
     >
       <View style={styles.words}>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.label}>
           {label}
         </Text>
         <Text>
@@ -48,6 +48,7 @@ export default function UsageBar({
 
 const styles = StyleSheet.create({
   row: { padding: space.gutter, gap: space.inner, borderRadius: radius.row },
+  label: { flexShrink: 1 },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import ToastHost from './ToastHost';
 import { RevealContext } from './useReveal';
@@ -23,7 +30,8 @@ export default function Overlay({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onDismiss}
+        // A dialog stays: the press may be a double tap's second half, or meant to put the keyboard away.
+        onPress={scrim ? Keyboard.dismiss : onDismiss}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
       <RevealContext value={null}>{children}</RevealContext>

@@ -29,7 +29,8 @@ interface Props {
   scroll?: boolean;
   padded?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  /** For a screen that does its own scrolling to problems. */
+  /** Counts presses of Save, so that each brings the first field's message into view. */
+  attempt?: number;
   scrollRef?: RefObject<ScrollView | null>;
 }
 
@@ -40,14 +41,16 @@ export default function Screen({
   scroll = true,
   padded = true,
   contentStyle,
+  attempt,
   scrollRef,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { left, right, bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
-  const scroller = useRef<ScrollView>(null);
-  const { reveal, onScroll } = useReveal(scroller);
+  const ownScroller = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownScroller;
+  const { reveal, onScroll } = useReveal(scroller, attempt);
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
   const content = [padded && styles.padded, contentStyle];
@@ -74,7 +77,7 @@ export default function Screen({
       >
         {scroll ? (
           <ScrollView
-            ref={scrollRef ?? scroller}
+            ref={scroller}
             onScroll={onScroll}
             scrollEventThrottle={16}
             tabIndex={0}

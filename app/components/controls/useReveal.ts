@@ -30,7 +30,10 @@ interface Reveal {
 }
 
 /** A pinned Save button is far from the field that it complains about. Of messages that appear together, the first is shown. */
-export function useReveal(scroller: RefObject<ScrollView | null>): Reveal {
+export function useReveal(
+  scroller: RefObject<ScrollView | null>,
+  attempt?: number,
+): Reveal {
   const offset = useRef(0);
   const appeared = useRef<View[]>([]);
 
@@ -55,7 +58,9 @@ export function useReveal(scroller: RefObject<ScrollView | null>): Reveal {
           });
       });
     },
-    [scroller],
+    // A new function makes the messages that are already shown ask again.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+    [scroller, attempt],
   );
 
   return {

@@ -7,6 +7,7 @@ import { showFieldErrors } from './showFieldErrors';
 export interface Submission {
   submit: () => void;
   busy: boolean;
+  attempt: number;
   /** Props for an `ErrorNotice`: a failure that belongs to no field. */
   failure: { error: unknown; onRetry?: () => void };
 }
@@ -38,6 +39,7 @@ export function useSubmit<Values extends FieldValues, Parsed>(
 
   return {
     submit,
+    attempt: form.formState.submitCount,
     busy: form.formState.isSubmitting,
     failure: { error, onRetry: isUnreachable(error) ? submit : undefined },
   };

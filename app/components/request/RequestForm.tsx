@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requestInput, type Company, type Property } from '@pestwatch/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { sendRequest } from '../../api/requests';
 import { newUuid } from '../../device/uuid';
 import { useMe } from '../../store/session';
@@ -58,16 +57,6 @@ export default function RequestForm({
   const { control } = form;
   const leave = useLeaveGuard(form.formState.isDirty);
 
-  // Send is pinned below the form, so what it refuses may be out of sight.
-  const page = useRef<ScrollView>(null);
-  const { errors, submitCount } = form.formState;
-  const faultAtTop = Boolean(errors.propertyId ?? errors.preferredDates);
-  const faultAtEnd = Boolean(errors.contactConsent);
-  useEffect(() => {
-    if (faultAtTop) page.current?.scrollTo({ y: 0 });
-    else if (faultAtEnd) page.current?.scrollToEnd();
-  }, [submitCount, faultAtTop, faultAtEnd]);
-
   const { submit, busy, failure } = useSubmit(form, async input => {
     await sendRequest(input);
     toast(t('form.sent'));
@@ -77,7 +66,7 @@ export default function RequestForm({
 
   return (
     <Screen
-      scrollRef={page}
+      attempt={form.formState.submitCount}
       footer={
         <>
           <ErrorNotice {...failure} />
