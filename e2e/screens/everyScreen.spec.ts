@@ -13,6 +13,7 @@ import { seriousViolations } from '../support/axe';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
 import { setTextScale, textFaults } from './largeText';
+import { button, tab, words } from './reportForm';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 const LARGE_TEXT = 1.5;
@@ -171,4 +172,57 @@ test("text follows the browser's text size, up to its cap", async ({
   await expect(heading).toHaveCSS('font-size', '32px');
   await expect(tabLabel).toHaveCSS('font-size', '15.6px');
   expect(await textFaults(page)).toEqual([]);
+});
+
+test('dialogs, a menu and the empty, loading, error and offline states are accessible and fit', async ({
+  api,
+  phone,
+}) => {
+  test.slow();
+  const owner = await api.owner();
+  const page = await phone(owner, SMALL_PHONE);
+  await inspect(page, 'state-newBusiness');
+  await tab(page, 'Jobs').click();
+  await inspect(page, 'state-empty');
+  await button(page, 'Show filters').click();
+  await button(page, /^Inspector/).click();
+  await inspect(page, 'state-menu');
+
+  await page.goto('/team');
+  await button(page, 'Invite inspector').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('new@example.com');
+  await inspect(page, 'state-invite');
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await button(page, 'Done').waitFor();
+  await inspect(page, 'state-code');
+  await button(page, 'Done').click();
+  await inspect(page, 'state-invited');
+
+  const draft = await api.draft(owner, { species: null, lat: null, lng: null });
+  await page.goto(`/jobs/${draft.id}`);
+  await expect(words(page, 'Choose the species.')).toBeVisible();
+  await inspect(page, 'state-unfinished');
+  await button(page, 'Delete draft').dblclick();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await inspect(page, 'state-confirm');
+
+  await page.goto('/account');
+  await page.waitForLoadState('networkidle');
+  const error = { code: 'internal', message: 'Something went wrong.' };
+  let fail = () => {};
+  await page.route('**/api/v1/news*', route => {
+    fail = () => route.fulfill({ status: 500, json: { error } });
+  });
+  await button(page, 'News').click();
+  await inspect(page, 'state-loading');
+  fail();
+  await button(page, 'Retry').waitFor();
+  await inspect(page, 'state-error');
+
+  await page.goto('/');
+  await expect(words(page, 'Recent jobs')).toBeVisible();
+  await page.context().setOffline(true);
+  await tab(page, 'Jobs').click();
+  await button(page, 'Retry').waitFor();
+  await inspect(page, 'state-offline');
 });

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.block,
     pointerEvents: 'box-none',
   },
   dialog: {

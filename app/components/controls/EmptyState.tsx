@@ -7,6 +7,8 @@ import Text from './Text';
 
 interface Props {
   icon: string;
+  /** Fills the icon's disc in place of the usual pale green. */
+  color?: string;
   title: string;
   message?: string;
   action?: ButtonProps;
@@ -14,13 +16,14 @@ interface Props {
 
 export default function EmptyState({
   icon,
+  color,
   title,
   message,
   action,
 }: Props): ReactElement {
   return (
     <View style={styles.state}>
-      <Avatar icon={icon} size={56} />
+      <Avatar icon={icon} color={color} size={56} />
       <View style={styles.words}>
         <Text variant="title" center>
           {title}

@@ -60,7 +60,7 @@ export default function Menu<Value extends OptionValue>({
         style={[
           styles.menu,
           place,
-          { backgroundColor: colors.card, borderColor: colors.hairline },
+          { backgroundColor: colors.page, borderColor: colors.outline },
         ]}
       >
         <ScrollView role="menu" keyboardShouldPersistTaps="handled">

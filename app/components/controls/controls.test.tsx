@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { inviteInput } from '@pestwatch/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import {
   Button,
   confirm,
@@ -12,6 +13,7 @@ import {
   QueryView,
   Text,
   TextField,
+  toast,
   useSubmit,
 } from '.';
 import { ApiError } from '../../api/errors';
@@ -173,4 +175,26 @@ test('an empty date field opens on the nearest day that is allowed, and gives a 
   await press('Done');
   expect(onChange).toHaveBeenCalledWith('2020-02-29');
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+});
+
+test("on Android a toast is shown once, inside an open dialog's window", async () => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  renderWithApp(
+    <Button
+      label="Open"
+      onPress={() =>
+        confirm({ title: 'Sure?', message: 'It is final.', confirmLabel: 'Go' })
+      }
+    />,
+  );
+  await press('Open');
+  act(() => toast('Code copied'));
+  expect(screen.getAllByText('Code copied')).toHaveLength(1);
+  expect(
+    within(screen.getByLabelText('Sure?')).getByText('Code copied'),
+  ).toBeTruthy();
+
+  await press('Go');
+  expect(screen.getAllByText('Code copied')).toHaveLength(1);
+  system.restore();
 });

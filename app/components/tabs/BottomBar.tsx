@@ -96,6 +96,7 @@ export default function BottomBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: 4,
     borderTopWidth: 1,
     boxShadow: '0 -3px 10px rgba(0, 0, 0, 0.06)',
   },

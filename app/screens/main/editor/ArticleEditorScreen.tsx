@@ -71,7 +71,7 @@ export default function ArticleEditorScreen({
       <FormTextField
         control={control}
         name="title"
-        icon="heading"
+        icon="newspaper"
         label={t('article.title')}
       />
       <FormTextField
