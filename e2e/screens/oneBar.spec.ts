@@ -14,6 +14,7 @@ import {
   jobsOf,
   notes,
   openJob,
+  pill,
   pinHere,
   tab,
   words,
@@ -191,4 +192,23 @@ test('a second browser tab takes the draft over, so neither writes over the othe
   await expect
     .poll(() => jobsOf(inspector))
     .toMatchObject([{ notes: 'Finished in the other' }]);
+});
+
+test('every press of Publish shows what is missing, and a double tap keeps the preview open', async ({
+  api,
+  phone,
+}) => {
+  const inspector = await api.inspector(await api.owner());
+  const page = await phone(inspector, { geolocation: HOME });
+  await beginTermiteReport(page);
+  for (let press = 0; press < 2; press++) {
+    await pill(page, 'Termite').scrollIntoViewIfNeeded();
+    await expect(words(page, 'Confirm the pin')).not.toBeInViewport();
+    await button(page, 'Publish').click();
+    await expect(words(page, 'Confirm the pin')).toBeInViewport({ ratio: 1 });
+  }
+
+  await pinHere(page);
+  await button(page, 'Publish').dblclick({ delay: 80 });
+  await expect(button(page, 'Publish now')).toBeEnabled();
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
@@ -9,9 +9,7 @@ interface Props {
   onPosition: OnPosition;
 }
 
-export default function CurrentPositionButton({
-  onPosition,
-}: Props): ReactElement {
+function CurrentPositionButton({ onPosition }: Props): ReactElement {
   const { t } = useTranslation('places');
   const { request, busy, failure } = usePositionRequest(onPosition);
   return (
@@ -28,5 +26,7 @@ export default function CurrentPositionButton({
     </View>
   );
 }
+
+export default memo(CurrentPositionButton);
 
 const styles = StyleSheet.create({ stack: { gap: space.inner } });

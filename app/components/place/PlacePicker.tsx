@@ -1,4 +1,4 @@
-import { LIMITS } from '@pestwatch/contract';
+import { LIMITS, type Point } from '@pestwatch/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import PinEditor from './PinEditor';
 import PinPreview from './PinPreview';
 import SuggestionList from './SuggestionList';
 import { usePlacePicking } from './usePlacePicking';
+import { useSteadyCallback } from './useSteadyCallback';
 
 interface Props {
   value: PickedPlace;
@@ -40,6 +41,9 @@ export default function PlacePicker({
   const { suggestions, typing, source, unconfirmed, earlierPin } = picking;
   const { address, point } = value;
   const doubt = !point && !typing && !suburbIsEnough && unconfirmed?.source;
+  const takePosition = useSteadyCallback((fix: Point, accuracyM: number) =>
+    picking.setPoint({ point: fix, source: { kind: 'position', accuracyM } }),
+  );
 
   function editPin(): void {
     Keyboard.dismiss();
@@ -61,7 +65,7 @@ export default function PlacePicker({
         autoCorrect={false}
         trailing={
           <>
-            {typing && suggestions.busy && <Spinner color={colors.muted} />}
+            {typing && suggestions.fetching && <Spinner color={colors.muted} />}
             {address !== '' && (
               <IconButton
                 icon="xmark"
@@ -113,14 +117,7 @@ export default function PlacePicker({
           onEdit={editPin}
         />
       )}
-      <CurrentPositionButton
-        onPosition={(fix, accuracyM) =>
-          picking.setPoint({
-            point: fix,
-            source: { kind: 'position', accuracyM },
-          })
-        }
-      />
+      <CurrentPositionButton onPosition={takePosition} />
       {!point && (
         <Button
           compact

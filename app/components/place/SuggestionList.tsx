@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { isUnreachable } from '../../api/errors';
 import { ErrorNotice, Notice, Text } from '../controls';
 import SuggestionRow from './SuggestionRow';
+import { useSteadyCallback } from './useSteadyCallback';
 import type { Suggestions } from './useSuggestions';
 
 const ICONS = { address: 'house', street: 'road', suburb: 'map' };
@@ -25,6 +26,10 @@ export default function SuggestionList({
   onPick,
 }: Props): ReactElement | null {
   const { t } = useTranslation(['places', 'common']);
+  const pick = useSteadyCallback((place: Place) => {
+    Keyboard.dismiss();
+    onPick(place);
+  });
 
   function wordsFor({ label, precision }: Place): [string, string] {
     if (areCoordinates) return [t('search.useCoordinates'), label];
@@ -64,10 +69,8 @@ export default function SuggestionList({
             icon={areCoordinates ? 'crosshairs' : ICONS[place.precision]}
             title={title}
             detail={detail}
-            onPress={() => {
-              Keyboard.dismiss();
-              onPick(place);
-            }}
+            place={place}
+            onPick={pick}
           />
         );
       })}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { Place } from '@pestwatch/contract';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { Avatar, Text, Touchable } from '../controls';
@@ -7,19 +8,21 @@ interface Props {
   icon: string;
   title: string;
   detail: string;
-  onPress: () => void;
+  place: Place;
+  onPick: (place: Place) => void;
 }
 
-export default function SuggestionRow({
+function SuggestionRow({
   icon,
   title,
   detail,
-  onPress,
+  place,
+  onPick,
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
-      onPress={onPress}
+      onPress={() => onPick(place)}
       style={[styles.row, { backgroundColor: colors.card }]}
     >
       <Avatar icon={icon} size={36} />
@@ -32,6 +35,8 @@ export default function SuggestionRow({
     </Touchable>
   );
 }
+
+export default memo(SuggestionRow);
 
 const styles = StyleSheet.create({
   row: {

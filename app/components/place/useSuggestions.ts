@@ -16,6 +16,8 @@ export interface Suggestions {
   areCoordinates: boolean;
   /** The places are those of earlier text. */
   busy: boolean;
+  /** Unlike `busy`, false during the pause after a keystroke. */
+  fetching: boolean;
   noMatch: boolean;
   error: Error | null;
   retry: () => void;
@@ -48,6 +50,7 @@ export function useSuggestions(typed: string): Suggestions {
     places: coordinates ? [coordinates] : (data ?? []),
     areCoordinates: coordinates !== null,
     busy,
+    fetching: isFetching,
     // A house number alone is the start of an address, not a failure.
     noMatch: !busy && data?.length === 0 && /[^\d\s/-]/.test(text),
     error,

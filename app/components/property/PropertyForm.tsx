@@ -83,7 +83,7 @@ export default function PropertyForm({
     leave();
   };
 
-  const { submit, busy, failure } = useSubmit(
+  const { submit, busy, failure, attempt } = useSubmit(
     form,
     async ({ place, ...fields }) => {
       await save.mutateAsync({ id, ...fields, ...place });
@@ -117,7 +117,7 @@ export default function PropertyForm({
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} attempt={attempt}>
       <FormTextField
         control={control}
         name="label"

@@ -1,17 +1,12 @@
 import { findReportType } from '@pestwatch/contract';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
 import DetailInput from './DetailInput';
 import FormSection from './FormSection';
 import { useReport } from './reportContext';
 
-export default function DetailsSection({
-  ref,
-}: {
-  ref: Ref<View>;
-}): ReactElement | null {
+export default function DetailsSection(): ReactElement | null {
   const { t } = useTranslation('report');
   const { catalogue, typeName } = useCatalogue();
   const type = useReport(fields => fields.type);
@@ -24,10 +19,7 @@ export default function DetailsSection({
   if (type === null || ids.length === 0) return null;
 
   return (
-    <FormSection
-      ref={ref}
-      title={t('section.details', { type: typeName(type) })}
-    >
+    <FormSection title={t('section.details', { type: typeName(type) })}>
       {ids.map(id => (
         <DetailInput key={id} type={type} id={id} />
       ))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space, useIsLargeText } from '../../theme';
 import { Button } from '../controls';
 import FormStatus from './FormStatus';
 
@@ -20,14 +20,20 @@ export default function FormFooter({
   main,
   other,
 }: Props): ReactElement {
+  const compact = useIsLargeText();
   return (
     <View style={styles.footer}>
       <View style={styles.status}>
         <FormStatus jobId={jobId} />
       </View>
       <View style={styles.buttons}>
-        <Button variant="outline" style={styles.button} {...other} />
-        <Button style={styles.button} {...main} />
+        <Button
+          compact={compact}
+          variant="outline"
+          style={styles.button}
+          {...other}
+        />
+        <Button compact={compact} style={styles.button} {...main} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Section } from '../controls';
@@ -6,21 +6,14 @@ import { Section } from '../controls';
 interface Props {
   title: string;
   children: ReactNode;
-  ref: Ref<View>;
 }
 
 /** A section whose rows are labelled fields, which need more air than cards do. */
-export default function FormSection({
-  title,
-  children,
-  ref,
-}: Props): ReactElement {
+export default function FormSection({ title, children }: Props): ReactElement {
   return (
-    <View ref={ref}>
-      <Section title={title}>
-        <View style={styles.fields}>{children}</View>
-      </Section>
-    </View>
+    <Section title={title}>
+      <View style={styles.fields}>{children}</View>
+    </Section>
   );
 }
 

@@ -1,7 +1,6 @@
 import { findReportType, SEVERITIES } from '@pestwatch/contract';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
 import { Field, FilterPills, Text } from '../controls';
 import FormSection from './FormSection';
@@ -9,7 +8,7 @@ import { useEditReport, useReport } from './reportContext';
 import SpeciesField from './SpeciesField';
 import TypeField from './TypeField';
 
-export default function PestSection({ ref }: { ref: Ref<View> }): ReactElement {
+export default function PestSection(): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const { catalogue } = useCatalogue();
   const edit = useEditReport();
@@ -19,7 +18,7 @@ export default function PestSection({ ref }: { ref: Ref<View> }): ReactElement {
   );
 
   return (
-    <FormSection ref={ref} title={t('section.pest')}>
+    <FormSection title={t('section.pest')}>
       <TypeField />
       {type === null ? (
         <Field label={t('field.species')}>

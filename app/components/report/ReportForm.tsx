@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { memo, useState, type ReactElement } from 'react';
+import { createRef, memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
@@ -21,7 +21,7 @@ import PlaceField from './PlaceField';
 import PublishDialog from './PublishDialog';
 import { ReportContext } from './reportContext';
 import { useReportChecks } from './useReportChecks';
-import { ScrollToContext, useFormScroll } from './useFormScroll';
+import { FormFrameContext, type FormFrame } from './useRoomBelow';
 
 type Move = 'public' | 'private';
 
@@ -30,16 +30,19 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   const navigation = useNavigation<ScreenProps<'ReportForm'>['navigation']>();
   const queue = useJobQueue();
   const { report, check } = useReportChecks(jobId);
-  const { anchors, scrollTo, scrollToProblem } = useFormScroll();
+  const [frame] = useState<FormFrame>(() => ({
+    scroll: createRef(),
+    content: createRef(),
+  }));
+  const [attempt, setAttempt] = useState(0);
   const status = useLocalJob(jobId, job => job?.server?.status ?? 'draft');
   const isDraft = status === 'draft';
   const [move, setMove] = useState<Move | null>(null);
   const MoveDialog = move === 'public' ? PublishDialog : FilePrivatelyDialog;
 
   function meets(standard?: Move): boolean {
-    const problems = check(standard);
-    scrollToProblem(problems);
-    return Object.keys(problems).length === 0;
+    setAttempt(attempt + 1);
+    return Object.keys(check(standard)).length === 0;
   }
 
   function save(): void {
@@ -83,21 +86,19 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
 
   return (
     <ReportContext value={report}>
-      <Screen footer={footer} scrollRef={anchors.scroll}>
-        <View ref={anchors.content} style={styles.sections}>
+      <Screen footer={footer} attempt={attempt} scrollRef={frame.scroll}>
+        <View ref={frame.content} style={styles.sections}>
           <FormNotices jobId={jobId} status={status} />
-          <ScrollToContext value={scrollTo}>
-            <PestSection ref={anchors.pest} />
-            <DetailsSection ref={anchors.details} />
-            <FormSection ref={anchors.job} title={t('section.job')}>
+          <FormFrameContext value={frame}>
+            <PestSection />
+            <DetailsSection />
+            <FormSection title={t('section.job')}>
               <JobDateField />
               <PlaceField />
             </FormSection>
-          </ScrollToContext>
+          </FormFrameContext>
           <FilesSection jobId={jobId} />
-          <View ref={anchors.notes}>
-            <NotesField />
-          </View>
+          <NotesField />
           {isDraft && (
             <View style={styles.private}>
               <Button

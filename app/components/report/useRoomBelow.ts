@@ -1,13 +1,26 @@
-import { useContext, useRef, type RefObject } from 'react';
-import { Keyboard, type View } from 'react-native';
-import { ScrollToContext } from './useFormScroll';
+import { createContext, useContext, useRef, type RefObject } from 'react';
+import { Keyboard, type ScrollView, type View } from 'react-native';
+
+export interface FormFrame {
+  scroll: RefObject<ScrollView | null>;
+  content: RefObject<View | null>;
+}
+
+export const FormFrameContext = createContext<FormFrame | null>(null);
 
 /** For a field whose suggestions appear below it, where the keyboard would cover them. */
 export function useRoomBelow(): [
   field: RefObject<View | null>,
   makeRoom: () => void,
 ] {
-  const scrollTo = useContext(ScrollToContext);
+  const frame = useContext(FormFrameContext);
   const field = useRef<View>(null);
-  return [field, () => Keyboard.isVisible() && scrollTo(field.current)];
+
+  function makeRoom(): void {
+    if (!frame?.content.current || !Keyboard.isVisible()) return;
+    field.current?.measureLayout(frame.content.current, (_x, y) =>
+      frame.scroll.current?.scrollTo({ y }),
+    );
+  }
+  return [field, makeRoom];
 }
