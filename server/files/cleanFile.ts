@@ -1,8 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
-import type { Sharp } from 'sharp';
 import { Refusal, refusalOf } from '../http/refusal';
-import { decodeHeic } from './decodeHeic';
+import type { PictureFormat } from './picture.worker';
+import { redrawPicture } from './pictureWorkers';
 
 export type Accept = 'images' | 'imagesAndPdfs';
 
@@ -12,82 +11,52 @@ export interface CleanFile {
   thumbnail: Buffer | null;
 }
 
-type Format = 'jpeg' | 'png' | 'webp';
+/** Takes the 50-megapixel cameras of today's phones. */
+const MAX_IMAGE_PIXELS = 52_000_000;
 
-/** Takes the 50-megapixel cameras of today's phones, at about 200 MB each while decoded. */
-export const MAX_IMAGE_PIXELS = 52_000_000;
-const THUMBNAIL_PIXELS = 480;
-const QUALITY = 85;
-
-const HEIC_MIMES = ['image/heic', 'image/heif'];
-const FORMAT_BY_MIME: Record<string, Format> = {
+const FORMAT_BY_MIME: Record<string, PictureFormat> = {
   'image/jpeg': 'jpeg',
   'image/png': 'png',
   'image/apng': 'png',
   'image/webp': 'webp',
+  'image/heic': 'heic',
+  'image/heif': 'heic',
 };
-
-// No picture is read twice, and one picture must not take every core.
-sharp.cache(false);
-sharp.concurrency(1);
 
 const fileRefusal = (code: Refusal['code'], message: string): Refusal =>
   new Refusal(code, { fields: { file: message } });
-
-const tooManyPixels = (): Refusal =>
-  fileRefusal(
-    'invalid',
-    `A picture can have at most ${MAX_IMAGE_PIXELS / 1e6} megapixels. Make it smaller and try again.`,
-  );
 
 function damaged(): never {
   throw refusalOf('file', 'damaged_file');
 }
 
-async function openHeic(bytes: Buffer): Promise<Sharp> {
-  const outcome = await decodeHeic({ bytes, maxPixels: MAX_IMAGE_PIXELS });
-  if (outcome === 'tooManyPixels') throw tooManyPixels();
+async function cleanPicture(
+  bytes: Buffer,
+  format: PictureFormat,
+): Promise<CleanFile> {
+  const outcome = await redrawPicture({
+    bytes,
+    format,
+    maxPixels: MAX_IMAGE_PIXELS,
+  });
   if (outcome === 'damaged') damaged();
-  const { width, height, rgba } = outcome;
-  return sharp(Buffer.from(rgba), { raw: { width, height, channels: 4 } });
+  if (outcome === 'tooManyPixels') {
+    throw fileRefusal(
+      'invalid',
+      `A picture can have at most ${MAX_IMAGE_PIXELS / 1e6} megapixels. Make it smaller and try again.`,
+    );
+  }
+  return outcome;
 }
 
-async function openImage(bytes: Buffer): Promise<Sharp> {
-  // Some phones write JPEGs that only draw a warning, and that every viewer shows.
-  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(damaged);
-  if (width * height > MAX_IMAGE_PIXELS) throw tooManyPixels();
-  return image.autoOrient();
-}
-
-/** sharp writes no metadata unless it is asked to. */
-async function encode(image: Sharp, format: Format): Promise<CleanFile> {
-  const bytes = await image
-    // A quality would reduce a PNG to a palette.
-    .toFormat(format, format === 'png' ? {} : { quality: QUALITY })
-    .toBuffer()
-    .catch(damaged);
-  const thumbnail = await sharp(bytes)
-    .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(damaged);
-  return { mime: `image/${format}`, bytes, thumbnail };
-}
-
-/** What is stored for an upload: a PDF as it came, or a picture upright and bare. A HEIC becomes a JPEG, which every device shows. */
+/** What is stored for an upload: a PDF as it came, or a picture upright and bare. */
 export async function cleanFile(
   bytes: Buffer,
   accept: Accept,
 ): Promise<CleanFile> {
   const { mime = '' } = (await fileTypeFromBuffer(bytes).catch(damaged)) ?? {};
   const format = FORMAT_BY_MIME[mime];
-  if (format) return encode(await openImage(bytes), format);
-  if (HEIC_MIMES.includes(mime)) return encode(await openHeic(bytes), 'jpeg');
+  if (format) return cleanPicture(bytes, format);
   if (accept === 'images')
     throw fileRefusal(
       'unsupported_file',

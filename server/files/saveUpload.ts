@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import type { Tx } from '../db/database';
@@ -20,13 +19,18 @@ export interface StoredFile {
 }
 
 /**
- * Decoding and syncing each hold one of libuv's four threads, which passwords, compression and file reads need too.
+ * Decoding takes a core and much memory, and syncing holds one of libuv's four threads.
  * Uploads that wait their turn wait on disk, not in memory.
  */
 const inTurn = pLimit(2);
 
-const readAll = (file: FileHandle): Promise<Buffer> =>
-  buffer(file.createReadStream({ start: 0 }));
+/** `readFile` would start at the end, where the writing stopped. */
+async function readAll(file: FileHandle): Promise<Buffer> {
+  const { size } = await file.stat();
+  const { buffer, bytesRead } = await file.read(Buffer.alloc(size), 0, size, 0);
+  if (bytesRead < size) throw new Error('The upload was not read back whole.');
+  return buffer;
+}
 
 async function store(
   { db, clock, settings: { dataDir } }: Services,
