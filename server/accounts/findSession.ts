@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { batched } from '../db/batched';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
-import { batched } from '../jobs/batched';
 
 const sessionQuery = (count: number) =>
   compileOnce((db, ids: string[]) =>

@@ -8,7 +8,7 @@ import { discardFiles } from '../files/discardFiles';
 import { saveUpload } from '../files/saveUpload';
 import type { Member } from '../http/access';
 import { Refusal, refusalOf } from '../http/refusal';
-import { editable, findJob, lockJob } from '../jobs/jobAccess';
+import { editable, findJob, lockEditable } from '../jobs/jobAccess';
 import type { Services } from '../services';
 import { toAttachment } from './attachmentView';
 
@@ -67,7 +67,7 @@ export async function attachFile(
   if (repeat) return repeat;
 
   return saveUpload(services, request, 'imagesAndPdfs', async (tx, file) => {
-    const job = editable(await lockJob(tx, path.id), member);
+    const job = await lockEditable(tx, member, path.id);
     const twin = await admit(tx, job, path);
     if (twin) {
       await discardFiles(tx, services, [file.key]);
@@ -100,7 +100,7 @@ export function detachFile(
   path: AttachmentPath,
 ): Promise<void> {
   return transact(services.db, async tx => {
-    const job = editable(await lockJob(tx, path.id), member);
+    const job = await lockEditable(tx, member, path.id);
     const stored = await findAttachment(tx, path);
     const empty = {
       fileKey: null,

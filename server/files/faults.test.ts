@@ -48,6 +48,27 @@ test.each([
   },
 );
 
+test('an upload that outlasts its business is refused, and leaves nothing behind', async () => {
+  const rig = await uploadRig();
+  const { owner } = rig;
+  await owner.post(`${rig.jobPath}/publish`);
+  const upload = await startUpload(rig, rig.newPath());
+  // More than the sockets hold, so it has been let in and is being read.
+  await new Promise(written => upload.write(pdfOfSize(8 * 2 ** 20), written));
+  await owner.post('/business/close', { password: owner.password });
+  upload.end(`\r\n${END}`);
+
+  const [reply] = (await once(upload, 'response')) as [IncomingMessage];
+  expect([reply.statusCode, rig.onDisk()]).toEqual([403, []]);
+});
+
+test("a file's name is percent-decoded, as a phone needs, and loses its folders", async () => {
+  const { attach } = await uploadRig();
+  expect((await attach(PDF, '..%2F..%5Cplan%20%C3%A9.pdf')).body.name).toBe(
+    'plan é.pdf',
+  );
+});
+
 test('an upload that breaks off leaves nothing behind, and can be sent again', async () => {
   const rig = await uploadRig();
   const path = rig.newPath();

@@ -16,10 +16,11 @@ const noFile = (): Refusal =>
 const brokenOff = (): Refusal =>
   invalid('The upload was malformed or broke off. Send the file again.');
 
-/** React Native percent-encodes a file's name. Control and direction marks would let one name pass for another. */
+/** React Native percent-encodes a file's name. Control and direction marks would let one name pass for another, and folders are left out. */
 function readableName(sent: string | undefined): string {
   const name = unescape(sent ?? '')
     .replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '')
+    .replace(/.*[/\\]/s, '')
     .trim();
   return [...name].slice(0, LIMITS.nameChars).join('') || 'file';
 }

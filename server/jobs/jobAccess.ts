@@ -15,6 +15,16 @@ const selectJobForUpdate = compileOnce((db, { id }: { id: string }) =>
   db.selectFrom('jobs').selectAll().where('id', '=', id).forNoKeyUpdate(),
 );
 
+const selectRole = compileOnce((db, { businessId, userId }: Member) =>
+  db
+    .selectFrom('memberships')
+    .select('role')
+    .where('userId', '=', userId)
+    .where('businessId', '=', businessId)
+    .where('status', '=', 'active')
+    .forShare(),
+);
+
 export async function findJob(db: Db, id: string): Promise<JobRow | undefined> {
   return (await selectJob(db, { id }))[0];
 }
@@ -39,4 +49,18 @@ export function editable(job: JobRow | undefined, member: Member): LiveJob {
   const live = readable(job, member);
   if (!canEditJob(member, live)) throw new Refusal('not_your_job');
   return live;
+}
+
+/**
+ * Locks a job for a member to change. Their rights are read again, since an upload can outlast them,
+ * and are held, so that a deactivation or a closing comes wholly before or after the change.
+ */
+export async function lockEditable(
+  tx: Tx,
+  member: Member,
+  id: string,
+): Promise<LiveJob> {
+  const [current] = await selectRole(tx, member);
+  if (!current) throw new Refusal('not_a_member');
+  return editable(await lockJob(tx, id), { ...member, ...current });
 }

@@ -8,7 +8,7 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { requireAllowance } from './allowance';
 import { changeJob } from './changeJob';
-import { editable, lockJob } from './jobAccess';
+import { lockEditable } from './jobAccess';
 import type { LiveJob } from './jobAccess';
 import { requireStandard, staleVersion } from './jobChecks';
 import { viewJob } from './jobView';
@@ -35,7 +35,7 @@ export function publishJob(
   return transact(services.db, async tx => {
     const now = services.clock();
     const business = await lockBusiness(tx, member.businessId, now);
-    const job = editable(await lockJob(tx, id), member);
+    const job = await lockEditable(tx, member, id);
     if (job.status === 'published') return viewJob(tx, job, member);
 
     requireMove(job, 'published');
@@ -62,7 +62,7 @@ export function archiveJob(
   id: string,
 ): Promise<Job> {
   return transact(db, async tx => {
-    const job = editable(await lockJob(tx, id), member);
+    const job = await lockEditable(tx, member, id);
     if (job.status === 'archived') return viewJob(tx, job, member);
 
     const now = clock();

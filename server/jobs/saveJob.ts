@@ -8,15 +8,15 @@ import {
   standardOf,
 } from '@pestwatch/contract';
 import type { Job, JobInput } from '@pestwatch/contract';
+import { batched } from '../db/batched';
 import type { JobRow } from '../db/schema/jobs';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { batched } from './batched';
 import { changeJob } from './changeJob';
 import { insertJobs } from './insertJobs';
-import { editable, findJob, lockJob } from './jobAccess';
+import { findJob, lockEditable } from './jobAccess';
 import { requireStandard, staleVersion } from './jobChecks';
 import { newDraft, suburbFor } from './jobColumns';
 import { toJob, viewJob } from './jobView';
@@ -60,7 +60,7 @@ function editJob(
   input: JobInput,
 ): Promise<Job> {
   return transact(db, async tx => {
-    const stored = editable(await lockJob(tx, id), member);
+    const stored = await lockEditable(tx, member, id);
     const fields = applyJobInput(stored, input);
     if (sameJobFields(stored, fields)) return viewJob(tx, stored, member);
     if (input.baseVersion !== stored.version)
