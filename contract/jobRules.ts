@@ -1,5 +1,10 @@
 import type { Membership } from './business';
-import { findReportType, type Catalogue, type DetailField } from './catalogue';
+import {
+  findReportType,
+  type Catalogue,
+  type DetailField,
+  type ReportType,
+} from './catalogue';
 import type { FieldErrors } from './errors';
 import type { Job, JobFields, JobInput, JobStatus } from './jobs';
 
@@ -32,6 +37,17 @@ function detailProblem(
     : `${field.label} is one of: ${ids.join(', ')}.`;
 }
 
+/** Until a draft has a type, it may hold the species and details of any. */
+function anyType({
+  types,
+}: Catalogue): Pick<ReportType, 'name' | 'species' | 'fields'> {
+  return {
+    name: 'species',
+    species: types.flatMap(type => type.species),
+    fields: types.flatMap(type => type.fields),
+  };
+}
+
 /**
  * Why the fields fall short of a standard, by field path; empty when they meet it.
  * `today` is the business's. A type that the catalogue lacks is reported under `type` alone.
@@ -43,9 +59,12 @@ export function jobProblems(
   today: string,
 ): FieldErrors {
   const problems: FieldErrors = {};
-  const type = findReportType(catalogue, fields.type);
+  const type =
+    fields.type === null
+      ? anyType(catalogue)
+      : findReportType(catalogue, fields.type);
 
-  if (fields.type === null && (standard !== 'draft' || fields.species !== null))
+  if (fields.type === null && standard !== 'draft')
     problems.type = 'Choose a report type.';
   if (fields.type !== null && !type)
     problems.type = 'This report type is not in the catalogue.';
@@ -80,13 +99,15 @@ export function jobProblems(
     const missing =
       value === undefined || (typeof value === 'string' && !value.trim());
     const problem = missing
-      ? standard === 'public' && `${field.label} is needed to publish.`
+      ? standard === 'public' &&
+        fields.type !== null &&
+        `${field.label} is needed to publish.`
       : detailProblem(field, value);
     if (problem) problems[`details.${field.id}`] = problem;
   }
-  if (type || fields.type === null) {
+  if (type) {
     for (const id of Object.keys(fields.details)) {
-      if (!type?.fields.some(field => field.id === id))
+      if (!type.fields.some(field => field.id === id))
         problems[`details.${id}`] = 'This report type has no such detail.';
     }
   }
@@ -99,7 +120,10 @@ export function applyJobInput(stored: JobFields, input: JobInput): JobFields {
     sent === undefined ? current : sent;
   const type = kept(input.type, stored.type);
   const details =
-    kept(input.details, type === stored.type ? stored.details : null) ?? {};
+    kept(
+      input.details,
+      type === (stored.type ?? type) ? stored.details : null,
+    ) ?? {};
   return {
     type,
     species: kept(input.species, stored.species),

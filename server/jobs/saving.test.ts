@@ -196,3 +196,14 @@ test('a published job cannot be deleted', async () => {
   const { id } = await publishNew(owner);
   expect((await owner.delete(`/jobs/${id}`)).error?.code).toBe('wrong_state');
 });
+
+test('a draft can start from any one field, and keeps it when its type is chosen', async () => {
+  const owner = await (await testServer()).owner();
+  const { lat, lng, ...rest } = TERMITE_JOB;
+  for (const [field, value] of Object.entries(rest)) {
+    const path = `/jobs/${randomUUID()}`;
+    expect((await owner.put(path, { [field]: value })).status).toBe(200);
+    const typed = await owner.put(path, { type: 'termite', baseVersion: 1 });
+    expect(typed.body).toMatchObject({ [field]: value });
+  }
+});
