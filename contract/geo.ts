@@ -6,7 +6,7 @@ export interface Point {
 export const EARTH_RADIUS_KM = 6371.0088;
 export const CELLS_PER_DEGREE = 200;
 
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 const UNITS_PER_DEGREE = 1e9;
 const UNITS_PER_CELL = UNITS_PER_DEGREE / CELLS_PER_DEGREE;
 

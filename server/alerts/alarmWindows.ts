@@ -1,6 +1,7 @@
 import {
   ALARM_RADII_KM,
   EARTH_RADIUS_KM,
+  RADIANS,
   type Point,
 } from '@pestwatch/contract';
 
@@ -11,8 +12,6 @@ export interface AlarmWindow {
   west: number;
   east: number;
 }
-
-export const RADIANS = Math.PI / 180;
 
 /** A metre, so that rounding never cuts off an alarm that the exact test would accept. */
 const PADDING_KM = 0.001;

@@ -1,15 +1,13 @@
-import { EARTH_RADIUS_KM } from '@pestwatch/contract';
+import { EARTH_RADIUS_KM, RADIANS } from '@pestwatch/contract';
 import type { Point } from '@pestwatch/contract';
 import { sql } from 'kysely';
-import type { RawBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
+import type { SelectQueryBuilder, SqlBool } from 'kysely';
+import { double } from '../db/columns';
 import type { Db, Tables } from '../db/database';
-import { RADIANS, alarmWindows, haversine } from './alarmWindows';
+import { alarmWindows, haversine } from './alarmWindows';
 
 /** A micrometre keeps the radius inclusive, whichever way an engine rounds. */
 const ROUNDING_KM = 1e-9;
-
-const double = (value: number): RawBuilder<number> =>
-  sql`cast(${value} as double precision)`;
 
 /** The alarms that are on, cover the type and reach the exact point. The caller selects its columns. */
 export function matchAlarms(

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { ALARM_RADII_KM, EARTH_RADIUS_KM, withinKm } from '@pestwatch/contract';
+import {
+  ALARM_RADII_KM,
+  EARTH_RADIUS_KM,
+  withinKm,
+  RADIANS,
+} from '@pestwatch/contract';
 import type { Point, PropertyInput } from '@pestwatch/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import vectors from '../../contract/geo-vectors.json';
 import { propertyColumns } from '../properties/propertyRow';
 import { testServer } from '../testing/testServer';
-import { RADIANS } from './alarmWindows';
+
 import {
   HOME,
   HOME_ALARM,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { ColumnType, Expression } from 'kysely';
+import type { ColumnType, Expression, RawBuilder } from 'kysely';
 import type { Engine } from './database';
 
 /** A JSON column: written as `JSON.stringify(value)`, read back parsed. */
@@ -7,6 +7,10 @@ export type Json<Value> = ColumnType<Value, string, string>;
 
 /** A new UUID, for rows that an `insert ... select` makes. */
 export const randomId = sql<string>`cast(gen_random_uuid() as text)`;
+
+/** PostgreSQL would read a bare parameter as text, or as the integer beside it. */
+export const double = (value: unknown): RawBuilder<number> =>
+  sql`cast(${value} as double precision)`;
 
 type TypeName =
   | 'key'

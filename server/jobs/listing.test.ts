@@ -88,3 +88,12 @@ test('the inspector filter offers past members too, and nobody of another busine
     'Olive Owner',
   ]);
 });
+
+test('the inspectors can be read a page at a time', async () => {
+  const { owner } = await (await testServer()).cast();
+  const path = '/jobs/inspectors?limit=1';
+  expect((await owner.get<Page<JobInspector>>(path)).body.items).toHaveLength(
+    1,
+  );
+  expect(await readAllPages(owner, path)).toHaveLength(4);
+});

@@ -6,10 +6,12 @@ import {
   jobInspector,
   jobListQuery,
   pageOf,
+  pageQuery,
   publicJob,
   publishInput,
 } from '@pestwatch/contract';
 import { memberOf } from '../http/access';
+import { pageWithin } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
 import { deleteDraft } from './deleteDraft';
@@ -58,6 +60,7 @@ export const jobRoutes: Routes = (app, services) => {
       config,
       schema: {
         summary: "List the business's members, past and present",
+        querystring: pageQuery,
         response: { 200: pageOf(jobInspector) },
       },
     },
@@ -67,9 +70,10 @@ export const jobRoutes: Routes = (app, services) => {
         .innerJoin('users', 'users.id', 'memberships.userId')
         .select(['users.id', 'users.name'])
         .where('memberships.businessId', '=', memberOf(request).businessId)
+        .orderBy('users.id')
         .execute();
       members.sort((one, other) => one.name.localeCompare(other.name));
-      return { items: members, nextCursor: null };
+      return pageWithin(members, request.query);
     },
   );
 

@@ -1,6 +1,7 @@
 import type { PublicJob } from '@pestwatch/contract';
 import type { Db } from '../db/database';
 import type { JobRow } from '../db/schema/jobs';
+import { Refusal } from '../http/refusal';
 import { placeOfKey, pointOfPlace } from '../map/cells';
 
 /** The only columns that a public answer is made from. Join `businesses` for the last. */
@@ -51,18 +52,13 @@ export function toPublicJob(publicRow: PublicJobRow): PublicJob {
   };
 }
 
-/** Those of the jobs that are published now, by id. */
-export async function findPublicJobs(
-  db: Db,
-  ids: string[],
-): Promise<Map<string, PublicJob>> {
-  if (ids.length === 0) return new Map();
-  const rows = await db
+export async function readPublicJob(db: Db, id: string): Promise<PublicJob> {
+  const row = await db
     .selectFrom('jobs')
     .innerJoin('businesses', 'businesses.id', 'jobs.businessId')
     .select(PUBLIC_JOB_COLUMNS)
-    .where('jobs.id', 'in', ids)
+    .where('jobs.id', '=', id)
     .where('jobs.status', '=', 'published')
-    .execute();
-  return new Map(rows.map(row => [row.id, toPublicJob(row)]));
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  return toPublicJob(row);
 }

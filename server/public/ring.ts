@@ -1,13 +1,14 @@
 import {
   CELLS_PER_DEGREE,
   EARTH_RADIUS_KM,
+  RADIANS,
   type Point,
 } from '@pestwatch/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { double } from '../db/columns';
 import { COLUMNS, EQUATOR_ROW, GREENWICH_COLUMN, ROWS } from '../map/cells';
 import type { KeyRange } from '../map/ranges';
 
-const RADIANS = Math.PI / 180;
 const RADIANS_PER_CELL = RADIANS / CELLS_PER_DEGREE;
 
 /** Covers rounding differences between JavaScript and the database: a tenth of a millimetre. */
@@ -49,15 +50,13 @@ export function centreAt({ lat, lng }: Point): Centre {
 
 /** From the centre to the grid point of `jobs.cell`. */
 export function haversineFrom(centre: Centre): RawBuilder<number> {
-  const real = (value: unknown): RawBuilder<number> =>
-    sql`cast(${value} as double precision)`;
   const row = sql.raw(`(jobs.cell / ${COLUMNS} - ${EQUATOR_ROW})`);
   const column = sql.raw(`(jobs.cell % ${COLUMNS} - ${GREENWICH_COLUMN})`);
-  const angle = real(sql.lit(RADIANS_PER_CELL));
-  const halfAngle = real(sql.lit(RADIANS_PER_CELL / 2));
-  return sql`(power(sin((${row} - ${real(centre.rowOffset)}) * ${halfAngle}), 2)
-    + ${real(centre.cosLat)} * abs(cos(${row} * ${angle}))
-    * power(sin((${column} - ${real(centre.columnOffset)}) * ${halfAngle}), 2))`;
+  const angle = double(sql.lit(RADIANS_PER_CELL));
+  const halfAngle = double(sql.lit(RADIANS_PER_CELL / 2));
+  return sql`(power(sin((${row} - ${double(centre.rowOffset)}) * ${halfAngle}), 2)
+    + ${double(centre.cosLat)} * abs(cos(${row} * ${angle}))
+    * power(sin((${column} - ${double(centre.columnOffset)}) * ${halfAngle}), 2))`;
 }
 
 /** How many columns a circle reaches to each side of its centre in a row; negative when it misses the row. */

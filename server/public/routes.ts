@@ -6,10 +6,9 @@ import {
   publicJob,
   searchQuery,
 } from '@pestwatch/contract';
-import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
 import { readCompany } from './company';
-import { findPublicJobs } from './publicJob';
+import { readPublicJob } from './publicJob';
 import { jobSearch } from './searchJobs';
 
 export const publicRoutes: Routes = (app, services) => {
@@ -37,11 +36,7 @@ export const publicRoutes: Routes = (app, services) => {
         response: { 200: publicJob },
       },
     },
-    async ({ params: { id } }) => {
-      const job = (await findPublicJobs(db, [id])).get(id);
-      if (!job) throw new Refusal('not_found');
-      return job;
-    },
+    request => readPublicJob(db, request.params.id),
   );
 
   app.get(

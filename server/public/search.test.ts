@@ -140,3 +140,20 @@ test("a company's profile counts its jobs only when given a whole point", async 
     'lng',
   );
 });
+
+test.each([
+  ['07:00 in Brisbane', '2027-03-14T21:00:00Z', HOME],
+  ['20:00 in Los Angeles', '2027-03-16T03:00:00Z', { lat: 34, lng: -118.2 }],
+])(
+  'at %s on 15 March, 30 days go back to 13 February',
+  async (_name, now, place) => {
+    const owner = await (await testServer({ now })).owner();
+    for (const jobDate of ['2027-02-12', '2027-02-13'])
+      await publishNew(owner, { ...place, jobDate });
+    const found = await readAllPages<PublicJob>(
+      owner,
+      searchPath({ ...place, days: 30 }),
+    );
+    expect(found.map(job => job.jobDate)).toEqual(['2027-02-13']);
+  },
+);

@@ -35,9 +35,10 @@ interface Period {
   eras?: number[];
 }
 
-function periodOf(days: number | undefined, now: Date): Period {
+function periodOf({ days, lng }: SearchQuery, now: Date): Period {
   if (days === undefined) return { since: '' };
-  const since = new Date(now.getTime() - days * millisecondsInDay)
+  // Job dates are local. The searched place's sun time tells its day, to within an hour or two of midnight.
+  const since = new Date(now.getTime() + (lng / 360 - days) * millisecondsInDay)
     .toISOString()
     .slice(0, 10);
   if (days > MAX_DAYS_BY_ERA) return { since };
@@ -75,7 +76,7 @@ export function jobSearch({
     if (types.length === 0 || haversine > radius)
       return { items: [], nextCursor: null };
 
-    const { since, eras } = periodOf(query.days, clock());
+    const { since, eras } = periodOf(query, clock());
     const ringQuery = ringQueryFor(types, eras ? 'eraCell' : 'cell');
     const centre = centreAt(query);
     const place = placeOfPoint(query);
