@@ -96,3 +96,37 @@ test('a property whose deletion lost its reply goes on Retry', async ({
   await button(page, 'Retry').click();
   await expect(words(page, 'Set an alarm on your home')).toBeVisible();
 });
+
+test('a business whose closing lost its reply is left on the second try', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const page = await phone(owner);
+  await openFromAccount(page, 'Close business');
+  await field(page, 'Your password').fill(owner.password);
+  await loseNextReply(page, '/business/close');
+  await button(page, 'Close business').click();
+  await button(page, 'Close for good').click();
+  await button(page, 'Retry').click();
+  await button(page, 'Close for good').click();
+  await expect(tab(page, 'Search')).toBeVisible();
+});
+
+test('a transfer whose reply was lost leaves an inspector on the second try', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const inspector = await api.inspector(owner);
+  const page = await phone(owner);
+  await openFromAccount(page, 'Transfer');
+  await button(page, /^New owner/).click();
+  await page.getByRole('menuitem', { name: inspector.name }).click();
+  await loseNextReply(page, '/business/transfer');
+  await button(page, 'Transfer ownership').click();
+  await button(page, 'Transfer').click();
+  await button(page, 'Retry').click();
+  await button(page, 'Transfer').click();
+  await expect(words(page, /^Inspector/)).toBeVisible();
+});
