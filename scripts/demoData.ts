@@ -68,7 +68,9 @@ async function attachPhotos(member: Member, job: Job): Promise<void> {
 /** Fills an empty server with a year of sample work, and returns an account for each role. */
 export async function fillWithSamples(
   api: Api,
-): Promise<Record<'owner' | 'inspector' | 'resident' | 'editor', Account>> {
+): Promise<
+  Record<'owner' | 'inspector', Member> & Record<'resident' | 'editor', Account>
+> {
   const owner = await api.owner();
   await owner.call('POST', '/billing/purchase', { productId: 'pro_monthly' });
   const inspector = await api.inspector(owner);
