@@ -179,3 +179,19 @@ test('offline after a cold start, the map shows the tiles last seen and says wha
   await page.context().setOffline(false);
   await expect(page.getByText('© OpenStreetMap')).toBeVisible();
 });
+
+test('tiles that a weak signal drops are fetched again by themselves', async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.owner());
+  const tiles = '**/api/v1/tiles/*/*/*';
+  await page.context().route(tiles, route => route.abort());
+  const map = await openMap(page);
+  await expect(page.getByText('No saved map for this area')).toBeVisible();
+
+  await page.context().unroute(tiles);
+
+  await expect(page.getByText('© OpenStreetMap')).toBeVisible();
+  await expect.poll(() => coloursDrawn(map)).toBeGreaterThan(10);
+});

@@ -60,11 +60,14 @@ export default function MapCanvas({
   const online = useOnline();
   const { data: tiles, isError } = useTileInfo();
   const drawnPins = useDrawnPins(pins);
-  const { view, receive, send, tileMissing } = useMapPage(tiles, event => {
-    if (event.kind === 'viewChanged') onViewChange?.(event.view);
-    if (event.kind === 'pinsPressed') onPinsPress?.(event.ids);
-    if (event.kind === 'dragged') onDrag?.(event.point);
-  });
+  const { view, receive, send, tileMissing, redraws } = useMapPage(
+    tiles,
+    event => {
+      if (event.kind === 'viewChanged') onViewChange?.(event.view);
+      if (event.kind === 'pinsPressed') onPinsPress?.(event.ids);
+      if (event.kind === 'dragged') onDrag?.(event.point);
+    },
+  );
 
   const streets = tiles !== undefined && hasStreets(tiles, { lat, lng });
   const shownKm = Math.max(
@@ -81,7 +84,7 @@ export default function MapCanvas({
   // This also draws the map afresh, which fills the gaps when the connection returns.
   useEffect(() => {
     send({ kind: 'look', dark, still, maxTileZoom: tiles?.maxZoom ?? null });
-  }, [send, dark, still, tiles, online]);
+  }, [send, dark, still, tiles, online, redraws]);
 
   useEffect(() => {
     const clusterLabel = t('map.cluster', { jobs: COUNT_MARK });

@@ -1,8 +1,17 @@
 import type { TileInfo } from '@pestwatch/contract';
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
+import { useOnline } from '../../api/online';
 import { loadTile } from '../../api/tiles';
 import type { HtmlViewHandle } from '../../device/types';
 import type { FromPage, ToPage } from './messages';
+
+const REDRAW_AFTER_MS = 5000;
 
 type PageEvent = Exclude<FromPage, { kind: 'ready' | 'tileWanted' }>;
 
@@ -13,6 +22,8 @@ interface MapPage {
   send: (message: ToPage) => void;
   /** The last tile could be had neither from the server nor from this device. */
   tileMissing: boolean;
+  /** Changes when the map has gaps that are worth another try. */
+  redraws: number;
 }
 
 /** The app's end of the line to the map page. It answers the page's requests for tiles itself. */
@@ -23,6 +34,18 @@ export function useMapPage(
   const view = useRef<HtmlViewHandle>(null);
   const [starts, setStarts] = useState(0);
   const [tileMissing, setTileMissing] = useState(false);
+  const [hasGaps, setHasGaps] = useState(false);
+  const [redraws, setRedraws] = useState(0);
+  const online = useOnline();
+
+  useEffect(() => {
+    if (!hasGaps || !online) return;
+    const timer = setTimeout(() => {
+      setHasGaps(false);
+      setRedraws(count => count + 1);
+    }, REDRAW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [hasGaps, online]);
 
   const send = useCallback(
     (message: ToPage) => {
@@ -38,9 +61,16 @@ export function useMapPage(
     else {
       const base64 = tiles ? await loadTile(tiles, message.tile) : null;
       setTileMissing(base64 === null);
+      if (base64 === null) setHasGaps(true);
       send({ kind: 'tile', request: message.request, base64 });
     }
   }
 
-  return { view, receive: data => void receive(data), send, tileMissing };
+  return {
+    view,
+    receive: data => void receive(data),
+    send,
+    tileMissing,
+    redraws,
+  };
 }
