@@ -1,14 +1,8 @@
 import type { Me } from '@pestwatch/contract';
 import { outcomeOf } from '../support/api';
 import { expect, signIn, test } from '../support/test';
-import {
-  button,
-  field,
-  inspect,
-  openFromAccount,
-  shown,
-  tab,
-} from './accountSteps';
+import { openFromAccount } from './steps/account';
+import { button, field, inspect, shown, tab } from './steps/controls';
 
 test('the profile, notification settings and theme are kept', async ({
   api,

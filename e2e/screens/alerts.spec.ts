@@ -1,100 +1,16 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { AlertPage, Me } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
-import type { Account } from '../support/api';
+import { seriousViolations } from '../support/axe';
 import { HOME, kmNorth } from '../support/places';
 import { shot } from '../support/shots';
-import { expect, test as base } from '../support/test';
+import { expect } from '../support/test';
+import { rows } from './steps/controls';
+import { tapLatest, test } from './steps/listening';
 
 const NEAR = kmNorth(HOME, 1.2);
 const TERMITES_AT_HOME = /termite near Home/i;
 
-interface Banner {
-  title: string;
-  body: string;
-}
-
-/** Runs in the page. The browser's own notifications are still made; each is also reported, and can be tapped. */
-function reportNotifications() {
-  const page = window as unknown as {
-    report(banner: Banner): void;
-    latest: Notification;
-  };
-  window.Notification = new Proxy(Notification, {
-    construct(Real, [title, options]) {
-      page.latest = new Real(title, options);
-      page.report({ title: page.latest.title, body: page.latest.body });
-      return page.latest;
-    },
-  });
-}
-
-const tapLatest = (page: Page) =>
-  page.evaluate(() =>
-    (window as unknown as { latest: Notification }).latest.dispatchEvent(
-      new Event('click'),
-    ),
-  );
-
-const test = base.extend<{
-  /** A phone that has signed in and connected. `poll` lets 30 s pass and waits for what that fetches. */
-  listening: (
-    account: Account,
-    options?: { permissions?: string[]; live?: boolean },
-  ) => Promise<{ page: Page; banners: Banner[]; poll(): Promise<void> }>;
-}>({
-  listening: ({ phone }, use) =>
-    use(
-      async (
-        account,
-        { permissions = ['notifications'], live = true } = {},
-      ) => {
-        const banners: Banner[] = [];
-        const page = await phone(account, {
-          permissions,
-          async prepare(page) {
-            await page.clock.install();
-            await page.exposeFunction('report', (banner: Banner) =>
-              banners.push(banner),
-            );
-            await page.addInitScript(reportNotifications);
-            if (!live) await page.routeWebSocket(/live/, () => {});
-          },
-        });
-        // A leap of the clock times out a call that is in flight, and then the poll needs another leap.
-        const poll = () =>
-          expect(() =>
-            Promise.all([
-              page.waitForEvent('requestfinished', {
-                predicate: request => request.url().endsWith('unread=true'),
-                timeout: 3000,
-              }),
-              page.clock.fastForward(30_000),
-            ]),
-          ).toPass();
-        await expect(
-          page.getByRole('heading', { name: 'My properties' }),
-        ).toBeVisible();
-        await poll();
-        return { page, banners, poll };
-      },
-    ),
-});
-
-const openCentre = (page: Page) =>
-  page.getByRole('button', { name: /^Notifications/ }).click();
-const rows = (page: Page, name: RegExp) => page.getByRole('button', { name });
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ iframes: false })
-    .analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
-}
+const openCentre = (page: Page) => rows(page, /^Notifications/).click();
 
 test('Check 4: a termite job 1.2 km from a 2 km alarm raises a notification that opens its alert', async ({
   api,
@@ -140,13 +56,13 @@ test('Check 4: a termite job 1.2 km from a 2 km alarm raises a notification that
   ).toBeVisible();
   await expect(rows(page, /Sample Pest Control/)).toBeVisible();
   await shot(page, 'resident-home');
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
 
   await tapLatest(page);
   await expect(page.getByText('About 1 km from Home')).toBeVisible();
   await expect(page.getByText('Latrobe')).toHaveCount(0);
   await shot(page, 'alert');
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
 
   await page.reload();
   await page.getByRole('button', { name: 'Request inspection' }).click();
@@ -284,7 +200,7 @@ test('a first sign-in fills the centre silently, and several new alerts make one
   await tapLatest(page);
   await expect(page.getByText('3 unread', { exact: true })).toBeVisible();
   await shot(page, 'centre');
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
   await rows(page, /Swarm season/).click();
   await expect(page.getByText('Look for shed wings.')).toBeVisible();
   await page.goBack();

@@ -3,15 +3,16 @@ import type { Page } from '@playwright/test';
 import { subMonths, parseISO, format } from 'date-fns';
 import { photoFile } from '../support/photos';
 import { expect, test } from '../support/test';
-import { button, inspect } from './accountSteps';
 import {
+  button,
   choose,
-  daysAgo,
-  loseSignal,
+  inspect,
   mention,
   openTab,
   rows,
-} from './jobScreens';
+} from './steps/controls';
+import { daysAgo } from './steps/report';
+import { loseSignal } from './steps/signal';
 
 const figure = (page: Page, name: string) =>
   page.getByRole('group', { name, exact: true });

@@ -6,20 +6,16 @@ import { TIME_ZONE } from '../support/api';
 import { photoFile } from '../support/photos';
 import { startServer } from '../support/server';
 import { expect, signIn, test } from '../support/test';
+import { button, mention, pill, tab } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
-  button,
   editJob,
-  goOffline,
-  goOnline,
   jobsOf,
   notes,
   openJob,
-  pill,
-  tab,
-  words,
-} from './reportForm';
+} from './steps/report';
+import { goOffline, goOnline } from './steps/signal';
 
 test('an unsent edit reaches a server restored from an older backup, and undoes nothing', async ({
   api,
@@ -39,7 +35,7 @@ test('an unsent edit reaches a server restored from an older backup, and undoes 
   await expect
     .poll(() => jobsOf(inspector))
     .toMatchObject([{ notes: 'Tuesday' }]);
-  await expect(words(page, 'Synced')).toBeVisible();
+  await expect(mention(page, 'Synced')).toBeVisible();
   await goOffline(page);
   await notes(page).fill('Wednesday');
   await attach(page, 'Take photo', await photoFile('joist.jpg'));
@@ -51,7 +47,7 @@ test('an unsent edit reaches a server restored from an older backup, and undoes 
   try {
     await goOnline(page);
     // The backup is also older than this phone's session.
-    await expect(words(page, 'Your session has ended')).toBeVisible();
+    await expect(mention(page, 'Your session has ended')).toBeVisible();
     await signIn(page, inspector);
     await expect
       .poll(() => jobsOf(inspector))
@@ -63,8 +59,8 @@ test('an unsent edit reaches a server restored from an older backup, and undoes 
         },
       ]);
     await openJob(page, 'Subterranean termite');
-    await expect(words(page, 'Wednesday')).toBeVisible();
-    await expect(words(page, 'Needs attention')).toBeHidden();
+    await expect(mention(page, 'Wednesday')).toBeVisible();
+    await expect(mention(page, 'Needs attention')).toBeHidden();
   } finally {
     await restored.stop();
     await rm(folder, { recursive: true });
@@ -111,6 +107,6 @@ test('signing out leaves no job on the phone for the next account', async ({
 
   await signIn(page, await api.owner({ name: 'Another Business' }));
   await tab(page, 'Jobs').click();
-  await expect(words(page, 'No jobs yet')).toBeVisible();
+  await expect(mention(page, 'No jobs yet')).toBeVisible();
   await expect(page.getByText('Subterranean termite')).toHaveCount(0);
 });

@@ -1,16 +1,15 @@
 import { photoFile } from '../support/photos';
 import { HOME, kmNorth } from '../support/places';
 import { expect, test } from '../support/test';
-import { field, openFromAccount, signUp } from './accountSteps';
+import { openFromAccount, signUp } from './steps/account';
+import { button, field, mention } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
-  button,
   openJob,
   pinHere,
   publish,
-  words,
-} from './reportForm';
+} from './steps/report';
 
 test('the core job runs from an empty server to a resident’s alert, on the screens alone', async ({
   phone,
@@ -73,7 +72,7 @@ test('the core job runs from an empty server to a resident’s alert, on the scr
     await field(resident, 'Label').fill('Home');
     await pinHere(resident);
     await button(resident, 'Save property').click();
-    await expect(words(resident, 'Alarm on · 2 km')).toBeVisible();
+    await expect(mention(resident, 'Alarm on · 2 km')).toBeVisible();
   });
 
   await test.step('the inspector publishes a termite report with two photos', async () => {
@@ -82,7 +81,7 @@ test('the core job runs from an empty server to a resident’s alert, on the scr
     await attach(inspector, 'Take photo', await photoFile('joist.jpg'));
     await attach(inspector, 'Choose photos', await photoFile('sill.jpg'));
     await publish(inspector);
-    await expect(words(inspector, 'Report published')).toBeVisible();
+    await expect(mention(inspector, 'Report published')).toBeVisible();
   });
 
   await test.step('the resident, 1.2 km away, is alerted', async () => {
@@ -90,14 +89,14 @@ test('the core job runs from an empty server to a resident’s alert, on the scr
       .poll(() => banners)
       .toEqual([expect.stringMatching(/termite near Home/i)]);
     await button(resident, /termite near Home/i).click();
-    await expect(words(resident, 'About 1 km from Home')).toBeVisible();
-    await expect(words(resident, 'River City Pest')).toBeVisible();
+    await expect(mention(resident, 'About 1 km from Home')).toBeVisible();
+    await expect(mention(resident, 'River City Pest')).toBeVisible();
     await expect(button(resident, 'Request inspection')).toBeVisible();
   });
 
   await test.step('the owner finds the job with its photos', async () => {
     await openJob(owner, 'Subterranean termite');
-    await expect(words(owner, 'Field Inspector')).toBeVisible();
+    await expect(mention(owner, 'Field Inspector')).toBeVisible();
     for (const name of ['joist.jpg', 'sill.jpg'])
       await expect(button(owner, `Open ${name}`).locator('img')).toBeAttached();
   });

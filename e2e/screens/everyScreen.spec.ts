@@ -12,8 +12,8 @@ import type { Account } from '../support/api';
 import { seriousViolations } from '../support/axe';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
-import { setTextScale, textFaults } from './largeText';
-import { button, tab, words } from './reportForm';
+import { setTextScale, textFaults } from './steps/largeText';
+import { button, mention, tab } from './steps/controls';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 const LARGE_TEXT = 1.5;
@@ -200,7 +200,7 @@ test('dialogs, a menu and the empty, loading, error and offline states are acces
 
   const draft = await api.draft(owner, { species: null, lat: null, lng: null });
   await page.goto(`/jobs/${draft.id}`);
-  await expect(words(page, 'Choose the species.')).toBeVisible();
+  await expect(mention(page, 'Choose the species.')).toBeVisible();
   await inspect(page, 'state-unfinished');
   await button(page, 'Delete draft').dblclick();
   await expect(page.getByRole('dialog')).toBeVisible();
@@ -220,7 +220,7 @@ test('dialogs, a menu and the empty, loading, error and offline states are acces
   await inspect(page, 'state-error');
 
   await page.goto('/');
-  await expect(words(page, 'Recent jobs')).toBeVisible();
+  await expect(mention(page, 'Recent jobs')).toBeVisible();
   await page.context().setOffline(true);
   await tab(page, 'Jobs').click();
   await button(page, 'Retry').waitFor();

@@ -3,16 +3,17 @@ import type { Job } from '@pestwatch/contract';
 import { fileForm, outcomeOf, type Account } from '../support/api';
 import { photoFile } from '../support/photos';
 import { expect, test } from '../support/test';
-import { button, inspect } from './accountSteps';
 import {
+  button,
   choose,
   confirmWith,
-  loseSignal,
+  inspect,
   mention,
   openTab,
   rows,
   searchFor,
-} from './jobScreens';
+} from './steps/controls';
+import { loseSignal } from './steps/signal';
 
 const BLANK_PDF = Buffer.from(
   '%PDF-1.4\n1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj\n2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj\n' +

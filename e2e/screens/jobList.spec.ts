@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/test';
-import { button, inspect } from './accountSteps';
 import {
+  button,
   choose,
   confirmWith,
-  daysAgo,
+  inspect,
   mention,
   openTab,
   pickDate,
   rows,
-} from './jobScreens';
+} from './steps/controls';
+import { daysAgo } from './steps/report';
 
 const cards = (page: Page) => rows(page, / severity/);
 

@@ -1,8 +1,9 @@
 import type { Invite } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/test';
-import { field, openFromAccount, signUp } from './accountSteps';
-import { button, openJob, pill, publish, tab, words } from './reportForm';
+import { openFromAccount, signUp } from './steps/account';
+import { button, field, mention, pill, tab } from './steps/controls';
+import { openJob, publish } from './steps/report';
 
 /** The next such write reaches the server, and its answer never reaches the phone. */
 async function loseNextReply(page: Page, path: string) {
@@ -61,7 +62,7 @@ test('an invite whose reply was lost still shows in Team', async ({
   await button(page, 'Send invite').click();
   await expect(button(page, 'Retry')).toBeVisible();
   await button(page, 'Cancel').click();
-  await expect(words(page, 'field@example.com')).toBeVisible();
+  await expect(mention(page, 'field@example.com')).toBeVisible();
 });
 
 test('a job whose publishing lost its reply stops showing as a draft', async ({
@@ -74,12 +75,12 @@ test('a job whose publishing lost its reply stops showing as a draft', async ({
   await openJob(page, 'Subterranean termite');
   await loseNextReply(page, '/jobs/*/publish');
   await publish(page);
-  await expect(words(page, 'No answer came')).toBeVisible();
+  await expect(mention(page, 'No answer came')).toBeVisible();
   await button(page, 'Cancel').click();
   await expect(button(page, 'Publish')).toBeHidden();
   await button(page, 'Back').click();
   await pill(page, 'Published').click();
-  await expect(words(page, 'Subterranean termite')).toBeVisible();
+  await expect(mention(page, 'Subterranean termite')).toBeVisible();
 });
 
 test('a property whose deletion lost its reply goes on Retry', async ({
@@ -94,7 +95,7 @@ test('a property whose deletion lost its reply goes on Retry', async ({
   await button(page, 'Delete property').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await button(page, 'Retry').click();
-  await expect(words(page, 'Set an alarm on your home')).toBeVisible();
+  await expect(mention(page, 'Set an alarm on your home')).toBeVisible();
 });
 
 test('a business whose closing lost its reply is left on the second try', async ({
@@ -128,5 +129,5 @@ test('a transfer whose reply was lost leaves an inspector on the second try', as
   await button(page, 'Transfer').click();
   await button(page, 'Retry').click();
   await button(page, 'Transfer').click();
-  await expect(words(page, /^Inspector/)).toBeVisible();
+  await expect(mention(page, /^Inspector/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { gridPoint } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
+import { seriousViolations } from '../support/axe';
 import { HOME, kmNorth } from '../support/places';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
@@ -44,12 +44,7 @@ test('a member sees exact pins that cluster, filter and open their jobs', async 
   );
   await expect(page.getByText('© OpenStreetMap')).toBeVisible();
   await shot(page, 'map-own');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
 
   await map.getByRole('button', { name: '1 Termite job' }).click();
   await expect(

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { photoFile } from '../support/photos';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button } from './steps/controls';
 
 const TITLE = 'Termite swarms start early this summer';
 const BODY = `## What to look for
@@ -23,9 +24,6 @@ Winged termites fly on **humid evenings**, and leave:
 ![A mud tube](https://example.com/tube.png)
 
 <b>Stay alert</b>`;
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 async function writeArticle(page: Page) {
   await page.getByLabel('Title', { exact: true }).fill(TITLE);

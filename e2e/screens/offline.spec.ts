@@ -2,21 +2,17 @@ import { photoFile } from '../support/photos';
 import { HOME } from '../support/places';
 import { shot } from '../support/shots';
 import { expect, signIn, test } from '../support/test';
+import { button, mention, pill, tab } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
-  button,
   editJob,
-  goOffline,
-  goOnline,
   jobsOf,
   notes,
   openJob,
-  pill,
   pinHere,
-  tab,
-  words,
-} from './reportForm';
+} from './steps/report';
+import { goOffline, goOnline } from './steps/signal';
 
 test('Check 9: a draft with a photo is saved offline, survives a reload, and reaches another device', async ({
   api,
@@ -33,14 +29,14 @@ test('Check 9: a draft with a photo is saved offline, survives a reload, and rea
   await expect(button(page, 'Remove subfloor.jpg')).toBeVisible();
 
   await button(page, 'Publish').click();
-  await expect(words(page, 'Publishing needs a connection')).toBeVisible();
+  await expect(mention(page, 'Publishing needs a connection')).toBeVisible();
   await expect(button(page, 'Publish now')).toBeDisabled();
   await shot(page, 'offline-publish');
   await button(page, 'Cancel').click();
   await button(page, 'Save as draft').click();
 
   await page.reload();
-  await expect(words(page, 'On this phone')).toBeVisible();
+  await expect(mention(page, 'On this phone')).toBeVisible();
   await shot(page, 'offline-home');
   await openJob(page, 'Subterranean termite');
   await expect(button(page, 'Open subfloor.jpg').locator('img')).toBeAttached();
@@ -54,7 +50,7 @@ test('Check 9: a draft with a photo is saved offline, survives a reload, and rea
       { status: 'draft', attachments: [{ name: 'subfloor.jpg' }] },
     ]);
   const other = await phone(owner);
-  await expect(words(other, 'Ready to publish')).toBeVisible();
+  await expect(mention(other, 'Ready to publish')).toBeVisible();
   await openJob(other, 'Subterranean termite');
   await expect(
     button(other, 'Open subfloor.jpg').locator('img'),
@@ -83,7 +79,7 @@ test('F6: after a kill and a 401 the form is back as typed, and another account 
   await profile.setOffline(false);
   const relaunched = await profile.newPage();
   await relaunched.goto('/');
-  await expect(words(relaunched, 'Your session has ended')).toBeVisible();
+  await expect(mention(relaunched, 'Your session has ended')).toBeVisible();
 
   await signIn(relaunched, owner);
   await tab(relaunched, 'New report').click();
@@ -117,14 +113,14 @@ test('F7: a draft deleted elsewhere is explained, and can be kept as a new one',
 
   await goOnline(page);
   await expect(
-    words(page, 'This draft was deleted on another device'),
+    mention(page, 'This draft was deleted on another device'),
   ).toBeVisible();
   await shot(page, 'offline-deleted');
   await button(page, 'Keep as a new draft').click();
   await expect
     .poll(() => jobsOf(owner))
     .toMatchObject([{ notes: 'Worth keeping' }]);
-  await expect(words(page, 'Worth keeping')).toBeVisible();
+  await expect(mention(page, 'Worth keeping')).toBeVisible();
 });
 
 test('F8: the owner’s species and the inspector’s notes both survive, and only a clash asks', async ({
@@ -174,7 +170,7 @@ test('signing out warns about unsent work, which is sent after the next sign-in'
   await tab(page, 'Account').click();
   await button(page, 'Sign out').click();
   await expect(
-    words(page, '1 report has not reached the server'),
+    mention(page, '1 report has not reached the server'),
   ).toBeVisible();
   await button(page, 'Sign out anyway').click();
   await expect(button(page, 'Sign in')).toBeVisible();
@@ -199,7 +195,7 @@ test('a deactivated inspector’s drafts are locked until reactivation or a conf
     await button(page, 'Save as draft').click();
     await setStatus('deactivated');
     await goOnline(page);
-    await expect(words(page, '1 unsent report is locked')).toBeVisible();
+    await expect(mention(page, '1 unsent report is locked')).toBeVisible();
   }
 
   await draftThenBeDeactivated();
@@ -208,15 +204,15 @@ test('a deactivated inspector’s drafts are locked until reactivation or a conf
   await setStatus('active');
   await page.reload();
   await expect.poll(() => jobsOf(owner)).toHaveLength(1);
-  await expect(words(page, 'Not sent yet')).toBeHidden();
+  await expect(mention(page, 'Not sent yet')).toBeHidden();
 
   await draftThenBeDeactivated();
   await button(page, 'Discard unsent work').click();
   await button(page, 'Discard').click();
-  await expect(words(page, 'is locked')).toBeHidden();
+  await expect(mention(page, 'is locked')).toBeHidden();
   await setStatus('active');
   await page.reload();
   await expect(tab(page, 'New report')).toBeVisible();
-  await expect(words(page, 'Not sent yet')).toBeHidden();
+  await expect(mention(page, 'Not sent yet')).toBeHidden();
   expect(await jobsOf(owner)).toHaveLength(1);
 });

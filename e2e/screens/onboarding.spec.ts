@@ -2,15 +2,8 @@ import type { Me, SignedIn } from '@pestwatch/contract';
 import { call, PASSWORD, TIME_ZONE } from '../support/api';
 import { photoFile } from '../support/photos';
 import { expect, signIn, test } from '../support/test';
-import {
-  button,
-  field,
-  inspect,
-  openFromAccount,
-  shown,
-  signUp,
-  tab,
-} from './accountSteps';
+import { openFromAccount, signUp } from './steps/account';
+import { button, field, inspect, shown, tab } from './steps/controls';
 
 const OWNER = {
   name: 'Sample Owner',

@@ -5,20 +5,16 @@ import { HOME } from '../support/places';
 import { sharedFile } from '../support/shared';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button, mention, pill, tab } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
-  button,
-  goOffline,
-  goOnline,
   jobsOf,
   notes,
   openJob,
-  pill,
   pinHere,
-  tab,
-  words,
-} from './reportForm';
+} from './steps/report';
+import { goOffline, goOnline } from './steps/signal';
 
 const EVERY_CALL = '**/api/v1/**';
 
@@ -63,8 +59,8 @@ test('Publish waits for photos that are still being scaled', async ({
   const finishScaling = await holdScaling(page);
   await attach(page, 'Take photo', await photoFile('joist.jpg'));
   await button(page, 'Publish').click();
-  await expect(words(page, 'Synced')).toBeVisible();
-  await expect(words(page, 'Sending the report and its files')).toBeVisible();
+  await expect(mention(page, 'Synced')).toBeVisible();
+  await expect(mention(page, 'Sending the report and its files')).toBeVisible();
 
   await finishScaling();
   await button(page, 'Publish now').click();
@@ -108,7 +104,7 @@ test('real files and a reload, over a link that loses most calls, make one job w
   await pinHere(page);
   await attach(page, 'Choose photos', ...(await real(photos)));
   await attach(page, 'Add PDF', ...(await real(documents)));
-  await expect(words(page, '6 of 10 files')).toBeVisible();
+  await expect(mention(page, '6 of 10 files')).toBeVisible();
   await page.reload();
   await button(page, 'Save as draft').dblclick();
 
@@ -136,9 +132,9 @@ test('calls that hang end in Retry, and the report is published once the link is
   await pinHere(page);
   await notes(page).fill('Under the bathroom');
   await button(page, 'Publish').click();
-  await expect(words(page, 'Sending the report and its files')).toBeVisible();
+  await expect(mention(page, 'Sending the report and its files')).toBeVisible();
   await page.clock.fastForward(15_000);
-  await expect(words(page, 'The report is kept as a draft')).toBeVisible();
+  await expect(mention(page, 'The report is kept as a draft')).toBeVisible();
 
   hanging = false;
   await expect(async () => {
@@ -164,7 +160,7 @@ test('the browser’s Back and Forward in the middle of a report keep one draft'
   await page.goForward();
   await button(page, 'Back').click();
   await openJob(page, 'Subterranean termite');
-  await expect(words(page, 'Half a sente')).toBeVisible();
+  await expect(mention(page, 'Half a sente')).toBeVisible();
   await expect.poll(() => jobsOf(inspector)).toHaveLength(1);
 });
 
@@ -184,7 +180,7 @@ test('a second browser tab takes the draft over, so neither writes over the othe
   await notes(second).fill('Finished in the other');
   await second.close();
   await goOnline(first);
-  await expect(words(first, 'open in another tab')).toBeVisible();
+  await expect(mention(first, 'open in another tab')).toBeVisible();
   await shot(first, 'other-tab');
 
   await button(first, 'Use it here').click();
@@ -203,9 +199,9 @@ test('every press of Publish shows what is missing, and a double tap keeps the p
   await beginTermiteReport(page);
   for (let press = 0; press < 2; press++) {
     await pill(page, 'Termite').scrollIntoViewIfNeeded();
-    await expect(words(page, 'Confirm the pin')).not.toBeInViewport();
+    await expect(mention(page, 'Confirm the pin')).not.toBeInViewport();
     await button(page, 'Publish').click();
-    await expect(words(page, 'Confirm the pin')).toBeInViewport({ ratio: 1 });
+    await expect(mention(page, 'Confirm the pin')).toBeInViewport({ ratio: 1 });
   }
 
   await pinHere(page);

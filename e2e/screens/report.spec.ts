@@ -1,36 +1,23 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
-  dayIn,
   FREE_PLAN,
-  type Catalogue,
-  type Job,
   type Page as ListPage,
   type PublicJob,
 } from '@pestwatch/contract';
-import { TIME_ZONE } from '../support/api';
 import { photoFile } from '../support/photos';
+import { seriousViolations } from '../support/axe';
 import { HOME, kmNorth } from '../support/places';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { button, mention, tab } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
-  button,
-  editJob,
+  daysAgo,
   jobsOf,
-  notes,
-  openJob,
-  pickDate,
-  pill,
+  pickJobDate,
   pinHere,
   publish,
-  tab,
-  words,
-} from './reportForm';
-
-const DAY_MS = 86_400_000;
-const daysFromNow = (days: number) =>
-  dayIn(TIME_ZONE, new Date(Date.now() + days * DAY_MS));
+} from './steps/report';
 
 test('Check 3: a termite report with two photos is published in at most 15 taps and no typing', async ({
   api,
@@ -51,12 +38,7 @@ test('Check 3: a termite report with two photos is published in at most 15 taps 
   await attach(page, 'Choose photos', ...photos);
   await button(page, 'Open sill.jpg').scrollIntoViewIfNeeded();
   await shot(page, 'report-files');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
 
   await button(page, 'Publish').click();
   const preview = page.getByRole('dialog');
@@ -65,7 +47,7 @@ test('Check 3: a termite report with two photos is published in at most 15 taps 
   await expect(preview).not.toContainText('Sample Inspector');
   await shot(page, 'report-preview');
   await button(page, 'Publish now').click();
-  await expect(words(page, 'Report published')).toBeVisible();
+  await expect(mention(page, 'Report published')).toBeVisible();
 
   // In the phone's own gallery: one tap a photo, and one to confirm.
   const galleryTaps = photos.length + 1;
@@ -106,15 +88,15 @@ test('Check 6: a job date of tomorrow is blocked with a message', async ({
   const inspector = await api.inspector(await api.owner());
   const page = await phone(inspector);
   await tab(page, 'New report').click();
-  await pickDate(page, daysFromNow(1));
+  await pickJobDate(page, daysAgo(-1));
   await button(page, 'Save as draft').click();
   await expect(
-    words(page, 'The job date cannot be in the future.'),
+    mention(page, 'The job date cannot be in the future.'),
   ).toBeInViewport();
-  await expect(words(page, 'Check first: Job date')).toBeVisible();
+  await expect(mention(page, 'Check first: Job date')).toBeVisible();
   expect(await jobsOf(inspector)).toEqual([]);
 
-  await pickDate(page, daysFromNow(0));
+  await pickJobDate(page, daysAgo(0));
   await button(page, 'Save as draft').click();
   await expect.poll(() => jobsOf(inspector)).toHaveLength(1);
 });
@@ -130,7 +112,7 @@ test('Check 7: the 21st job of a free month shows the upgrade prompt and stays a
   await beginTermiteReport(page);
   await pinHere(page);
   await publish(page);
-  await expect(words(page, 'Free plan limit reached')).toBeVisible();
+  await expect(mention(page, 'Free plan limit reached')).toBeVisible();
   await button(page, 'Not now').click();
   const drafts = async () =>
     (await jobsOf(owner)).filter(job => job.status === 'draft');
@@ -153,9 +135,9 @@ test('F11: the business’s own calendar says what today is', async ({
   });
   await tab(page, 'New report').click();
   await expect(button(page, 'Job date: 1 Mar 2025')).toBeVisible();
-  await pickDate(page, '2025-03-02');
-  await expect(words(page, 'cannot be in the future')).toBeVisible();
-  await pickDate(page, '2025-03-01');
+  await pickJobDate(page, '2025-03-02');
+  await expect(mention(page, 'cannot be in the future')).toBeVisible();
+  await pickJobDate(page, '2025-03-01');
   await button(page, 'Save as draft').click();
   await expect
     .poll(() => jobsOf(owner))
@@ -175,11 +157,11 @@ test('F12: the next report starts clean, and asks for a pin when there is no fre
   await page.context().setGeolocation(null);
   await beginTermiteReport(page);
   await button(page, 'Use current position').click();
-  await expect(words(page, 'Your position could not be found')).toBeVisible({
+  await expect(mention(page, 'Your position could not be found')).toBeVisible({
     timeout: 30_000,
   });
   await button(page, 'Publish').click();
-  await expect(words(page, 'Confirm the pin')).toBeInViewport();
+  await expect(mention(page, 'Confirm the pin')).toBeInViewport();
   await expect
     .poll(async () => (await jobsOf(owner)).map(job => job.lng))
     .toEqual([null, HOME.lng]);
@@ -198,9 +180,9 @@ test('F13: a suburb-only match is said so, and Publish waits for a confirmed pin
   await button(page, /Paddington QLD/)
     .first()
     .click();
-  await expect(words(page, 'Suburb only')).toBeVisible();
+  await expect(mention(page, 'Suburb only')).toBeVisible();
   await button(page, 'Publish').click();
-  await expect(words(page, 'Confirm the pin')).toBeVisible();
+  await expect(mention(page, 'Confirm the pin')).toBeVisible();
   await shot(page, 'report-suburb-only');
   await expect.poll(() => jobsOf(owner)).toMatchObject([{ lat: null }]);
 
@@ -213,146 +195,4 @@ test('F13: a suburb-only match is said so, and Publish waits for a confirmed pin
   await expect
     .poll(() => jobsOf(owner))
     .toMatchObject([{ status: 'published', ...HOME }]);
-});
-
-test('species are found by a nickname, and the last one is a tap away next time', async ({
-  api,
-  phone,
-}) => {
-  const page = await phone(await api.owner(), {
-    viewport: { width: 360, height: 640 },
-  });
-  await tab(page, 'New report').click();
-  await button(page, 'Publish').click();
-  await expect(words(page, 'Choose a report type.')).toBeVisible();
-  await shot(page, 'report-empty-small');
-  await pill(page, 'Termite').click();
-  await page.getByLabel('Search species').fill('mastos');
-  await shot(page, 'report-species-small');
-  await button(page, /Giant northern termite/).click();
-  await pill(page, 'General pest').click();
-  await pill(page, 'Termite').click();
-  await expect(pill(page, 'Giant northern termite')).toBeChecked();
-  await button(page, 'Save as draft').click();
-
-  await tab(page, 'New report').click();
-  await pill(page, 'Termite').click();
-  await expect(pill(page, 'Giant northern termite')).not.toBeChecked();
-});
-
-test('an untouched form makes no draft, and a clean inspection is filed privately', async ({
-  api,
-  phone,
-}) => {
-  const owner = await api.owner();
-  const page = await phone(owner);
-  await tab(page, 'New report').click();
-  await button(page, 'Back').click();
-  await tab(page, 'New report').click();
-  await pill(page, 'Termite').click();
-  await button(page, 'File privately').click();
-  await button(page, 'File it').click();
-  await expect
-    .poll(() => jobsOf(owner))
-    .toMatchObject([{ status: 'archived', publishedAt: null }]);
-});
-
-test('publishing an incomplete draft says what is missing and leads to the form', async ({
-  api,
-  phone,
-}) => {
-  const owner = await api.owner();
-  await api.draft(owner, { severity: null });
-  const page = await phone(owner);
-  await openJob(page, 'Subterranean termite');
-  await button(page, 'Publish').click();
-  await expect(page.getByRole('dialog')).toContainText('Choose the severity.');
-  await button(page, 'Edit report').click();
-  await pill(page, 'Low').click();
-  await publish(page);
-  await expect(words(page, 'Report published')).toBeVisible();
-});
-
-test('an old job warns before publishing, and a lost reply is safe to try again', async ({
-  api,
-  phone,
-}) => {
-  const owner = await api.owner();
-  await api.draft(owner, { jobDate: daysFromNow(-31) });
-  const page = await phone(owner, { serviceWorkers: 'block' });
-  await page.route(
-    '**/publish',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-
-  await button(page, 'Publish').click();
-  await expect(words(page, 'more than 30 days old')).toBeVisible();
-  await button(page, 'Publish now').click();
-  await expect(words(page, 'Trying again is safe')).toBeVisible();
-  await button(page, 'Publish now').click();
-  await expect(words(page, 'Report published')).toBeVisible();
-  expect(await owner.call('GET', '/billing')).toMatchObject({
-    publishedThisMonth: 1,
-  });
-});
-
-test('edits of a published job go out only when saved, and can be discarded', async ({
-  api,
-  phone,
-}) => {
-  const owner = await api.owner();
-  await api.publish(owner, { notes: 'First' });
-  const page = await phone(owner);
-  await editJob(page, 'Subterranean termite');
-  await expect(words(page, 'no new alerts go out')).toBeVisible();
-  await pill(page, 'Low').click();
-  await shot(page, 'report-published');
-  await button(page, 'Back').click();
-  await expect(
-    words(page, 'You changed this job and did not save'),
-  ).toBeVisible();
-  await shot(page, 'report-unsaved');
-  await button(page, 'Discard').click();
-  await button(page.getByRole('dialog'), 'Discard').click();
-
-  await button(page, 'Edit').click();
-  await expect(pill(page, 'High')).toBeChecked();
-  await notes(page).fill('x'.repeat(2001));
-  await expect(words(page, 'Use at most 2,000 characters')).toBeVisible();
-  await notes(page).fill('Second');
-  await button(page, 'Save changes').click();
-  await expect
-    .poll(() => jobsOf(owner))
-    .toMatchObject([{ notes: 'Second', severity: 'high' }]);
-});
-
-test('a type that the phone’s catalogue lacks shows plainly and keeps its fields', async ({
-  api,
-  phone,
-}) => {
-  const owner = await api.owner();
-  const { details, species }: Job = await api.draft(owner);
-  const { types } = await owner.call<Catalogue>('GET', '/catalogue');
-  const page = await phone(owner, {
-    serviceWorkers: 'block',
-    prepare: fresh =>
-      fresh.route('**/catalogue', route =>
-        route.fulfill({ json: { types: types.slice(0, 1) } }),
-      ),
-  });
-  await editJob(page, 'Latrobe');
-  await expect(page.getByRole('textbox', { name: 'Damage' })).toHaveValue(
-    'moderate',
-  );
-  await notes(page).fill('Checked again');
-  await button(page, 'Save as draft').click();
-  await expect
-    .poll(() => jobsOf(owner))
-    .toMatchObject([
-      { type: 'termite', species, details, notes: 'Checked again' },
-    ]);
 });

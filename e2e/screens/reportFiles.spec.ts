@@ -7,15 +7,8 @@ import { photoFile } from '../support/photos';
 import { HOME } from '../support/places';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
-import {
-  attach,
-  beginTermiteReport,
-  button,
-  jobsOf,
-  pinHere,
-  tab,
-  words,
-} from './reportForm';
+import { button, mention, tab } from './steps/controls';
+import { attach, beginTermiteReport, jobsOf, pinHere } from './steps/report';
 
 const pdf = (name: string, bytes = 100) => ({
   name,
@@ -59,7 +52,7 @@ test('F4: when photo 4 of 5 fails, Publish waits and Retry sends only that one',
     'Choose photos',
     ...(await Promise.all([1, 2, 3, 4, 5].map(n => photoFile(`${n}.jpg`)))),
   );
-  await expect(words(page, '4 of 5 sent')).toBeVisible();
+  await expect(mention(page, '4 of 5 sent')).toBeVisible();
   // With the clock stopped no backoff runs out, so only Retry can send the photo.
   await page.clock.setFixedTime(Date.now());
   await button(page, 'Retry 4.jpg').scrollIntoViewIfNeeded();
@@ -73,7 +66,7 @@ test('F4: when photo 4 of 5 fails, Publish waits and Retry sends only that one',
   broken = false;
   await retry.click();
   await button(page, 'Publish now').click();
-  await expect(words(page, 'Report published')).toBeVisible();
+  await expect(mention(page, 'Report published')).toBeVisible();
   expect(delivered).toHaveLength(5);
   expect((await jobsOf(owner))[0]?.attachments).toHaveLength(5);
 });
@@ -143,7 +136,7 @@ test('files that the server would refuse are refused on the phone, each with its
     /notes\.pdf .* Only JPEG/,
     /cut\.jpg .* damaged/,
   ])
-    await expect(words(page, reason)).toBeVisible();
+    await expect(mention(page, reason)).toBeVisible();
   await shot(page, 'report-files-refused');
 
   await attach(
@@ -151,8 +144,8 @@ test('files that the server would refuse are refused on the phone, each with its
     'Add PDF',
     ...Array.from({ length: 11 }, (_, index) => pdf(`${index + 1}.pdf`)),
   );
-  await expect(words(page, /11\.pdf .* at most 10 files/)).toBeVisible();
-  await expect(words(page, 'Synced')).toBeVisible();
+  await expect(mention(page, /11\.pdf .* at most 10 files/)).toBeVisible();
+  await expect(mention(page, 'Synced')).toBeVisible();
   expect(uploads).toBe(10);
 
   await button(page, 'Remove 3.pdf').click();

@@ -3,17 +3,18 @@ import type { Page } from '@playwright/test';
 import type { Account, Api } from '../support/api';
 import { HOME } from '../support/places';
 import { expect, test } from '../support/test';
-import { button, inspect } from './accountSteps';
 import {
+  button,
   choose,
   confirmWith,
-  daysAgo,
+  inspect,
   mention,
   openTab,
   pickDate,
   rows,
   searchFor,
-} from './jobScreens';
+} from './steps/controls';
+import { daysAgo } from './steps/report';
 
 const inDays = (days: number) => daysAgo(-days);
 

@@ -1,7 +1,14 @@
 import { HOME, kmNorth } from '../support/places';
 import { expect, test } from '../support/test';
-import { button, inspect } from './accountSteps';
-import { choose, daysAgo, mention, openTab, rows } from './jobScreens';
+import {
+  button,
+  choose,
+  inspect,
+  mention,
+  openTab,
+  rows,
+} from './steps/controls';
+import { daysAgo } from './steps/report';
 
 test('search narrows by radius, type and period, and a pin leads to its company', async ({
   api,

@@ -1,13 +1,6 @@
 import { expect, signIn, test } from '../support/test';
-import {
-  button,
-  field,
-  inspect,
-  openFromAccount,
-  shown,
-  signUp,
-  tab,
-} from './accountSteps';
+import { openFromAccount, signUp } from './steps/account';
+import { button, field, inspect, shown, tab } from './steps/controls';
 
 test('sign-in names what is wrong and keeps what was typed', async ({
   api,

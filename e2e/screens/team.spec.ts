@@ -4,15 +4,8 @@ import type { Page } from '@playwright/test';
 import Database from 'better-sqlite3';
 import { subDays } from 'date-fns';
 import { expect, test } from '../support/test';
-import {
-  button,
-  field,
-  inspect,
-  openFromAccount,
-  shown,
-  signUp,
-  tab,
-} from './accountSteps';
+import { openFromAccount, signUp } from './steps/account';
+import { button, field, inspect, shown, tab } from './steps/controls';
 
 async function invite(page: Page, email: string) {
   await button(page, 'Invite inspector').click();

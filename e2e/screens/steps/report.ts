@@ -1,7 +1,9 @@
-import type { Job, Page as ListPage } from '@pestwatch/contract';
-import type { Locator, Page } from '@playwright/test';
-import type { Account } from '../support/api';
-import { expect } from '../support/test';
+import { dayIn, type Job, type Page as ListPage } from '@pestwatch/contract';
+import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns';
+import { TIME_ZONE, type Account } from '../../support/api';
+import { expect } from '../../support/test';
+import { button, mention, pickDate, pill, tab } from './controls';
 
 export interface ChosenFile {
   name: string;
@@ -9,18 +11,11 @@ export interface ChosenFile {
   buffer: Buffer;
 }
 
-export const button = (page: Page | Locator, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-export const pill = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true });
-export const tab = (page: Page, name: string) =>
-  page.getByRole('tab', { name });
 export const notes = (page: Page) =>
   page.getByRole('textbox', { name: 'Notes' });
 
-/** Screens below the top one stay in the page, hidden. */
-export const words = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first();
+export const daysAgo = (days: number) =>
+  dayIn(TIME_ZONE, subDays(new Date(), days));
 
 export const jobsOf = async (account: Account) =>
   (await account.call<ListPage<Job>>('GET', '/jobs')).items;
@@ -52,7 +47,7 @@ export async function beginTermiteReport(page: Page) {
 
 export async function pinHere(page: Page) {
   await button(page, 'Use current position').click();
-  await expect(words(page, 'Pin set')).toBeVisible();
+  await expect(mention(page, 'Pin set')).toBeVisible();
 }
 
 export async function publish(page: Page) {
@@ -71,17 +66,7 @@ export async function editJob(page: Page, text: string) {
   await expect(notes(page)).toBeVisible();
 }
 
-/** Waits until the browser has kept the app's own files, as an installed app has them. */
-export async function goOffline(page: Page) {
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.context().setOffline(true);
-}
-
-export const goOnline = (page: Page) => page.context().setOffline(false);
-
-export async function pickDate(page: Page, day: string) {
+export async function pickJobDate(page: Page, day: string) {
   await button(page, /^Job date/).click();
-  await page.getByRole('dialog').locator('input').fill(day);
-  await button(page, 'Done').click();
+  await pickDate(page, day);
 }
