@@ -124,10 +124,21 @@ const TOURS: Record<
   ],
 };
 
+/** A button fades to the new theme's colour, and axe would judge it half-way. */
+async function coloursSettled() {
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+  const fades = document
+    .getAnimations()
+    .filter(animation => animation instanceof CSSTransition);
+  for (const fade of fades) fade.finish();
+}
+
 async function inspect(page: Page, name: string) {
   await page.waitForLoadState('networkidle');
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(coloursSettled);
     expect
       .soft(await seriousViolations(page), `${name}, ${colorScheme}`)
       .toEqual([]);
