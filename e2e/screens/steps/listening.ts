@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import type { Account } from '../../support/api';
 import { expect, test as base } from '../../support/test';
 
@@ -29,6 +29,27 @@ export const tapLatest = (page: Page) =>
     ),
   );
 
+const QUIET_MS = 300;
+
+/** Gives a function that waits until the app has no call in flight, and has had none for a moment. */
+function watchCalls(page: Page) {
+  const inFlight = new Set<Request>();
+  let lastEnd = 0;
+  const end = (request: Request) => {
+    if (inFlight.delete(request)) lastEnd = Date.now();
+  };
+  page.on('request', request => {
+    if (request.url().includes('/api/')) inFlight.add(request);
+  });
+  page.on('requestfinished', end).on('requestfailed', end);
+  // A reload drops its calls without a word.
+  page.on('domcontentloaded', () => inFlight.clear());
+  return () =>
+    expect
+      .poll(() => inFlight.size === 0 && Date.now() - lastEnd > QUIET_MS)
+      .toBe(true);
+}
+
 export const test = base.extend<{
   /** A phone that has signed in and connected. `poll` lets 30 s pass and waits for what that fetches. */
   listening: (
@@ -43,9 +64,11 @@ export const test = base.extend<{
         { permissions = ['notifications'], live = true } = {},
       ) => {
         const banners: Banner[] = [];
+        let quiet: () => Promise<void>;
         const page = await phone(account, {
           permissions,
           async prepare(page) {
+            quiet = watchCalls(page);
             await page.clock.install();
             await page.exposeFunction('report', (banner: Banner) =>
               banners.push(banner),
@@ -54,17 +77,16 @@ export const test = base.extend<{
             if (!live) await page.routeWebSocket(/live/, () => {});
           },
         });
-        // A leap of the clock times out a call that is in flight, and then the poll needs another leap.
-        const poll = () =>
-          expect(() =>
-            Promise.all([
-              page.waitForEvent('requestfinished', {
-                predicate: request => request.url().endsWith('unread=true'),
-                timeout: 3000,
-              }),
-              page.clock.fastForward(30_000),
-            ]),
-          ).toPass();
+        // A leap of the clock would time out a call that is in flight.
+        const poll = async () => {
+          await quiet();
+          await Promise.all([
+            page.waitForEvent('requestfinished', request =>
+              request.url().endsWith('unread=true'),
+            ),
+            page.clock.fastForward(30_000),
+          ]);
+        };
         await expect(
           page.getByRole('heading', { name: 'My properties' }),
         ).toBeVisible();
