@@ -3,6 +3,7 @@ const untranspiled = [
   '@react-native[^/]*',
   '@react-navigation',
   '@hookform',
+  '@shopify/flash-list',
   'standard-navigation',
   'uuid',
 ];

@@ -1,10 +1,10 @@
+import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { itemsOf, type PagedQuery } from '../../api/paging';
 import { space } from '../../theme';
 import ErrorNotice from './ErrorNotice';
 import ErrorState from './ErrorState';
-import ListRow from './ListRow';
 import LoadingState from './LoadingState';
 import StaleNotice from './StaleNotice';
 import { useRefreshControl } from './useRefreshControl';
@@ -13,18 +13,25 @@ interface Props<Fetched, Item> {
   query: PagedQuery<Fetched>;
   /** Shown in place of the query's own items. */
   items?: readonly Item[];
+  /** Rows are recycled, so one that keeps state needs its item's id as its `key`. */
   renderItem: (item: Item) => ReactElement | null;
-  /** An item's `id` unless given. */
-  keyOf?: (item: Item) => string;
   header?: ReactNode;
   empty: ReactNode;
 }
 
-export default function PagedList<Fetched, Item = Fetched>({
+interface Identified {
+  id: string;
+}
+
+const idOf = ({ id }: Identified): string => id;
+
+export default function PagedList<
+  Fetched extends Identified,
+  Item extends Identified = Fetched,
+>({
   query,
   items,
   renderItem,
-  keyOf,
   header,
   empty,
 }: Props<Fetched, Item>): ReactElement {
@@ -34,7 +41,9 @@ export default function PagedList<Fetched, Item = Fetched>({
     [items, data],
   );
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => <ListRow item={item} render={renderItem} />,
+    ({ item }: { item: Item }) => (
+      <View style={styles.row}>{renderItem(item)}</View>
+    ),
     [renderItem],
   );
   const refreshControl = useRefreshControl(query.refetch);
@@ -55,18 +64,15 @@ export default function PagedList<Fetched, Item = Fetched>({
   }
 
   return (
-    <FlatList
+    <FlashList
       data={shown}
       renderItem={renderRow}
-      keyExtractor={keyOf}
+      keyExtractor={idOf}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      initialNumToRender={8}
-      // Small, frequent batches: each has to fit in a frame or two on a slow phone.
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={20}
-      windowSize={5}
+      // A row that arrives at the top should show, not push the others to stay in place.
+      maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}
       onEndReached={
         query.hasNextPage && !isFetching && !error ? loadMore : undefined
@@ -93,5 +99,6 @@ export default function PagedList<Fetched, Item = Fetched>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.block },
+  row: { paddingBottom: space.inner },
   header: { gap: space.inner, paddingVertical: space.inner },
 });

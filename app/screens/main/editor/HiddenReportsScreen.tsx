@@ -11,7 +11,7 @@ export default function HiddenReportsScreen(): ReactElement {
     <Screen scroll={false} padded={false}>
       <PagedList
         query={reports}
-        renderItem={job => <HiddenReportRow job={job} />}
+        renderItem={job => <HiddenReportRow key={job.id} job={job} />}
         empty={
           <EmptyState
             icon="eye-slash"
