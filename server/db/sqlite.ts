@@ -16,6 +16,7 @@ import { prepare } from './sqliteStatement';
 import type { Statement } from './sqliteStatement';
 
 const CACHED_STATEMENTS = 500;
+const CHECKPOINT_PAGES = 8000;
 
 interface Store {
   sqlite: Sqlite.Database;
@@ -28,6 +29,8 @@ function openStore(file: string): Store {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // Fewer checkpoints copy a page that changes often fewer times, and sync the main file less.
+  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   sqlite.function('gen_random_uuid', () => randomUUID());
   return {
     sqlite,
