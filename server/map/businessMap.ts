@@ -1,5 +1,7 @@
+import { CATALOGUE } from '@pestwatch/contract';
 import type { MapArea, MapQuery, Point } from '@pestwatch/contract';
 import { sql } from 'kysely';
+import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
 import { mapKeyOf, placeOfKey } from './cells';
 import { levelFor } from './levels';
@@ -17,23 +19,38 @@ function mapKeysOf({ area, level }: Area): KeyRange {
   return [first, first + 4 ** level - 1];
 }
 
+interface PinView {
+  businessId: string;
+  ranges: string;
+  type?: string;
+}
+
+const pinsOfTypes = (typesOf: (view: PinView) => unknown[]) =>
+  compileOnce((db, view: PinView) => ({
+    compile: () =>
+      selectInRanges<Point & { id: string; type: string }>(db, {
+        ranges: view.ranges,
+        table: 'jobs',
+        key: 'mapKey',
+        select: sql`jobs.id, jobs.type, lat, lng`,
+        where: sql`"businessId" = ${view.businessId} and jobs.type in (${sql.join(typesOf(view))}) and "mapKey" is not null`,
+      }).compile(db),
+  }));
+const selectPinsOfType = pinsOfTypes(view => [view.type]);
+const selectAllPins = pinsOfTypes(() =>
+  CATALOGUE.types.map(({ id }) => sql.lit(id)),
+);
+
 async function readPins(
   db: Db,
   businessId: string,
   areas: Area[],
+  onlyType: string | undefined,
 ): Promise<MapArea[]> {
   if (areas.length === 0) return [];
-  const types = new Set(areas.flatMap(area => Object.keys(area.byType)));
-  const { rows } = await selectInRanges<Point & { id: string; type: string }>(
-    db,
-    {
-      ranges: packRanges(areas.map(mapKeysOf)),
-      table: 'jobs',
-      key: 'mapKey',
-      select: sql`jobs.id, jobs.type, lat, lng`,
-      where: sql`"businessId" = ${businessId} and jobs.type in (${sql.join([...types])}) and "mapKey" is not null`,
-    },
-  ).execute(db);
+  const ranges = packRanges(areas.map(mapKeysOf));
+  const selectPins = onlyType ? selectPinsOfType : selectAllPins;
+  const rows = await selectPins(db, { businessId, ranges, type: onlyType });
   return rows.map(({ id, type, lat, lng }) => ({
     lat,
     lng,
@@ -57,6 +74,6 @@ export async function readBusinessMap(
   const pinned = (area: Area): boolean => few || area.count === 1;
   return [
     ...areas.filter(area => !pinned(area)).map(toMapArea),
-    ...(await readPins(db, businessId, areas.filter(pinned))),
+    ...(await readPins(db, businessId, areas.filter(pinned), query.type)),
   ];
 }

@@ -67,7 +67,11 @@ async function indexJobs(db: Kysely<unknown>): Promise<void> {
     ['jobsByCell', ['type', 'cell', ...shown], published],
     ['jobsByEra', ['type', 'eraCell', 'cell', ...shown], published],
     ['jobsByCompanyCell', ['businessId', 'cell'], published],
-    ['jobsByMapKey', ['businessId', 'type', 'mapKey'], '"mapKey" is not null'],
+    [
+      'jobsByMapKey',
+      ['businessId', 'type', 'mapKey', 'lat', 'lng', 'id'],
+      '"mapKey" is not null',
+    ],
     [
       'jobsByPublishing',
       ['businessId', 'publishedAt'],
