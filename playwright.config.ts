@@ -8,7 +8,6 @@ export default defineConfig({
   testDir: 'e2e/screens',
   fullyParallel: true,
   forbidOnly: true,
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
