@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../support/test';
 import {
   button,
@@ -13,6 +13,22 @@ import {
 import { daysAgo } from './steps/report';
 
 const cards = (page: Page) => rows(page, / severity/);
+
+function watchLaterPages(page: Page) {
+  const urls: string[] = [];
+  page.on('request', request => {
+    if (request.url().includes('cursor=')) urls.push(request.url());
+  });
+  return urls;
+}
+
+async function scrollTo(page: Page, card: Locator, step: number) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, step);
+    await expect(card).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
 
 test('the list filters by status, type, inspector and date', async ({
   api,
@@ -65,18 +81,11 @@ test('a long list pages to its end, draws only what is near, and is not fetched 
   for (let day = 0; day < 130; day++)
     await api.draft(owner, { address: `${day} Row St`, jobDate: daysAgo(day) });
   const page = await phone(owner);
-  const laterPages: string[] = [];
-  page.on('request', request => {
-    if (request.url().includes('cursor=')) laterPages.push(request.url());
-  });
+  const laterPages = watchLaterPages(page);
   await openTab(page, 'Jobs');
 
   const oldest = rows(page, 'Oldest St');
-  await cards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(oldest).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await scrollTo(page, oldest, 3000);
   await expect.poll(() => cards(page).count()).toBeLessThan(50);
 
   await oldest.click();
@@ -89,4 +98,28 @@ test('a long list pages to its end, draws only what is near, and is not fetched 
 
   await expect(oldest).toContainText('Archived');
   expect(laterPages).toHaveLength(2);
+});
+
+test('a list behind another screen draws and fetches no more, and keeps its place', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  for (let day = 0; day < 130; day++)
+    await api.draft(owner, { address: `${day} Row St`, jobDate: daysAgo(day) });
+  const page = await phone(owner);
+  const laterPages = watchLaterPages(page);
+  await openTab(page, 'Jobs');
+  const tenth = rows(page, /\b10 Row St/);
+  await scrollTo(page, tenth, 300);
+
+  await openTab(page, 'New report');
+  await choose(page, 'Termite');
+  await expect(mention(page, 'Synced')).toBeVisible();
+  expect(await page.getByText(/ Row St$/).count()).toBeLessThan(30);
+  expect(laterPages).toEqual([]);
+
+  await button(page, 'Back').click();
+  await expect(tenth).toBeInViewport();
+  await scrollTo(page, rows(page, '129 Row St'), 3000);
 });
