@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import { batched } from '../db/batched';
-import { compileOnce } from '../db/compileOnce';
-import type { Db } from '../db/database';
+import { sharedRead } from '../db/sharedRead';
 
-const sessionQuery = (count: number) =>
-  compileOnce((db, ids: string[]) =>
+/** Gives the session with its user and active membership, as one row or none. */
+export const findSession = sharedRead(
+  (db, wanted: { id: string }[]) =>
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
@@ -28,33 +27,7 @@ const sessionQuery = (count: number) =>
       .where(
         'sessions.id',
         'in',
-        Array.from({ length: count }, (_, index) => ids[index] as string),
+        wanted.map(({ id }) => id),
       ),
-  );
-
-type SessionQuery = ReturnType<typeof sessionQuery>;
-type SessionRow = Awaited<ReturnType<SessionQuery>>[number];
-
-const queriesByCount: SessionQuery[] = [];
-const finders = new WeakMap<
-  Db,
-  (id: string) => Promise<SessionRow | undefined>
->();
-
-/** Requests that arrive together share a round trip. Each is read after it arrived, so no right is stale. */
-export function findSession(
-  db: Db,
-  id: string,
-): Promise<SessionRow | undefined> {
-  let find = finders.get(db);
-  if (!find) {
-    find = batched(async (ids: string[]) => {
-      const rows = await (queriesByCount[ids.length] ??= sessionQuery(
-        ids.length,
-      ))(db, ids);
-      return ids.map(wanted => rows.find(row => row.id === wanted));
-    });
-    finders.set(db, find);
-  }
-  return find(id);
-}
+  (row, { id }) => row.id === id,
+);

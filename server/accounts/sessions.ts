@@ -18,7 +18,7 @@ export async function authenticate(
   token: string,
 ): Promise<Caller | null> {
   const sessionId = digest(token);
-  const row = await findSession(db, sessionId);
+  const [row] = await findSession(db, { id: sessionId });
   if (!row) return null;
 
   const now = clock();

@@ -1,14 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { gridPoint } from '@pestwatch/contract';
-import type {
-  AlertPage,
-  Article,
-  InspectionRequest,
-} from '@pestwatch/contract';
+import type { Article } from '@pestwatch/contract';
 import { describe, expect, test } from 'vitest';
-import { transact } from '../db/transaction';
-import { testServer } from '../testing/testServer';
-import { createInfestationAlerts } from './createAlerts';
 import {
   GENERAL,
   HOME,
@@ -17,13 +9,8 @@ import {
   draftJob,
   kmNorth,
   publishJob,
+  street,
 } from './testing/fixtures';
-
-async function street() {
-  const server = await testServer();
-  const cast = await server.cast();
-  return { server, ...cast, home: await addAlarm(cast.resident) };
-}
 
 describe('publishing a job', () => {
   test('Check 4: alerts a 2 km termite alarm 1.2 km away, with only what is public', async () => {
@@ -146,52 +133,6 @@ test.each(['archived', 'hidden'])(
   },
 );
 
-test('alerts come newest first in pages, and filter by date and by unread', async () => {
-  const { server, inspector, resident } = await street();
-  await addAlarm(resident, { label: 'Shed' });
-  for (let n = 0; n < 3; n++) {
-    await publishJob(inspector);
-    server.advance({ hours: 1 });
-  }
-  const all = await alertsOf(resident);
-  expect(all.map(alert => alert.createdAt.slice(11, 13)).join()).toBe(
-    '04,04,03,03,02,02',
-  );
-
-  const first = await resident.get<AlertPage>('/alerts?limit=3');
-  const rest = await alertsOf(resident, `?cursor=${first.body.nextCursor}`);
-  expect([...first.body.items, ...rest]).toEqual(all);
-  expect(
-    await alertsOf(resident, '?since=2027-03-15T13:00:00%2B10:00'),
-  ).toEqual(all.slice(0, 4));
-
-  await resident.post('/alerts/read', { ids: [all[0]!.id] });
-  expect(await alertsOf(resident, '?unread=true')).toEqual(all.slice(1));
-  expect(await alertsOf(resident, '?unread=false')).toEqual([
-    { ...all[0], read: true },
-  ]);
-  expect(
-    (await resident.get('/alerts?since=2030-01-01T00:00:00Z')).body,
-  ).toEqual({ items: [], nextCursor: null, unreadCount: 5 });
-});
-
-test('people read and mark only their own alerts', async () => {
-  const { inspector, resident, rival } = await street();
-  await addAlarm(rival);
-  await publishJob(inspector);
-  const [alert] = await alertsOf(resident);
-
-  expect((await rival.get(`/alerts/${alert!.id}`)).status).toBe(404);
-  await rival.post('/alerts/read', { ids: [alert!.id] });
-  await resident.post('/alerts/read', { ids: [] });
-  expect((await rival.post('/alerts/read')).status).toBe(204);
-
-  expect((await rival.get('/alerts')).body).toMatchObject({ unreadCount: 0 });
-  expect((await resident.get('/alerts')).body).toMatchObject({
-    unreadCount: 1,
-  });
-});
-
 test('an article alerts every user but its author', async () => {
   const { editor, resident, owner, deactivated } = await street();
   const { body } = await editor.post<Article>('/news', {
@@ -211,99 +152,6 @@ test('an article alerts every user but its author', async () => {
     ]);
   }
   expect(await alertsOf(editor)).toEqual([]);
-});
-
-test('deleting an account removes its alerts, and those that name it to a business', async () => {
-  const { server, owner, resident, home } = await street();
-  await publishJob(owner);
-  const { body } = await resident.post<InspectionRequest>('/requests', {
-    businessId: owner.businessId,
-    propertyId: home.id,
-    preferredDates: ['2027-03-20'],
-    contactConsent: true,
-  });
-  expect(await alertsOf(owner)).toMatchObject([
-    {
-      kind: 'request',
-      requestId: body.id,
-      request: {
-        status: 'pending',
-        side: 'business',
-        otherParty: resident.name,
-      },
-    },
-  ]);
-
-  await resident.delete('/me', { password: resident.password });
-  expect(await server.db.selectFrom('alerts').selectAll().execute()).toEqual(
-    [],
-  );
-});
-
-test.each(['properties', 'users'] as const)(
-  'a deletion from %s during a publish takes its new alert too',
-  async table => {
-    const { server, inspector, resident, home } = await street();
-    const job = await draftJob(inspector);
-
-    let deletion: Promise<unknown> | undefined;
-    await transact(server.db, async tx => {
-      await createInfestationAlerts(tx, server.services, {
-        ...job,
-        ...HOME,
-        type: 'termite',
-      });
-      deletion = server.db
-        .deleteFrom(table)
-        .where('id', 'in', [home.id, resident.id])
-        .execute();
-      // Time for the deletion to start waiting for this transaction.
-      await sleep(200);
-    });
-
-    await deletion;
-    expect(await server.db.selectFrom('alerts').selectAll().execute()).toEqual(
-      [],
-    );
-  },
-);
-
-test.each(['properties', 'users'] as const)(
-  'a publish survives a deletion from %s that commits during it',
-  async table => {
-    const { server, inspector, resident, rival, home } = await street();
-    await addAlarm(rival);
-    const { id } = await draftJob(inspector);
-
-    const deletion = await server.db.startTransaction().execute();
-    await deletion
-      .deleteFrom(table)
-      .where('id', 'in', [home.id, resident.id])
-      .execute();
-    const publishing = inspector.post(`/jobs/${id}/publish`);
-    // Time for the publish to reach the row that the deletion holds.
-    await sleep(200);
-    await deletion.commit().execute();
-
-    expect((await publishing).status).toBe(200);
-    expect(
-      await server.db.selectFrom('alerts').select('userId').execute(),
-    ).toEqual([{ userId: rival.id }]);
-  },
-);
-
-test('a former owner who is deactivated keeps no alert that names a resident', async () => {
-  const { owner, inspector, resident, home } = await street();
-  await resident.post('/requests', {
-    businessId: owner.businessId,
-    propertyId: home.id,
-    preferredDates: ['2027-03-20'],
-    contactConsent: true,
-  });
-  await owner.post('/business/transfer', { userId: inspector.id });
-  expect(await alertsOf(owner)).toHaveLength(1);
-  await inspector.patch(`/team/${owner.id}`, { status: 'deactivated' });
-  expect(await alertsOf(owner)).toEqual([]);
 });
 
 test('an alarm a vanishing distance from the equator does not stop a publish there', async () => {

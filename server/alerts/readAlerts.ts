@@ -1,17 +1,29 @@
 import { roughDistanceKm } from '@pestwatch/contract';
 import type { Alert, AlertListQuery, AlertPage } from '@pestwatch/contract';
 import { sql } from 'kysely';
+import type { AliasedExpression } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
+import { sharedRead } from '../db/sharedRead';
 import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { PUBLIC_JOB_COLUMNS, toPublicJob } from '../public/publicJob';
 import type { PublicJobRow } from '../public/publicJob';
 
-/** Only a published job joins, so a withdrawn alert has nothing of its job to leak. */
 const alertsOf = (db: Db, userId: string) =>
+  db.selectFrom('alerts').selectAll().where('userId', '=', userId);
+
+type StoredAlert = Awaited<
+  ReturnType<ReturnType<typeof alertsOf>['executeTakeFirstOrThrow']>
+>;
+
+/** Only a published job joins, so a withdrawn alert has nothing of its job to leak. */
+const withSubjects = (
+  db: Db,
+  alerts: AliasedExpression<StoredAlert, 'alerts'>,
+) =>
   db
-    .selectFrom('alerts')
+    .selectFrom(alerts)
     .leftJoin('properties', 'properties.id', 'alerts.propertyId')
     .leftJoin('jobs', join =>
       join
@@ -36,11 +48,10 @@ const alertsOf = (db: Db, userId: string) =>
       'properties.label as propertyLabel',
       'properties.lat as propertyLat',
       'properties.lng as propertyLng',
-    ])
-    .where('alerts.userId', '=', userId);
+    ]);
 
 type AlertRow = Awaited<
-  ReturnType<ReturnType<typeof alertsOf>['executeTakeFirstOrThrow']>
+  ReturnType<ReturnType<typeof withSubjects>['executeTakeFirstOrThrow']>
 >;
 
 function toAlert(row: AlertRow): Alert {
@@ -89,9 +100,9 @@ interface PageArgs {
   limit: number;
 }
 
-// Everyone near a job asks at the same moment, so a page and its count are one statement.
-const findPage = compileOnce((db, args: PageArgs) =>
+const pageOf = (db: Db, args: PageArgs, position: number) =>
   alertsOf(db, args.userId)
+    .select(sql.lit(position).as('position'))
     .select(unreadOf(db, args.userId).as('unreadCount'))
     .where('alerts.createdAt', '>=', args.since)
     .where(eb =>
@@ -106,7 +117,25 @@ const findPage = compileOnce((db, args: PageArgs) =>
     )
     .orderBy('alerts.createdAt', 'desc')
     .orderBy('alerts.id', 'desc')
-    .limit(args.limit),
+    .limit(args.limit);
+
+// Everyone near a job asks at the same moment, so their pages and counts are one statement.
+const findPage = sharedRead(
+  (db, requests: PageArgs[]) => {
+    const pages = requests
+      .map((args, position) =>
+        db.selectFrom(pageOf(db, args, position).as('page')).selectAll(),
+      )
+      .reduce((all, page) => all.unionAll(page));
+    return withSubjects(db, pages.as('alerts'))
+      .select([
+        sql<number>`alerts.position`.as('position'),
+        sql<number>`alerts."unreadCount"`.as('unreadCount'),
+      ])
+      .orderBy('alerts.createdAt', 'desc')
+      .orderBy('alerts.id', 'desc');
+  },
+  (row, _request, position) => row.position === position,
 );
 
 const AFTER_ALL = ['~', '~'] as const;
@@ -138,9 +167,10 @@ export async function findAlert(
   id: string,
 ): Promise<Alert> {
   return toAlert(
-    await alertsOf(db, userId)
-      .where('alerts.id', '=', id)
-      .executeTakeFirstOrThrow(() => new Refusal('not_found')),
+    await withSubjects(
+      db,
+      alertsOf(db, userId).where('id', '=', id).as('alerts'),
+    ).executeTakeFirstOrThrow(() => new Refusal('not_found')),
   );
 }
 

@@ -2,13 +2,37 @@ import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 import type { Db } from './database';
 
 class Placeholder {
-  constructor(readonly name: string) {}
+  constructor(
+    readonly set: number,
+    readonly name: string,
+  ) {}
 }
 
-const placeholders = new Proxy(
-  {},
-  { get: (_, name: string) => new Placeholder(name) },
-);
+const placeholders = (set: number): object =>
+  new Proxy({}, { get: (_, name: string) => new Placeholder(set, name) });
+
+/** Like `compileOnce`, for a query with several sets of arguments. It is built once for each number of sets. */
+export function compileForSets<Args extends object, Row>(
+  build: (db: Db, sets: Args[]) => Compilable<Row>,
+): (db: Db, sets: Args[]) => Promise<Row[]> {
+  const byDatabase = new WeakMap<DialectAdapter, CompiledQuery<Row>[]>();
+
+  return async (db, sets) => {
+    const executor = db.getExecutor();
+    let byCount = byDatabase.get(executor.adapter);
+    if (!byCount) byDatabase.set(executor.adapter, (byCount = []));
+    const compiled = (byCount[sets.length] ??= build(
+      db,
+      sets.map((_, set) => placeholders(set) as Args),
+    ).compile());
+    const parameters = compiled.parameters.map(value =>
+      value instanceof Placeholder
+        ? sets[value.set]?.[value.name as keyof Args]
+        : value,
+    );
+    return (await executor.executeQuery<Row>({ ...compiled, parameters })).rows;
+  };
+}
 
 /**
  * Builds a hot query once, not on every call.
@@ -17,18 +41,8 @@ const placeholders = new Proxy(
 export function compileOnce<Args extends object, Row>(
   build: (db: Db, args: Args) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
-  const byDatabase = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
-
-  return async (db, args) => {
-    const executor = db.getExecutor();
-    let compiled = byDatabase.get(executor.adapter);
-    if (!compiled) {
-      compiled = build(db, placeholders as Args).compile();
-      byDatabase.set(executor.adapter, compiled);
-    }
-    const parameters = compiled.parameters.map(value =>
-      value instanceof Placeholder ? args[value.name as keyof Args] : value,
-    );
-    return (await executor.executeQuery<Row>({ ...compiled, parameters })).rows;
-  };
+  const run = compileForSets<Args, Row>((db, [args]) =>
+    build(db, args as Args),
+  );
+  return (db, args) => run(db, [args]);
 }

@@ -9,7 +9,7 @@ export const KEEP_ALIVE_MS = 30_000;
 
 // A prepared statement lives as long as its connection, so their number and size are bounded.
 const NAMED_STATEMENTS = 500;
-const NAMED_PARAMETERS = 60;
+const NAMED_PARAMETERS = 128;
 
 // Counts, sums and averages would otherwise arrive as strings.
 const types = new pg.TypeOverrides();

@@ -10,6 +10,7 @@ import type {
 } from '@pestwatch/contract';
 import { expect } from 'vitest';
 import type { Client } from '../../testing/client';
+import { testServer } from '../../testing/testServer';
 
 export const HOME: Point = { lat: -27.4611, lng: 153.0017 };
 
@@ -36,6 +37,13 @@ export async function addAlarm(
   });
   expect(reply.error).toBeUndefined();
   return reply.body;
+}
+
+/** The usual people, of whom the resident has an alarm at HOME. */
+export async function street() {
+  const server = await testServer();
+  const cast = await server.cast();
+  return { server, ...cast, home: await addAlarm(cast.resident) };
 }
 
 export const GENERAL: JobInput = {
