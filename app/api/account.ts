@@ -2,6 +2,7 @@ import type { ProfileChange, User } from '@pestwatch/contract';
 import { useQuery } from '@tanstack/react-query';
 import { updateMe } from '../store/session';
 import { api, refreshMe } from './client';
+import { repeatable } from './repeatable';
 
 export { refreshMe };
 
@@ -14,9 +15,17 @@ export async function saveProfile(change: ProfileChange): Promise<void> {
   updateMe({ user: await api.patch<User>('/me', change) });
 }
 
-export function changePassword(input: {
+interface PasswordChange {
   currentPassword: string;
   newPassword: string;
-}): Promise<void> {
-  return api.post('/me/password', input);
 }
+
+const sendChange = (change: PasswordChange): Promise<void> =>
+  api.post('/me/password', change);
+
+export const changePassword = repeatable<PasswordChange>({
+  write: sendChange,
+  spent: ['wrong_password'],
+  confirm: ({ newPassword }) =>
+    sendChange({ currentPassword: newPassword, newPassword }),
+});

@@ -9,7 +9,7 @@ import type {
 import { endSession, startSession } from '../store/session';
 import { api, chosenServerUrl } from './client';
 import { createClient, type ApiClient, type Credentials } from './createClient';
-import { hasCode, isUnreachable } from './errors';
+import { repeatable } from './repeatable';
 
 function clientAs(credentials: Credentials): ApiClient {
   return createClient({ credentials: () => credentials });
@@ -28,32 +28,22 @@ async function enter(
 export const signIn = (input: SignInInput): Promise<void> =>
   enter('/auth/sign-in', input);
 
-let unansweredEmail: string | undefined;
+export const signUp = repeatable<SignUpInput>({
+  write: input => enter('/auth/sign-up', input),
+  spent: ['email_taken', 'invite_used'],
+  confirm: ({ email, password }) => signIn({ email, password }),
+});
 
-/** Safe to repeat: if an earlier try made the account but its reply was lost, this one signs in. */
-export async function signUp(input: SignUpInput): Promise<void> {
-  const { email, password } = input;
-  try {
-    await enter('/auth/sign-up', input);
-  } catch (error) {
-    if (isUnreachable(error)) unansweredEmail = email;
-    if (
-      email !== unansweredEmail ||
-      !hasCode(error, 'email_taken', 'invite_used')
-    )
-      throw error;
-    await signIn({ email, password }).catch(failure => {
-      throw isUnreachable(failure) ? failure : error;
-    });
-  }
+function dropToken(credentials: Credentials): void {
+  clientAs(credentials)
+    .post('/auth/sign-out')
+    .catch(() => undefined);
 }
 
 /** Takes effect at once, also offline: the token is forgotten here whether or not the server hears of it. */
 export function signOut(session: Credentials): void {
   endSession();
-  clientAs(session)
-    .post('/auth/sign-out')
-    .catch(() => undefined);
+  dropToken(session);
 }
 
 /** The server ends the session before it replies, so this reply is awaited apart from the session. */
@@ -70,9 +60,18 @@ export function requestReset(input: {
   return api.post('/auth/password-reset', input);
 }
 
-export function confirmReset(input: ResetInput): Promise<void> {
-  return api.post('/auth/password-reset/confirm', input);
-}
+export const confirmReset = repeatable<ResetInput>({
+  write: input => api.post('/auth/password-reset/confirm', input),
+  spent: ['reset_invalid'],
+  async confirm({ email, password }) {
+    const serverUrl = chosenServerUrl();
+    const { token } = await api.post<SignedIn>('/auth/sign-in', {
+      email,
+      password,
+    });
+    dropToken({ serverUrl, token });
+  },
+});
 
 export function isServerAt(serverUrl: string): Promise<boolean> {
   return clientAs({ serverUrl, token: null })

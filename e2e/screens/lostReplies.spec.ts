@@ -1,7 +1,7 @@
 import type { Invite } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/test';
-import { openFromAccount, signUp } from './steps/account';
+import { askForResetCode, openFromAccount, signUp } from './steps/account';
 import { button, field, mention, pill, tab } from './steps/controls';
 import { openJob, publish } from './steps/report';
 
@@ -29,6 +29,43 @@ test('a sign-up whose reply was lost gets in on Retry', async ({
   await signUp(page, { as: { code }, name: 'Field Inspector', email });
   await button(page, 'Retry').click();
   await expect(tab(page, 'New report')).toBeVisible();
+});
+
+test('a password change whose reply was lost is confirmed on Retry', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident);
+  await openFromAccount(page, 'Change password');
+  await field(page, 'Current password').fill(resident.password);
+  await field(page, 'New password').fill('a newer password');
+  await loseNextReply(page, '/me/password');
+  await button(page, 'Change password').click();
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+});
+
+test('a password reset whose reply was lost is confirmed on Retry, unless its code was wrong', async ({
+  api,
+  phone,
+  server,
+}) => {
+  const { email } = await api.resident();
+  const page = await phone();
+  const code = await askForResetCode(page, server, email);
+  await field(page, 'New password').fill('a newer password');
+  async function resetTwiceWith(typed: string) {
+    await field(page, 'Reset code').fill(typed);
+    await loseNextReply(page, '/auth/password-reset/confirm');
+    await button(page, 'Set new password').click();
+    await button(page, 'Retry').click();
+  }
+
+  await resetTwiceWith('WRONG');
+  await expect(mention(page, 'That code is wrong')).toBeVisible();
+  await resetTwiceWith(code);
+  await expect(button(page, 'Sign in')).toBeVisible();
 });
 
 test('a code whose redemption lost its reply leads into the business on Retry', async ({

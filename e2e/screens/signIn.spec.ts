@@ -1,5 +1,5 @@
 import { expect, signIn, test } from '../support/test';
-import { openFromAccount, signUp } from './steps/account';
+import { askForResetCode, openFromAccount, signUp } from './steps/account';
 import { button, field, inspect, shown, tab } from './steps/controls';
 
 test('sign-in names what is wrong and keeps what was typed', async ({
@@ -69,18 +69,13 @@ test('a password is reset with the mailed code, which signs other devices out', 
   const oldPhone = await phone(resident);
   const page = await phone();
 
-  await button(page, 'Forgot your password?').click();
-  await field(page, 'Email').fill(resident.email);
-  await button(page, 'Send code').click();
-  await expect(shown(page, /Ask its operator for the code/)).toBeVisible();
-
+  const code = await askForResetCode(page, server, resident.email);
   await field(page, 'Reset code').fill('WRONG');
   await field(page, 'New password').fill('a newer password');
   await button(page, 'Set new password').click();
   await expect(shown(page, /That code is wrong or has expired/)).toBeVisible();
   await inspect(page, 'reset');
 
-  const code = (await server.mails()).at(-1)!.match(/reset code: (\w+)/)![1]!;
   await field(page, 'Reset code').fill(code.toLowerCase());
   await button(page, 'Set new password').click();
   await expect(button(page, 'Sign in')).toBeVisible();

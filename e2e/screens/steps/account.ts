@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../../support/api';
-import { button, field, tab } from './controls';
+import type { RunningServer } from '../../support/server';
+import { button, field, mention, tab } from './controls';
 
 export async function openFromAccount(page: Page, row: string) {
   await tab(page, 'Account').click();
@@ -27,4 +28,16 @@ export async function signUp(
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
+}
+
+export async function askForResetCode(
+  page: Page,
+  server: RunningServer,
+  email: string,
+) {
+  await button(page, 'Forgot your password?').click();
+  await field(page, 'Email').fill(email);
+  await button(page, 'Send code').click();
+  await mention(page, 'Ask its operator for the code').waitFor();
+  return (await server.mails()).at(-1)!.match(/reset code: (\w+)/)![1]!;
 }
