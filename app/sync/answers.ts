@@ -7,6 +7,7 @@ import {
 import { isOlder } from '../api/jobListing';
 import {
   fieldsOf,
+  noChanges,
   withServerJob,
   type LocalJob,
   type QueuedFile,
@@ -59,6 +60,18 @@ export function afterRefusedSave(
     ...job,
     sent: null,
     refusal: typedOn ? null : { ...refusal, of: 'save' },
+  };
+}
+
+/** The job was published or filed meanwhile. What its author threw away with the draft must not reach it. */
+export function afterRefusedDelete(job: LocalJob, refusal: Refusal): LocalJob {
+  return {
+    ...job,
+    queued: noChanges(fieldsOf(job.server)),
+    unsaved: null,
+    sent: null,
+    deleting: false,
+    refusal: { ...refusal, of: 'delete' },
   };
 }
 

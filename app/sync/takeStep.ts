@@ -1,5 +1,6 @@
 import {
   afterDeletionElsewhere,
+  afterRefusedDelete,
   afterRefusedSave,
   afterRefusedUpload,
   afterRemoval,
@@ -50,11 +51,7 @@ const save: Taker<'save'> = async (
 const deleteDraft: Taker<'delete'> = async ({ job: { id } }, context) => {
   const reply = await context.transport.deleteDraft(id);
   if (reply.outcome === 'refused' && !meansDeleted(reply.refusal))
-    context.records.update(id, job => ({
-      ...job,
-      deleting: false,
-      refusal: { ...reply.refusal, of: 'delete' },
-    }));
+    context.records.update(id, job => afterRefusedDelete(job, reply.refusal));
   else if (reply.outcome === 'done' || reply.outcome === 'refused')
     forget(id, context);
   return reply;
