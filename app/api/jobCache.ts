@@ -45,13 +45,17 @@ function patchLists(
   }
 }
 
-/** The latest version that any screen has fetched. */
+/** The latest version that any screen has fetched. Files do not change the version, so of equals the last fetched wins. */
 export function findCachedJob(id: string): Job | undefined {
-  const listed = queryClient
-    .getQueriesData<JobList>({ queryKey: jobKeys.lists })
-    .map(([, list]) => itemsOf(list).find(job => job.id === id));
-  return [queryClient.getQueryData<Job>(jobKeys.detail(id)), ...listed]
-    .filter(job => job !== undefined)
+  const cache = queryClient.getQueryCache();
+  const listed = cache.findAll({ queryKey: jobKeys.lists }).map(({ state }) => ({
+    at: state.dataUpdatedAt,
+    job: itemsOf(state.data as JobList | undefined).find(job => job.id === id),
+  }));
+  const detail = queryClient.getQueryState<Job>(jobKeys.detail(id));
+  return [{ at: detail?.dataUpdatedAt ?? 0, job: detail?.data }, ...listed]
+    .sort((one, other) => other.at - one.at)
+    .flatMap(({ job }) => job ?? [])
     .reduce<Job | undefined>(
       (latest, job) => (latest && !isOlder(latest, job) ? latest : job),
       undefined,
