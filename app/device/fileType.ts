@@ -6,7 +6,7 @@ const SIGNATURES: [AcceptedMime, RegExp][] = [
   ['image/jpeg', /^\xff\xd8\xff/],
   ['image/png', /^\x89PNG\r\n/],
   ['image/webp', /^RIFF[^]{4}WEBP/],
-  ['image/heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|mif1|msf1)/],
+  ['image/heic', /^[^]{4}ftyp(hei[cx]|mif1)/],
   ['application/pdf', /^%PDF/],
 ];
 

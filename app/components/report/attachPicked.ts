@@ -67,6 +67,6 @@ export async function attachPicked(
     queue.attach(jobId, { id, name, storedName: id, mime, sizeBytes });
     return null;
   } catch {
-    return refuse(i18n.t('report:files.noRoom'));
+    return refuse(i18n.t('report:files.notCopied'));
   }
 }
