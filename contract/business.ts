@@ -55,7 +55,7 @@ export const business = z.object({
 });
 export type Business = z.infer<typeof business>;
 
-export const membershipStatus = z.enum(
+const membershipStatus = z.enum(
   ['active', 'deactivated'],
   'The status is active or deactivated.',
 );

@@ -4,7 +4,7 @@ import type { Alert } from '@pestwatch/contract';
  * An alert is dated before its transaction commits, so an older one can appear after a newer one.
  * Each poll therefore looks this far behind the newest alert it knows.
  */
-export const OVERLAP_MS = 60 * 60_000;
+const OVERLAP_MS = 60 * 60_000;
 
 /** The `createdAt`, in milliseconds, of each alert that was handled and is still inside the overlap. */
 export type DeliveryLedger = Record<string, number>;

@@ -12,7 +12,7 @@ import { publicKey } from './search';
 
 const UNREAD_PREVIEW = 3;
 
-export const alertKeys = {
+const alertKeys = {
   all: ['alerts'],
   list: ['alerts', 'list'],
   unread: ['alerts', 'unread'],

@@ -179,15 +179,8 @@ export function createClient(
     patch: write('PATCH'),
     delete: write('DELETE'),
     async upload(path, data, call) {
-      // Android needs the type spelled out; every platform adds the boundary itself.
-      const headers = { 'Content-Type': 'multipart/form-data' };
       return (
-        await send(
-          path,
-          { method: 'PUT', data, headers },
-          call,
-          'onUploadProgress',
-        )
+        await send(path, { method: 'PUT', data }, call, 'onUploadProgress')
       ).data;
     },
     async download(path, call) {

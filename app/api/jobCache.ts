@@ -48,10 +48,14 @@ function patchLists(
 /** The latest version that any screen has fetched. Files do not change the version, so of equals the last fetched wins. */
 export function findCachedJob(id: string): Job | undefined {
   const cache = queryClient.getQueryCache();
-  const listed = cache.findAll({ queryKey: jobKeys.lists }).map(({ state }) => ({
-    at: state.dataUpdatedAt,
-    job: itemsOf(state.data as JobList | undefined).find(job => job.id === id),
-  }));
+  const listed = cache
+    .findAll({ queryKey: jobKeys.lists })
+    .map(({ state }) => ({
+      at: state.dataUpdatedAt,
+      job: itemsOf(state.data as JobList | undefined).find(
+        job => job.id === id,
+      ),
+    }));
   const detail = queryClient.getQueryState<Job>(jobKeys.detail(id));
   return [{ at: detail?.dataUpdatedAt ?? 0, job: detail?.data }, ...listed]
     .sort((one, other) => other.at - one.at)

@@ -2,4 +2,4 @@ export * from './geometry';
 export * from './palettes';
 export { textSize, useFontScale } from './textScale';
 export { useIsLargeText } from './useIsLargeText';
-export { useTheme, type AppTheme } from './useTheme';
+export { useTheme } from './useTheme';

@@ -24,7 +24,7 @@ export async function runSql<Row extends pg.QueryResultRow>(
 }
 
 /** The URL of a new, empty database on the throwaway PostgreSQL. */
-export async function newDatabase(): Promise<string> {
+async function newDatabase(): Promise<string> {
   const name = `pestwatch_${randomUUID().slice(0, 8)}`;
   await runSql(adminUrl(), `create database ${name}`);
   return Object.assign(new URL(adminUrl()), { pathname: `/${name}` }).href;

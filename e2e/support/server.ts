@@ -5,10 +5,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-export const BUILT_COMMAND = resolve(
-  import.meta.dirname,
-  '../../dist/pestwatch.js',
-);
+const BUILT_COMMAND = resolve(import.meta.dirname, '../../dist/pestwatch.js');
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 

@@ -4,6 +4,7 @@ import {
   RADIANS,
   type Point,
 } from '@pestwatch/contract';
+import { haversine } from '../map/haversine';
 
 /** One contiguous stretch of the index on (radius, latitude band, longitude). */
 export interface AlarmWindow {
@@ -18,9 +19,6 @@ const PADDING_KM = 0.001;
 
 /** About half the radius, so that four or five bands follow the outline of any alarm's circle. */
 const bandDegrees = (radiusKm: number): number => radiusKm / 200;
-
-export const haversine = (radians: number): number =>
-  Math.sin(radians / 2) ** 2;
 
 export function latBandOf(lat: number, radiusKm: number): number {
   return Math.floor(lat / bandDegrees(radiusKm));

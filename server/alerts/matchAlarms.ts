@@ -1,13 +1,11 @@
-import { EARTH_RADIUS_KM, RADIANS } from '@pestwatch/contract';
+import { RADIANS } from '@pestwatch/contract';
 import type { Point } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder, SqlBool } from 'kysely';
 import { double } from '../db/columns';
 import type { Db, Tables } from '../db/database';
-import { alarmWindows, haversine } from './alarmWindows';
-
-/** A micrometre keeps the radius inclusive, whichever way an engine rounds. */
-const ROUNDING_KM = 1e-9;
+import { haversineWithin } from '../map/haversine';
+import { alarmWindows } from './alarmWindows';
 
 /** The alarms that are on, cover the type and reach the exact point. The caller selects its columns. */
 export function matchAlarms(
@@ -17,7 +15,7 @@ export function matchAlarms(
   // Both engines call the columns of a VALUES list column1, column2 and so on.
   const windows = sql.join(
     alarmWindows(job).map(({ radiusKm, latBand, west, east }) => {
-      const limit = haversine((radiusKm + ROUNDING_KM) / EARTH_RADIUS_KM);
+      const limit = haversineWithin(radiusKm);
       return sql`(${double(radiusKm)}, cast(${latBand} as integer), ${double(west)}, ${double(east)}, ${double(limit)})`;
     }),
   );

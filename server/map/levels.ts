@@ -13,7 +13,7 @@ import {
 import type { KeyRange } from './ranges';
 
 /** An area of level n is a square of 2^n cells a side. At the top, about 10°, the whole world fits in one reply. */
-export const TOP_LEVEL = 11;
+const TOP_LEVEL = 11;
 export const LEVELS = Array.from(
   { length: TOP_LEVEL + 1 },
   (_, level) => level,

@@ -4,7 +4,8 @@ import { logoUrl } from '../business/view';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { packRanges, selectInRanges } from '../map/ranges';
-import { centreAt, haversineFrom, haversineWithin, ringRanges } from './ring';
+import { haversineWithin } from '../map/haversine';
+import { centreAt, haversineFrom, ringRanges } from './ring';
 
 async function countNearby(
   db: Db,

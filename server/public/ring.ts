@@ -7,28 +7,13 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { double } from '../db/columns';
 import { COLUMNS, EQUATOR_ROW, GREENWICH_COLUMN, ROWS } from '../map/cells';
+import { haversine, haversineOfKm } from '../map/haversine';
 import type { KeyRange } from '../map/ranges';
 
 const RADIANS_PER_CELL = RADIANS / CELLS_PER_DEGREE;
 
-/** Covers rounding differences between JavaScript and the database: a tenth of a millimetre. */
-const ROUNDING_KM = 1e-7;
 /** Ranges only narrow a search down, so they can be generous. */
 const PADDING_KM = 0.001;
-
-/** The haversine of a distance. It orders as the distance does, and costs the database less. */
-export function haversineOfKm(km: number): number {
-  return Math.sin(km / EARTH_RADIUS_KM / 2) ** 2;
-}
-
-export function kmOfHaversine(haversine: number): number {
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.max(0, haversine)));
-}
-
-/** The greatest haversine inside a radius, which is inclusive. */
-export function haversineWithin(radiusKm: number): number {
-  return haversineOfKm(radiusKm + ROUNDING_KM);
-}
 
 /** A point as `haversineFrom` takes it. */
 export interface Centre {
@@ -62,8 +47,7 @@ export function haversineFrom(centre: Centre): RawBuilder<number> {
 /** How many columns a circle reaches to each side of its centre in a row; negative when it misses the row. */
 function reachInRow(centre: Point, row: number, km: number): number {
   const lat = (row - EQUATOR_ROW) * RADIANS_PER_CELL;
-  const spare =
-    haversineOfKm(km) - Math.sin((lat - centre.lat * RADIANS) / 2) ** 2;
+  const spare = haversineOfKm(km) - haversine(lat - centre.lat * RADIANS);
   if (km <= 0 || spare < 0) return -1;
   // At a pole the cosine can round to just under zero.
   const share =

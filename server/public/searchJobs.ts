@@ -9,14 +9,13 @@ import { areaKeyOf } from '../map/levels';
 import { packRanges } from '../map/ranges';
 import type { KeyRange } from '../map/ranges';
 import type { Services } from '../services';
-import { toPublicJob } from './publicJob';
 import {
-  centreAt,
   haversineOfKm,
   haversineWithin,
   kmOfHaversine,
-  ringRanges,
-} from './ring';
+} from '../map/haversine';
+import { toPublicJob } from './publicJob';
+import { centreAt, ringRanges } from './ring';
 import { ringQueryFor } from './ringQuery';
 import { widenRings } from './widenRings';
 

@@ -1,4 +1,4 @@
-import { haversineOfKm, kmOfHaversine } from './ring';
+import { haversineOfKm, kmOfHaversine } from '../map/haversine';
 import { NO_LIMIT } from './ringQuery';
 import type { RingRow, SearchKey } from './ringQuery';
 

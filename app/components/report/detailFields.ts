@@ -6,7 +6,7 @@ import {
 } from '@pestwatch/contract';
 
 /** A plain field for a detail that this phone's catalogue lacks: `nestSize` reads "Nest size". */
-export function plainDetail(id: string, value: unknown): DetailField {
+function plainDetail(id: string, value: unknown): DetailField {
   const words = id.replace(/([a-z])([A-Z])|[-_]/g, '$1 $2').toLowerCase();
   return {
     id,
