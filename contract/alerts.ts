@@ -17,7 +17,7 @@ export const alert = z.object({
   job: publicJob.nullable(),
   propertyId: z.string().nullable(),
   propertyLabel: z.string().nullable(),
-  /** From the property to the job's grid point, roughly. */
+  /** From the property to the job's grid point, roughly. Null once either has been moved out of any alarm's reach. */
   distanceKm: z.number().nullable(),
 
   requestId: z.string().nullable(),

@@ -9,6 +9,14 @@ export interface AlertWords {
   body: string;
 }
 
+/** Picks a string's `_moved` form for an alert whose property and job are no longer near each other. */
+export const distanceWords = ({
+  distanceKm,
+}: Alert): { distance: number | null; context?: 'moved' } => ({
+  distance: distanceKm,
+  context: distanceKm === null ? 'moved' : undefined,
+});
+
 /** One wording for a banner and for the row in the centre. */
 export function describeAlert(alert: Alert, pestName: PestName): AlertWords {
   const t = i18n.getFixedT(null, ['alerts', 'common']);
@@ -20,7 +28,7 @@ export function describeAlert(alert: Alert, pestName: PestName): AlertWords {
       title: t('infestation.title', { pest: pestName(job), property }),
       body: t('infestation.body', {
         severity: t(`common:severity.${job.severity}`),
-        distance: alert.distanceKm,
+        ...distanceWords(alert),
         suburb: job.suburb,
         company: job.company.name,
         date: formatDay(job.jobDate),

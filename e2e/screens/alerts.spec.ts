@@ -223,3 +223,18 @@ test('a session that ends elsewhere returns the open app to sign-in', async ({
     page.getByRole('button', { name: 'Sign in', exact: true }),
   ).toBeVisible();
 });
+
+test('an alert gives no distance once its property has been moved away', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const { id } = await api.property(resident);
+  await api.publish(await api.owner(), NEAR);
+  await resident.call('PATCH', `/properties/${id}`, kmNorth(HOME, 700));
+
+  const page = await phone(resident);
+  await rows(page, /no longer nearby/).click();
+  await expect(page.getByText(/^No longer near Home/)).toBeVisible();
+  await shot(page, 'alert-moved');
+});

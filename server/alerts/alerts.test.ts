@@ -108,6 +108,18 @@ describe('publishing a job', () => {
     expect(await alertsOf(resident)).toMatchObject([{ jobId: job.id }]);
   });
 
+  test('gives no distance once the property has been moved far away', async () => {
+    const { inspector, resident, home } = await street();
+    await resident.patch(`/properties/${home.id}`, { radiusKm: 10 });
+    await publishJob(inspector, kmNorth(HOME, 9.99));
+    expect(await alertsOf(resident)).toMatchObject([{ distanceKm: 10 }]);
+
+    await resident.patch(`/properties/${home.id}`, kmNorth(HOME, 700));
+    expect(await alertsOf(resident)).toMatchObject([
+      { distanceKm: null, withdrawn: false },
+    ]);
+  });
+
   test('gives two jobs at opposite corners of one cell the same distance', async () => {
     const { inspector, resident } = await street();
     await publishJob(inspector, { lat: -27.4524, lng: 153.0024 });

@@ -1,5 +1,10 @@
-import { roughDistanceKm } from '@pestwatch/contract';
-import type { Alert, AlertListQuery, AlertPage } from '@pestwatch/contract';
+import { ALARM_RADII_KM, roughDistanceKm } from '@pestwatch/contract';
+import type {
+  Alert,
+  AlertListQuery,
+  AlertPage,
+  PublicJob,
+} from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { AliasedExpression } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
@@ -54,9 +59,22 @@ type AlertRow = Awaited<
   ReturnType<ReturnType<typeof withSubjects>['executeTakeFirstOrThrow']>
 >;
 
+/** The widest alarm, and the way from a job to its grid point. */
+const FARTHEST_ALERT_KM = Math.max(...ALARM_RADII_KM) + 0.5;
+
+/** A greater distance means that the property or the job has been moved since the alarm rang. */
+function distanceTo(job: PublicJob, row: AlertRow): number | null {
+  const { propertyLat: lat, propertyLng: lng } = row;
+  if (lat === null || lng === null) return null;
+  const km = roughDistanceKm(
+    { lat, lng },
+    { lat: job.gridLat, lng: job.gridLng },
+  );
+  return km <= FARTHEST_ALERT_KM ? km : null;
+}
+
 function toAlert(row: AlertRow): Alert {
   const job = row.id === null ? null : toPublicJob(row as PublicJobRow);
-  const { propertyLat: lat, propertyLng: lng } = row;
   return {
     id: row.alertId,
     userId: row.userId,
@@ -68,10 +86,7 @@ function toAlert(row: AlertRow): Alert {
     job,
     propertyId: row.propertyId,
     propertyLabel: row.propertyLabel,
-    distanceKm:
-      job && lat !== null && lng !== null
-        ? roughDistanceKm({ lat, lng }, { lat: job.gridLat, lng: job.gridLng })
-        : null,
+    distanceKm: job && distanceTo(job, row),
     requestId: row.requestId,
     request: row.request,
     articleId: row.articleId,

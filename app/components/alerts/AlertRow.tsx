@@ -2,7 +2,7 @@ import type { Alert } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { followLink, linkTo } from '../../alerts/alertLink';
-import { describeAlert } from '../../alerts/describeAlert';
+import { describeAlert, distanceWords } from '../../alerts/describeAlert';
 import { useCatalogue } from '../../api/catalogue';
 import { formatAgo } from '../../locales/dates';
 import { StatRow, StatusPill } from '../controls';
@@ -26,7 +26,7 @@ export default function AlertRow({ alert }: { alert: Alert }): ReactElement {
   const summary = job
     ? t('infestation.summary', {
         suburb: job.suburb,
-        distance: alert.distanceKm,
+        ...distanceWords(alert),
       })
     : body;
 

@@ -2,6 +2,7 @@ import type { Alert, PublicJob } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { distanceWords } from '../../alerts/describeAlert';
 import { useCatalogue } from '../../api/catalogue';
 import { formatDay } from '../../locales/dates';
 import {
@@ -53,7 +54,7 @@ export default function InfestationDetail({ alert, job }: Props): ReactElement {
           icon="house"
           caption={t('detail.distance')}
           value={t('detail.distanceValue', {
-            distance: alert.distanceKm,
+            ...distanceWords(alert),
             property: alert.propertyLabel,
           })}
         />
