@@ -142,6 +142,27 @@ test('a request sent many times with one id is made and announced once, even aft
   expect(await movesHeardBy(owner)).toEqual(['pending']);
 });
 
+test('a request sent again with changes takes them while it is pending, and says so once it is too late', async () => {
+  const { owner, send, move } = await requestScene();
+  const { id } = (await send()).body;
+  const changes = {
+    message: 'Dog in the yard.',
+    preferredDates: ['2027-03-24'],
+  };
+
+  await send({ id, ...changes });
+  expect((await owner.get(`/requests/${id}`)).body).toMatchObject(changes);
+  expect(await movesHeardBy(owner)).toEqual(['pending']);
+
+  await move(owner, id, 'accepted');
+  expect((await send({ id, ...changes })).status).toBe(200);
+  expect((await send({ id, message: 'Ring first.' })).error).toMatchObject({
+    code: 'wrong_state',
+    message: expect.stringContaining('without your latest changes'),
+  });
+  expect((await owner.get(`/requests/${id}`)).body).toMatchObject(changes);
+});
+
 test('reusing the id of someone else’s request reveals and changes nothing', async () => {
   const { server, owner, send } = await requestScene();
   const { body: sent } = await send();

@@ -29,6 +29,8 @@ async function placeOf(
   return { ...property, suburb: suburbOf(property.address, property) };
 }
 
+const inOrder = (dates: string[]): string[] => [...new Set(dates)].sort();
+
 /** The inspection happens where the business works, so its calendar says what today is. */
 function upcomingDates(dates: string[], timeZone: string, now: Date): string[] {
   const today = dayIn(timeZone, now);
@@ -40,8 +42,15 @@ function upcomingDates(dates: string[], timeZone: string, now: Date): string[] {
       },
     });
   }
-  return [...new Set(dates)].sort();
+  return inOrder(dates);
 }
+
+const fingerprint = ({
+  propertyId,
+  preferredDates,
+  message,
+}: RequestInput | InspectionRequest): string =>
+  JSON.stringify([propertyId, inOrder(preferredDates), message]);
 
 export function sendRequest(
   services: Services,
@@ -52,28 +61,49 @@ export function sendRequest(
     const now = services.clock();
     const business = await lockBusiness(tx, input.businessId, now);
 
-    // A repeat succeeds even if its dates have since passed or the business has closed.
-    const earlier = await tx
+    const isRepeat = await tx
       .selectFrom('inspectionRequests')
       .select('id')
       .where(eb =>
         eb.and({ id, residentId: caller.userId, businessId: business.id }),
       )
       .executeTakeFirst();
-    if (earlier) return readRequest(tx, caller, id);
+    if (isRepeat) {
+      const earlier = await readRequest(tx, caller, id);
+      // The same again succeeds even if its dates have since passed or the business has closed.
+      if (fingerprint(earlier) === fingerprint(input)) return earlier;
+      if (earlier.status !== 'pending') {
+        throw new Refusal('wrong_state', {
+          message: `This request was sent without your latest changes, and has already been ${earlier.status}.`,
+        });
+      }
+    }
 
     if (business.closedAt) throw new Refusal('business_closed');
     const property = await placeOf(tx, caller.userId, input.propertyId);
     const dates = upcomingDates(input.preferredDates, business.timeZone, now);
+    const columns = {
+      ...input,
+      property: JSON.stringify(property),
+      preferredDates: JSON.stringify(dates),
+    };
+
+    // The first reply was lost, and the resident changed the form before sending it again.
+    if (isRepeat) {
+      await tx
+        .updateTable('inspectionRequests')
+        .set(columns)
+        .where('id', '=', id)
+        .execute();
+      return readRequest(tx, caller, id);
+    }
 
     const inserted = await tx
       .insertInto('inspectionRequests')
       .values({
-        ...input,
+        ...columns,
         id,
         residentId: caller.userId,
-        property: JSON.stringify(property),
-        preferredDates: JSON.stringify(dates),
         status: 'pending',
         createdAt: now.toISOString(),
       })
