@@ -12,19 +12,20 @@ import {
 import { LIMITS } from './limits';
 
 const personName = requiredText(LIMITS.nameChars, 'Enter your name.');
-const roleMessage = 'Choose Resident or Business, or give an invite code.';
 
 export const signUpInput = z
   .object({
     name: personName,
     email,
     password: newPassword,
-    role: z.enum(['resident', 'owner'], roleMessage).optional(),
+    role: z
+      .enum(['resident', 'owner'], 'The role is resident or owner.')
+      .optional(),
     inviteCode: typedCode.optional(),
   })
   .refine(input => input.role !== undefined || input.inviteCode !== undefined, {
     path: ['role'],
-    error: roleMessage,
+    error: 'Give a role, resident or owner, or an invite code.',
   });
 export type SignUpInput = z.infer<typeof signUpInput>;
 

@@ -21,7 +21,8 @@ export async function staleVersion(
   db: Db,
   stored: JobRow,
   member: Member,
+  message?: string,
 ): Promise<Refusal> {
   const job = await viewJob(db, stored, member);
-  return new Refusal('stale_version', { extra: { job } });
+  return new Refusal('stale_version', { message, extra: { job } });
 }

@@ -10,6 +10,7 @@ import {
   publicJob,
   publishInput,
 } from '@pestwatch/contract';
+import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import { memberOf } from '../http/access';
 import { pageWithin } from '../http/paging';
 import type { Routes } from '../http/routes';
@@ -51,7 +52,10 @@ export const jobRoutes: Routes = (app, services) => {
         response: { 200: pageOf(job) },
       },
     },
-    request => listJobs(db, memberOf(request).businessId, request.query),
+    request => {
+      requireKnownTypes('type', request.query.type);
+      return listJobs(db, memberOf(request).businessId, request.query);
+    },
   );
 
   app.get(

@@ -21,6 +21,9 @@ import { requireStandard, staleVersion } from './jobChecks';
 import { newDraft, suburbFor } from './jobColumns';
 import { toJob, viewJob } from './jobView';
 
+const NO_VERSION =
+  'This job exists. To change it, send its version as baseVersion.';
+
 type InsertDraft = (draft: JobRow) => Promise<boolean>;
 
 /** One statement and no transaction. Gives nothing when the job exists already. */
@@ -64,7 +67,12 @@ function editJob(
     const fields = applyJobInput(stored, input);
     if (sameJobFields(stored, fields)) return viewJob(tx, stored, member);
     if (input.baseVersion !== stored.version)
-      throw await staleVersion(tx, stored, member);
+      throw await staleVersion(
+        tx,
+        stored,
+        member,
+        input.baseVersion ? undefined : NO_VERSION,
+      );
 
     const now = clock();
     requireStandard(fields, standardOf(stored), member, now);

@@ -1,4 +1,5 @@
 import { mapArea, mapQuery, pageOf } from '@pestwatch/contract';
+import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/routes';
 import { PUBLIC_SCOPE } from './areaCounts';
@@ -13,6 +14,7 @@ export const mapRoutes: Routes = (app, { db }) => {
     '/public/map',
     { schema: { summary: 'Count published jobs by area', ...shape } },
     async ({ query }) => {
+      requireKnownTypes('type', query.type);
       const level = levelFor(query.bounds, query.zoom);
       const areas = await readAreas(db, PUBLIC_SCOPE, level, query);
       return { items: areas.map(toMapArea), nextCursor: null };
@@ -29,6 +31,7 @@ export const mapRoutes: Routes = (app, { db }) => {
       },
     },
     async request => {
+      requireKnownTypes('type', request.query.type);
       const { businessId } = memberOf(request);
       const items = await readBusinessMap(db, businessId, request.query);
       return { items, nextCursor: null };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CATALOGUE, LIMITS, findReportType } from '@pestwatch/contract';
+import { LIMITS } from '@pestwatch/contract';
 import type {
   Page,
   PageQuery,
@@ -8,6 +8,7 @@ import type {
   PropertyInput,
 } from '@pestwatch/contract';
 import { lockUser } from '../accounts/users';
+import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
 import { creationKey, readCursor, toPage } from '../http/paging';
@@ -15,21 +16,13 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { propertyColumns, toProperty } from './propertyRow';
 
-function checkTypes(types: string[] = []): void {
-  if (types.every(type => findReportType(CATALOGUE, type))) return;
-  const known = CATALOGUE.types.map(type => type.id).join(', ');
-  throw new Refusal('invalid', {
-    fields: { types: `The pest types are: ${known}.` },
-  });
-}
-
 /** Sent again with the same id, it stores the fields once more and makes no second property. */
 export function addProperty(
   { db, clock }: Services,
   userId: string,
   { id = randomUUID(), ...fields }: PropertyInput,
 ): Promise<Property> {
-  checkTypes(fields.types);
+  requireKnownTypes('types', fields.types);
   const columns = propertyColumns(fields);
 
   return transact(db, async tx => {
@@ -65,7 +58,7 @@ export function changeProperty(
   id: string,
   change: Partial<PropertyFields>,
 ): Promise<Property> {
-  checkTypes(change.types);
+  requireKnownTypes('types', change.types);
 
   return transact(db, async tx => {
     const stored = await tx

@@ -3,6 +3,7 @@ import type { Page, PublicJob, SearchQuery } from '@pestwatch/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import { readCursor, toPage } from '../http/paging';
 import { eraCellOf, eraOf, placeOfPoint } from '../map/cells';
 import { areaKeyOf } from '../map/levels';
@@ -63,6 +64,7 @@ export function jobSearch({
   const densities = new LRUCache<string, number>({ max: HINTS });
 
   return async query => {
+    requireKnownTypes('type', query.type);
     const [haversine, jobDate, id] = readCursor(query.cursor, cursorKey) ?? [
       -1,
       '',
@@ -72,8 +74,7 @@ export function jobSearch({
       .map(type => type.id)
       .filter(type => query.type === undefined || type === query.type);
     const radius = haversineWithin(query.radiusKm);
-    if (types.length === 0 || haversine > radius)
-      return { items: [], nextCursor: null };
+    if (haversine > radius) return { items: [], nextCursor: null };
 
     const { since, eras } = periodOf(query, clock());
     const ringQuery = ringQueryFor(types, eras ? 'eraCell' : 'cell');
