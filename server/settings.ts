@@ -28,7 +28,7 @@ const url = (scheme: RegExp, example: string) =>
     .string()
     .refine(
       text => scheme.test(text) && URL.canParse(text.replace('@/', '@socket/')),
-      `must look like ${example}`,
+      `must look like ${example}, with any # / or ? in the password percent-encoded`,
     )
     .optional();
 

@@ -20,10 +20,21 @@ export interface Mailer {
 // Well inside the app's own 15 s, so that it hears why.
 const SMTP_TIMEOUT_MS = 5000;
 
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+
+/** STARTTLS is otherwise used only if it is offered, and without it the password would cross the network in clear. */
+function guardingPassword(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  const exposed = url.password !== '' && !THIS_MACHINE.includes(url.hostname);
+  if (exposed && !url.searchParams.has('requireTLS'))
+    url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
 function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(
     {
-      url,
+      url: guardingPassword(url),
       dnsTimeout: SMTP_TIMEOUT_MS,
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,

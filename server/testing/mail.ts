@@ -8,8 +8,9 @@ import { onTestFinished } from 'vitest';
 export const codeIn = (mail = ''): string =>
   /code: (\w+)/.exec(mail)?.[1] ?? '';
 
-/** A real SMTP server that the running test can stop, and start again on the same port. */
+/** A real SMTP server without TLS, which the running test can stop, and start again on the same port. */
 export async function mailServer() {
+  const passwords: unknown[] = [];
   const received: { recipients: string[]; message: string }[] = [];
   let smtp: SMTPServer;
   let port = 0;
@@ -17,7 +18,12 @@ export async function mailServer() {
   async function start(): Promise<void> {
     smtp = new SMTPServer({
       authOptional: true,
-      hideSTARTTLS: true,
+      allowInsecureAuth: true,
+      disabledCommands: ['STARTTLS'],
+      onAuth({ username, password }, _session, done) {
+        passwords.push(password);
+        done(null, { user: username });
+      },
       disableReverseLookup: true,
       closeTimeout: 100,
       async onData(stream, { envelope }, done) {
@@ -36,5 +42,5 @@ export async function mailServer() {
 
   await start();
   onTestFinished(stop);
-  return { url: `smtp://127.0.0.1:${port}`, received, start, stop };
+  return { url: `smtp://127.0.0.1:${port}`, received, passwords, start, stop };
 }
