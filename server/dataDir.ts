@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import {
   access,
   chmod,
@@ -11,6 +12,13 @@ import { OperatorError } from './operatorError';
 
 export const databaseFile = (dataDir: string): string =>
   join(dataDir, 'pestwatch.db');
+
+export function requireDatabaseIn(dataDir: string): void {
+  if (!existsSync(databaseFile(dataDir)))
+    throw new OperatorError(
+      `There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`,
+    );
+}
 
 /** A freshly mounted volume counts as empty. */
 export const isEmptyFolder = async (folder: string): Promise<boolean> =>

@@ -2,7 +2,12 @@ import { existsSync } from 'node:fs';
 import { copyFile, rename } from 'node:fs/promises';
 import { join, resolve, sep } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { databaseFile, isEmptyFolder, preparePrivateFolder } from '../dataDir';
+import {
+  databaseFile,
+  isEmptyFolder,
+  preparePrivateFolder,
+  requireDatabaseIn,
+} from '../dataDir';
 import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
 import { flush, mirror } from './mirror';
@@ -44,10 +49,7 @@ export async function backup(typedFolder: string): Promise<void> {
   const dataDir = embeddedDataDir('pg_dump');
   const folder = resolve(typedFolder);
   const source = databaseFile(dataDir);
-  if (!existsSync(source))
-    throw new OperatorError(
-      `There is no database in ${dataDir}. Check DATA_DIR.`,
-    );
+  requireDatabaseIn(dataDir);
   if ((folder + sep).startsWith(dataDir + sep))
     throw new OperatorError('Choose a folder outside DATA_DIR.');
   await prepareEmptyFolder(folder, 'Give each backup a new folder.');
@@ -69,7 +71,9 @@ export async function backup(typedFolder: string): Promise<void> {
     // Without a write-ahead log the copy is one file, and can be read from a read-only disk.
     new Sqlite(path).exec('pragma journal_mode = delete').close();
   });
-  console.log(`Backed up the database and ${count} files to ${folder}.`);
+  console.log(
+    `Backed up the database and ${count} files from ${dataDir} to ${folder}.`,
+  );
 }
 
 function isSound(file: string): boolean {

@@ -9,6 +9,7 @@ import { expect, test } from 'vitest';
 import { databaseFile } from '../dataDir';
 import { openDatabase } from '../db/database';
 import { freshEnv, run, serve } from '../testing/command';
+import { mailServer } from '../testing/mail';
 import { BUSINESS, PASSWORD } from '../testing/people';
 
 const OLIVE = {
@@ -106,7 +107,7 @@ test('create-editor makes an editor while the server runs, and says what is wron
   const env = await freshEnv();
   const server = await serve(env);
   const create = (email: string, password: string) =>
-    run(env, ['create-editor', email], `${password}\n`);
+    run(env, ['create-editor', email], { input: `${password}\n` });
   expect(await create('ed', PASSWORD)).toEqual(oneLine('Email: '));
   expect(await create('ed@example.com', 'short')).toEqual(
     oneLine('Password: Use at least 8'),
@@ -140,10 +141,38 @@ test('set-plan changes the plan while the server runs', async () => {
   );
   await server.call('POST', '/business', token, BUSINESS);
 
+  expect(await run(env, ['set-plan', OLIVE.email, 'gold'])).toEqual(
+    oneLine('Plan: Give pro or free'),
+  );
   for (const plan of ['pro', 'free']) {
-    await run(env, ['set-plan', OLIVE.email.toUpperCase(), plan]);
+    await run(env, ['set-plan', OLIVE.email.toUpperCase(), plan.toUpperCase()]);
     expect((await server.call<Me>('GET', '/me', token)).business).toMatchObject(
       { plan, planExpiresAt: null },
     );
   }
+});
+
+test('with DATA_DIR forgotten, a command refuses and makes no stray database', async () => {
+  const { DATA_DIR: cwd } = await freshEnv();
+  for (const args of [
+    ['create-editor', 'ed@example.com'],
+    ['set-plan', OLIVE.email, 'pro'],
+    ['backup', 'copy'],
+  ]) {
+    expect(await run({}, args, { input: PASSWORD, cwd })).toEqual(
+      oneLine('There is no database in'),
+    );
+  }
+  expect(await readdir(cwd)).toEqual([]);
+});
+
+test('a mail server that cannot be used is named at start, and the server still serves', async () => {
+  const smtp = await mailServer();
+  await smtp.stop();
+  const server = await serve({ ...(await freshEnv()), SMTP_URL: smtp.url });
+  expect(await server.call('GET', '/health')).toEqual({ status: 'ok' });
+  await server.stop();
+  expect(await server.errors).toContain(
+    'Mail cannot be sent: connect ECONNREFUSED',
+  );
 });

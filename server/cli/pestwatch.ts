@@ -1,6 +1,5 @@
 #!/usr/bin/env node
-import type { Plan } from '@pestwatch/contract';
-import { Argument, program } from 'commander';
+import { program } from 'commander';
 import { version } from '../../package.json';
 import { codeOf } from '../db/faults';
 import { OperatorError } from '../operatorError';
@@ -9,11 +8,7 @@ import { OperatorError } from '../operatorError';
 process.umask(0o077);
 
 // Each command loads only the code that it needs.
-program
-  .name('pestwatch')
-  .description('The PestWatch server.')
-  .version(version)
-  .showHelpAfterError();
+program.name('pestwatch').description('The PestWatch server.').version(version);
 
 program
   .command('serve')
@@ -35,8 +30,8 @@ program
   .command('set-plan')
   .description("set a business's plan, with no end date")
   .argument('<owner-email>')
-  .addArgument(new Argument('<plan>').choices(['pro', 'free']))
-  .action(async (email: string, plan: Plan) =>
+  .argument('<plan>', 'pro or free')
+  .action(async (email: string, plan: string) =>
     (await import('./setPlan')).setPlan(email, plan),
   );
 

@@ -4,6 +4,7 @@ import { buildApp } from '../app';
 import { openDatabase } from '../db/database';
 import { codeOf } from '../db/faults';
 import { OperatorError } from '../operatorError';
+import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { withDatabase } from './withDatabase';
 
@@ -57,16 +58,26 @@ function prepareShutdown(app: FastifyInstance): () => Promise<void> {
   };
 }
 
+/** No mail is involved, so the reason can be told in full. */
+function checkMail({ mailer, log }: Services): void {
+  mailer
+    .check()
+    .catch(({ message }: Error) => log.warn(`Mail cannot be sent: ${message}`));
+}
+
 export async function serve(): Promise<void> {
   // A migration may run for longer than a request's query, so it has connections of its own.
-  const settings = await withDatabase(async migrated => migrated.settings);
+  const settings = await withDatabase(async migrated => migrated.settings, {
+    createByDefault: true,
+  });
   const database = openDatabase(settings, { queryTimeoutMs: QUERY_TIMEOUT_MS });
-  const { app } = await buildApp({ settings, database });
+  const { app, services } = await buildApp({ settings, database });
   const shutDown = prepareShutdown(app);
   try {
     const address = await listen(app, settings);
     const stopped = stopSignal();
     console.log(`PestWatch is ready at ${address}`);
+    if (settings.smtpUrl) checkMail(services);
     await stopped;
   } finally {
     await shutDown();

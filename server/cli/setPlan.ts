@@ -1,13 +1,23 @@
 import { email as emailRule } from '@pestwatch/contract';
-import type { Plan } from '@pestwatch/contract';
+import { z } from 'zod';
 import { findUserByEmail } from '../accounts/users';
 import { OperatorError } from '../operatorError';
 import { activeMembership } from '../team/memberships';
 import { checked } from './checked';
 import { withDatabase } from './withDatabase';
 
-export async function setPlan(typedEmail: string, plan: Plan): Promise<void> {
+const planRule = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.enum(['pro', 'free'], 'Give pro or free.'));
+
+export async function setPlan(
+  typedEmail: string,
+  typedPlan: string,
+): Promise<void> {
   const email = checked('Email', emailRule, typedEmail);
+  const plan = checked('Plan', planRule, typedPlan);
   await withDatabase(async ({ db }) => {
     const user = await findUserByEmail(db, email);
     if (!user) throw new OperatorError(`No account has the email ${email}.`);

@@ -1,5 +1,9 @@
 import pg from 'pg';
-import { databaseFile, preparePrivateFolder } from '../dataDir';
+import {
+  databaseFile,
+  preparePrivateFolder,
+  requireDatabaseIn,
+} from '../dataDir';
 import { openDatabase } from '../db/database';
 import type { Database } from '../db/database';
 import { DatabaseUnavailable, codeOf } from '../db/faults';
@@ -25,8 +29,12 @@ function explain(error: unknown, { databaseUrl, dataDir }: Settings): unknown {
 /** Reads the settings, opens and migrates the database, and closes it when `work` is done. */
 export async function withDatabase<Result>(
   work: (context: Database & { settings: Settings }) => Promise<Result>,
+  { createByDefault = false } = {},
 ): Promise<Result> {
   const settings = readSettings(process.env);
+  // With DATA_DIR forgotten, a command would succeed on a new database that no server uses.
+  const chosen = settings.databaseUrl ?? process.env.DATA_DIR?.trim();
+  if (!chosen && !createByDefault) requireDatabaseIn(settings.dataDir);
   await preparePrivateFolder(settings.dataDir);
   const database = openDatabase(settings);
   try {

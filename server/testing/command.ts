@@ -15,12 +15,16 @@ export async function freshEnv() {
   return { DATA_DIR: dataDir, DATABASE_URL: databaseUrl, PORT: '0' };
 }
 
-const launch = (env: Env, args: string[]) =>
-  spawn(process.execPath, [distPath('pestwatch.js'), ...args], { env });
+const launch = (env: Env, args: string[], cwd?: string) =>
+  spawn(process.execPath, [distPath('pestwatch.js'), ...args], { env, cwd });
 
 /** Runs the built command to its end. */
-export async function run(env: Env, args: string[], input = '') {
-  const child = launch(env, args);
+export async function run(
+  env: Env,
+  args: string[],
+  { input = '', cwd }: { input?: string; cwd?: string } = {},
+) {
+  const child = launch(env, args, cwd);
   child.stdin.end(input);
   const [out, err, [status]] = await Promise.all([
     text(child.stdout),
@@ -60,5 +64,5 @@ export async function serve(env: Env) {
     );
   const call = async <Body>(...request: Parameters<typeof send>) =>
     (await (await send(...request)).json()) as Body;
-  return { url, stop, send, call };
+  return { url, errors, stop, send, call };
 }

@@ -104,7 +104,7 @@ export async function* readAddressFile(path: string): AsyncGenerator<FileRow> {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new OperatorError(
-      `${path}: row ${rows.info.records + 1} opens a quote that is not closed. Mend it and import the file again.`,
+      `${path}: row ${rows.info.records + 1} opens a quote that is not closed, or is longer than ${MAX_ROW_BYTES / 1024} KiB. Mend it and import the file again.`,
     );
   }
 }
