@@ -1,8 +1,8 @@
 import { photoFile } from '../support/photos';
 import { HOME } from '../support/places';
 import { shot } from '../support/shots';
-import { expect, signIn, test } from '../support/test';
-import { button, mention, pill, tab } from './steps/controls';
+import { expect, signIn, SMALL_PHONE, test } from '../support/test';
+import { button, field, mention, pill, tab } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
@@ -55,6 +55,31 @@ test('Check 9: a draft with a photo is saved offline, survives a reload, and rea
   await expect(
     button(other, 'Open subfloor.jpg').locator('img'),
   ).toBeAttached();
+});
+
+test('a position taken on site outlives typing the address, a reload and Save', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const page = await phone(owner, {
+    geolocation: HOME,
+    viewport: SMALL_PHONE,
+  });
+  await goOffline(page);
+  await tab(page, 'New report').click();
+  await pinHere(page);
+  await field(page, 'Address').pressSequentially('7 Lost Pin');
+  await expect(mention(page, 'The pin has not moved')).toBeVisible();
+  await shot(page, 'offline-pin-stayed');
+
+  await page.reload();
+  await field(page, 'Address').fill('7 Lost Pin St');
+  await button(page, 'Save as draft').click();
+  await goOnline(page);
+  await expect
+    .poll(() => jobsOf(owner))
+    .toMatchObject([{ address: '7 Lost Pin St', ...HOME }]);
 });
 
 test('F6: after a kill and a 401 the form is back as typed, and another account sees none of it', async ({

@@ -4,6 +4,7 @@ import {
   distanceKm,
   parseCoordinates,
   type Page as ListPage,
+  type Point,
   type Property,
 } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
@@ -117,6 +118,31 @@ test('an imported house needs no pin, and changing the address asks again', asyn
   });
 });
 
+test('a pin outlives the choice of its own suburb, and is asked about for a distant one', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident, { geolocation: HOME });
+  const { address, suggestions, pinSet, press } = await openPicker(page);
+  await press('Use current position');
+  await expect(pinSet).toBeVisible();
+
+  await address.fill('9 Nowhere St Paddington');
+  await expect(suggestions.first()).toBeVisible();
+  await shot(page, 'picker-stayed');
+  await suggestions.filter({ hasText: 'Paddington QLD' }).click();
+  await expect(address).toHaveValue('9 Nowhere St, Paddington QLD 4064');
+  await expect(page.getByText('Your position, to about 8 m')).toBeVisible();
+
+  await address.fill('9 Nowhere St Paddington');
+  await suggestions.filter({ hasText: 'Paddington NSW' }).click();
+  await expect(page.getByText('Suburb only')).toBeVisible();
+  await expect(pinSet).toBeHidden();
+  await press('Keep the same pin');
+  expect(await save(page, resident)).toMatchObject({ ...HOME });
+});
+
 test('F12: each press takes a fresh position, and a rough one needs confirming', async ({
   api,
   phone,
@@ -124,23 +150,27 @@ test('F12: each press takes a fresh position, and a rough one needs confirming',
   const resident = await api.resident();
   const page = await phone(resident, { geolocation: HOME });
   const { pinSet, press } = await openPicker(page);
+  async function locate({ lat, lng }: Point, accuracy: number) {
+    await page
+      .context()
+      .setGeolocation({ latitude: lat, longitude: lng, accuracy });
+    await press('Use current position');
+  }
+
+  await locate(HOME, 3000);
+  await expect(page.getByText('Rough position')).toBeVisible();
   await expect(pinSet).toBeHidden();
-  await press('Use current position');
+  await locate(HOME, 8);
   await expect(page.getByText('Your position, to about 8 m')).toBeVisible();
 
   const next = kmNorth(HOME, 5);
-  const moveTo = (accuracy: number) =>
-    page
-      .context()
-      .setGeolocation({ latitude: next.lat, longitude: next.lng, accuracy });
-  await moveTo(3000);
-  await press('Use current position');
+  await locate(next, 3000);
   await expect(page.getByText('Rough position')).toBeVisible();
-  await expect(pinSet).toBeHidden();
+  await expect(page.getByText('The pin has not moved')).toBeVisible();
+  await expect(page.getByText('Your position, to about 8 m')).toBeVisible();
 
-  await moveTo(12);
-  await press('Use current position');
-  await expect(pinSet).toBeVisible();
+  await locate(next, 12);
+  await expect(page.getByText('Your position, to about 12 m')).toBeVisible();
   expect(await save(page, resident)).toMatchObject({ ...next });
 });
 

@@ -11,6 +11,8 @@ import { startServer, type RunningServer } from './server';
 
 export { expect };
 
+export const SMALL_PHONE = { width: 360, height: 740 };
+
 type PhoneOptions = Omit<BrowserContextOptions, 'geolocation'> & {
   /** Giving a position also grants the permission. */
   geolocation?: Point;

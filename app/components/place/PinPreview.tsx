@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@pestwatch/contract';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
@@ -14,7 +14,7 @@ interface Props extends SourcedPoint {
 }
 
 /** The chosen point on a still map, and how precise it is. */
-export default function PinPreview({
+function PinPreview({
   point,
   source,
   radiusKm,
@@ -58,6 +58,8 @@ export default function PinPreview({
     </View>
   );
 }
+
+export default memo(PinPreview);
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radius.row, overflow: 'hidden' },

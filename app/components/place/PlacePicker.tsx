@@ -1,5 +1,5 @@
 import { LIMITS, type Point } from '@pestwatch/contract';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../../theme';
@@ -38,17 +38,20 @@ export default function PlacePicker({
   const { colors } = useTheme();
   const [editingPin, setEditingPin] = useState(false);
   const picking = usePlacePicking(value, onChange, suburbIsEnough);
-  const { suggestions, typing, source, unconfirmed, earlierPin } = picking;
+  const { suggestions, typing, source, unconfirmed, earlierPin, pinStayed } =
+    picking;
   const { address, point } = value;
-  const doubt = !point && !typing && !suburbIsEnough && unconfirmed?.source;
+  const guess = !typing && !suburbIsEnough && unconfirmed?.source;
+  // With a pin in place, neither a vague address nor a failed look-up is a problem.
+  const doubt = guess && (!point || guess.kind === 'position') && guess;
+  const suggesting = typing && (!point || suggestions.places.length > 0);
   const takePosition = useSteadyCallback((fix: Point, accuracyM: number) =>
     picking.setPoint({ point: fix, source: { kind: 'position', accuracyM } }),
   );
-
-  function editPin(): void {
+  const editPin = useCallback((): void => {
     Keyboard.dismiss();
     setEditingPin(true);
-  }
+  }, []);
 
   return (
     <View style={styles.picker}>
@@ -77,7 +80,8 @@ export default function PlacePicker({
           </>
         }
       />
-      {typing && (
+      {pinStayed && <Notice icon="map-pin" message={t('picker.pinStayed')} />}
+      {suggesting && (
         <SuggestionList
           suggestions={suggestions}
           suburbIsEnough={suburbIsEnough}
