@@ -1,9 +1,17 @@
 import type { Me, SignedIn } from '@pestwatch/contract';
 import { call, PASSWORD, TIME_ZONE } from '../support/api';
 import { photoFile } from '../support/photos';
-import { expect, signIn, test } from '../support/test';
+import { expect, signIn, SMALL_PHONE, test } from '../support/test';
 import { openFromAccount, signUp } from './steps/account';
-import { button, field, inspect, shown, tab } from './steps/controls';
+import {
+  button,
+  field,
+  inspect,
+  rows,
+  shown,
+  tab,
+  WHOLLY,
+} from './steps/controls';
 
 const OWNER = {
   name: 'Sample Owner',
@@ -68,6 +76,27 @@ test('Check 1: a new business fills in onboarding, and its home shows 0 jobs and
     centerLat: expect.closeTo(-27.46, 1),
     logoUrl: expect.any(String),
   });
+});
+
+test('the suggestions are in view while the centre is typed, and beside the message that asks for one', async ({
+  phone,
+}) => {
+  const page = await phone(null, { viewport: SMALL_PHONE });
+  await signUp(page, { as: 'Business', ...OWNER });
+  await field(page, 'Business name').fill('River City Pest');
+  await field(page, 'Licence number').fill('N/A');
+  await field(page, 'Phone').fill('0412345678');
+  await field(page, 'Centre of your service area').fill('paddington qld');
+  const suggestion = rows(page, /^Paddington QLD/).first();
+  await expect(suggestion).toBeInViewport(WHOLLY);
+
+  await field(page, 'Time zone').click();
+  await button(page, 'Create business').click();
+  await expect(shown(page, /^Choose a suburb or address/)).toBeInViewport(
+    WHOLLY,
+  );
+  await expect(suggestion).toBeInViewport(WHOLLY);
+  await inspect(page, 'onboarding-suggestions');
 });
 
 test('unfinished onboarding resumes at the next sign-in', async ({ phone }) => {

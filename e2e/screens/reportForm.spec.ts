@@ -1,7 +1,15 @@
 import type { Catalogue, Job } from '@pestwatch/contract';
 import { shot } from '../support/shots';
-import { expect, test } from '../support/test';
-import { button, mention, pill, tab } from './steps/controls';
+import { expect, SMALL_PHONE, test } from '../support/test';
+import {
+  button,
+  field,
+  mention,
+  pill,
+  rows,
+  tab,
+  WHOLLY,
+} from './steps/controls';
 import {
   daysAgo,
   editJob,
@@ -10,6 +18,7 @@ import {
   openJob,
   publish,
 } from './steps/report';
+import { loseSignal } from './steps/signal';
 
 test('species are found by a nickname, and the last one is a tap away next time', async ({
   api,
@@ -24,6 +33,7 @@ test('species are found by a nickname, and the last one is a tap away next time'
   await shot(page, 'report-empty-small');
   await pill(page, 'Termite').click();
   await page.getByLabel('Search species').fill('mastos');
+  await expect(button(page, /Giant northern termite/)).toBeInViewport(WHOLLY);
   await shot(page, 'report-species-small');
   await button(page, /Giant northern termite/).click();
   await pill(page, 'General pest').click();
@@ -34,6 +44,30 @@ test('species are found by a nickname, and the last one is a tap away next time'
   await tab(page, 'New report').click();
   await pill(page, 'Termite').click();
   await expect(pill(page, 'Giant northern termite')).not.toBeChecked();
+});
+
+test('address suggestions come into view above the footer', async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.owner(), { viewport: SMALL_PHONE });
+  await tab(page, 'New report').click();
+  await field(page, 'Address').fill('14 Given Tce Paddington');
+  await expect(rows(page, /Suburb only/).last()).toBeInViewport(WHOLLY);
+  await expect(field(page, 'Address')).toBeInViewport(WHOLLY);
+  await shot(page, 'report-suggestions');
+});
+
+test('the notice that addresses need a connection comes into view above the footer', async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.owner(), { viewport: SMALL_PHONE });
+  await tab(page, 'New report').click();
+  await loseSignal(page);
+  await field(page, 'Address').fill('14 Given Tce Paddington');
+  await expect(mention(page, 'cannot be looked up')).toBeInViewport(WHOLLY);
+  await shot(page, 'report-address-offline');
 });
 
 test('an untouched form makes no draft, and a clean inspection is filed privately', async ({

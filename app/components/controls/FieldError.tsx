@@ -4,6 +4,8 @@ import { sentence } from '../../locales';
 import Text from './Text';
 import { RevealContext } from './useReveal';
 
+const ROOM_FOR_FIELD = 96;
+
 export default function FieldError({
   message,
 }: {
@@ -14,7 +16,7 @@ export default function FieldError({
   const shown = !!message;
 
   useEffect(() => {
-    if (shown && view.current) reveal?.(view.current);
+    if (shown && view.current) reveal?.(view.current, ROOM_FOR_FIELD);
   }, [shown, reveal]);
 
   if (!message) return null;

@@ -5,7 +5,6 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import {
   KeyboardAvoidingView,
@@ -31,7 +30,6 @@ interface Props {
   contentStyle?: StyleProp<ViewStyle>;
   /** Counts presses of Save, so that each brings the first field's message into view. */
   attempt?: number;
-  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export default function Screen({
@@ -42,14 +40,12 @@ export default function Screen({
   padded = true,
   contentStyle,
   attempt,
-  scrollRef,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { left, right, bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
-  const ownScroller = useRef<ScrollView>(null);
-  const scroller = scrollRef ?? ownScroller;
+  const scroller = useRef<ScrollView>(null);
   const { reveal, onScroll } = useReveal(scroller, attempt);
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);

@@ -24,6 +24,7 @@ export { default as Notice } from './Notice';
 export { default as PagedList } from './PagedList';
 export { default as ProgressBar } from './ProgressBar';
 export { default as QueryView } from './QueryView';
+export { default as RevealTogether } from './RevealTogether';
 export { default as Screen } from './Screen';
 export { default as SearchBox } from './SearchBox';
 export { default as Section } from './Section';

@@ -6,55 +6,62 @@ import type {
   View,
 } from 'react-native';
 
-const ROOM_ABOVE = 96;
 const ROOM_BELOW = 16;
 
-/** Brings a field's message into view. It does nothing outside a scrolling screen. */
-export const RevealContext = createContext<((message: View) => void) | null>(
-  null,
-);
+type Reveal = (view: View, roomAbove: number) => void;
+
+/** Brings a view into sight, from its top if it is too tall. It does nothing outside a scrolling screen. */
+export const RevealContext = createContext<Reveal | null>(null);
 
 type Measurable = Pick<View, 'measureInWindow'>;
 
-function spanOf(view: Measurable): Promise<{ top: number; bottom: number }> {
+interface Span {
+  top: number;
+  bottom: number;
+}
+
+function spanOf(view: Measurable, roomAbove = 0): Promise<Span> {
   return new Promise(resolve =>
     view.measureInWindow((_x, top, _width, height) =>
-      resolve({ top, bottom: top + height }),
+      resolve({ top: top - roomAbove, bottom: top + height }),
     ),
   );
 }
 
-interface Reveal {
-  reveal: (message: View) => void;
+interface Revealing {
+  reveal: Reveal;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
-/** A pinned Save button is far from the field that it complains about. Of messages that appear together, the first is shown. */
+/** A pinned Save button is far from the field that it complains about. Of views that ask together, the first is shown. */
 export function useReveal(
   scroller: RefObject<ScrollView | null>,
   attempt?: number,
-): Reveal {
+): Revealing {
   const offset = useRef(0);
-  const appeared = useRef<View[]>([]);
+  const asking = useRef<Parameters<Reveal>[]>([]);
 
-  const reveal = useCallback(
-    (message: View) => {
-      if (appeared.current.push(message) > 1) return;
+  const reveal = useCallback<Reveal>(
+    (...request) => {
+      if (asking.current.push(request) > 1) return;
       requestAnimationFrame(async () => {
-        const messages = appeared.current.splice(0);
+        const requests = asking.current.splice(0);
         const viewport = scroller.current?.getNativeScrollRef() as
           Measurable | null | undefined;
         if (!viewport) return;
         const [seen, ...spans] = await Promise.all([
           spanOf(viewport),
-          ...messages.map(spanOf),
+          ...requests.map(([view, roomAbove]) => spanOf(view, roomAbove)),
         ]);
         const first = spans.reduce((a, b) => (b.top < a.top ? b : a));
-        const above = Math.min(0, first.top - ROOM_ABOVE - seen.top);
-        const below = Math.max(0, first.bottom + ROOM_BELOW - seen.bottom);
-        if (above || below)
+        const hiddenBelow = Math.max(
+          0,
+          first.bottom + ROOM_BELOW - seen.bottom,
+        );
+        const shift = Math.min(hiddenBelow, first.top - seen.top);
+        if (shift)
           scroller.current?.scrollTo({
-            y: Math.max(0, offset.current + (above || below)),
+            y: Math.max(0, offset.current + shift),
           });
       });
     },

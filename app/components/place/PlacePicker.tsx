@@ -3,7 +3,14 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../../theme';
-import { Button, IconButton, Notice, Spinner, TextField } from '../controls';
+import {
+  Button,
+  IconButton,
+  Notice,
+  RevealTogether,
+  Spinner,
+  TextField,
+} from '../controls';
 import CurrentPositionButton from './CurrentPositionButton';
 import type { PickedPlace } from './pickedPlace';
 import PinEditor from './PinEditor';
@@ -37,14 +44,18 @@ export default function PlacePicker({
   const { t } = useTranslation(['places', 'common']);
   const { colors } = useTheme();
   const [editingPin, setEditingPin] = useState(false);
+  const [focused, setFocused] = useState(false);
   const picking = usePlacePicking(value, onChange, suburbIsEnough);
   const { suggestions, typing, source, unconfirmed, earlierPin, pinStayed } =
     picking;
+  const { places, noMatch, error: failure } = suggestions;
   const { address, point } = value;
   const guess = !typing && !suburbIsEnough && unconfirmed?.source;
   // With a pin in place, neither a vague address nor a failed look-up is a problem.
   const doubt = guess && (!point || guess.kind === 'position') && guess;
-  const suggesting = typing && (!point || suggestions.places.length > 0);
+  const suggesting = typing && (!point || places.length > 0);
+  // A late answer must not scroll the form away from another field.
+  const offer = focused && typing && `${places.length} ${noMatch} ${!!failure}`;
   const takePosition = useSteadyCallback((fix: Point, accuracyM: number) =>
     picking.setPoint({ point: fix, source: { kind: 'position', accuracyM } }),
   );
@@ -55,63 +66,76 @@ export default function PlacePicker({
 
   return (
     <View style={styles.picker}>
-      <TextField
-        label={label ?? t('picker.label')}
-        placeholder={t(suburbIsEnough ? 'search.suburb' : 'picker.placeholder')}
-        icon="location-dot"
-        value={address}
-        onChangeText={picking.type}
-        error={error}
-        maxLength={LIMITS.addressChars}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        trailing={
-          <>
-            {typing && suggestions.fetching && <Spinner color={colors.muted} />}
-            {address !== '' && (
-              <IconButton
-                icon="xmark"
-                tone="muted"
-                label={t('common:clear')}
-                onPress={() => picking.type('')}
-              />
+      <RevealTogether offer={offer} gap={space.inner}>
+        <TextField
+          label={label ?? t('picker.label')}
+          placeholder={t(
+            suburbIsEnough ? 'search.suburb' : 'picker.placeholder',
+          )}
+          icon="location-dot"
+          value={address}
+          onChangeText={picking.type}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          error={error}
+          maxLength={LIMITS.addressChars}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          trailing={
+            <>
+              {typing && suggestions.fetching && (
+                <Spinner color={colors.muted} />
+              )}
+              {address !== '' && (
+                <IconButton
+                  icon="xmark"
+                  tone="muted"
+                  label={t('common:clear')}
+                  onPress={() => picking.type('')}
+                />
+              )}
+            </>
+          }
+        />
+        {pinStayed && <Notice icon="map-pin" message={t('picker.pinStayed')} />}
+        {suggesting && (
+          <SuggestionList
+            suggestions={suggestions}
+            suburbIsEnough={suburbIsEnough}
+            noMatchHint={t('picker.noMatch')}
+            onPick={picking.pick}
+          />
+        )}
+        {doubt && (
+          <Notice
+            tone="warning"
+            title={t(
+              doubt.kind === 'position'
+                ? 'picker.roughFix'
+                : 'precision.suburb',
             )}
-          </>
-        }
-      />
-      {pinStayed && <Notice icon="map-pin" message={t('picker.pinStayed')} />}
-      {suggesting && (
-        <SuggestionList
-          suggestions={suggestions}
-          suburbIsEnough={suburbIsEnough}
-          noMatchHint={t('picker.noMatch')}
-          onPick={picking.pick}
-        />
-      )}
-      {doubt && (
-        <Notice
-          tone="warning"
-          title={t(
-            doubt.kind === 'position' ? 'picker.roughFix' : 'precision.suburb',
-          )}
-          message={t(
-            doubt.kind === 'position'
-              ? 'picker.roughFixHelp'
-              : 'picker.suburbOnlyHelp',
-          )}
-        />
-      )}
-      {earlierPin && (
-        <Notice
-          message={t('picker.askAgain')}
-          action={{
-            label: t('picker.keepPin'),
-            onPress: () =>
-              picking.setPoint({ point: earlierPin, source: { kind: 'pin' } }),
-          }}
-        />
-      )}
+            message={t(
+              doubt.kind === 'position'
+                ? 'picker.roughFixHelp'
+                : 'picker.suburbOnlyHelp',
+            )}
+          />
+        )}
+        {earlierPin && (
+          <Notice
+            message={t('picker.askAgain')}
+            action={{
+              label: t('picker.keepPin'),
+              onPress: () =>
+                picking.setPoint({
+                  point: earlierPin,
+                  source: { kind: 'pin' },
+                }),
+            }}
+          />
+        )}
+      </RevealTogether>
       {point && (
         <PinPreview
           point={point}

@@ -1,9 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { PickedPlace } from '../place/pickedPlace';
 import PlacePicker from '../place/PlacePicker';
 import { useEditReport, useReport } from './reportContext';
-import { useRoomBelow } from './useRoomBelow';
 
 export default function PlaceField(): ReactElement {
   const edit = useEditReport();
@@ -18,7 +16,6 @@ export default function PlaceField(): ReactElement {
     () => (lat === null || lng === null ? null : { lat, lng }),
     [lat, lng],
   );
-  const [field, makeRoom] = useRoomBelow();
 
   function change(place: PickedPlace): void {
     edit({
@@ -26,17 +23,14 @@ export default function PlaceField(): ReactElement {
       lat: place.point?.lat ?? null,
       lng: place.point?.lng ?? null,
     });
-    makeRoom();
   }
 
   return (
-    <View ref={field}>
-      <PlacePicker
-        value={{ address, point }}
-        type={type}
-        error={error}
-        onChange={change}
-      />
-    </View>
+    <PlacePicker
+      value={{ address, point }}
+      type={type}
+      error={error}
+      onChange={change}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { createRef, memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
@@ -21,7 +21,6 @@ import PlaceField from './PlaceField';
 import PublishDialog from './PublishDialog';
 import { ReportContext } from './reportContext';
 import { useReportChecks } from './useReportChecks';
-import { FormFrameContext, type FormFrame } from './useRoomBelow';
 
 type Move = 'public' | 'private';
 
@@ -30,10 +29,6 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   const navigation = useNavigation<ScreenProps<'ReportForm'>['navigation']>();
   const queue = useJobQueue();
   const { report, check } = useReportChecks(jobId);
-  const [frame] = useState<FormFrame>(() => ({
-    scroll: createRef(),
-    content: createRef(),
-  }));
   const [attempt, setAttempt] = useState(0);
   const status = useLocalJob(jobId, job => job?.server?.status ?? 'draft');
   const isDraft = status === 'draft';
@@ -86,33 +81,29 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
 
   return (
     <ReportContext value={report}>
-      <Screen footer={footer} attempt={attempt} scrollRef={frame.scroll}>
-        <View ref={frame.content} style={styles.sections}>
-          <FormNotices jobId={jobId} status={status} />
-          <FormFrameContext value={frame}>
-            <PestSection />
-            <DetailsSection />
-            <FormSection title={t('section.job')}>
-              <JobDateField />
-              <PlaceField />
-            </FormSection>
-          </FormFrameContext>
-          <FilesSection jobId={jobId} />
-          <NotesField />
-          {isDraft && (
-            <View style={styles.private}>
-              <Button
-                variant="outline"
-                icon="lock"
-                label={t('form.filePrivately')}
-                onPress={() => begin('private')}
-              />
-              <Text variant="caption" tone="muted" center>
-                {t('form.filePrivatelyHint')}
-              </Text>
-            </View>
-          )}
-        </View>
+      <Screen footer={footer} attempt={attempt}>
+        <FormNotices jobId={jobId} status={status} />
+        <PestSection />
+        <DetailsSection />
+        <FormSection title={t('section.job')}>
+          <JobDateField />
+          <PlaceField />
+        </FormSection>
+        <FilesSection jobId={jobId} />
+        <NotesField />
+        {isDraft && (
+          <View style={styles.private}>
+            <Button
+              variant="outline"
+              icon="lock"
+              label={t('form.filePrivately')}
+              onPress={() => begin('private')}
+            />
+            <Text variant="caption" tone="muted" center>
+              {t('form.filePrivatelyHint')}
+            </Text>
+          </View>
+        )}
       </Screen>
       {move !== null && (
         <MoveDialog
@@ -128,6 +119,5 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
 export default memo(ReportForm);
 
 const styles = StyleSheet.create({
-  sections: { gap: space.block },
   private: { gap: space.inner },
 });

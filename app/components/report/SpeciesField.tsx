@@ -1,14 +1,20 @@
 import { searchSpecies, type Species } from '@pestwatch/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
 import { rememberSpecies, useRecentSpecies } from '../../store/recentSpecies';
 import { useMe } from '../../store/session';
-import { Button, Field, FilterPills, SearchBox, Text } from '../controls';
+import {
+  Button,
+  Field,
+  FilterPills,
+  RevealTogether,
+  SearchBox,
+  Text,
+} from '../controls';
 import { useEditReport, useReport } from './reportContext';
 import SpeciesRow from './SpeciesRow';
-import { useRoomBelow } from './useRoomBelow';
 
 const SHORTCUTS = 3;
 
@@ -30,7 +36,6 @@ export default function SpeciesField({ type, list }: Props): ReactElement {
     () => useRecentSpecies.getState().chosen[listKey] ?? [],
   );
   const [typed, setTyped] = useState('');
-  const [search, makeRoom] = useRoomBelow();
   const [browsing, setBrowsing] = useState(false);
 
   const ids = list.map(({ id }) => id);
@@ -60,30 +65,27 @@ export default function SpeciesField({ type, list }: Props): ReactElement {
         value={species}
         onChange={pick}
       />
-      <View ref={search}>
+      <RevealTogether offer={searching && `${found.length}`} gap={4}>
         <SearchBox
           label={t('species.search')}
           placeholder={t('species.search')}
           value={typed}
-          onChangeText={text => {
-            setTyped(text);
-            makeRoom();
-          }}
+          onChangeText={setTyped}
         />
-      </View>
-      {found.map(entry => (
-        <SpeciesRow
-          key={entry.id}
-          species={entry}
-          chosen={entry.id === species}
-          onPress={() => pick(entry.id)}
-        />
-      ))}
-      {searching && found.length === 0 && (
-        <Text variant="caption" tone="muted">
-          {t('species.none')}
-        </Text>
-      )}
+        {found.map(entry => (
+          <SpeciesRow
+            key={entry.id}
+            species={entry}
+            chosen={entry.id === species}
+            onPress={() => pick(entry.id)}
+          />
+        ))}
+        {searching && found.length === 0 && (
+          <Text variant="caption" tone="muted">
+            {t('species.none')}
+          </Text>
+        )}
+      </RevealTogether>
       {!searching && list.length > SHORTCUTS && (
         <Button
           variant="link"

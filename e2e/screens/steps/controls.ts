@@ -3,6 +3,9 @@ import { seriousViolations } from '../../support/axe';
 import { shot } from '../../support/shots';
 import { expect } from '../../support/test';
 
+/** For `toBeInViewport`, with an allowance for fractions of a pixel. */
+export const WHOLLY = { ratio: 0.98 };
+
 export const button = (page: Page | Locator, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
