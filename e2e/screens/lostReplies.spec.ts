@@ -102,7 +102,7 @@ test('an invite whose reply was lost still shows in Team', async ({
   await expect(mention(page, 'field@example.com')).toBeVisible();
 });
 
-test('a job whose publishing lost its reply stops showing as a draft', async ({
+test('a job whose publishing lost its reply is found to be published', async ({
   api,
   phone,
 }) => {
@@ -112,12 +112,27 @@ test('a job whose publishing lost its reply stops showing as a draft', async ({
   await openJob(page, 'Subterranean termite');
   await loseNextReply(page, '/jobs/*/publish');
   await publish(page);
-  await expect(mention(page, 'No answer came')).toBeVisible();
-  await button(page, 'Cancel').click();
+  await expect(mention(page, 'Report published')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(button(page, 'Publish')).toBeHidden();
   await button(page, 'Back').click();
   await pill(page, 'Published').click();
   await expect(mention(page, 'Subterranean termite')).toBeVisible();
+});
+
+test('a new report whose private filing lost its reply leads on to the filed job', async ({
+  api,
+  phone,
+}) => {
+  const page = await phone(await api.owner());
+  await tab(page, 'New report').click();
+  await pill(page, 'Termite').click();
+  await loseNextReply(page, '/jobs/*/archive');
+  await button(page, 'File privately').click();
+  await button(page, 'File it').click();
+  await expect(mention(page, 'Report filed privately')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'Edit')).toBeVisible();
 });
 
 test('a property whose deletion lost its reply goes on Retry', async ({

@@ -114,6 +114,8 @@ test('an old job warns before publishing, and a lost reply is safe to try again'
     '**/publish',
     async route => {
       await route.fetch();
+      // Reading the job again would show by itself that it is published.
+      await page.route('**/api/v1/jobs/*', reading => reading.abort());
       await route.abort();
     },
     { times: 1 },

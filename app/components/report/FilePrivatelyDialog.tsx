@@ -1,9 +1,11 @@
+import type { Job } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArchiveJob } from '../../api/jobs';
 import { Dialog, ErrorNotice, Text, toast } from '../controls';
 import type { MoveDialogProps } from './PublishDialog';
 import SendingFirst from './SendingFirst';
+import { useConfirmedLate } from './useConfirmedLate';
 import { useSentFirst } from './useSentFirst';
 
 export default function FilePrivatelyDialog({
@@ -15,14 +17,12 @@ export default function FilePrivatelyDialog({
   const sent = useSentFirst(jobId);
   const archive = useArchiveJob(jobId);
 
-  const file = (): void =>
-    archive.mutate(undefined, {
-      onSuccess(job) {
-        toast(t('private.done'));
-        onClose();
-        onDone?.(job);
-      },
-    });
+  function finish(filed: Job): void {
+    toast(t('private.done'));
+    onClose();
+    onDone?.(filed);
+  }
+  useConfirmedLate({ jobId, to: 'archived', failed: archive.isError }, finish);
 
   return (
     <Dialog
@@ -35,7 +35,7 @@ export default function FilePrivatelyDialog({
           label: t('private.confirm'),
           disabled: !sent,
           busy: archive.isPending,
-          onPress: file,
+          onPress: () => archive.mutate(undefined, { onSuccess: finish }),
         },
       ]}
     >

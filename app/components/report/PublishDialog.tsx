@@ -9,6 +9,7 @@ import { promptUpgrade } from '../billing/upgradePrompt';
 import { Dialog, ErrorNotice, LoadingState, Notice, toast } from '../controls';
 import PublicPreview from './PublicPreview';
 import SendingFirst from './SendingFirst';
+import { useConfirmedLate } from './useConfirmedLate';
 import { useSentFirst } from './useSentFirst';
 
 export interface MoveDialogProps {
@@ -32,13 +33,16 @@ export default function PublishDialog({
   const shown =
     sent && preview.isSuccess && !preview.isFetching && preview.data;
 
+  function finish(published: Job): void {
+    toast(t('publish.done'));
+    onClose();
+    onDone?.(published);
+  }
+  useConfirmedLate({ jobId, to: 'published', failed: publish.isError }, finish);
+
   function send(job: Job): void {
     publish.mutate(job, {
-      onSuccess(published) {
-        toast(t('publish.done'));
-        onClose();
-        onDone?.(published);
-      },
+      onSuccess: finish,
       async onError(error) {
         if (hasCode(error, 'stale_version')) await preview.refetch();
         if (!hasCode(error, 'plan_limit')) return;
@@ -95,7 +99,6 @@ export default function PublishDialog({
       actions={[
         {
           label: t('common:cancel'),
-
           disabled: publish.isPending,
           onPress: onClose,
         },
