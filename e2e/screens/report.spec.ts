@@ -7,7 +7,7 @@ import { photoFile } from '../support/photos';
 import { seriousViolations } from '../support/axe';
 import { HOME, kmNorth } from '../support/places';
 import { shot } from '../support/shots';
-import { expect, test } from '../support/test';
+import { expect, SMALL_PHONE, test } from '../support/test';
 import { button, mention, tab } from './steps/controls';
 import {
   attach,
@@ -108,7 +108,7 @@ test('Check 7: the 21st job of a free month shows the upgrade prompt and stays a
   const owner = await api.owner();
   for (let made = 0; made < FREE_PLAN.publishedPerMonth; made++)
     await api.publish(owner);
-  const page = await phone(owner, { geolocation: HOME });
+  const page = await phone(owner, { geolocation: HOME, viewport: SMALL_PHONE });
   await beginTermiteReport(page);
   await pinHere(page);
   await publish(page);
@@ -120,6 +120,11 @@ test('Check 7: the 21st job of a free month shows the upgrade prompt and stays a
 
   await publish(page);
   await button(page, 'Upgrade to Pro').click();
+  await expect(button(page, 'Publish now')).toBeEnabled();
+  const toast = (await mention(page, 'now on Pro').boundingBox())!;
+  const preview = (await mention(page, 'all that the public').boundingBox())!;
+  expect(toast.y + toast.height).toBeLessThan(preview.y);
+  await shot(page, 'report-upgraded');
   await button(page, 'Publish now').click();
   await expect.poll(drafts).toEqual([]);
 });

@@ -18,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A layer above the whole app, for dialogs and menus. It covers the app's toasts, so it shows them itself. */
+/** A layer above the whole app, for dialogs and menus. It covers the app's toasts, so it shows them itself, away from a dialog's buttons. */
 export default function Overlay({
   label,
   scrim,
@@ -35,7 +35,7 @@ export default function Overlay({
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
       <RevealContext value={null}>{children}</RevealContext>
-      <ToastHost />
+      <ToastHost edge="top" />
     </View>
   );
   // iOS presents one Modal at a time, which would lose a question asked from inside a dialog.

@@ -7,16 +7,23 @@ import { useToast } from './toast';
 
 const SHOWN_MS = 4000;
 const ABOVE_TAB_BAR = 92;
+const MARGIN = { top: space.inner, bottom: ABOVE_TAB_BAR };
+
+interface Props {
+  edge?: 'top' | 'bottom';
+}
 
 /** Lets touches through, so a toast never stands between a thumb and a button. */
-export default function ToastHost(): ReactElement | null {
+export default function ToastHost({
+  edge = 'bottom',
+}: Props): ReactElement | null {
   const host = useId();
   const id = useToast(state => state.id);
   const message = useToast(state =>
     state.hosts.at(-1) === host ? state.message : null,
   );
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     useToast.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
@@ -41,7 +48,7 @@ export default function ToastHost(): ReactElement | null {
       role="status"
       style={[
         styles.toast,
-        { backgroundColor: colors.text, bottom: bottom + ABOVE_TAB_BAR },
+        { backgroundColor: colors.text, [edge]: insets[edge] + MARGIN[edge] },
       ]}
     >
       <Text center style={{ color: colors.page }}>
