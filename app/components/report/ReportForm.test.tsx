@@ -2,18 +2,26 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { queueOf } from '../../store/jobQueue';
 import { useSession } from '../../store/session';
 import { shownFields } from '../../sync/localJob';
+import type { JobQueue } from '../../sync/queue';
 import { renderWithApp, signInAs } from '../../testing/render';
 import * as text from '../controls/Text';
+import * as map from '../map/MapCanvas';
 import * as picker from '../place/PlacePicker';
 import ReportForm from './ReportForm';
 
-test('typing notes stores each keystroke, and redraws neither the map nor the other fields', async () => {
+afterEach(() => jest.restoreAllMocks());
+
+function inspectorsQueue(): JobQueue {
   const { user, business } = signInAs('inspector');
-  const queue = queueOf({
+  return queueOf({
     serverUrl: useSession.getState().session!.serverUrl,
     userId: user.id,
     businessId: business!.id,
   });
+}
+
+test('typing notes stores each keystroke, and redraws neither the map nor the other fields', async () => {
+  const queue = inspectorsQueue();
   const pickerDraws = jest.spyOn(picker, 'default').mockReturnValue(<></>);
   const textDraws = jest.spyOn(text, 'default');
   queue.openNew('job', {});
@@ -31,4 +39,23 @@ test('typing notes stores each keystroke, and redraws neither the map nor the ot
     'Notes',
     '1 of 2,000 characters',
   ]);
+});
+
+test('typing the address keeps the pin without redrawing its map', async () => {
+  const queue = inspectorsQueue();
+  const mapDraws = jest.spyOn(map, 'default').mockReturnValue(<></>);
+  const pin = { lat: -27.46, lng: 153 };
+  queue.openNew('pinned', pin);
+  renderWithApp(<ReportForm jobId="pinned" />);
+  const address = await screen.findByLabelText('Address');
+  expect(mapDraws).toHaveBeenCalled();
+
+  mapDraws.mockClear();
+  fireEvent.changeText(address, '7');
+
+  expect(shownFields(queue.get('pinned')!)).toMatchObject({
+    address: '7',
+    ...pin,
+  });
+  expect(mapDraws).not.toHaveBeenCalled();
 });
