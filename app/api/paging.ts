@@ -27,8 +27,8 @@ interface PagedOptions {
 
 /**
  * A refetch asks for every loaded page again, which for a long list is hundreds
- * of calls. So a scrolled list is not refetched unasked, and a pull, a Retry or
- * leaving it starts again from the first page.
+ * of calls. So a scrolled list is not refetched unasked, and a pull, a Retry,
+ * a return to its top or leaving it starts again from the first page.
  */
 export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
   queryKey,

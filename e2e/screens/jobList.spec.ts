@@ -1,4 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import type { Account, Api } from '../support/api';
 import { expect, test } from '../support/test';
 import {
   button,
@@ -9,8 +10,10 @@ import {
   openTab,
   pickDate,
   rows,
+  scrollTo,
 } from './steps/controls';
 import { daysAgo } from './steps/report';
+import { goOffline, goOnline } from './steps/signal';
 
 const cards = (page: Page) => rows(page, / severity/);
 
@@ -22,12 +25,10 @@ function watchLaterPages(page: Page) {
   return urls;
 }
 
-async function scrollTo(page: Page, card: Locator, step: number) {
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, step);
-    await expect(card).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+/** One a day, from "0 Row St" today backwards. */
+async function addDrafts(api: Api, owner: Account, count: number) {
+  for (let day = 0; day < count; day++)
+    await api.draft(owner, { address: `${day} Row St`, jobDate: daysAgo(day) });
 }
 
 test('the list filters by status, type, inspector and date', async ({
@@ -78,8 +79,7 @@ test('a long list pages to its end, draws only what is near, and is not fetched 
 }) => {
   const owner = await api.owner();
   await api.publish(owner, { address: 'Oldest St', jobDate: daysAgo(200) });
-  for (let day = 0; day < 130; day++)
-    await api.draft(owner, { address: `${day} Row St`, jobDate: daysAgo(day) });
+  await addDrafts(api, owner, 130);
   const page = await phone(owner);
   const laterPages = watchLaterPages(page);
   await openTab(page, 'Jobs');
@@ -105,8 +105,7 @@ test('a list behind another screen draws and fetches no more, and keeps its plac
   phone,
 }) => {
   const owner = await api.owner();
-  for (let day = 0; day < 130; day++)
-    await api.draft(owner, { address: `${day} Row St`, jobDate: daysAgo(day) });
+  await addDrafts(api, owner, 130);
   const page = await phone(owner);
   const laterPages = watchLaterPages(page);
   await openTab(page, 'Jobs');
@@ -122,4 +121,44 @@ test('a list behind another screen draws and fetches no more, and keeps its plac
   await button(page, 'Back').click();
   await expect(tenth).toBeInViewport();
   await scrollTo(page, rows(page, '129 Row St'), 3000);
+});
+
+test('a list that is scrolled back to its top catches up, by its first page alone', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await addDrafts(api, owner, 60);
+  const page = await phone(owner);
+  const laterPages = watchLaterPages(page);
+  await openTab(page, 'Jobs');
+  await scrollTo(page, rows(page, '59 Row St'), 3000);
+  await api.publish(owner, { address: 'Elsewhere St' });
+
+  await scrollTo(page, button(page, 'Show filters'), -3000);
+
+  await expect(rows(page, 'Elsewhere St')).toBeInViewport();
+  expect(laterPages).toHaveLength(1);
+});
+
+test('with no connection a list keeps its later pages, and catches up at its top when the connection returns', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await addDrafts(api, owner, 60);
+  const page = await phone(owner);
+  await openTab(page, 'Jobs');
+  const last = rows(page, '59 Row St');
+  const top = button(page, 'Show filters');
+  await scrollTo(page, last, 3000);
+
+  await goOffline(page);
+  await scrollTo(page, top, -3000);
+  await scrollTo(page, last, 3000);
+  await scrollTo(page, top, -3000);
+  await api.publish(owner, { address: 'Elsewhere St' });
+  await goOnline(page);
+
+  await expect(rows(page, 'Elsewhere St')).toBeInViewport();
 });

@@ -7,6 +7,7 @@ import {
   mention,
   openTab,
   rows,
+  scrollTo,
 } from './steps/controls';
 import { daysAgo } from './steps/report';
 
@@ -66,4 +67,30 @@ test('a closed company says so and offers no request', async ({
 
   await expect(mention(page, 'This company has closed')).toBeVisible();
   await expect(button(page, 'Request inspection')).toBeHidden();
+});
+
+test('results that are scrolled back to their top lose a job that was archived', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const nearest = await api.publish(owner, { type: 'general' });
+  // The free plan publishes 20 jobs a month.
+  for (const km of [1, 2, 3]) {
+    const other = await api.owner({ name: `Company ${km}` });
+    for (let job = 0; job < 20; job++)
+      await api.publish(other, kmNorth(HOME, km));
+  }
+  await api.publish(owner, { ...kmNorth(HOME, 4), severity: 'low' });
+  const page = await phone(await api.resident(), { geolocation: HOME });
+  await openTab(page, 'Search');
+  await button(page, 'Use current position').click();
+  await expect(rows(page, 'German cockroach')).toBeVisible();
+  await scrollTo(page, rows(page, /Low$/), 3000);
+  await owner.call('POST', `/jobs/${nearest.id}/archive`);
+
+  await scrollTo(page, button(page, 'Show filters'), -3000);
+
+  await expect(rows(page, /Company|cockroach/).first()).toBeInViewport();
+  await expect(rows(page, 'German cockroach')).toBeHidden();
 });

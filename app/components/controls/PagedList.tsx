@@ -8,6 +8,7 @@ import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import StaleNotice from './StaleNotice';
 import { useRefreshControl } from './useRefreshControl';
+import { useRestartAtTop } from './useRestartAtTop';
 
 interface Props<Fetched, Item> {
   query: PagedQuery<Fetched>;
@@ -47,6 +48,7 @@ export default function PagedList<
     [renderItem],
   );
   const refreshControl = useRefreshControl(query.refetch);
+  const onScroll = useRestartAtTop(query);
   const retry = (): void => void query.refetch();
   const loadMore = (): void => void query.fetchNextPage();
   const hasContent = data !== undefined || shown.length > 0;
@@ -71,6 +73,7 @@ export default function PagedList<
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={onScroll}
       // A row that arrives at the top should show, not push the others to stay in place.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}

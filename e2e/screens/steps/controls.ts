@@ -37,6 +37,15 @@ export const choose = (page: Page, name: string) => pill(page, name).click();
 export const confirmWith = (page: Page, name: string) =>
   button(page.getByRole('dialog'), name).click();
 
+/** Turns the wheel by `step` until the target shows. */
+export async function scrollTo(page: Page, target: Locator, step: number) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, step);
+    await expect(target).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
+
 /** Fills the date dialog that is open. */
 export async function pickDate(page: Page, value: string) {
   await page.getByRole('dialog').locator('input').fill(value);

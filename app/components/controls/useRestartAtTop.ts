@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useOnline } from '../../api/online';
+import { isScrolled } from '../../api/pagedData';
+import type { PagedQuery } from '../../api/paging';
+
+type ScrollHandler = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+
+/**
+ * A list with later pages is never refreshed unasked. Within a screen of its top
+ * it has no place to lose, so it starts again from a fresh first page.
+ */
+export function useRestartAtTop(query: PagedQuery<unknown>): ScrollHandler {
+  const [nearTop, setNearTop] = useState(true);
+  const wasNearTop = useRef(true);
+  const focused = useIsFocused();
+  // With no connection, pages that were dropped could not be had again.
+  const online = useOnline();
+
+  const restart = useEffectEvent((): void => {
+    if (isScrolled(query.data) || query.isFetchingNextPage)
+      void query.refetch();
+  });
+  useEffect(() => {
+    if (nearTop && focused && online) restart();
+  }, [nearTop, focused, online]);
+
+  return ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    const isNearTop = contentOffset.y < layoutMeasurement.height;
+    // This runs on every frame, and React need hear only of a crossing.
+    if (isNearTop === wasNearTop.current) return;
+    wasNearTop.current = isNearTop;
+    setNearTop(isNearTop);
+  };
+}
