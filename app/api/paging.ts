@@ -14,7 +14,10 @@ import { queryClient } from './queryClient';
 export type PagedQuery<
   Item,
   Reply extends Page<Item> = Page<Item>,
-> = UseInfiniteQueryResult<InfiniteData<Reply>>;
+> = UseInfiniteQueryResult<InfiniteData<Reply>> & {
+  /** Changes when another list is asked for, as with a new filter. */
+  hash: string;
+};
 
 interface PagedOptions {
   queryKey: QueryKey;
@@ -57,6 +60,7 @@ export function usePagedQuery<Item, Reply extends Page<Item> = Page<Item>>({
 
   return {
     ...query,
+    hash,
     refetch(options) {
       dropLaterPages(hash);
       return query.refetch(options);

@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   HomeTab: undefined;
-  JobsTab: { status?: JobStatus } | undefined;
+  /** A new `visit` opens the list afresh: at its top, and with no other filter. */
+  JobsTab: { status?: JobStatus; visit?: string } | undefined;
   MapTab: undefined;
   SearchTab: undefined;
   NewsTab: undefined;

@@ -9,6 +9,7 @@ import {
   mention,
   openTab,
   pickDate,
+  pill,
   rows,
   scrollTo,
 } from './steps/controls';
@@ -161,4 +162,52 @@ test('with no connection a list keeps its later pages, and catches up at its top
   await goOnline(page);
 
   await expect(rows(page, 'Elsewhere St')).toBeInViewport();
+});
+
+test("Home's See all opens the list at its top, with only the status it asks for", async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await addDrafts(api, owner, 20);
+  const page = await phone(owner);
+  const newest = cards(page).filter({ hasText: /(?<!\d)0 Row St/ });
+  const seeAll = button(page, 'See all');
+  await openTab(page, 'Jobs');
+  await scrollTo(page, rows(page, '19 Row St'), 3000);
+
+  await openTab(page, 'Home');
+  await seeAll.last().click();
+  await expect(newest).toBeInViewport();
+
+  await button(page, 'Show filters').click();
+  await choose(page, 'General pest');
+  await expect(mention(page, 'No jobs match')).toBeVisible();
+  await openTab(page, 'Home');
+  await seeAll.first().click();
+  await expect(newest).toBeInViewport();
+  await expect(pill(page, 'Draft')).toBeChecked();
+  await expect(button(page, 'Clear filters')).toBeHidden();
+  await inspect(page, 'jobs-see-all');
+});
+
+test('a press on its own tab, or a change of filter, shows the top of the list', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await addDrafts(api, owner, 20);
+  const page = await phone(owner);
+  await openTab(page, 'Jobs');
+  await scrollTo(page, rows(page, '19 Row St'), 3000);
+
+  await openTab(page, 'Jobs');
+  await expect(pill(page, 'All')).toBeInViewport();
+
+  await button(page, 'Show filters').click();
+  await scrollTo(page, rows(page, /\b3 Row St/), 100);
+  await expect(pill(page, 'All')).not.toBeInViewport();
+  await rows(page, /^To:/).click();
+  await pickDate(page, daysAgo(1));
+  await expect(pill(page, 'All')).toBeInViewport();
 });

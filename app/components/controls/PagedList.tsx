@@ -1,5 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { itemsOf, type PagedQuery } from '../../api/paging';
 import { space } from '../../theme';
@@ -49,6 +57,9 @@ export default function PagedList<
   );
   const refreshControl = useRefreshControl(query.refetch);
   const onScroll = useRestartAtTop(query);
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [query.hash]);
   const retry = (): void => void query.refetch();
   const loadMore = (): void => void query.fetchNextPage();
   const hasContent = data !== undefined || shown.length > 0;
@@ -67,6 +78,7 @@ export default function PagedList<
 
   return (
     <FlashList
+      ref={list}
       data={shown}
       renderItem={renderRow}
       keyExtractor={idOf}

@@ -26,7 +26,11 @@ export default function JobsBlock({
   if (jobs.length === 0) return null;
   const seeAll = {
     label: t('home.seeAll'),
-    onPress: () => navigate('Tabs', { screen: 'JobsTab', params: { status } }),
+    onPress: () =>
+      navigate('Tabs', {
+        screen: 'JobsTab',
+        params: { status, visit: String(Date.now()) },
+      }),
   };
   return (
     <Section title={title} action={jobs.length > SHOWN ? seeAll : undefined}>

@@ -1,4 +1,4 @@
-import type { Job } from '@pestwatch/contract';
+import type { Job, JobStatus } from '@pestwatch/contract';
 import {
   CommonActions,
   useNavigation,
@@ -20,10 +20,13 @@ const renderJob = (job: Job): ReactElement => <JobCard job={job} />;
 
 export default function JobListScreen(): ReactElement {
   const { params } = useRoute<RouteProp<TabParams, 'JobsTab'>>();
+  // The status lives in the route, so that Home can open the list on its drafts.
+  return <JobList key={params?.visit} status={params?.status} />;
+}
+
+function JobList({ status }: { status?: JobStatus }): ReactElement {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
-  // The status lives in the route, so that Home can open the list on its drafts.
-  const status = params?.status;
   const [others, setOthers] = useState<JobFilter>({});
   const filters = useMemo(() => ({ ...others, status }), [others, status]);
   const setFilters = (next: JobFilter): void => {
