@@ -4,8 +4,10 @@ import { seriousViolations } from '../support/axe';
 import { HOME, kmNorth } from '../support/places';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
+import { loseSignal } from './steps/signal';
 
 const BONDI = { lat: -33.89, lng: 151.27 };
+const CANNOT_SHOW = 'cannot be shown without a connection';
 
 async function openMap(page: Page) {
   await page.getByRole('tab', { name: 'Map' }).click();
@@ -166,13 +168,32 @@ test('offline after a cold start, the map shows the tiles last seen and says wha
   await page.reload();
   map = await openMap(page);
   await expect.poll(() => coloursDrawn(map)).toBeGreaterThan(10);
-  await expect(page.getByText('No connection, so the pins')).toBeVisible();
+  await expect(page.getByText(CANNOT_SHOW)).toBeVisible();
   await shot(page, 'map-offline');
 
   await page.getByRole('button', { name: 'Zoom out' }).click();
   await expect(page.getByText('No saved map for this area')).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByText('© OpenStreetMap')).toBeVisible();
+});
+
+test('with no signal, pins that were loaded stay, and a map without them does not read as having no jobs', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.publish(owner);
+  const page = await phone(owner);
+  const map = await openMap(page);
+  await expect(map.getByRole('button')).toHaveCount(1);
+
+  await loseSignal(page);
+  await page.getByRole('button', { name: 'Zoom out' }).click();
+  await expect(page.getByText('the pins may be out of date')).toBeVisible();
+  await expect(map.getByRole('button')).toHaveCount(1);
+
+  await page.getByRole('radio', { name: 'Public view' }).click();
+  await expect(page.getByText(CANNOT_SHOW)).toBeVisible();
 });
 
 test('tiles that a weak signal drops are fetched again by themselves', async ({

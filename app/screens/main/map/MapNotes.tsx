@@ -17,10 +17,11 @@ export default function MapNotes({
   side,
   loading,
   isEmpty,
+  hasPinsInView,
   error,
   retry,
 }: Props): ReactElement {
-  const { t } = useTranslation(['places', 'common']);
+  const { t } = useTranslation(['places', 'jobs', 'common']);
   const { colors } = useTheme();
   const { catalogue, typeName, typeColor } = useCatalogue();
   const paper = { backgroundColor: colors.page };
@@ -55,7 +56,7 @@ export default function MapNotes({
             <Notice
               tone="warning"
               icon="wifi"
-              message={t('tab.offline')}
+              message={t(hasPinsInView ? 'tab.offline' : 'jobs:map.offline')}
               action={{ label: t('common:retry'), onPress: retry }}
             />
           ) : (

@@ -1,4 +1,4 @@
-import type { MapArea } from '@pestwatch/contract';
+import type { MapArea, MapBounds, Point } from '@pestwatch/contract';
 import { useMemo, useState } from 'react';
 import { useMapAreas, type MapSide } from '../../../api/map';
 import type { MapPin, MapView } from '../../../components/map/mapTypes';
@@ -7,6 +7,8 @@ export interface MapPins {
   pins: MapPin[];
   loading: boolean;
   isEmpty: boolean;
+  /** False also when the only pins are those of a view that was left. */
+  hasPinsInView: boolean;
   error: Error | null;
   retry: () => void;
 }
@@ -18,6 +20,18 @@ function pinOf(
   const cell = side === 'public' && extent === 'cell';
   const zoomsIn = !cell && jobId === null;
   return { id: jobId ?? `${lat},${lng}`, lat, lng, byType, cell, zoomsIn };
+}
+
+function isInside(
+  { lat, lng }: Point,
+  { west, south, east, north }: MapBounds,
+): boolean {
+  const crossesDateLine = west > east;
+  return (
+    lat >= south &&
+    lat <= north &&
+    (crossesDateLine ? lng >= west || lng <= east : lng >= west && lng <= east)
+  );
 }
 
 export function useMapPins(
@@ -40,6 +54,7 @@ export function useMapPins(
     ),
     loading: !areas && !error,
     isEmpty: areas?.length === 0,
+    hasPinsInView: !!view && !!areas?.some(area => isInside(area, view.bounds)),
     error,
     retry: () => void refetch(),
   };
