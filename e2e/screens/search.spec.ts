@@ -53,6 +53,25 @@ test('search narrows by radius, type and period, and a pin leads to its company'
   await expect(mention(page, /^1 job$/)).toBeVisible();
 });
 
+test("a company's count says that it goes back further than the search", async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.publish(owner);
+  await api.publish(owner, { jobDate: daysAgo(200) });
+  const page = await phone(await api.resident(), { geolocation: HOME });
+  await openTab(page, 'Search');
+  await button(page, 'Use current position').click();
+  await expect(rows(page, 'Sample Pest Control')).toHaveCount(1);
+
+  await rows(page, 'Sample Pest Control').click();
+
+  await expect(mention(page, /^2 jobs$/)).toBeVisible();
+  await expect(mention(page, 'All time')).toBeVisible();
+  await inspect(page, 'company-count');
+});
+
 test('a closed company says so and offers no request', async ({
   api,
   phone,

@@ -59,6 +59,7 @@ export default function CompanyScreen({
                   icon="location-dot"
                   caption={t('company.nearby', { km: radiusKm })}
                   value={t('company.jobs', { count: company.jobsNearby })}
+                  detail={t('company.nearbyHint')}
                 />
               </Section>
             )}
