@@ -117,6 +117,12 @@ test('the public sees a pin at the grid point over its cell, and reaches the com
   const rows = page.getByRole('button', { name: /Sample Pest Control/ });
   await expect(rows).toHaveCount(2);
   await expect(page.getByText('Latrobe')).toBeHidden();
+  const sheet = page.getByRole('heading', { name: 'Jobs in this square' });
+  await expect(async () => {
+    const { y, height } = (await pin.boundingBox())!;
+    // The square reaches about a pin's height beyond the pin.
+    expect(y + 2 * height).toBeLessThan((await sheet.boundingBox())!.y);
+  }).toPass({ timeout: 15_000 });
   await shot(page, 'map-cell');
   await rows.first().click();
   await expect(

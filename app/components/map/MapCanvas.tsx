@@ -9,7 +9,7 @@ import { radius, space, useTheme } from '../../theme';
 import { Text } from '../controls';
 import MapButton from './MapButton';
 import { MAP_PAGE } from './mapPage.generated';
-import type { MapPin, MapView } from './mapTypes';
+import type { CoveredPoint, MapPin, MapView } from './mapTypes';
 import { COUNT_MARK } from './messages';
 import { useDrawnPins } from './useDrawnPins';
 import { useMapPage } from './useMapPage';
@@ -25,6 +25,8 @@ interface Props {
   spanKm?: number;
   /** Change it to move the view back to an unchanged centre. */
   recentre?: number;
+  /** The view moves to uncover it whenever it changes. */
+  covered?: CoveredPoint;
   pins?: MapPin[];
   circleKm?: number;
   /** Ignores touches, so that a page around it scrolls. */
@@ -45,6 +47,7 @@ export default function MapCanvas({
   centre: { lat, lng },
   spanKm,
   recentre,
+  covered,
   pins,
   circleKm,
   still = false,
@@ -80,6 +83,10 @@ export default function MapCanvas({
   useEffect(() => {
     send({ kind: 'frame', centre: { lat, lng }, spanKm: shownKm });
   }, [send, lat, lng, shownKm, recentre]);
+
+  useEffect(() => {
+    if (covered) send({ kind: 'uncover', covered });
+  }, [send, covered]);
 
   // This also draws the map afresh, which fills the gaps when the connection returns.
   useEffect(() => {

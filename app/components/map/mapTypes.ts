@@ -16,3 +16,10 @@ export interface MapView {
   bounds: MapBounds;
   zoom: number;
 }
+
+/** A point to keep in sight while a panel lies over the foot of the map. */
+export interface CoveredPoint {
+  point: Point;
+  /** How much of the map's height the panel can take, from 0 to 1. */
+  share: number;
+}

@@ -1,5 +1,5 @@
 import type { Point, TileAddress } from '@pestwatch/contract';
-import type { MapView } from './mapTypes';
+import type { CoveredPoint, MapView } from './mapTypes';
 
 export interface DrawnPin extends Point {
   id: string;
@@ -15,6 +15,7 @@ export type ToPage =
   | { kind: 'look'; dark: boolean; still: boolean; maxTileZoom: number | null }
   | { kind: 'frame'; centre: Point; spanKm: number }
   | { kind: 'zoom'; by: number }
+  | { kind: 'uncover'; covered: CoveredPoint }
   | { kind: 'pins'; pins: DrawnPin[]; clusterLabel: string }
   | { kind: 'circle'; centre: Point; km: number | null; colour: string }
   | { kind: 'draggable'; point: Point | null; colour: string; label: string }

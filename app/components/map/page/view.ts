@@ -3,6 +3,9 @@ import type { MapView } from '../mapTypes';
 import type { Told } from '../messages';
 import { tell, whenTold } from './bridge';
 
+/** Below the middle of what a panel leaves in sight, since notes lie over the top. */
+const UNCOVERED_DEPTH = 0.6;
+
 const hasSize = (map: LeafletMap): boolean =>
   map.getSize().x > 0 && map.getSize().y > 0;
 
@@ -45,6 +48,11 @@ export function followView(map: LeafletMap): void {
     pending = frame;
     map.invalidateSize();
     applyFrame();
+  });
+  whenTold('uncover', ({ covered: { point, share } }) => {
+    const wantedY = map.getSize().y * (1 - share) * UNCOVERED_DEPTH;
+    const below = map.latLngToContainerPoint(point).y - wantedY;
+    if (below > 0) map.panBy([0, below]);
   });
   whenTold('zoom', ({ by }) => map.setZoom(map.getZoom() + by));
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '../../../api/catalogue';
@@ -14,6 +14,7 @@ import { useMe } from '../../../store/session';
 import { space } from '../../../theme';
 import CellJobs from './CellJobs';
 import MapNotes from './MapNotes';
+import { SHEET_SHARE } from './MapSheet';
 import SpotJobs from './SpotJobs';
 import { NEIGHBOURHOOD_KM, useHomeFrame } from './useHomeFrame';
 import { useMapPins } from './useMapPins';
@@ -48,6 +49,10 @@ export default function MapScreen(): ReactElement {
   }
 
   const [firstPressed] = pressed;
+  const covered = useMemo(
+    () => firstPressed && { point: firstPressed, share: SHEET_SHARE },
+    [firstPressed],
+  );
   return (
     <Screen scroll={false} padded={false}>
       <View style={styles.filters}>
@@ -83,6 +88,7 @@ export default function MapScreen(): ReactElement {
           {...(located ? { ...located, spanKm: NEIGHBOURHOOD_KM / 3 } : home)}
           label={t('tab.map')}
           pins={pins}
+          covered={covered}
           onViewChange={setView}
           onPinsPress={openPins}
           buttons={

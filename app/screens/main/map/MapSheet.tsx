@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../../components/controls';
 import { radius, space, useTheme } from '../../../theme';
 
+/** The most of the map's height that the panel takes. */
+export const SHEET_SHARE = 0.55;
+
 interface Props {
   title: string;
   onClose: () => void;
@@ -43,7 +46,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: '55%',
+    maxHeight: `${SHEET_SHARE * 100}%`,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.block,
     borderTopRightRadius: radius.block,
