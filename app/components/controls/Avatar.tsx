@@ -17,13 +17,13 @@ interface Props {
 }
 
 const SMALLEST_WITH_TWO_LETTERS = 32;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 function initialsOf(name: string, count: number): string {
   return name
-    .trim()
     .split(/\s+/)
+    .flatMap(word => word.match(LETTER_OR_DIGIT) ?? [])
     .slice(0, count)
-    .map(word => Array.from(word)[0])
     .join('')
     .toUpperCase();
 }

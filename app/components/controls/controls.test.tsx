@@ -4,6 +4,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import {
+  Avatar,
   Button,
   confirm,
   DateField,
@@ -197,4 +198,14 @@ test("on Android a toast is shown once, inside an open dialog's window", async (
   await press('Go');
   expect(screen.getAllByText('Code copied')).toHaveLength(1);
   system.restore();
+});
+
+test.each([
+  ['Featherstonehaugh & Daughters', 'FD'],
+  [' (Émile) - 4Pests Ltd', 'É4'],
+])('the initials of %s are %s', async (name, initials) => {
+  renderWithApp(<Avatar name={name} />);
+  expect(
+    await screen.findByText(initials, { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
