@@ -76,6 +76,10 @@ test('Check 8: a request goes from a search to the business, and its acceptance 
   await button(business, 'Accept').click();
   await expect(mention(business, 'Choose the date of the')).toBeVisible();
   await rows(business, /^Inspection date and time/).click();
+  await expect(business.getByRole('dialog').locator('input')).toHaveValue(
+    `${inDays(2)}T09:00`,
+  );
+  await inspect(business, 'request-when');
   await pickDate(business, `${inDays(2)}T09:30`);
   await button(business, 'Accept').click();
   await expect(button(business, 'Mark completed')).toBeVisible();

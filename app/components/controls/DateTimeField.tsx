@@ -10,6 +10,8 @@ interface Props {
   /** An ISO instant. */
   value: string | null | undefined;
   onChange: (instant: string) => void;
+  /** Where the picker starts while there is no value, in place of the next hour. */
+  suggested?: Date;
   min?: Date;
   error?: string | null;
 }
@@ -18,6 +20,7 @@ export default function DateTimeField({
   label,
   value,
   onChange,
+  suggested,
   min,
   error,
 }: Props): ReactElement {
@@ -37,7 +40,7 @@ export default function DateTimeField({
           initial={
             value
               ? parseISO(value)
-              : startOfHour(addHours(min ?? new Date(), 1))
+              : (suggested ?? startOfHour(addHours(min ?? new Date(), 1)))
           }
           min={min}
           onDismiss={close}

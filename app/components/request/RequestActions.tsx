@@ -17,6 +17,7 @@ import {
   ErrorNotice,
   toast,
 } from '../controls';
+import { suggestedVisit } from './suggestedVisit';
 
 interface Props {
   request: InspectionRequest;
@@ -70,6 +71,7 @@ export default function RequestActions({
           <DateTimeField
             label={t('move.when')}
             value={scheduledAt}
+            suggested={suggestedVisit(request.preferredDates, new Date())}
             min={new Date()}
             error={problem ?? refused}
             onChange={at => {
