@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { photoFile } from '../support/photos';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
-import { button } from './steps/controls';
+import { button, inspect, openTab, rows } from './steps/controls';
+import { setTextScale, textFaults } from './steps/largeText';
 
 const TITLE = 'Termite swarms start early this summer';
 const BODY = `## What to look for
@@ -109,4 +110,37 @@ test('a picture that fails to upload is sent again, and makes no second article'
   expect(await editor.call('GET', '/news')).toMatchObject({
     items: [{ title: TITLE, imageUrl: expect.any(String) }],
   });
+});
+
+test('a wide table scrolls sideways and keeps its words whole', async ({
+  api,
+  phone,
+}) => {
+  const editor = await api.editor();
+  await editor.call('POST', '/news', {
+    title: 'Flights by species',
+    summary: 'Counts for this summer.',
+    bodyMarkdown: `| Species | Often taken for | Flights | State |
+| --- | --- | --- | --- |
+| Coptotermes acinaciformis | **Schedorhinotermes** | 12 | Queensland |
+
+| Month | Flights |
+| --- | --- |
+| November | 12, most of them on humid evenings after rain |`,
+  });
+  const page = await phone(await api.resident(), {
+    viewport: { width: 360, height: 740 },
+  });
+  await openTab(page, 'News');
+  await rows(page, 'Flights by species').click();
+
+  await expect(page.getByText('Coptotermes')).toBeVisible();
+  expect(await textFaults(page)).toEqual([]);
+  await expect(page.getByText('Scroll sideways')).toHaveCount(1);
+  await inspect(page, 'article-table');
+  await page.getByText('Coptotermes').hover();
+  await page.mouse.wheel(500, 0);
+  await expect(page.getByText('Queensland')).toBeInViewport({ ratio: 1 });
+  await setTextScale(page, 2);
+  expect(await textFaults(page)).toEqual([]);
 });

@@ -55,7 +55,7 @@ const heading = {
   marginTop: space.inner,
 };
 const marker = { minWidth: 24, paddingRight: 6 };
-const cell = { flex: 1, padding: space.inner, ...textSize(14, 21) };
+const cell = textSize(14, 21);
 
 const styles = StyleSheet.create({
   body: {

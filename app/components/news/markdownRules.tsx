@@ -5,6 +5,7 @@ import type {
 } from 'react-native-markdown-display';
 import i18n from '../../locales';
 import { toast } from '../controls';
+import { ArticleCell, ArticleTable } from './ArticleTable';
 
 // The article's title is the page's first heading.
 const heading =
@@ -69,6 +70,14 @@ const image: RenderFunction = (
   </Text>
 );
 
+const tablePart =
+  (Part: typeof ArticleTable): RenderFunction =>
+  (node, children, _parents, styles) => (
+    <Part key={node.key} node={node} style={styles[`_VIEW_SAFE_${node.type}`]}>
+      {children}
+    </Part>
+  );
+
 export const MARKDOWN_RULES: RenderRules = {
   ...Object.fromEntries(
     [1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, heading(level)]),
@@ -77,6 +86,9 @@ export const MARKDOWN_RULES: RenderRules = {
   blocklink: link,
   text,
   image,
+  table: tablePart(ArticleTable),
+  th: tablePart(ArticleCell),
+  td: tablePart(ArticleCell),
   // The words on either side are already separate blocks.
   hardbreak: () => null,
 };
