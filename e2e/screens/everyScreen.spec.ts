@@ -183,6 +183,11 @@ test("text follows the browser's text size, up to its cap", async ({
   await expect(heading).toHaveCSS('font-size', '32px');
   await expect(tabLabel).toHaveCSS('font-size', '15.6px');
   expect(await textFaults(page)).toEqual([]);
+
+  await tab(page, 'Account').click();
+  await expect(button(page, /^Subscription/)).toBeVisible();
+  expect(await textFaults(page)).toEqual([]);
+  await shot(page, 'account-largest');
 });
 
 test('dialogs, a menu and the empty, loading, error and offline states are accessible and fit', async ({

@@ -9,6 +9,7 @@ import {
   rows,
   scrollTo,
 } from './steps/controls';
+import { setTextScale } from './steps/largeText';
 import { daysAgo } from './steps/report';
 
 test('search narrows by radius, type and period, and a pin leads to its company', async ({
@@ -112,4 +113,24 @@ test('results that are scrolled back to their top lose a job that was archived',
 
   await expect(rows(page, /Company|cockroach/).first()).toBeInViewport();
   await expect(rows(page, 'German cockroach')).toBeHidden();
+});
+
+test('with the largest text, the map keeps room for its buttons', async ({
+  api,
+  phone,
+}) => {
+  await api.publish(await api.owner());
+  const page = await phone(await api.resident(), {
+    geolocation: HOME,
+    viewport: { width: 360, height: 640 },
+  });
+  await openTab(page, 'Search');
+  await button(page, 'Use current position').click();
+  await choose(page, 'Map');
+  await setTextScale(page, 2);
+
+  await page.getByTitle('Map of reports').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Zoom in')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Zoom out')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'search-map-large');
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, useTheme, type Tone } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import WordsAndPill from './WordsAndPill';
 
 interface Props {
   icon: string;
@@ -29,15 +30,14 @@ export default function LinkRow({
       style={[styles.row, { backgroundColor: colors.card }]}
     >
       <Icon name={icon} tone={tone ?? 'accent'} />
-      <View style={styles.words}>
+      <WordsAndPill pill={!!value && <Text tone="muted">{value}</Text>}>
         <Text tone={tone}>{label}</Text>
         {!!detail && (
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
         )}
-      </View>
-      {!!value && <Text tone="muted">{value}</Text>}
+      </WordsAndPill>
       <Icon name="chevron-right" size={12} tone="muted" />
     </Touchable>
   );
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.row,
   },
-  words: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { PublicJob } from '@pestwatch/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { itemsOf, type PagedQuery } from '../../api/paging';
 import type { SearchArea } from '../../api/search';
 import { radius, space } from '../../theme';
@@ -60,12 +60,15 @@ export default function SearchMap({ query, area }: Props): ReactElement {
         style={styles.map}
       />
       {chosen.length > 0 ? (
-        <FlatList
-          data={chosen}
-          renderItem={({ item }) => <SearchResult job={item} area={area} />}
+        <ScrollView
+          nestedScrollEnabled
           style={styles.chosen}
           contentContainerStyle={styles.rows}
-        />
+        >
+          {chosen.map(job => (
+            <SearchResult key={job.id} job={job} area={area} />
+          ))}
+        </ScrollView>
       ) : (
         <Text variant="caption" tone="muted" center>
           {t('map.hint')}
@@ -76,8 +79,14 @@ export default function SearchMap({ query, area }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: space.inner },
-  map: { flex: 1, borderRadius: radius.block, overflow: 'hidden' },
+  page: { flexGrow: 1, gap: space.inner },
+  // When large text leaves it less, the page scrolls.
+  map: {
+    flexGrow: 1,
+    minHeight: 240,
+    borderRadius: radius.block,
+    overflow: 'hidden',
+  },
   chosen: { flexGrow: 0, maxHeight: 180 },
   rows: { gap: space.inner },
 });

@@ -99,7 +99,7 @@ export default function SearchScreen(): ReactElement {
 
   if (search && view === 'map') {
     return (
-      <Screen scroll={false} contentStyle={styles.mapPage}>
+      <Screen contentStyle={styles.mapPage}>
         {controls}
         <SearchMap query={query} area={search} />
       </Screen>
