@@ -12,6 +12,8 @@ interface Props {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Puts `trailing` under a title that needs the whole width. */
+  stacked?: boolean;
   tiles?: Fact[];
   progress?: number;
   onPress?: () => void;
@@ -24,6 +26,7 @@ export default function EntityCard({
   subtitle,
   leading,
   trailing,
+  stacked,
   tiles = [],
   progress,
   onPress,
@@ -37,6 +40,7 @@ export default function EntityCard({
           {leading}
           <WordsAndPill
             pill={trailing}
+            stacked={stacked}
             below={
               !!subtitle && (
                 <Text variant="caption" tone="muted">

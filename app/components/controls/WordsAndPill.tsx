@@ -6,6 +6,8 @@ interface Props {
   pill?: ReactNode;
   /** A line that runs on under the pill. */
   below?: ReactNode;
+  /** Puts the pill under the words at any text size. */
+  stacked?: boolean;
   children: ReactNode;
 }
 
@@ -13,9 +15,10 @@ interface Props {
 export default function WordsAndPill({
   pill,
   below,
+  stacked = false,
   children,
 }: Props): ReactElement {
-  if (useIsLargeText() || !pill) {
+  if (useIsLargeText() || stacked || !pill) {
     return (
       <View style={styles.fill}>
         {children}

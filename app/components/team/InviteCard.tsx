@@ -52,6 +52,7 @@ export default function InviteCard({ invite, onResent }: Props): ReactElement {
   return (
     <EntityCard
       title={email}
+      stacked
       subtitle={t(expired ? 'invite.expiredOn' : 'invite.validUntil', {
         date: formatInstantDay(invite.expiresAt),
       })}
