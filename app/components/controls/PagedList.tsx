@@ -59,7 +59,7 @@ export default function PagedList<
   const onScroll = useRestartAtTop(query);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop(), [query.hash]);
+  useEffect(() => void list.current?.scrollToTop(), [query.hash]);
   const retry = (): void => void query.refetch();
   const loadMore = (): void => void query.fetchNextPage();
   const hasContent = data !== undefined || shown.length > 0;

@@ -21,7 +21,7 @@ export default function MapNotes({
   error,
   retry,
 }: Props): ReactElement {
-  const { t } = useTranslation(['places', 'jobs', 'common']);
+  const { t } = useTranslation(['places', 'common']);
   const { colors } = useTheme();
   const { catalogue, typeName, typeColor } = useCatalogue();
   const paper = { backgroundColor: colors.page };
@@ -56,7 +56,7 @@ export default function MapNotes({
             <Notice
               tone="warning"
               icon="wifi"
-              message={t(hasPinsInView ? 'tab.offline' : 'jobs:map.offline')}
+              message={t(hasPinsInView ? 'tab.offline' : 'tab.offlineNoPins')}
               action={{ label: t('common:retry'), onPress: retry }}
             />
           ) : (
