@@ -35,7 +35,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 9,
     paddingVertical: 1,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    // A full pill on one line, whose corners stay clear of words that wrap.
+    borderRadius: radius.block,
   },
   label: { fontFamily: fonts.medium, flexShrink: 1 },
 });
