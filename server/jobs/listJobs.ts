@@ -10,11 +10,11 @@ import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import { z } from 'zod';
 import { attachmentsByJob } from '../attachments/attachmentView';
-import { compileOnce } from '../db/compileOnce';
+import { compileWide } from '../db/compileWide';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/paging';
 import { VIEWED_COLUMNS, toJob } from './jobView';
-import { onPostgres } from './onPostgres';
+import { onPostgres } from '../db/onPostgres';
 
 const cursorKey = z.tuple([plainDate, freeText(30), uuid]);
 
@@ -51,7 +51,7 @@ const selectPage = (db: Db, where: RawBuilder<SqlBool>, limit: number) =>
     .orderBy(LIST_ORDER)
     .limit(limit);
 
-const selectUnfiltered = compileOnce((db, stretch: Stretch) =>
+const selectUnfiltered = compileWide((db, stretch: Stretch) =>
   selectPage(db, within(stretch), stretch.limit),
 );
 

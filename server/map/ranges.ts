@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import { onPostgres } from '../jobs/onPostgres';
+import { onPostgres } from '../db/onPostgres';
 
 /** First and last key, both included. */
 export type KeyRange = readonly [first: number, last: number];

@@ -1,7 +1,7 @@
 import { PostgresAdapter } from 'kysely';
-import type { Db } from '../db/database';
+import type { Db } from './database';
 
-/** For steering a query planner, which each engine has its own words for. */
+/** For the few queries that are faster when put in an engine's own words. */
 export function onPostgres(db: Db): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }
