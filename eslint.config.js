@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import importX, { createNodeResolver } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
@@ -25,6 +26,55 @@ const notReact = border(
   '^(react|zustand|@tanstack/)',
   'The draft queue is free of React.',
 );
+
+// Lowest first: a folder imports only from earlier rows. Drawn in docs/architecture.md.
+const SERVER_LAYERS = [
+  'db',
+  'http mail',
+  'users files catalogue places',
+  'business map stats tiles',
+  'public',
+  'alerts',
+  'jobs team requests properties news',
+  'accounts attachments billing moderation ownership',
+  'cli',
+];
+const APP_LAYERS = [
+  'types locales sync',
+  'device',
+  'store',
+  'theme',
+  'api',
+  'alerts hooks',
+  'components',
+  'screens',
+  'navigation',
+  'web',
+];
+const COMPONENT_LAYERS = [
+  'controls',
+  'header map billing news tabs viewer',
+  'auth place job',
+  'account alerts business editor home property report request search stats team',
+  'jobDetail',
+];
+
+function layerZones(root, layers) {
+  const rows = layers.map(row => row.split(' ').map(name => `${root}/${name}`));
+  return rows
+    .flatMap((row, index) =>
+      row.map(target => ({
+        target,
+        from: rows
+          .slice(index)
+          .flat()
+          .filter(folder => folder !== target),
+        message:
+          'A folder imports only from lower layers: see docs/architecture.md.',
+      })),
+    )
+    .filter(zone => zone.from.length > 0);
+}
 
 export default defineConfig(
   {
@@ -54,6 +104,29 @@ export default defineConfig(
   {
     files: ['**/*.{test,spec}.{ts,tsx}', 'e2e/**', '**/testing/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  {
+    files: ['{app,server}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', '**/testing/**'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [
+        createNodeResolver({ extensions: ['.ts', '.tsx'] }),
+      ],
+    },
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...layerZones('server', SERVER_LAYERS),
+            ...layerZones('app', APP_LAYERS),
+            ...layerZones('app/components', COMPONENT_LAYERS),
+          ],
+        },
+      ],
+    },
   },
   { files: ['contract/**'], rules: forbid(notServer, notApp) },
   { files: ['server/**'], rules: forbid(notApp) },

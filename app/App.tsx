@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { watchDevice } from './api/watchDevice';
-import AppProviders from './components/AppProviders';
+import AppProviders from './navigation/AppProviders';
 import RootNavigator from './navigation/RootNavigator';
 
 watchDevice();

@@ -6,7 +6,6 @@ import type { Database } from './db/database';
 import { postgresSignals } from './db/postgresSignals';
 import { localSignals } from './db/signals';
 import { FEATURES } from './features';
-import { guardRoutes } from './http/access';
 import { JSON_BODY_BYTES, acceptBodies } from './http/bodies';
 import { serveBrowserApp } from './http/browserApp';
 import { compileSerializer, compileValidator } from './http/compilers';
@@ -19,6 +18,7 @@ import { API_PREFIX } from './http/routes';
 import { createMailer } from './mail/mailer';
 import type { Clock, Services } from './services';
 import type { Settings } from './settings';
+import { guardRoutes } from './users/guardRoutes';
 
 export interface AppOptions {
   settings: Settings;

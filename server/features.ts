@@ -11,6 +11,7 @@ import { jobRoutes } from './jobs/routes';
 import { mapRoutes } from './map/routes';
 import { moderationRoutes } from './moderation/routes';
 import { newsRoutes } from './news/routes';
+import { ownershipRoutes } from './ownership/routes';
 import { placeRoutes } from './places/routes';
 import { propertyRoutes } from './properties/routes';
 import { publicRoutes } from './public/routes';
@@ -23,6 +24,7 @@ export const FEATURES: Routes[] = [
   authRoutes,
   accountRoutes,
   businessRoutes,
+  ownershipRoutes,
   teamRoutes,
   billingRoutes,
   catalogueRoutes,

@@ -1,6 +1,6 @@
 import type { Alert } from '@pestwatch/contract';
 import { markAlertsRead } from '../api/alerts';
-import { openScreen } from '../navigation/navigationRef';
+import { openScreen } from '../store/navigationRef';
 
 /** The ids that lead to an alert's record. A notification keeps them while the app is closed. */
 export type AlertLink = Record<string, string>;

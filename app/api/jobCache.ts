@@ -1,6 +1,6 @@
 import type { Attachment, Job, Page } from '@pestwatch/contract';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { isOlder, type JobFilter } from './jobListing';
+import { isOlder, type JobFilter } from '../sync/jobListing';
 import { PLAN_KEY } from './billing';
 import { withJob, withoutJob } from './jobPages';
 import { itemsOf } from './paging';

@@ -1,5 +1,5 @@
 import type { Job, Page } from '@pestwatch/contract';
-import { inListOrder, matchesFilter, type JobFilter } from './jobListing';
+import { inListOrder, matchesFilter, type JobFilter } from '../sync/jobListing';
 
 export function withoutJob(pages: Page<Job>[], id: string): Page<Job>[] {
   return pages.map(page =>

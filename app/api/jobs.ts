@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { JobFilter } from './jobListing';
+import type { JobFilter } from '../sync/jobListing';
 import { api } from './client';
 import { hasCode } from './errors';
 import {

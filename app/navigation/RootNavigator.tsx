@@ -10,7 +10,7 @@ import { navigationTheme } from '../theme/libraryThemes';
 import type { StackParams } from '../types/navigation';
 import Background from './Background';
 import { linkingFor } from './linking';
-import { navigationRef, openWaitingScreen } from './navigationRef';
+import { navigationRef, openWaitingScreen } from '../store/navigationRef';
 import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();

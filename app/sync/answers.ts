@@ -4,7 +4,7 @@ import {
   type Job,
   type JobFields,
 } from '@pestwatch/contract';
-import { isOlder } from '../api/jobListing';
+import { isOlder } from './jobListing';
 import {
   fieldsOf,
   noChanges,

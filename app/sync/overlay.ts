@@ -4,7 +4,7 @@ import {
   isOlder,
   matchesFilter,
   type JobFilter,
-} from '../api/jobListing';
+} from './jobListing';
 import {
   settled,
   withServerJob,

@@ -1,5 +1,5 @@
 import type { Job, JobFields } from '@pestwatch/contract';
-import { isOlder } from '../api/jobListing';
+import { isOlder } from './jobListing';
 import { JobRecords } from './jobRecords';
 import {
   fieldsOf,

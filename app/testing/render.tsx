@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import AppProviders from '../components/AppProviders';
+import AppProviders from '../navigation/AppProviders';
 import { startSession, type Role } from '../store/session';
 
 const Stack = createNativeStackNavigator();

@@ -7,7 +7,7 @@ import type { FileShelf, ServerNews } from '../../app/sync/ports';
 import { JobQueue } from '../../app/sync/queue';
 import { standingOf } from '../../app/sync/standing';
 import { fakeClock, memoryStorage } from '../../app/sync/testing/fakes';
-import { openSession } from '../../server/accounts/sessions';
+import { openSession } from '../../server/users/sessions';
 import type { TestServer } from '../../server/testing/createTestServer';
 import type { Person } from '../../server/testing/people';
 import { fileForm } from '../support/api';

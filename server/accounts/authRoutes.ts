@@ -10,7 +10,7 @@ import { transact } from '../db/transaction';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
 import { confirmReset, requestReset } from './passwordReset';
-import { endSessions } from './sessions';
+import { endSessions } from '../users/sessions';
 import { signIn, signUp } from './signIn';
 
 export const authRoutes: Routes = (app, services) => {

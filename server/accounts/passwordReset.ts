@@ -6,11 +6,11 @@ import { transact } from '../db/transaction';
 import { Refusal, refusalOf } from '../http/refusal';
 import { resetMail } from '../mail/messages';
 import type { Services } from '../services';
-import { hashPassword } from './passwords';
-import { digest, randomCode } from './secrets';
-import { endSessions } from './sessions';
-import { countTry, forgetTries, limitGuesses } from './throttle';
-import { findUserByEmail, lockUser } from './users';
+import { hashPassword } from '../users/passwords';
+import { digest, randomCode } from '../users/secrets';
+import { endSessions } from '../users/sessions';
+import { countTry, forgetTries, limitGuesses } from '../users/throttle';
+import { findUserByEmail, lockUser } from '../users/users';
 
 const RESET_CODE_CHARS = 8;
 

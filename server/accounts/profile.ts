@@ -4,8 +4,8 @@ import { transact } from '../db/transaction';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { activeMembership } from '../team/memberships';
-import { endSessions } from './sessions';
-import { lockUser, readUser } from './users';
+import { endSessions } from '../users/sessions';
+import { lockUser, readUser } from '../users/users';
 
 export async function editProfile(
   db: Db,

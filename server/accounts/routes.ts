@@ -10,12 +10,12 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { transact } from '../db/transaction';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
-import { removeExpired } from './expiry';
+import { removeExpired } from '../users/expiry';
 import { replacePassword } from './passwordReset';
-import { hashPassword } from './passwords';
+import { hashPassword } from '../users/passwords';
 import { deleteAccount, editProfile } from './profile';
-import { confirmPassword } from './signIn';
-import { readMe } from './users';
+import { confirmPassword } from '../users/checkPassword';
+import { readMe } from './readMe';
 
 export const accountRoutes: Routes = (app, services) => {
   const { db, clock, log } = services;

@@ -2,7 +2,7 @@ import type { Me, SignedIn } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import { outcome, tally, times } from '../testing/replies';
 import { testServer } from '../testing/testServer';
-import { removeExpired } from './expiry';
+import { removeExpired } from '../users/expiry';
 
 const ANA = {
   name: 'Ana',

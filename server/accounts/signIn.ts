@@ -1,20 +1,14 @@
 import type { SignInInput, SignUpInput, SignedIn } from '@pestwatch/contract';
 import type { Tx } from '../db/database';
 import { transact } from '../db/transaction';
-import { Refusal, refusalOf } from '../http/refusal';
+import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { acceptInvite, findInvite } from '../team/redeem';
-import { hashPassword, passwordMatches } from './passwords';
-import { openSession } from './sessions';
-import { countTry, limitGuesses } from './throttle';
-import {
-  createUser,
-  findUserByEmail,
-  lockUser,
-  readUser,
-  requireUser,
-} from './users';
-import type { UserRow } from './users';
+import { userWithPassword } from '../users/checkPassword';
+import { hashPassword } from '../users/passwords';
+import { openSession } from '../users/sessions';
+import { countTry } from '../users/throttle';
+import { createUser, lockUser, readUser } from '../users/users';
 
 const signedIn = async (
   tx: Tx,
@@ -50,22 +44,6 @@ export async function signUp(
   });
 }
 
-const userWithPassword = (
-  services: Services,
-  { email, password }: SignInInput,
-  ip: string,
-): Promise<UserRow | undefined> =>
-  limitGuesses(
-    services,
-    { action: 'password', ip, subject: email },
-    async () => {
-      const user = await findUserByEmail(services.db, email);
-      return (await passwordMatches(password, user?.passwordHash))
-        ? user
-        : undefined;
-    },
-  );
-
 export async function signIn(
   services: Services,
   input: SignInInput,
@@ -80,16 +58,4 @@ export async function signIn(
       throw new Refusal('wrong_credentials');
     return signedIn(tx, user.id, services.clock());
   });
-}
-
-/** Asks a signed-in person to prove it again, before something that cannot be undone. */
-export async function confirmPassword(
-  services: Services,
-  { caller, ip }: { caller: { userId: string }; ip: string },
-  password: string,
-  field = 'password',
-): Promise<void> {
-  const { email } = await requireUser(services.db, caller.userId);
-  if (!(await userWithPassword(services, { email, password }, ip)))
-    throw refusalOf(field, 'wrong_password');
 }

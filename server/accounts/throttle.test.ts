@@ -3,7 +3,7 @@ import { codeIn } from '../testing/mail';
 import { outcome, tally, times } from '../testing/replies';
 import { testServer } from '../testing/testServer';
 import type { Client } from '../testing/testServer';
-import { THROTTLES, THROTTLE_MINUTES } from './throttle';
+import { THROTTLES, THROTTLE_MINUTES } from '../users/throttle';
 
 const HOME = '192.0.2.1';
 const AWAY = '198.51.100.7';

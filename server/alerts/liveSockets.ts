@@ -1,7 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 import { LIVE_SESSION_ENDED } from '@pestwatch/contract';
 import { z } from 'zod';
-import { SESSION_IDLE_MS, authenticate } from '../accounts/sessions';
+import { SESSION_IDLE_MS, authenticate } from '../users/sessions';
 import type { Services } from '../services';
 
 export const GREETING_TIMEOUT_MS = 10_000;

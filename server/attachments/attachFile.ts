@@ -10,7 +10,7 @@ import type { Member } from '../http/access';
 import { Refusal, refusalOf } from '../http/refusal';
 import { editable, findJob, lockEditable } from '../jobs/jobAccess';
 import type { Services } from '../services';
-import { toAttachment } from './attachmentView';
+import { toAttachment } from '../jobs/attachmentView';
 
 export interface AttachmentPath {
   id: string;

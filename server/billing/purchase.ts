@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusal';
 import { countPublishedThisMonth } from '../jobs/allowance';
 import type { Services } from '../services';
 import { countActiveInspectors } from '../team/seats';
-import { planInForce } from './plan';
+import { planInForce } from '../business/plan';
 
 const PURCHASE_DAYS = 30;
 

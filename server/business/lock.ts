@@ -1,4 +1,4 @@
-import { planInForce } from '../billing/plan';
+import { planInForce } from './plan';
 import type { Tx } from '../db/database';
 import type { BusinessTable } from '../db/schema/accounts';
 import type { Member } from '../http/access';

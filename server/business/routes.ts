@@ -1,32 +1,12 @@
-import {
-  business,
-  businessInput,
-  idParams,
-  passwordConfirmation,
-  transferInput,
-} from '@pestwatch/contract';
-import { confirmPassword } from '../accounts/signIn';
+import { business, businessInput, idParams } from '@pestwatch/contract';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/routes';
-import { fileReply, fileUpload, noContent } from '../http/schemas';
-import { closeBusiness, transferBusiness } from './handOver';
+import { fileReply, fileUpload } from '../http/schemas';
 import { replaceLogo, sendLogo } from './logo';
-import { createBusiness, editBusiness } from './profile';
+import { editBusiness } from './profile';
 
 export const businessRoutes: Routes = (app, services) => {
   const config = { access: 'owner' } as const;
-
-  app.post(
-    '/business',
-    {
-      schema: {
-        summary: 'Register a business and become its owner',
-        body: businessInput,
-        response: { 200: business },
-      },
-    },
-    ({ caller, body }) => createBusiness(services, caller.userId, body),
-  );
 
   app.patch(
     '/business',
@@ -64,38 +44,5 @@ export const businessRoutes: Routes = (app, services) => {
       },
     },
     (request, reply) => sendLogo(services, reply, request.params.id),
-  );
-
-  app.post(
-    '/business/transfer',
-    {
-      config,
-      schema: {
-        summary: 'Make an active inspector the owner',
-        body: transferInput,
-        response: { 204: noContent },
-      },
-    },
-    async (request, reply) => {
-      await transferBusiness(services, memberOf(request), request.body.userId);
-      return reply.code(204).send();
-    },
-  );
-
-  app.post(
-    '/business/close',
-    {
-      config,
-      schema: {
-        summary: 'Close the business for good',
-        body: passwordConfirmation,
-        response: { 204: noContent },
-      },
-    },
-    async (request, reply) => {
-      await confirmPassword(services, request, request.body.password);
-      await closeBusiness(services, memberOf(request));
-      return reply.code(204).send();
-    },
   );
 };

@@ -1,5 +1,5 @@
 import type { Business } from '@pestwatch/contract';
-import { planInForce } from '../billing/plan';
+import { planInForce } from './plan';
 import type { BusinessTable } from '../db/schema/accounts';
 import { API_PREFIX } from '../http/routes';
 

@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import prompt from '@inquirer/password';
 import { signUpInput } from '@pestwatch/contract';
-import { hashPassword } from '../accounts/passwords';
-import { createUser, findUserByEmail } from '../accounts/users';
+import { hashPassword } from '../users/passwords';
+import { createUser, findUserByEmail } from '../users/users';
 import { OperatorError } from '../operatorError';
 import { checked } from './checked';
 import { withDatabase } from './withDatabase';

@@ -1,6 +1,6 @@
 import { email as emailRule } from '@pestwatch/contract';
 import { z } from 'zod';
-import { findUserByEmail } from '../accounts/users';
+import { findUserByEmail } from '../users/users';
 import { OperatorError } from '../operatorError';
 import { activeMembership } from '../team/memberships';
 import { checked } from './checked';

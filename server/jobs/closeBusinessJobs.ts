@@ -1,4 +1,4 @@
-import { removeAttachmentsOf } from '../attachments/removeAttachments';
+import { removeAttachmentsOf } from './removeAttachments';
 import type { Tx } from '../db/database';
 import type { Services } from '../services';
 

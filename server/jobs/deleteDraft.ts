@@ -1,5 +1,5 @@
 import { EMPTY_JOB } from '@pestwatch/contract';
-import { removeAttachmentsOf } from '../attachments/removeAttachments';
+import { removeAttachmentsOf } from './removeAttachments';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';

@@ -1,5 +1,5 @@
 import type { Attachment, Job, JobStatus } from '@pestwatch/contract';
-import { attachmentsByJob } from '../attachments/attachmentView';
+import { attachmentsByJob } from './attachmentView';
 import type { Db } from '../db/database';
 import type { JobRow } from '../db/schema/jobs';
 import type { Member } from '../http/access';

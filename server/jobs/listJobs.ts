@@ -9,7 +9,7 @@ import type { Job, JobListQuery, Page } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import { z } from 'zod';
-import { attachmentsByJob } from '../attachments/attachmentView';
+import { attachmentsByJob } from './attachmentView';
 import { compileWide } from '../db/compileWide';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/paging';

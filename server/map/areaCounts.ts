@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Tx } from '../db/database';
 import type { AreaCountTable, JobRow } from '../db/schema/jobs';
-import { netChanges } from '../jobs/netChanges';
+import { netChanges } from '../db/netChanges';
 import { placeOfKey } from './cells';
 import { LEVELS, areaKeyOf } from './levels';
 

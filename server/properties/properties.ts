@@ -7,7 +7,7 @@ import type {
   PropertyFields,
   PropertyInput,
 } from '@pestwatch/contract';
-import { lockUser } from '../accounts/users';
+import { lockUser } from '../users/users';
 import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';

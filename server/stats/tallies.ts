@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Tx } from '../db/database';
 import type { JobRow, JobTallyTable } from '../db/schema/jobs';
-import { netChanges } from '../jobs/netChanges';
+import { netChanges } from '../db/netChanges';
 
 function talliesOf(job: JobRow, count: 1 | -1): JobTallyTable[] {
   if (job.status !== 'published' && job.status !== 'archived') return [];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Membership } from '@pestwatch/contract';
-import { lockUser, setRole } from '../accounts/users';
+import { lockUser, setRole } from '../users/users';
 import type { Db, Tx } from '../db/database';
 import { Refusal } from '../http/refusal';
 

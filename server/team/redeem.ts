@@ -1,6 +1,6 @@
 import type { Membership } from '@pestwatch/contract';
-import { limitGuesses } from '../accounts/throttle';
-import { requireUser } from '../accounts/users';
+import { limitGuesses } from '../users/throttle';
+import { requireUser } from '../users/users';
 import { lockBusiness } from '../business/lock';
 import type { Db, Tx } from '../db/database';
 import type { InviteTable } from '../db/schema/accounts';

@@ -1,9 +1,9 @@
 import type { BusinessInput, Plan, User } from '@pestwatch/contract';
-import { hashPassword } from '../accounts/passwords';
-import { openSession } from '../accounts/sessions';
-import { createUser } from '../accounts/users';
+import { hashPassword } from '../users/passwords';
+import { openSession } from '../users/sessions';
+import { createUser } from '../users/users';
 import type { BuiltApp } from '../app';
-import { createBusiness } from '../business/profile';
+import { createBusiness } from '../ownership/createBusiness';
 import { transact } from '../db/transaction';
 import { join } from '../team/memberships';
 import { clientOf } from './client';

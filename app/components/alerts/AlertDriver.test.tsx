@@ -10,7 +10,7 @@ import {
   showNotification,
 } from '../../device/notifications';
 import { reportTap } from '../../device/notificationTaps';
-import { openScreen } from '../../navigation/navigationRef';
+import { openScreen } from '../../store/navigationRef';
 import { endSession, updateMe, useSession } from '../../store/session';
 import { storage } from '../../store/storage';
 import { renderWithApp, signInAs } from '../../testing/render';
@@ -23,7 +23,7 @@ jest.mock('../../device/notifications', () => ({
   showNotification: jest.fn(),
   cancelAllNotifications: jest.fn(),
 }));
-jest.mock('../../navigation/navigationRef');
+jest.mock('../../store/navigationRef');
 
 const live = { reconnect: jest.fn(), close: jest.fn() };
 let unread: Alert[];

@@ -3,7 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { followLink } from '../../alerts/alertLink';
 import { raiseBanners } from '../../alerts/raiseBanners';
 import { refreshRecordsOf } from '../../api/alerts';
-import { openPushChannel, registerPushToken } from '../../api/pushChannel';
+import {
+  openPushChannel,
+  registerPushToken,
+} from '../../alerts/openPushChannel';
 import { cancelAllNotifications } from '../../device/notifications';
 import { accountKey, useMe, useSession } from '../../store/session';
 import usePestName from './usePestName';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
-import type { JobFilter } from '../../api/jobListing';
+import type { JobFilter } from '../../sync/jobListing';
 import { useJobInspectors } from '../../api/jobs';
 import { formatDay } from '../../locales/dates';
 import { space } from '../../theme';

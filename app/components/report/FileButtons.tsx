@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { pickPdfs, pickPhotos, takePhoto } from '../../device/pickers';
 import type { PickResult } from '../../device/types';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
-import { useIsAddingFiles } from '../../store/localJobs';
+import { useIsAddingFiles } from '../../hooks/localJobs';
 import { radius, space, useTheme } from '../../theme';
 import { Icon, Notice, Spinner, Text, toast, Touchable } from '../controls';
 import { attachPicked, fileCount, noMoreFilesReason } from './attachPicked';

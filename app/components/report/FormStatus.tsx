@@ -4,7 +4,7 @@ import { useJobQueue, useLocalJob } from '../../store/jobQueue';
 import { isDetail, type Part } from '../../sync/merge';
 import { FieldError, Text } from '../controls';
 import { useReport } from './reportContext';
-import StandingPill from './StandingPill';
+import StandingPill from '../job/StandingPill';
 import { usePartWords } from './usePartWords';
 
 const PARTS: Partial<Record<string, Part>> = {

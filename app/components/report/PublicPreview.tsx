@@ -2,7 +2,7 @@ import { OLD_JOB_DAYS, type PublicJob } from '@pestwatch/contract';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBusinessToday } from '../../store/localJobs';
+import { useBusinessToday } from '../../hooks/localJobs';
 import { Notice, Text } from '../controls';
 import PublicJobRow from '../job/PublicJobRow';
 import SmallMap from '../job/SmallMap';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
-import { useStanding } from '../../store/localJobs';
+import { useStanding } from '../../hooks/localJobs';
 import { Notice, Text } from '../controls';
 import StagedFileTiles from './StagedFileTiles';
-import StandingPill from './StandingPill';
+import StandingPill from '../job/StandingPill';
 
 interface Props {
   jobId: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStagedFiles } from '../../store/localJobs';
+import { useStagedFiles } from '../../hooks/localJobs';
 import { space } from '../../theme';
 import FileRow from './FileRow';
 import StagedPicture from './StagedPicture';

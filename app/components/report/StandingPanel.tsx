@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
-import { useStanding } from '../../store/localJobs';
+import { useStanding } from '../../hooks/localJobs';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { Button, Notice, ProgressBar } from '../controls';
 import ClashChoices from './ClashChoices';
 import { confirmDiscard } from './confirmDiscard';
-import { STANDING_LOOKS } from './StandingPill';
+import { STANDING_LOOKS } from '../job/StandingPill';
 
 interface Props {
   jobId: string;

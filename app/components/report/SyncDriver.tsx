@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { jobConnection } from '../../api/jobConnection';
-import { openScreen } from '../../navigation/navigationRef';
+import { openScreen } from '../../store/navigationRef';
 import { useJobQueue } from '../../store/jobQueue';
 import { useSession } from '../../store/session';
 

@@ -7,7 +7,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useCatalogue } from '../../api/catalogue';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
-import { useBusinessToday } from '../../store/localJobs';
+import { useBusinessToday } from '../../hooks/localJobs';
 import { shownFields } from '../../sync/localJob';
 import { formProblems } from './formProblems';
 import type { Report } from './reportContext';

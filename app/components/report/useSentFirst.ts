@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
-import { useIsAddingFiles, useStanding } from '../../store/localJobs';
+import { useIsAddingFiles, useStanding } from '../../hooks/localJobs';
 
 /** Hurries a job's unsent work along, and tells when the server has all of it. */
 export function useSentFirst(jobId: string): boolean {

@@ -21,12 +21,12 @@ import MonthFigures from '../../../components/home/MonthFigures';
 import JobRow from '../../../components/job/JobRow';
 import JobStatusPill from '../../../components/job/JobStatusPill';
 import PublishDialog from '../../../components/report/PublishDialog';
-import StandingPill from '../../../components/report/StandingPill';
+import StandingPill from '../../../components/job/StandingPill';
 import {
   useJobsWithLocalWork,
   useReadyDrafts,
   useUnsentJobs,
-} from '../../../store/localJobs';
+} from '../../../hooks/localJobs';
 import { useMe } from '../../../store/session';
 
 export default function BusinessHomeScreen(): ReactElement {

@@ -8,12 +8,12 @@ import {
   Screen,
   Text,
 } from '../../../components/controls';
-import { useShownJob } from '../../../components/job/useShownJob';
+import { useShownJob } from '../../../components/jobDetail/useShownJob';
 import SentDocument from '../../../components/viewer/SentDocument';
 import SentPhoto from '../../../components/viewer/SentPhoto';
 import StagedPage from '../../../components/viewer/StagedPage';
-import { useScreenTitle } from '../../../navigation/useScreenTitle';
-import { useStagedFiles } from '../../../store/localJobs';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { useStagedFiles } from '../../../hooks/localJobs';
 import { space } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 

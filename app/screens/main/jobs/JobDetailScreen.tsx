@@ -6,8 +6,8 @@ import {
   LoadingState,
   Screen,
 } from '../../../components/controls';
-import JobDetails from '../../../components/job/JobDetails';
-import { useShownJob } from '../../../components/job/useShownJob';
+import JobDetails from '../../../components/jobDetail/JobDetails';
+import { useShownJob } from '../../../components/jobDetail/useShownJob';
 import type { ScreenProps } from '../../../types/navigation';
 
 export default function JobDetailScreen({

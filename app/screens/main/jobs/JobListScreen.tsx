@@ -7,13 +7,13 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesFilter, type JobFilter } from '../../../api/jobListing';
+import { matchesFilter, type JobFilter } from '../../../sync/jobListing';
 import { useJobList, useRecentJobs } from '../../../api/jobs';
 import { itemsOf } from '../../../api/paging';
 import { EmptyState, PagedList, Screen } from '../../../components/controls';
 import JobCard from '../../../components/job/JobCard';
 import JobFilterBar from '../../../components/job/JobFilterBar';
-import { useJobsWithLocalWork } from '../../../store/localJobs';
+import { useJobsWithLocalWork } from '../../../hooks/localJobs';
 import type { TabParams } from '../../../types/navigation';
 
 const renderJob = (job: Job): ReactElement => <JobCard job={job} />;

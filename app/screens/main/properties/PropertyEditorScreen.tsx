@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProperties } from '../../../api/properties';
 import { EmptyState, QueryView, Screen } from '../../../components/controls';
 import PropertyForm from '../../../components/property/PropertyForm';
-import { useScreenTitle } from '../../../navigation/useScreenTitle';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import type { ScreenProps } from '../../../types/navigation';
 
 export default function PropertyEditorScreen({

@@ -4,9 +4,9 @@ import { useJob } from '../../../api/jobs';
 import { ErrorState, LoadingState, Screen } from '../../../components/controls';
 import ReportForm from '../../../components/report/ReportForm';
 import { newUuid } from '../../../device/uuid';
-import { useScreenTitle } from '../../../navigation/useScreenTitle';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { useJobQueue, useLocalJob } from '../../../store/jobQueue';
-import { useBusinessToday, useIsOnlyOnPhone } from '../../../store/localJobs';
+import { useBusinessToday, useIsOnlyOnPhone } from '../../../hooks/localJobs';
 import { useSession } from '../../../store/session';
 import type { ScreenProps } from '../../../types/navigation';
 

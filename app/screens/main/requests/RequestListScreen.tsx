@@ -9,7 +9,7 @@ import {
   Screen,
 } from '../../../components/controls';
 import RequestCard from '../../../components/request/RequestCard';
-import { useScreenTitle } from '../../../navigation/useScreenTitle';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import type { ScreenProps } from '../../../types/navigation';
 
 export default function RequestListScreen({

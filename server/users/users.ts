@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Me, NotificationSettings, User } from '@pestwatch/contract';
+import type { NotificationSettings, User } from '@pestwatch/contract';
 import type { Selectable } from 'kysely';
-import { toBusiness } from '../business/view';
 import { compileOnce } from '../db/compileOnce';
 import type { Db, Tx } from '../db/database';
 import type { UserTable } from '../db/schema/accounts';
@@ -99,42 +98,5 @@ export async function readUser(db: Db, userId: string): Promise<User> {
   return {
     ...user,
     pushTokens: [...new Set(rows.flatMap(row => row.pushToken ?? []))],
-  };
-}
-
-// 'active' sorts before 'deactivated'.
-const currentMembership = compileOnce((db, args: { userId: string }) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('businesses', 'businesses.id', 'memberships.businessId')
-    .selectAll('businesses')
-    .select([
-      'memberships.id as membershipId',
-      'memberships.role',
-      'memberships.status',
-    ])
-    .where('memberships.userId', '=', args.userId)
-    .orderBy('memberships.status')
-    .orderBy('memberships.updatedAt', 'desc')
-    .limit(1),
-);
-
-export async function readMe(db: Db, userId: string, now: Date): Promise<Me> {
-  const [user, [row]] = await Promise.all([
-    readUser(db, userId),
-    currentMembership(db, { userId }),
-  ]);
-  if (!row) return { user, business: null, membership: null };
-  const { membershipId, role, status, ...business } = row;
-  return {
-    user,
-    business: status === 'active' ? toBusiness(business, now) : null,
-    membership: {
-      id: membershipId,
-      businessId: business.id,
-      userId,
-      role,
-      status,
-    },
   };
 }

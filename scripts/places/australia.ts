@@ -1,5 +1,5 @@
 import { distanceKm, type Point, withinKm } from '@pestwatch/contract';
-import { nameKey, titleCase } from '../words';
+import { nameKey, titleCase } from '../../server/places/words';
 import { type PostalRow, readPostalRows } from './postalRows';
 import type { SourceLocality } from './sourceLocality';
 

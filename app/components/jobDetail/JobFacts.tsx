@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
 import { formatInstant } from '../../locales/dates';
 import { Section, StatRow } from '../controls';
-import { SEVERITY_TONES } from './jobTones';
-import { useJobWords } from './useJobWords';
+import { SEVERITY_TONES } from '../job/jobTones';
+import { useJobWords } from '../job/useJobWords';
 
 interface Props {
   job: Job;

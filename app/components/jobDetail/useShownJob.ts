@@ -2,7 +2,7 @@ import type { Job } from '@pestwatch/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { hasCode } from '../../api/errors';
 import { useJob } from '../../api/jobs';
-import { useIsOnlyOnPhone, useJobWithLocalWork } from '../../store/localJobs';
+import { useIsOnlyOnPhone, useJobWithLocalWork } from '../../hooks/localJobs';
 
 interface ShownJob {
   job: Job | undefined;

@@ -2,11 +2,11 @@ import type { Job } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStagedFiles } from '../../store/localJobs';
+import { useStagedFiles } from '../../hooks/localJobs';
 import { space } from '../../theme';
 import { Section } from '../controls';
 import StagedFileTiles from '../report/StagedFileTiles';
-import AttachmentTile from './AttachmentTile';
+import AttachmentTile from '../job/AttachmentTile';
 
 interface Props {
   job: Job;

@@ -1,6 +1,6 @@
-import type { DeliveryLedger } from '../alerts/deliveryLedger';
+import type { DeliveryLedger } from './deliveryLedger';
 import { newUuid } from '../device/uuid';
-import { storage } from './storage';
+import { storage } from '../store/storage';
 
 const DEVICE_TOKEN_KEY = 'alerts.deviceToken';
 const ledgerKey = (account: string): string => `alerts.ledger.v1.${account}`;

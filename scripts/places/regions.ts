@@ -1,6 +1,6 @@
 import provinces from 'provinces';
-import type { Region } from '../gazetteerFiles';
-import { spelledKeyOf, wordsOf } from '../words';
+import type { Region } from '../../server/places/gazetteerFiles';
+import { spelledKeyOf, wordsOf } from '../../server/places/words';
 
 /** GeoNames numbers these countries' states from 1. */
 const NUMBERED_STATES: Record<string, string[]> = {

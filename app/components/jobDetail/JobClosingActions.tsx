@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useArchiveJob } from '../../api/jobs';
-import { useDeleteDraft } from '../../store/localJobs';
+import { useDeleteDraft } from '../../hooks/localJobs';
 import { space } from '../../theme';
 import { Button, confirm, ErrorNotice, toast } from '../controls';
 import FilePrivatelyDialog from '../report/FilePrivatelyDialog';

@@ -2,9 +2,9 @@ import type { Job } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, StatRow } from '../controls';
-import { pointLabel } from './pointLabel';
-import SmallMap from './SmallMap';
-import { useJobWords } from './useJobWords';
+import { pointLabel } from '../job/pointLabel';
+import SmallMap from '../job/SmallMap';
+import { useJobWords } from '../job/useJobWords';
 
 interface Props {
   job: Job;

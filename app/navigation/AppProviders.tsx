@@ -6,8 +6,8 @@ import { isPersisted, queryPersister } from '../api/queryPersistence';
 import '../locales';
 import { accessKey, useSession } from '../store/session';
 import ThemeProvider from '../theme/ThemeProvider';
-import PromptHost from './controls/PromptHost';
-import ToastHost from './controls/ToastHost';
+import PromptHost from '../components/controls/PromptHost';
+import ToastHost from '../components/controls/ToastHost';
 
 /** Raise this when a persisted reply changes shape. */
 const CACHE_VERSION = 1;

@@ -1,12 +1,12 @@
 import type { AlertPage } from '@pestwatch/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { createLocalPushChannel } from '../alerts/localPushChannel';
-import type { PushChannel, Unsubscribe } from '../alerts/pushChannel';
+import { createLocalPushChannel } from './localPushChannel';
+import type { PushChannel, Unsubscribe } from './pushChannel';
 import { onNotificationOpen } from '../device/notifications';
-import { deviceToken, readLedger, writeLedger } from '../store/alertDelivery';
-import { followPoll } from './alerts';
-import { api } from './client';
-import { openLiveSignals } from './liveSignals';
+import { deviceToken, readLedger, writeLedger } from './alertDelivery';
+import { followPoll } from '../api/alerts';
+import { api } from '../api/client';
+import { openLiveSignals } from '../api/liveSignals';
 
 /** Calls back when the app comes to the foreground or the connection returns. */
 function onReturn(callback: () => void): Unsubscribe {

@@ -7,9 +7,15 @@ import {
   type Region,
   ROW_LENGTH,
   UNITS_PER_DEGREE,
-} from '../gazetteerFiles';
-import { isDirection } from '../vocabulary';
-import { keyOf, nameKey, spelledKeyOf, type Word, wordsOf } from '../words';
+} from '../../server/places/gazetteerFiles';
+import { isDirection } from '../../server/places/vocabulary';
+import {
+  keyOf,
+  nameKey,
+  spelledKeyOf,
+  type Word,
+  wordsOf,
+} from '../../server/places/words';
 import { regionOf } from './regions';
 import type { SourceLocality } from './sourceLocality';
 

@@ -13,10 +13,10 @@ import JobFiles from './JobFiles';
 import JobMainActions from './JobMainActions';
 import JobPlace from './JobPlace';
 import JobStatusNotice from './JobStatusNotice';
-import JobStatusPill from './JobStatusPill';
-import TextBlock from './TextBlock';
-import TypeAvatar from './TypeAvatar';
-import { useJobWords } from './useJobWords';
+import JobStatusPill from '../job/JobStatusPill';
+import TextBlock from '../job/TextBlock';
+import TypeAvatar from '../job/TypeAvatar';
+import { useJobWords } from '../job/useJobWords';
 
 interface Props {
   job: Job;

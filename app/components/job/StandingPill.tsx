@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStanding } from '../../store/localJobs';
+import { useStanding } from '../../hooks/localJobs';
 import type { Standing } from '../../sync/standing';
 import { space, type Tone } from '../../theme';
 import { ProgressBar, StatusPill } from '../controls';

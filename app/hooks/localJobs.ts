@@ -1,7 +1,7 @@
 import { canEditJob, dayIn, jobProblems, type Job } from '@pestwatch/contract';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useCatalogue } from '../api/catalogue';
-import type { JobFilter } from '../api/jobListing';
+import type { JobFilter } from '../sync/jobListing';
 import type { LocalJob } from '../sync/localJob';
 import { listWithLocalWork, withLocalWork, type Author } from '../sync/overlay';
 import {
@@ -10,8 +10,8 @@ import {
   type StagedAttachment,
   type Standing,
 } from '../sync/standing';
-import { useJobQueue, useLocalJob } from './jobQueue';
-import { useMe } from './session';
+import { useJobQueue, useLocalJob } from '../store/jobQueue';
+import { useMe } from '../store/session';
 
 const NO_JOBS: Job[] = [];
 

@@ -1,4 +1,4 @@
-import { setRole } from '../accounts/users';
+import { setRole } from '../users/users';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
@@ -7,7 +7,7 @@ import { cancelOpenRequests } from '../requests/cancelOpenRequests';
 import type { Services } from '../services';
 import { lockTeamMember } from '../team/members';
 import { deactivate } from '../team/memberships';
-import { lockAsOwner } from './lock';
+import { lockAsOwner } from '../business/lock';
 
 /** The two swap roles, so the number of seats in use stays as it is. */
 export function transferBusiness(

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
 import { sentence } from '../../locales';
-import { useBusinessToday } from '../../store/localJobs';
+import { useBusinessToday } from '../../hooks/localJobs';
 import { Notice } from '../controls';
 import { formProblems } from '../report/formProblems';
 
