@@ -10,6 +10,13 @@ import * as properties from './migrations/4-properties';
 import * as requests from './migrations/5-requests';
 import * as alerts from './migrations/6-alerts';
 import * as addresses from './migrations/7-addresses';
+import * as jobRecord from './migrations/8-jobRecord';
+import * as jobLookup from './migrations/9-jobLookup';
+import * as accountEmail from './migrations/10-accountEmail';
+import * as alertMail from './migrations/11-alertMail';
+import * as regions from './migrations/12-regions';
+import * as requestMoves from './migrations/13-requestMoves';
+import * as budgets from './migrations/14-budgets';
 import { transact } from './transaction';
 
 /** In order. A migration's number is its place here, so only ever add at the end. */
@@ -21,6 +28,13 @@ const MIGRATIONS = [
   requests,
   alerts,
   addresses,
+  jobRecord,
+  jobLookup,
+  accountEmail,
+  alertMail,
+  regions,
+  requestMoves,
+  budgets,
 ];
 
 const MIGRATION_LOCK = 0x50657374;
