@@ -129,6 +129,21 @@ export default defineConfig(
     },
   },
   { files: ['contract/**'], rules: forbid(notServer, notApp) },
+  {
+    // The installed package has only the root's dependencies.
+    files: ['server/**/*.ts'],
+    ignores: ['**/*.test.*', '**/testing/**'],
+    rules: {
+      'import-x/no-extraneous-dependencies': [
+        'error',
+        {
+          packageDir: import.meta.dirname,
+          devDependencies: false,
+          whitelist: ['@pestwatch/contract'],
+        },
+      ],
+    },
+  },
   { files: ['server/**'], rules: forbid(notApp) },
   {
     files: ['app/**'],

@@ -5,7 +5,12 @@ const chromium =
   process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim();
 
 export default defineConfig({
-  testDir: 'e2e/screens',
+  testMatch: '*.spec.ts',
+  projects: ['screens', 'real-data'].map(name => ({
+    name,
+    testDir: `e2e/${name}`,
+    outputDir: `test-results/${name}`,
+  })),
   fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,

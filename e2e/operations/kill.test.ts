@@ -15,8 +15,9 @@ import {
 import { folderForTest, serverForTest } from '../support/cleanUp';
 import { photoFile } from '../support/photos';
 import { ENGINES, engineSettings } from '../support/postgres';
+import { rounds } from '../support/rounds';
 
-const ROUNDS = 50;
+const ROUNDS = rounds(5, 50);
 const WRITERS = 4;
 const ALARMS = 3;
 

@@ -1,21 +1,24 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import type { Attachment, Page, Place } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import { apiOf, everyPage, fileForm } from '../support/api';
 import { folderForTest, serverForTest } from '../support/cleanUp';
+import { photoFile } from '../support/photos';
 import { HOME, kmNorth } from '../support/places';
-import { sharedFile } from '../support/shared';
 
 const ROOT = resolve(import.meta.dirname, '../..');
+// Where SQLite has to be compiled, leaving it unoptimised saves over a minute.
+const env = { ...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0' };
 const npm = (cwd: string, ...args: string[]) =>
-  promisify(execFile)('npm', args, { cwd });
+  promisify(execFile)('npm', args, { cwd, env });
 
 async function packed(folder: string): Promise<string> {
-  await npm(ROOT, 'pack', '--pack-destination', folder);
+  // Without scripts, so that dist/ is not rebuilt under other running tests.
+  await npm(ROOT, 'pack', '--ignore-scripts', '--pack-destination', folder);
   return join(folder, (await readdir(folder))[0]!);
 }
 
@@ -61,14 +64,10 @@ test(
     expect(places.items[0]?.suburb).toBe('Paddington');
 
     const job = await api.draft(inspector);
-    const heic = fileForm(
-      await readFile(sharedFile('files/iphone.heic')),
-      'iphone.heic',
-    );
     const file = await inspector.call<Attachment>(
       'PUT',
       `/jobs/${job.id}/attachments/${randomUUID()}`,
-      heic,
+      fileForm((await photoFile()).buffer, 'photo.jpg'),
     );
     expect(file.thumbnailUrl).not.toBeNull();
     await inspector.call('POST', `/jobs/${job.id}/publish`);

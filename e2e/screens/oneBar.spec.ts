@@ -1,8 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { photoFile } from '../support/photos';
 import { HOME } from '../support/places';
-import { sharedFile } from '../support/shared';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
 import { button, mention, pill, tab } from './steps/controls';
@@ -69,52 +67,6 @@ test('Publish waits for photos that are still being scaled', async ({
     .toMatchObject([
       { status: 'published', attachments: [{ name: 'joist.jpg' }] },
     ]);
-});
-
-test('real files and a reload, over a link that loses most calls, make one job with each file once', async ({
-  api,
-  phone,
-}) => {
-  const inspector = await api.inspector(await api.owner());
-  const page = await phone(inspector, { geolocation: HOME });
-  const tries = new Map<string, number>();
-  await page.route(EVERY_CALL, async route => {
-    const call = route.request().method() + route.request().url();
-    const tried = tries.get(call) ?? 0;
-    tries.set(call, tried + 1);
-    await (tried % 2 === 0 ? route.abort() : route.continue());
-  });
-  const photos = [
-    'iphone.heic',
-    'orientation-6.jpg',
-    'phone-full-size.jpg',
-    'photo.webp',
-  ];
-  const documents = ['one-page.pdf', 'with-image.pdf'];
-  const real = (names: string[]) =>
-    Promise.all(
-      names.map(async name => ({
-        name,
-        mimeType: 'application/octet-stream',
-        buffer: await readFile(sharedFile(`files/${name}`)),
-      })),
-    );
-
-  await beginTermiteReport(page);
-  await pinHere(page);
-  await attach(page, 'Choose photos', ...(await real(photos)));
-  await attach(page, 'Add PDF', ...(await real(documents)));
-  await expect(mention(page, '6 of 10 files')).toBeVisible();
-  await page.reload();
-  await button(page, 'Save as draft').dblclick();
-
-  const fileNames = async () =>
-    (await jobsOf(inspector)).map(job =>
-      job.attachments.map(({ name }) => name.split('.')[0]).sort(),
-    );
-  await expect
-    .poll(fileNames, { timeout: 60_000 })
-    .toEqual([[...photos, ...documents].map(n => n.split('.')[0]).sort()]);
 });
 
 test('calls that hang end in Retry, and the report is published once the link is back', async ({

@@ -7,11 +7,12 @@ import {
   type TestServer,
 } from '../../server/testing/createTestServer';
 import { Ledger } from './ledger';
+import { rounds } from '../support/rounds';
 import { tick, type Flight } from './link';
 import { User, type Pick } from './user';
 import { pdfOf, Phone } from './phone';
 
-const RUNS = Number(process.env.SYNC_RUNS ?? 200);
+const RUNS = Number(process.env.SYNC_RUNS ?? rounds(20, 1000));
 const STEPS = 150;
 const ROUNDS_TO_SETTLE = 12;
 
