@@ -60,7 +60,15 @@ export const notificationSettings = z.object({
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 
 export const profileChange = z
-  .object({ name: personName, phone: phone.nullable(), notificationSettings })
+  .object({
+    name: personName,
+    phone: phone.nullable(),
+    licenceNo: requiredText(
+      LIMITS.licenceChars,
+      'Enter the licence number.',
+    ).nullable(),
+    notificationSettings,
+  })
   .partial();
 export type ProfileChange = z.infer<typeof profileChange>;
 
@@ -70,7 +78,11 @@ export const user = z.object({
   role: z.enum(['resident', 'owner', 'inspector', 'editor']),
   name: z.string(),
   email: z.string(),
+  /** The person has entered a code that was mailed to this address. */
+  emailConfirmed: z.boolean(),
   phone: z.string().nullable(),
+  /** An inspector's own licence, as they typed it. */
+  licenceNo: z.string().nullable(),
   pushTokens: z.array(z.string()),
   notificationSettings,
   createdAt: timestamp,

@@ -9,6 +9,7 @@ test('a profile edit changes what it names, and never the role or the email', as
   const rita = await (await testServer()).resident();
   const change = {
     phone: '0412 345 678',
+    licenceNo: 'TPCL #877175',
     notificationSettings: { infestation: true, request: false, news: false },
   };
   await rita.patch('/me', {

@@ -24,6 +24,8 @@ test('a new account is signed in, and signs in again with its email in any case'
     name: 'Ana',
     email: ANA.email,
     phone: null,
+    emailConfirmed: false,
+    licenceNo: null,
     pushTokens: [],
     notificationSettings: { infestation: true, request: true, news: true },
     createdAt: '2027-03-15T02:00:00.000Z',

@@ -4,6 +4,7 @@ import type {
   Plan,
   User,
 } from '@pestwatch/contract';
+import type { Generated } from 'kysely';
 import type { Json } from '../columns';
 
 export interface UserTable {
@@ -12,7 +13,9 @@ export interface UserTable {
   role: User['role'];
   name: string;
   email: string;
+  emailConfirmed: Generated<boolean>;
   phone: string | null;
+  licenceNo: string | null;
   passwordHash: string;
   notificationSettings: Json<NotificationSettings>;
   createdAt: string;
