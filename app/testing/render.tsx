@@ -29,6 +29,8 @@ export function accountOf(role: Role): Me {
     name: `Test ${role}`,
     email: `${role}@example.com`,
     phone: null,
+    emailConfirmed: false,
+    licenceNo: null,
     pushTokens: [],
     notificationSettings: { infestation: true, request: true, news: true },
     createdAt,
