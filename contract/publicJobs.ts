@@ -22,7 +22,7 @@ export const publicJob = z.object({
   gridLat: z.number(),
   gridLng: z.number(),
   suburb: z.string(),
-  company: z.object({ id: z.string(), name: z.string() }),
+  company: z.object({ id: z.string(), name: z.string(), closed: z.boolean() }),
 });
 export type PublicJob = z.infer<typeof publicJob>;
 

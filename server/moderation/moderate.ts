@@ -36,20 +36,20 @@ export function moderateJob(
       });
     }
 
-    const { companyName } = await tx
+    const company = await tx
       .selectFrom('businesses')
-      .select('name as companyName')
+      .select(['name as companyName', 'closedAt as companyClosedAt'])
       .where('id', '=', job.businessId)
       .executeTakeFirstOrThrow();
     if (job.hiddenReason !== hiddenReason) {
       const now = clock();
-      const standing =
+      const visibility =
         hiddenReason === null
           ? { status: 'published' as const, hiddenAt: null }
           : { status: 'hidden' as const, hiddenAt: now.toISOString() };
-      await changeJob(tx, job, { ...standing, hiddenReason }, now);
+      await changeJob(tx, job, { ...visibility, hiddenReason }, now);
     }
-    return toPublicJob({ ...job, companyName });
+    return toPublicJob({ ...job, ...company });
   });
 }
 

@@ -4,7 +4,7 @@ import type { JobRow } from '../db/schema/jobs';
 import { Refusal } from '../http/refusal';
 import { placeOfKey, pointOfPlace } from '../map/cells';
 
-/** The only columns that a public answer is made from. Join `businesses` for the last. */
+/** The only columns that a public answer is made from. Join `businesses` for the last two. */
 export const PUBLIC_JOB_COLUMNS = [
   'jobs.id',
   'jobs.type',
@@ -15,6 +15,7 @@ export const PUBLIC_JOB_COLUMNS = [
   'jobs.suburb',
   'jobs.businessId',
   'businesses.name as companyName',
+  'businesses.closedAt as companyClosedAt',
 ] as const;
 
 export interface PublicJobRow extends Pick<
@@ -29,13 +30,14 @@ export interface PublicJobRow extends Pick<
   | 'businessId'
 > {
   companyName: string;
+  companyClosedAt?: string | null;
 }
 
 type CompleteRow = {
   [Column in keyof PublicJobRow]: NonNullable<PublicJobRow[Column]>;
 };
 
-/** For a job that meets the public standard, and so has every one of these columns. */
+/** Only for a job that is complete enough to publish, in which none of the job's columns is null. */
 export function toPublicJob(publicRow: PublicJobRow): PublicJob {
   const row = publicRow as CompleteRow;
   const grid = pointOfPlace(placeOfKey(row.cell));
@@ -48,7 +50,11 @@ export function toPublicJob(publicRow: PublicJobRow): PublicJob {
     gridLat: grid.lat,
     gridLng: grid.lng,
     suburb: row.suburb,
-    company: { id: row.businessId, name: row.companyName },
+    company: {
+      id: row.businessId,
+      name: row.companyName,
+      closed: Boolean(row.companyClosedAt),
+    },
   };
 }
 

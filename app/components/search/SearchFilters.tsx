@@ -15,7 +15,7 @@ interface Props {
   onChange: (choices: SearchChoices) => void;
 }
 
-const RADII_KM = [1, 2, 5, 10, 25];
+export const RADII_KM = [1, 2, 5, 10, 25];
 
 export default function SearchFilters({
   choices,

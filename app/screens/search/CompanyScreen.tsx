@@ -20,7 +20,8 @@ export default function CompanyScreen({
   route,
 }: ScreenProps<'Company'>): ReactElement {
   const { t } = useTranslation(['search', 'common']);
-  const { businessId, lat, lng, radiusKm = DEFAULT_RADIUS_KM } = route.params;
+  const { businessId, propertyId, lat, lng } = route.params;
+  const radiusKm = route.params.radiusKm ?? DEFAULT_RADIUS_KM;
   const near =
     lat === undefined || lng === undefined ? undefined : { lat, lng, radiusKm };
   const query = useCompany(businessId, near);
@@ -32,7 +33,9 @@ export default function CompanyScreen({
         query.data?.closed === false && (
           <Button
             label={t('requestInspection')}
-            onPress={() => navigation.navigate('RequestForm', { businessId })}
+            onPress={() =>
+              navigation.navigate('RequestForm', { businessId, propertyId })
+            }
           />
         )
       }

@@ -6,6 +6,7 @@ import {
   Button,
   EmptyState,
   LinkRow,
+  Notice,
   QueryView,
   Screen,
   Section,
@@ -22,7 +23,7 @@ export default function PublicJobScreen({
   const { t } = useTranslation('search');
   const { jobId, propertyId } = route.params;
   const query = usePublicJob(jobId);
-  const businessId = query.data?.company.id;
+  const company = query.data?.company;
 
   if (hasCode(query.error, 'not_found')) {
     return (
@@ -39,11 +40,15 @@ export default function PublicJobScreen({
     <Screen
       onRefresh={query.refetch}
       footer={
-        businessId && (
+        company &&
+        !company.closed && (
           <Button
             label={t('requestInspection')}
             onPress={() =>
-              navigation.navigate('RequestForm', { businessId, propertyId })
+              navigation.navigate('RequestForm', {
+                businessId: company.id,
+                propertyId,
+              })
             }
           />
         )
@@ -55,6 +60,9 @@ export default function PublicJobScreen({
           return (
             <>
               <PublicJobRow job={job} />
+              {job.company.closed && (
+                <Notice tone="warning" message={t('company.closedHint')} />
+              )}
               <Section title={t('report.area')}>
                 <SmallMap
                   {...cell}
@@ -73,6 +81,7 @@ export default function PublicJobScreen({
                 onPress={() =>
                   navigation.navigate('Company', {
                     businessId: job.company.id,
+                    propertyId,
                     ...cell,
                     radiusKm: DEFAULT_RADIUS_KM,
                   })

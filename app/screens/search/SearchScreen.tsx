@@ -1,8 +1,10 @@
 import type { Point } from '@pestwatch/contract';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
+import { useProperties } from '../../api/properties';
 import { DEFAULT_RADIUS_KM, usePublicJobs } from '../../api/search';
 import {
   EmptyState,
@@ -15,11 +17,15 @@ import {
 import AddressSearch from '../../components/place/AddressSearch';
 import CurrentPositionButton from '../../components/place/CurrentPositionButton';
 import SearchFilters, {
+  RADII_KM,
   type SearchChoices,
 } from '../../components/search/SearchFilters';
 import SearchMap from '../../components/search/SearchMap';
 import SearchResult from '../../components/search/SearchResult';
 import { space } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+
+type Props = ScreenProps<'Search'>;
 
 const FIRST_CHOICES: SearchChoices = { radiusKm: DEFAULT_RADIUS_KM, days: 90 };
 
@@ -36,6 +42,22 @@ export default function SearchScreen(): ReactElement {
     [place, choices],
   );
   const query = usePublicJobs(search);
+
+  const navigation = useNavigation<Props['navigation']>();
+  const { params } = useRoute<Props['route']>();
+  const property = useProperties().data?.find(
+    ({ id }) => id === params?.propertyId,
+  );
+  useEffect(() => {
+    if (!property) return;
+    const { label, lat, lng } = property;
+    // Wider than the alarm, since a job inside its circle can have its grid point outside.
+    const radiusKm = Math.min(...RADII_KM.filter(km => km > property.radiusKm));
+    setTyped(label);
+    setPlace({ name: label, lat, lng });
+    setChoices({ ...FIRST_CHOICES, radiusKm });
+    navigation.setParams({ propertyId: undefined });
+  }, [property, navigation]);
 
   const controls = (
     <View style={styles.controls}>
