@@ -4,6 +4,7 @@ export * from './billing';
 export * from './business';
 export * from './calendar';
 export * from './catalogue';
+export * from './dateWords';
 export * from './errors';
 export * from './fields';
 export * from './geo';

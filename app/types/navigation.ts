@@ -7,7 +7,8 @@ export type TabParams = {
   /** A new `visit` opens the list afresh: at its top, and with no other filter. */
   JobsTab: { status?: JobStatus; visit?: string } | undefined;
   MapTab: undefined;
-  SearchTab: undefined;
+  /** With a property, the search opens on its area. */
+  SearchTab: { propertyId?: string } | undefined;
   NewsTab: undefined;
   AccountTab: undefined;
 };
@@ -26,10 +27,11 @@ export type StackParams = {
   AttachmentViewer: { jobId: string; attachmentId: string };
   Stats: undefined;
 
-  Search: undefined;
+  Search: TabParams['SearchTab'];
   PublicJob: { jobId: string; propertyId?: string };
   Company: {
     businessId: string;
+    propertyId?: string;
     lat?: number;
     lng?: number;
     radiusKm?: number;

@@ -37,7 +37,11 @@ describe('publishing a job', () => {
           gridLat: cell.lat,
           gridLng: cell.lng,
           suburb: job.suburb,
-          company: { id: inspector.businessId, name: 'Sunny Pest Control' },
+          company: {
+            id: inspector.businessId,
+            name: 'Sunny Pest Control',
+            closed: false,
+          },
         },
         propertyId: home.id,
         propertyLabel: 'Home',

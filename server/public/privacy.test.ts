@@ -31,7 +31,11 @@ test('the preview is exactly what the public then gets, and holds nothing privat
     gridLat: -27.47,
     gridLng: 153.025,
     suburb,
-    company: { id: inspector.businessId, name: 'Sunny Pest Control' },
+    company: {
+      id: inspector.businessId,
+      name: 'Sunny Pest Control',
+      closed: false,
+    },
   });
   expect((await resident.get(`/public/jobs/${id}`)).status).toBe(404);
 

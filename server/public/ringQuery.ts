@@ -58,7 +58,8 @@ function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
         or (haversine = ${ring.haversine} and ("jobDate", id) < (${ring.jobDate}, ${ring.id})))
       limit ${rowLimit(ring.cap)}`;
     const query = sql<RingRow>`
-      select ring.*, (select name from businesses where businesses.id = ring."businessId") as "companyName"
+      select ring.*, (select name from businesses where businesses.id = ring."businessId") as "companyName",
+        (select "closedAt" from businesses where businesses.id = ring."businessId") as "companyClosedAt"
       from (select *, count(*) over () as seen from (${matches}) as ring order by ${ORDER} limit ${rowLimit(ring.limit)}) as ring
       order by ${ORDER}`;
     return { compile: () => query.compile(db) };

@@ -25,7 +25,7 @@ export function sampleAlert(
       gridLat: -27.45,
       gridLng: 153,
       suburb: 'Red Hill',
-      company: { id: 'company', name: 'Sample Pest Control' },
+      company: { id: 'company', name: 'Sample Pest Control', closed: false },
     },
     propertyId: 'home',
     propertyLabel: 'Home',
