@@ -64,7 +64,7 @@ export const EMPTY_JOB: JobFields = {
   details: {},
 };
 
-const version = z.int32('The version is a whole number.').min(0);
+const version = z.int('The version is a whole number.').min(0);
 
 /** A field left out keeps its stored value, and null empties it. */
 export const jobInput = jobFields

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Kysely } from 'kysely';
 import { OperatorError } from '../operatorError';
 import { columnTypes } from './columns';
-import type { Database } from './database';
+import type { Database, Engine, Tx } from './database';
 import * as accounts from './migrations/1-accounts';
 import * as jobs from './migrations/2-jobs';
 import * as news from './migrations/3-news';
@@ -43,26 +43,33 @@ const MIGRATION_LOCK = 0x50657374;
  * Brings the schema up to date in one transaction, so a kill leaves no half, and processes that start together take turns.
  * Kysely's own migrator gives neither on SQLite.
  */
-export async function migrate({ db, engine }: Database): Promise<void> {
-  await transact(db, async tx => {
-    if (engine === 'postgres')
-      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
-    await sql`create table if not exists migrations (number integer primary key)`.execute(
-      tx,
+export function migrate({ db, engine }: Database): Promise<void> {
+  return transact(db, tx => applyMigrations(tx, engine));
+}
+
+/** `upTo` stops at an earlier release's schema, so that its rows can be loaded. */
+export async function applyMigrations(
+  tx: Tx,
+  engine: Engine,
+  upTo = MIGRATIONS.length,
+): Promise<void> {
+  if (engine === 'postgres')
+    await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
+  await sql`create table if not exists migrations (number integer primary key)`.execute(
+    tx,
+  );
+  const { rows } = await sql<{
+    applied: number;
+  }>`select count(*) as applied from migrations`.execute(tx);
+  const applied = rows[0]?.applied ?? 0;
+  if (Math.max(applied, upTo) > MIGRATIONS.length) {
+    throw new OperatorError(
+      'The database is from a newer release of PestWatch. Upgrade PestWatch, or restore an older backup.',
     );
-    const { rows } = await sql<{
-      applied: number;
-    }>`select count(*) as applied from migrations`.execute(tx);
-    const applied = rows[0]?.applied ?? 0;
-    if (applied > MIGRATIONS.length) {
-      throw new OperatorError(
-        'The database is from a newer release of PestWatch. Upgrade PestWatch, or restore an older backup.',
-      );
-    }
-    for (const [index, migration] of MIGRATIONS.entries()) {
-      if (index < applied) continue;
-      await migration.up(tx as unknown as Kysely<unknown>, columnTypes(engine));
-      await sql`insert into migrations values (${index + 1})`.execute(tx);
-    }
-  });
+  }
+  for (const [index, migration] of MIGRATIONS.slice(0, upTo).entries()) {
+    if (index < applied) continue;
+    await migration.up(tx as unknown as Kysely<unknown>, columnTypes(engine));
+    await sql`insert into migrations values (${index + 1})`.execute(tx);
+  }
 }
