@@ -9,6 +9,7 @@ import type { AlertTables } from './schema/alerts';
 import type { JobTables } from './schema/jobs';
 import type { NewsTables } from './schema/news';
 import type { RequestTables } from './schema/requests';
+import type { RestoreTables } from './schema/restores';
 import { sqliteDialect } from './sqlite';
 
 export interface Tables
@@ -18,7 +19,8 @@ export interface Tables
     NewsTables,
     RequestTables,
     AlertTables,
-    AddressTables {}
+    AddressTables,
+    RestoreTables {}
 
 export type Db = Kysely<Tables>;
 export type Tx = Transaction<Tables>;
