@@ -51,6 +51,8 @@ async function readPins(
   const ranges = packRanges(areas.map(mapKeysOf));
   const selectPins = onlyType ? selectPinsOfType : selectAllPins;
   const rows = await selectPins(db, { businessId, ranges, type: onlyType });
+  // Each engine finds them in an order of its own.
+  rows.sort((one, other) => (one.id < other.id ? -1 : 1));
   return rows.map(({ id, type, lat, lng }) => ({
     lat,
     lng,

@@ -1,12 +1,16 @@
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { Duration } from 'date-fns';
 import { buildApp } from '../app';
 import type { BuiltApp } from '../app';
+import { databaseFile } from '../dataDir';
+import { copyToPostgres } from '../db/copyToPostgres';
 import { openDatabase } from '../db/database';
 import type { Database } from '../db/database';
 import { migrate } from '../db/migrate';
+import { transact } from '../db/transaction';
 import { outboxFolder } from '../mail/mailer';
 import type { Mail } from '../mail/mailer';
 import { readSettings } from '../settings';
@@ -19,6 +23,8 @@ export interface TestServerOptions {
   /** Where the clock stands, until the test moves it. */
   now?: string;
   settings?: Partial<Settings>;
+  /** A backup's folder. The server starts on a copy of its data, as after an upgrade: no session ends. */
+  dataFrom?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
@@ -32,6 +38,16 @@ function readOutbox(dataDir: string): Mail[] {
       ) ?? [];
     return { to, subject, text };
   });
+}
+
+async function loadData(
+  folder: string,
+  { dataDir }: Settings,
+  { db, engine }: Database,
+): Promise<void> {
+  await cp(folder, dataDir, { recursive: true });
+  if (engine === 'postgres')
+    await transact(db, tx => copyToPostgres(databaseFile(folder), tx));
 }
 
 const handlesOf = (built: BuiltApp) => ({
@@ -60,7 +76,10 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const cleanUps: (() => Promise<unknown>)[] = [remove];
 
   function open(): Database {
-    const database = openDatabase(settings, { sqliteFile: ':memory:' });
+    const database = openDatabase(
+      settings,
+      options.dataFrom ? {} : { sqliteFile: ':memory:' },
+    );
     cleanUps.unshift(() => database.db.destroy());
     return database;
   }
@@ -77,6 +96,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   }
 
   const database = open();
+  if (options.dataFrom) await loadData(options.dataFrom, settings, database);
   await migrate(database);
   const built = await start(database);
 

@@ -1,0 +1,54 @@
+import type { MapArea, Page } from '@pestwatch/contract';
+import { expect, test } from 'vitest';
+import { PASSWORD } from '../testing/people';
+import {
+  RELEASED,
+  RELEASED_ANSWERS,
+  checksum,
+  releasedServer,
+} from '../testing/releasedServer';
+
+test('all that the last release answered is still answered from its data', async () => {
+  const people = await releasedServer();
+  for (const { who, path, status, body } of RELEASED_ANSWERS) {
+    const reply = await people[who].get(path);
+    // That release gave pins in no fixed order.
+    if (path.startsWith('/jobs/map'))
+      (body as Page<MapArea>).items.sort((one, other) =>
+        one.jobId! < other.jobId! ? -1 : 1,
+      );
+    expect
+      .soft(
+        { status: reply.status, body: reply.body ?? checksum(reply.raw) },
+        `${who}: ${path}`,
+      )
+      .toMatchObject({ status, body });
+  }
+});
+
+test("the last release's passwords, codes and versions still work", async () => {
+  const { server, owner, inspector } = await releasedServer();
+  const { openInvite, reset, jobs } = RELEASED;
+  const replies = [
+    await server.stranger.post('/auth/sign-in', {
+      email: owner.email,
+      password: PASSWORD,
+    }),
+    await server.stranger.post('/auth/sign-up', {
+      name: 'Ivy Invited',
+      email: openInvite.email,
+      password: PASSWORD,
+      inviteCode: openInvite.code,
+    }),
+    await server.stranger.post('/auth/password-reset/confirm', {
+      ...reset,
+      password: 'another long password',
+    }),
+    await inspector.put(`/jobs/${jobs.draft}`, {
+      notes: 'New.',
+      baseVersion: 2,
+    }),
+    await owner.put(`/jobs/${jobs.deleted}`, { notes: 'Late.' }),
+  ];
+  expect(replies.map(reply => reply.status)).toEqual([200, 200, 204, 200, 409]);
+});
