@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { JobFilter } from '../sync/jobListing';
 import { api } from './client';
 import { hasCode } from './errors';
@@ -15,7 +16,9 @@ import {
   putInLists,
   rememberJob,
 } from './jobCache';
+import { isScrolled } from './pagedData';
 import { fetchAll, usePagedQuery, type PagedQuery } from './paging';
+import { queryClient } from './queryClient';
 
 interface Inspector {
   id: string;
@@ -23,11 +26,20 @@ interface Inspector {
 }
 
 export function useJobList(filter: JobFilter): PagedQuery<Job> {
-  return usePagedQuery<Job>({
+  const query = usePagedQuery<Job>({
     queryKey: jobKeys.list(filter, 'browse'),
     path: '/jobs',
     params: filter,
   });
+  // A list drops its later pages when its filter changes. This copy keeps them for when there is no connection.
+  const { data, dataUpdatedAt: updatedAt } = query;
+  useEffect(() => {
+    if (isScrolled(data))
+      queryClient.setQueryData([...jobKeys.lists, filter, 'scrolled'], data, {
+        updatedAt,
+      });
+  }, [data, filter, updatedAt]);
+  return query;
 }
 
 /** One page, kept on the phone for a start without a connection. */

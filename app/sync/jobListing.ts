@@ -5,6 +5,9 @@ export type JobFilter = Pick<
   'type' | 'status' | 'inspectorId' | 'from' | 'to'
 >;
 
+export const isFiltered = (filter: JobFilter): boolean =>
+  Object.values(filter).some(Boolean);
+
 /** Whether `GET /jobs` lists the job under this filter. A date filter leaves out drafts with no date. */
 export function matchesFilter(job: Job, filter: JobFilter): boolean {
   const { jobDate } = job;

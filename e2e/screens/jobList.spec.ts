@@ -14,7 +14,7 @@ import {
   scrollTo,
 } from './steps/controls';
 import { daysAgo } from './steps/report';
-import { goOffline, goOnline } from './steps/signal';
+import { goOffline, goOnline, loseSignal } from './steps/signal';
 
 const cards = (page: Page) => rows(page, / severity/);
 
@@ -210,4 +210,34 @@ test('a press on its own tab, or a change of filter, shows the top of the list',
   await rows(page, /^To:/).click();
   await pickDate(page, daysAgo(1));
   await expect(pill(page, 'All')).toBeInViewport();
+});
+
+test('with no connection a filter shows every job that the phone has, and says that some may be missing', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await addDrafts(api, owner, 50);
+  await api.publish(owner, { address: 'Oldest St', jobDate: daysAgo(200) });
+  const inspector = await api.inspector(owner);
+  await api.draft(inspector, { address: 'Mine St', jobDate: daysAgo(100) });
+  const page = await phone(inspector);
+  // Only Home's list of the inspector's own drafts holds this one.
+  await expect(rows(page, 'Mine St').first()).toBeVisible();
+
+  await loseSignal(page);
+  await openTab(page, 'Jobs');
+  await choose(page, 'Draft');
+  await expect(mention(page, 'so some may be missing')).toBeVisible();
+  await scrollTo(page, cards(page).filter({ hasText: 'Mine St' }), 3000);
+  await scrollTo(page, pill(page, 'All'), -3000);
+
+  await page.unrouteAll();
+  await choose(page, 'All');
+  await scrollTo(page, rows(page, 'Oldest St'), 3000);
+  await goOffline(page);
+  await scrollTo(page, pill(page, 'All'), -3000);
+  await choose(page, 'Published');
+  await expect(cards(page)).toHaveText([/Oldest St/]);
+  await inspect(page, 'jobs-offline');
 });

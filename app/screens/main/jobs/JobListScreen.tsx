@@ -7,13 +7,11 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesFilter, type JobFilter } from '../../../sync/jobListing';
-import { useJobList, useRecentJobs } from '../../../api/jobs';
-import { itemsOf } from '../../../api/paging';
+import { isFiltered, type JobFilter } from '../../../sync/jobListing';
 import { EmptyState, PagedList, Screen } from '../../../components/controls';
 import JobCard from '../../../components/job/JobCard';
 import JobFilterBar from '../../../components/job/JobFilterBar';
-import { useJobsWithLocalWork } from '../../../hooks/localJobs';
+import { useListedJobs } from '../../../hooks/useListedJobs';
 import type { TabParams } from '../../../types/navigation';
 
 const renderJob = (job: Job): ReactElement => <JobCard job={job} />;
@@ -25,7 +23,7 @@ export default function JobListScreen(): ReactElement {
 }
 
 function JobList({ status }: { status?: JobStatus }): ReactElement {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation(['jobs', 'records']);
   const navigation = useNavigation();
   const [others, setOthers] = useState<JobFilter>({});
   const filters = useMemo(() => ({ ...others, status }), [others, status]);
@@ -33,19 +31,9 @@ function JobList({ status }: { status?: JobStatus }): ReactElement {
     setOthers(next);
     navigation.dispatch(CommonActions.setParams({ status: next.status }));
   };
-  const query = useJobList(filters);
-  const recent = useRecentJobs().data;
-  // Until the server answers, and when it cannot, the recent jobs on the phone stand in.
-  const loaded = useMemo(
-    () =>
-      query.data
-        ? itemsOf(query.data)
-        : itemsOf(recent).filter(job => matchesFilter(job, filters)),
-    [query.data, recent, filters],
-  );
-  const jobs = useJobsWithLocalWork(loaded, filters);
+  const { query, jobs } = useListedJobs(filters);
 
-  const empty = Object.values(filters).some(Boolean) ? (
+  const empty = isFiltered(filters) ? (
     <EmptyState
       icon="filter"
       title={t('list.noMatch')}
@@ -72,6 +60,7 @@ function JobList({ status }: { status?: JobStatus }): ReactElement {
         renderItem={renderJob}
         header={<JobFilterBar filters={filters} onChange={setFilters} />}
         empty={empty}
+        offlineMessage={t('records:list.offline')}
       />
     </Screen>
   );
