@@ -26,6 +26,8 @@ interface Props<Fetched, Item> {
   renderItem: (item: Item) => ReactElement | null;
   header?: ReactNode;
   empty: ReactNode;
+  /** What to say above the items when there is no connection. */
+  offlineMessage?: string;
 }
 
 interface Identified {
@@ -43,6 +45,7 @@ export default function PagedList<
   renderItem,
   header,
   empty,
+  offlineMessage,
 }: Props<Fetched, Item>): ReactElement {
   const { data, error, isFetching, isFetchNextPageError } = query;
   const shown = useMemo(
@@ -96,7 +99,11 @@ export default function PagedList<
         <View style={styles.header}>
           {header}
           {hasContent && !isFetchNextPageError && (
-            <StaleNotice error={error} onRetry={retry} />
+            <StaleNotice
+              error={error}
+              onRetry={retry}
+              offlineMessage={offlineMessage}
+            />
           )}
         </View>
       }

@@ -7,12 +7,14 @@ import Notice from './Notice';
 interface Props {
   error: unknown;
   onRetry: () => void;
+  offlineMessage?: string;
 }
 
 /** Goes above data that is still shown although its refresh failed. */
 export default function StaleNotice({
   error,
   onRetry,
+  offlineMessage,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!isUnreachable(error))
@@ -21,7 +23,7 @@ export default function StaleNotice({
     <Notice
       tone="warning"
       icon="wifi"
-      message={t('failure.showingSaved')}
+      message={offlineMessage ?? t('failure.showingSaved')}
       action={{ label: t('retry'), onPress: onRetry }}
     />
   );

@@ -11,6 +11,7 @@ import navigation from './navigation.json';
 import news from './news.json';
 import places from './places.json';
 import properties from './properties.json';
+import records from './records.json';
 import report from './report.json';
 import requests from './requests.json';
 import search from './search.json';
@@ -31,6 +32,7 @@ export const en = {
   news,
   places,
   properties,
+  records,
   report,
   requests,
   search,
