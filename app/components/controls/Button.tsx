@@ -54,7 +54,7 @@ export default function Button({
       {busy ? (
         <Spinner color={ink} />
       ) : (
-        icon && <Icon name={icon} size={small ? 14 : 16} color={ink} />
+        !!icon && <Icon name={icon} size={small ? 14 : 16} color={ink} />
       )}
       <Text
         center
