@@ -7,6 +7,7 @@ import '../locales';
 import { accessKey, useSession } from '../store/session';
 import ThemeProvider from '../theme/ThemeProvider';
 import PromptHost from '../components/controls/PromptHost';
+import TapShield from '../components/controls/TapShield';
 import ToastHost from '../components/controls/ToastHost';
 
 /** Raise this when a persisted reply changes shape. */
@@ -36,6 +37,7 @@ export default function AppProviders({
           <PromptHost />
         </PersistQueryClientProvider>
         <ToastHost />
+        <TapShield />
       </ThemeProvider>
     </SafeAreaProvider>
   );

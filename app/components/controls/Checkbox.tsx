@@ -26,6 +26,7 @@ export default function Checkbox({
   return (
     <Field error={error}>
       <Touchable
+        repeats
         role="checkbox"
         aria-checked={value}
         onPress={() => onChange(!value)}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +11,7 @@ import { fonts, radius, space, useTheme } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Overlay from './Overlay';
 import Text from './Text';
+import { RevealContext, useReveal } from './useReveal';
 
 interface Props {
   visible: boolean;
@@ -30,6 +31,8 @@ export default function Dialog({
 }: Props): ReactElement | null {
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  const { reveal, onScroll } = useReveal(scroller);
   if (!visible) return null;
 
   return (
@@ -54,11 +57,14 @@ export default function Dialog({
             {title}
           </Text>
           <ScrollView
+            ref={scroller}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.body}
           >
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
           </ScrollView>
           <Divider bold />
           <View style={styles.actions}>

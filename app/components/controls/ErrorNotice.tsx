@@ -6,17 +6,20 @@ import Notice from './Notice';
 interface Props {
   error: unknown;
   onRetry?: () => void;
+  reveal?: boolean;
 }
 
 export default function ErrorNotice({
   error,
   onRetry,
+  reveal,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!error) return null;
   return (
     <Notice
       tone="danger"
+      reveal={reveal}
       message={errorMessage(error)}
       action={onRetry && { label: t('retry'), onPress: onRetry }}
     />

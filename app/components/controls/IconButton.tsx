@@ -12,6 +12,8 @@ interface Props {
   filled?: boolean;
   tone?: Tone;
   disabled?: boolean;
+  /** Counts every one of several quick taps. */
+  repeats?: boolean;
 }
 
 export default function IconButton({
@@ -21,6 +23,7 @@ export default function IconButton({
   filled,
   tone,
   disabled,
+  repeats,
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
@@ -28,6 +31,7 @@ export default function IconButton({
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
+      repeats={repeats}
       style={[
         styles.button,
         filled && { backgroundColor: colors.card },

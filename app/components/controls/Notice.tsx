@@ -1,9 +1,16 @@
-import type { ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH, useTheme } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon from './Icon';
 import Text from './Text';
+import { RevealContext } from './useReveal';
 
 const ICONS = {
   info: 'circle-info',
@@ -19,6 +26,8 @@ interface Props {
   tone?: keyof typeof ICONS;
   icon?: string;
   action?: ButtonProps;
+  /** Scrolls into view with each new message. A danger does unless told not to. */
+  reveal?: boolean;
 }
 
 export default function Notice({
@@ -27,11 +36,20 @@ export default function Notice({
   tone = 'info',
   icon,
   action,
+  reveal = tone === 'danger',
 }: Props): ReactElement {
   const { colors } = useTheme();
   const beside = !!action && action.label.length <= LONGEST_LABEL_BESIDE;
+  const view = useRef<View>(null);
+  const bringIntoView = useContext(RevealContext);
+  const onMessage = useEffectEvent(() => {
+    if (reveal && view.current) bringIntoView?.(view.current, space.gutter);
+  });
+  useEffect(() => onMessage(), [message]);
+
   return (
     <View
+      ref={view}
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { borderColor: colors[tone] }]}
     >

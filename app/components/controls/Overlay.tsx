@@ -8,6 +8,8 @@ import {
   View,
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { oncePerTap } from './doubleTap';
+import TapShield from './TapShield';
 import ToastHost from './ToastHost';
 import { RevealContext } from './useReveal';
 
@@ -30,12 +32,13 @@ export default function Overlay({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        // A dialog stays: the press may be a double tap's second half, or meant to put the keyboard away.
-        onPress={scrim ? Keyboard.dismiss : onDismiss}
+        // A dialog stays: the press may be meant to put the keyboard away.
+        onPress={oncePerTap(scrim ? Keyboard.dismiss : onDismiss)}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
       <RevealContext value={null}>{children}</RevealContext>
       <ToastHost edge="top" />
+      <TapShield />
     </View>
   );
   // iOS presents one Modal at a time, which would lose a question asked from inside a dialog.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, TOUCH, useTheme } from '../../theme';
+import { oncePerTap } from './doubleTap';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -26,7 +27,7 @@ export default function Pill({
     <Pressable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View

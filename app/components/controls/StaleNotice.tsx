@@ -10,7 +10,7 @@ interface Props {
   offlineMessage?: string;
 }
 
-/** Goes above data that is still shown although its refresh failed. */
+/** Goes above data that is still shown although its refresh failed. Nobody asked for that refresh, so it does not scroll. */
 export default function StaleNotice({
   error,
   onRetry,
@@ -18,7 +18,7 @@ export default function StaleNotice({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!isUnreachable(error))
-    return <ErrorNotice error={error} onRetry={onRetry} />;
+    return <ErrorNotice error={error} onRetry={onRetry} reveal={false} />;
   return (
     <Notice
       tone="warning"

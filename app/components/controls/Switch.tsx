@@ -21,6 +21,7 @@ export default function Switch({
   const color = value ? colors.accent : colors.outline;
   return (
     <Touchable
+      repeats
       role="switch"
       aria-label={label}
       aria-checked={value}

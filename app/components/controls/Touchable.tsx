@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useTheme } from '../../theme';
+import { oncePerTap } from './doubleTap';
 
 interface Props extends Pick<
   PressableProps,
@@ -18,6 +19,8 @@ interface Props extends Pick<
   | 'aria-busy'
 > {
   onPress?: () => void;
+  /** Counts every one of several quick taps, as a zoom button or a switch should. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -26,6 +29,7 @@ interface Props extends Pick<
 /** A box that shows that it was pressed, or a plain box when it has nothing to do. */
 export default function Touchable({
   onPress,
+  repeats,
   children,
   style,
   role = 'button',
@@ -40,7 +44,7 @@ export default function Touchable({
       role={role}
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
-      onPress={() => onPress()}
+      onPress={repeats ? () => onPress() : oncePerTap(onPress)}
       style={style}
     >
       <>{children}</>

@@ -39,6 +39,7 @@ export { default as TextField } from './TextField';
 export { default as TileGrid } from './TileGrid';
 export { default as Touchable } from './Touchable';
 export { confirm } from './confirm';
+export { oncePerTap } from './doubleTap';
 export type { Option } from './option';
 export { ask } from './prompts';
 export { toast } from './toast';

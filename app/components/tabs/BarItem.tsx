@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { fonts, useTheme } from '../../theme';
-import { Text } from '../controls';
+import { oncePerTap, Text } from '../controls';
 
 interface Props {
   label: string;
@@ -21,7 +21,7 @@ export default function BarItem({
     <Pressable
       role="tab"
       aria-selected={active}
-      onPress={onPress}
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => [styles.item, pressed && styles.pressed]}
     >
       <View
