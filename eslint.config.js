@@ -3,6 +3,7 @@ import importX, { createNodeResolver } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import noLeakedText from './scripts/noLeakedText.js';
 
 const border = (regex, message) => ({ regex, message });
 const forbid = (...patterns) => ({
@@ -153,6 +154,12 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['app/**/*.tsx'],
+    languageOptions: { parserOptions: { project: 'app/tsconfig.json' } },
+    plugins: { local: { rules: { 'no-leaked-text': noLeakedText } } },
+    rules: { 'local/no-leaked-text': 'error' },
   },
   { files: ['app/device/**'], rules: forbid(notServer, notAxios) },
   { files: ['app/api/**'], rules: forbid(notServer, notNative) },

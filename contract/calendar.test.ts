@@ -32,3 +32,9 @@ test('the twelve months that end on a 31st skip no short month', () => {
     '2027-03',
   ]);
 });
+
+test("a zone that the device lacks gives the device's own day", () => {
+  expect(dayIn('Europe/Atlantis', new Date(2027, 0, 6, 23, 59))).toBe(
+    '2027-01-06',
+  );
+});

@@ -27,7 +27,7 @@ export default function JobPlace({ job }: Props): ReactElement {
         value={place}
         detail={point ? pointLabel(point) : t('detail.noPin')}
       />
-      {job.status === 'published' && job.suburb && (
+      {job.status === 'published' && !!job.suburb && (
         <StatRow
           icon="eye"
           tone="info"

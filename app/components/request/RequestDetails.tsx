@@ -53,7 +53,7 @@ export default function RequestDetails({ request }: Props): ReactElement {
         <Notice message={t('detail.ownerAnswers')} />
       )}
       <Section title={t('detail.when')}>
-        {scheduledAt && (
+        {!!scheduledAt && (
           <StatRow
             icon="calendar-check"
             tone={status === 'cancelled' ? 'muted' : 'accent'}
@@ -80,7 +80,7 @@ export default function RequestDetails({ request }: Props): ReactElement {
           />
         ) : (
           <>
-            {resident.phone && (
+            {!!resident.phone && (
               <ContactRow kind="phone" value={resident.phone} />
             )}
             <ContactRow kind="email" value={resident.email} />

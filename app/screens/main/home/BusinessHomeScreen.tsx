@@ -105,7 +105,7 @@ export default function BusinessHomeScreen(): ReactElement {
       />
       {jobs.length === 0 && recent.data && <FirstSteps />}
       {recent.isLoading && <LoadingState />}
-      {publishingId && (
+      {!!publishingId && (
         <PublishDialog
           jobId={publishingId}
           onClose={() => setPublishingId(null)}
