@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
-import { Icon, ServerImage, Text } from '../controls';
+import { Icon, oncePerTap, ServerImage, Text } from '../controls';
 
 interface Props {
   file: Attachment;
@@ -18,12 +18,12 @@ export default function AttachmentTile({ file }: Props): ReactElement {
     <Pressable
       role="button"
       aria-label={t('detail.openFile', { name: file.name })}
-      onPress={() =>
+      onPress={oncePerTap(() =>
         navigation.navigate('AttachmentViewer', {
           jobId: file.jobId,
           attachmentId: file.id,
-        })
-      }
+        }),
+      )}
       style={({ pressed }) => [
         styles.tile,
         { backgroundColor: colors.card },

@@ -15,7 +15,7 @@ export default function MapButton(
         { backgroundColor: colors.page, borderColor: colors.hairline },
       ]}
     >
-      <IconButton {...props} />
+      <IconButton repeats {...props} />
     </View>
   );
 }
