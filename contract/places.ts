@@ -16,6 +16,11 @@ export const geocodeQuery = pageQuery.extend({
   lng: queryNumber(longitude).optional(),
 });
 
+export const reverseGeocodeQuery = z.object({
+  lat: queryNumber(latitude),
+  lng: queryNumber(longitude),
+});
+
 export const place = z.object({
   label: z.string(),
   /** The label, after the typed street when only the suburb is known. */

@@ -25,3 +25,16 @@ export function usePlaces(
     gcTime: KEPT_MS,
   });
 }
+
+/** The street and suburb at a point. Idle without one. */
+export function usePlaceAt(point: Point | null): UseQueryResult<Place> {
+  const params = { lat: point?.lat, lng: point?.lng };
+  return useQuery({
+    queryKey: ['placeAt', params],
+    queryFn: ({ signal }) =>
+      api.get<Place>('/geocode/reverse', { params, signal }),
+    enabled: point !== null,
+    staleTime: KEPT_MS,
+    gcTime: KEPT_MS,
+  });
+}

@@ -25,6 +25,11 @@ export interface KeyHit {
   alias: boolean;
 }
 
+export const labelOf = (
+  { name, region, postcodes }: Locality,
+  postcode = postcodes[0],
+): string => `${name}${region.suffix}${postcode ? ` ${postcode}` : ''}`;
+
 const readBytes = (path: string): ArrayBuffer =>
   new Uint8Array(readFileSync(path)).buffer;
 

@@ -6,6 +6,7 @@ import {
   type Point,
 } from '@pestwatch/contract';
 import type { Db } from '../db/database';
+import { labelOf } from './gazetteer';
 import { matchSuburbs, rankSuburbs } from './matchSuburbs';
 import { postcodeOf } from './mentions';
 import { matchStreets } from './streets/matchStreets';
@@ -22,7 +23,7 @@ function suburbPlace(text: string, words: Word[], match: SuburbMatch): Place {
   const postcode =
     postcodes.find(code => words.some(word => postcodeOf(word) === code)) ??
     postcodes[0];
-  const label = `${name}${region.suffix}${postcode ? ` ${postcode}` : ''}`;
+  const label = labelOf(match.locality, postcode);
   const street = textOf(text, words, { start: 0, end: match.start }).slice(
     0,
     LIMITS.addressChars - label.length - 2,

@@ -111,6 +111,28 @@ test('a house comes with its point, and its address keeps the unit', async () =>
   });
 });
 
+test('a point is named by the imported street beside it, or else by its suburb', async () => {
+  const server = await testServer();
+  const resident = await server.resident();
+  await load(server, FILE);
+  const placeAt = async (lat: number, lng: number) =>
+    (await resident.get(`/geocode/reverse?lat=${lat}&lng=${lng}`)).body;
+
+  expect(await placeAt(-37.8741, 144.9841)).toEqual({
+    label: 'Acland Lane, St Kilda VIC 3182',
+    address: 'Acland Lane, St Kilda VIC 3182',
+    suburb: 'St Kilda',
+    lat: -37.8741,
+    lng: 144.9841,
+    precision: 'street',
+  });
+  expect(await placeAt(-27.4992, 152.9731)).toMatchObject({
+    label: 'Indooroopilly QLD 4068',
+    precision: 'suburb',
+  });
+  expect(await placeAt(-90, 180)).toMatchObject({ precision: 'suburb' });
+});
+
 test('streets of one name come nearest first', async () => {
   const server = await testServer();
   await load(server, FILE);

@@ -1,13 +1,32 @@
-import { tileInfo, tileParams } from '@pestwatch/contract';
+import {
+  place,
+  reverseGeocodeQuery,
+  tileInfo,
+  tileParams,
+} from '@pestwatch/contract';
 import type { Routes } from '../http/routes';
 import { fileReply } from '../http/schemas';
+import { placeAt } from '../places/placeAt';
 import { bundledTiles } from './bundledTiles';
+import { streetAt } from './streetAt';
 import { streetTiles } from './streetTiles';
 
-export const tileRoutes: Routes = async (app, { settings }) => {
+export const tileRoutes: Routes = async (app, { db, settings }) => {
   const source = settings.mapTiles
     ? await streetTiles(settings.mapTiles, bundledTiles())
     : bundledTiles();
+
+  app.get(
+    '/geocode/reverse',
+    {
+      schema: {
+        summary: 'Name the street and suburb at a point',
+        querystring: reverseGeocodeQuery,
+        response: { 200: place },
+      },
+    },
+    async ({ query }) => placeAt(db, query, await streetAt(source, query)),
+  );
 
   app.get(
     '/tiles',

@@ -39,5 +39,7 @@ export function streetOf(address: Address, district: string): StreetRow {
     postcode,
     lat: address.lat,
     lng: address.lng,
+    regionId: null,
+    isNearCity: false,
   };
 }

@@ -79,3 +79,29 @@ export const middleOfStreet = compileOnce((db, args: { streetId: number }) =>
     ])
     .where('streetId', '=', args.streetId),
 );
+
+/** About 30 m. */
+const HOUSE_DEGREES = 0.0003;
+/** About 1 km. A street's own point is that of any one of its houses. */
+const STREET_DEGREES = 0.01;
+
+/** The imported houses beside a point, each with its street. */
+export function importedHousesNear(
+  db: Db,
+  { lat, lng }: Point,
+): Promise<
+  Pick<StreetRow, 'name' | 'city' | 'region' | 'postcode' | 'lat' | 'lng'>[]
+> {
+  const near = (table: string, degrees: number): Expression<SqlBool> =>
+    sql`${sql.id(table, 'lat')} between ${lat - degrees} and ${lat + degrees}
+      and ${sql.id(table, 'lng')} between ${lng - degrees} and ${lng + degrees}`;
+  return db
+    .selectFrom('streets')
+    .innerJoin('houses', 'houses.streetId', 'streets.id')
+    .select(['name', 'city', 'region', 'postcode', 'houses.lat', 'houses.lng'])
+    .where('regionId', 'is', null)
+    .where(near('streets', STREET_DEGREES))
+    .where(near('houses', HOUSE_DEGREES))
+    .limit(MOST_STREETS)
+    .execute();
+}

@@ -1,5 +1,6 @@
 import { LIMITS, type Place, type Point, withinKm } from '@pestwatch/contract';
 import type { Db } from '../../db/database';
+import type { StreetRow } from '../../db/schema/addresses';
 import { suburbOf } from '../suburbOf';
 import { textOf, type Word } from '../words';
 import { isSameHouse } from './houseNumber';
@@ -33,16 +34,19 @@ async function spotOn(db: Db, { street, name }: StreetMatch): Promise<Spot> {
   return { lat, lng, number: same?.number ?? null };
 }
 
-function placeAt(
+export const areaLabelOf = (
+  street: Pick<StreetRow, 'city' | 'region' | 'postcode'>,
+): string =>
+  [street.city, street.region, street.postcode].filter(Boolean).join(' ');
+
+function placeOn(
   text: string,
   words: Word[],
   { street, name, area }: StreetMatch,
   { lat, lng, number }: Spot,
 ): Place {
   const suburb = street.city || suburbOf(null, { lat, lng });
-  const locality = [suburb, street.region, street.postcode]
-    .filter(Boolean)
-    .join(' ');
+  const locality = areaLabelOf({ ...street, city: suburb });
   // A unit, a building's name or the other street of a corner stays as it was typed.
   const before = text.slice(0, words[name.start]!.offset).trimStart();
   const after = textOf(text, words, { start: name.end, end: area.start });
@@ -69,7 +73,7 @@ export async function streetPlaces(
 ): Promise<Place[]> {
   const places = await Promise.all(
     matches.map(async match =>
-      placeAt(text, words, match, await spotOn(db, match)),
+      placeOn(text, words, match, await spotOn(db, match)),
     ),
   );
   const houses = places.filter(({ precision }) => precision === 'address');
