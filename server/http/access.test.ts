@@ -92,6 +92,7 @@ const ACCESS: Record<RouteName, keyof typeof WHO> = {
   'GET /public/map': 'users',
   'GET /public/companies/:id': 'users',
   'GET /geocode': 'users',
+  'GET /geocode/reverse': 'users',
   'GET /tiles': 'anyone',
   'GET /tiles/:z/:x/:y': 'anyone',
 

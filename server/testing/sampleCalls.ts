@@ -169,6 +169,7 @@ export const SAMPLE_CALLS = {
     query: NEARBY,
   }),
   'GET /geocode': query({ q: 'Paddington', lat: NEARBY.lat, lng: NEARBY.lng }),
+  'GET /geocode/reverse': query({ lat: NEARBY.lat, lng: NEARBY.lng }),
   'GET /tiles': nothing,
   'GET /tiles/:z/:x/:y': () => ({ params: { z: '10', x: '947', y: '593' } }),
 
