@@ -6,17 +6,24 @@ import {
   type ReportType,
 } from './catalogue';
 import type { FieldErrors } from './errors';
-import type { Job, JobFields, JobInput, JobStatus } from './jobs';
+import {
+  EMPTY_JOB,
+  JOB_FIELD_NAMES,
+  type Job,
+  type JobFields,
+  type JobInput,
+  type JobStatus,
+} from './jobs';
 
 /** Publishing a job older than this warns that neighbours will still be alerted. */
 export const OLD_JOB_DAYS = 30;
 
-/** How complete a job has to be. */
-export type JobStandard = 'draft' | 'private' | 'public';
+/** How complete a job has to be: as a draft, to be filed privately, or to be published. */
+export type Completeness = 'draft' | 'private' | 'public';
 
-export function standardOf(
+export function requiredCompleteness(
   job: Pick<Job, 'status' | 'publishedAt'>,
-): JobStandard {
+): Completeness {
   if (job.status === 'draft') return 'draft';
   return job.publishedAt === null ? 'private' : 'public';
 }
@@ -49,12 +56,12 @@ function anyType({
 }
 
 /**
- * Why the fields fall short of a standard, by field path; empty when they meet it.
+ * What is wrong or missing at this level of completeness, by field path.
  * `today` is the business's. A type that the catalogue lacks is reported under `type` alone.
  */
 export function jobProblems(
   fields: JobFields,
-  standard: JobStandard,
+  level: Completeness,
   catalogue: Catalogue,
   today: string,
 ): FieldErrors {
@@ -64,12 +71,12 @@ export function jobProblems(
       ? anyType(catalogue)
       : findReportType(catalogue, fields.type);
 
-  if (fields.type === null && standard !== 'draft')
+  if (fields.type === null && level !== 'draft')
     problems.type = 'Choose a report type.';
   if (fields.type !== null && !type)
     problems.type = 'This report type is not in the catalogue.';
 
-  if (fields.jobDate === null && standard !== 'draft')
+  if (fields.jobDate === null && level !== 'draft')
     problems.jobDate = 'Choose the job date.';
   if (fields.jobDate !== null && fields.jobDate > today)
     problems.jobDate = 'The job date cannot be in the future.';
@@ -79,7 +86,7 @@ export function jobProblems(
       'Give both latitude and longitude, or neither.';
   }
 
-  if (standard === 'public') {
+  if (level === 'public') {
     if (fields.species === null) problems.species = 'Choose the species.';
     if (fields.severity === null) problems.severity = 'Choose the severity.';
     if (fields.lat === null)
@@ -99,7 +106,7 @@ export function jobProblems(
     const missing =
       value === undefined || (typeof value === 'string' && !value.trim());
     const problem = missing
-      ? standard === 'public' &&
+      ? level === 'public' &&
         fields.type !== null &&
         `${field.label} is needed to publish.`
       : detailProblem(field, value);
@@ -114,50 +121,39 @@ export function jobProblems(
   return problems;
 }
 
-/** The fields that a save leaves. Details are replaced whole, and do not outlive a change of type. */
+/** The fields after a save. Details are replaced whole, and are dropped when the type changes. */
 export function applyJobInput(stored: JobFields, input: JobInput): JobFields {
-  const kept = <Value>(sent: Value | undefined, current: Value): Value =>
-    sent === undefined ? current : sent;
-  const type = kept(input.type, stored.type);
-  const details =
-    kept(
-      input.details,
-      type === (stored.type ?? type) ? stored.details : null,
-    ) ?? {};
-  return {
-    type,
-    species: kept(input.species, stored.species),
-    severity: kept(input.severity, stored.severity),
-    jobDate: kept(input.jobDate, stored.jobDate),
-    address: kept(input.address, stored.address) ?? '',
-    lat: kept(input.lat, stored.lat),
-    lng: kept(input.lng, stored.lng),
-    notes: kept(input.notes, stored.notes) ?? '',
-    details: Object.fromEntries(
-      Object.entries(details).filter(
-        (entry): entry is [string, boolean | string] => entry[1] !== null,
-      ),
-    ),
-  };
+  const fields = Object.fromEntries(
+    JOB_FIELD_NAMES.map(name => [
+      name,
+      input[name] === undefined
+        ? stored[name]
+        : (input[name] ?? EMPTY_JOB[name]),
+    ]),
+  ) as JobFields;
+  const typeChanged = stored.type !== null && fields.type !== stored.type;
+  const details = typeChanged && !input.details ? {} : fields.details;
+  return { ...fields, details: withoutNulls(details) };
+}
+
+const withoutNulls = <Value>(
+  values: Record<string, Value>,
+): Record<string, Value> =>
+  Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== null),
+  );
+
+/** Compares one field's values: plain ones, or lists and records of plain ones. */
+export function sameFieldValue(one: unknown, other: unknown): boolean {
+  if (typeof one !== 'object' || typeof other !== 'object' || !one || !other)
+    return one === other;
+  return Object.keys({ ...one, ...other }).every(
+    key => Reflect.get(one, key) === Reflect.get(other, key),
+  );
 }
 
 export function sameJobFields(one: JobFields, other: JobFields): boolean {
-  const plain = [
-    'type',
-    'species',
-    'severity',
-    'jobDate',
-    'address',
-    'lat',
-    'lng',
-    'notes',
-  ] as const;
-  return (
-    plain.every(key => one[key] === other[key]) &&
-    Object.keys({ ...one.details, ...other.details }).every(
-      key => one.details[key] === other.details[key],
-    )
-  );
+  return JOB_FIELD_NAMES.every(name => sameFieldValue(one[name], other[name]));
 }
 
 const BUSINESS_MOVES: Record<JobStatus, JobStatus[]> = {

@@ -38,7 +38,10 @@ const detailValue = z.union(
   'Give text, or true or false.',
 );
 
-/** What a person fills in. A draft may leave any of it empty. */
+/**
+ * What a person fills in. A draft may leave any of it empty.
+ * Storage, saving and merging follow from this list, or fail to compile without a new key.
+ */
 export const jobFields = z.object({
   type: catalogueId.nullable(),
   species: catalogueId.nullable(),
@@ -64,13 +67,29 @@ export const EMPTY_JOB: JobFields = {
   details: {},
 };
 
+export const JOB_FIELD_NAMES = jobFields.keyof().options;
+
+/** Only the fields of a job. One that is missing is empty. */
+export function fieldsOf(source: Partial<JobFields> | null): JobFields {
+  const fields = { ...EMPTY_JOB };
+  for (const name of JOB_FIELD_NAMES)
+    if (source?.[name] !== undefined)
+      Object.assign(fields, { [name]: source[name] });
+  return fields;
+}
+
+const nullableFields = Object.fromEntries(
+  JOB_FIELD_NAMES.map(name => [name, jobFields.shape[name].nullable()]),
+) as {
+  [Name in keyof JobFields]: z.ZodNullable<(typeof jobFields.shape)[Name]>;
+};
+
 const version = z.int('The version is a whole number.').min(0);
 
 /** A field left out keeps its stored value, and null empties it. */
-export const jobInput = jobFields
-  .extend({
-    address: jobFields.shape.address.nullable(),
-    notes: jobFields.shape.notes.nullable(),
+export const jobInput = z
+  .object({
+    ...nullableFields,
     details: z.record(freeText(60), detailValue.nullable()).nullable(),
     baseVersion: version.nullable(),
   })
@@ -118,7 +137,7 @@ export const job = z.object({
   publishedAt: timestamp.nullable(),
   createdAt: timestamp,
   updatedAt: timestamp,
-});
+}) satisfies z.ZodType<JobFields>;
 export type Job = z.infer<typeof job>;
 
 /** A 409. With the code `stale_version` it carries the job as stored. */

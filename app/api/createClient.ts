@@ -13,8 +13,8 @@ const WEAK_LINK_BYTES_PER_MS = 8;
 const LONGEST_DRAIN_MS = 75_000;
 
 /**
- * An upload's progress counts what the system has taken, and it takes a whole
- * photo at once. This is how long those bytes may then need to leave, unseen.
+ * Upload progress counts bytes handed to the system's buffer, which can hold a whole photo.
+ * After the last progress event, allow 1 s for each 8 kB that may still be buffered.
  */
 const drainMs = (bytes: number): number =>
   Math.min(bytes / WEAK_LINK_BYTES_PER_MS, LONGEST_DRAIN_MS);
@@ -106,10 +106,10 @@ export function createClient(
     const abort = (): void => controller.abort();
     let timer = setTimeout(abort, timeoutMs);
     let moved = 0;
-    let settled = false;
+    let finished = false;
 
     const onStep = ({ loaded, total }: AxiosProgressEvent): void => {
-      if (settled || loaded <= moved) return;
+      if (finished || loaded <= moved) return;
       moved = loaded;
       clearTimeout(timer);
       const unseenMs =
@@ -132,7 +132,7 @@ export function createClient(
         timedOut: controller.signal.aborted && !signal?.aborted,
       });
     } finally {
-      settled = true;
+      finished = true;
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
     }

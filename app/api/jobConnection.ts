@@ -1,17 +1,18 @@
 import { hasStaged, stagedForm } from '../device/stagedFiles';
 import i18n from '../locales';
-import type { Connection, ServerNews } from '../sync/ports';
+import type { Connection, ServerChange } from '../sync/ports';
 import { api } from './client';
 import { errorMessage } from './errorMessage';
 import { forgetJob, rememberAttachments, rememberJob } from './jobCache';
 import { createJobTransport } from './jobTransport';
 
-function updateCache(news: ServerNews): void {
-  if (news.kind === 'job') return rememberJob(news.job);
-  if (news.kind === 'deleted') return forgetJob(news.jobId);
-  const added = news.kind === 'attached' ? [news.attachment] : [];
-  const fileId = news.kind === 'attached' ? news.attachment.id : news.fileId;
-  rememberAttachments(news.jobId, files => [
+function updateCache(change: ServerChange): void {
+  if (change.kind === 'job') return rememberJob(change.job);
+  if (change.kind === 'deleted') return forgetJob(change.jobId);
+  const added = change.kind === 'attached' ? [change.attachment] : [];
+  const fileId =
+    change.kind === 'attached' ? change.attachment.id : change.fileId;
+  rememberAttachments(change.jobId, files => [
     ...files.filter(({ id }) => id !== fileId),
     ...added,
   ]);
@@ -26,6 +27,6 @@ export function jobConnection(): Connection {
       describe: errorMessage,
       fileGoneMessage: i18n.t('report:files.gone'),
     }),
-    onNews: updateCache,
+    onServerChange: updateCache,
   };
 }

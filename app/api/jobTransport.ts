@@ -23,7 +23,7 @@ export function createJobTransport(
       kind === 'superseded' ||
       hasCode(error, 'not_signed_in', 'not_a_member')
     )
-      return { outcome: 'barred' };
+      return { outcome: 'unauthorized' };
     if (code === null || status === null || status >= 500 || status === 429)
       return { outcome: 'unknown', message };
     return {

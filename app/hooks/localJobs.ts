@@ -6,10 +6,10 @@ import type { LocalJob } from '../sync/localJob';
 import { listWithLocalWork, withLocalWork, type Author } from '../sync/overlay';
 import {
   stagedAttachments,
-  standingOf,
+  syncStatusOf,
   type StagedAttachment,
-  type Standing,
-} from '../sync/standing';
+  type SyncStatus,
+} from '../sync/syncStatus';
 import { useJobQueue, useLocalJob } from '../store/jobQueue';
 import { useMe } from '../store/session';
 
@@ -72,8 +72,8 @@ export function useIsOnlyOnPhone(jobId: string): boolean {
   );
 }
 
-export function useStanding(jobId: string): Standing {
-  return useLocalJob(jobId, standingOf);
+export function useSyncStatus(jobId: string): SyncStatus {
+  return useLocalJob(jobId, syncStatusOf);
 }
 
 export function useIsAddingFiles(jobId: string): boolean {
@@ -107,7 +107,7 @@ export function useReadyDrafts(drafts: Job[]): Job[] {
   const today = useBusinessToday()();
   return useMemo(() => {
     const troubled = locals
-      .filter(local => standingOf(local).kind === 'attention')
+      .filter(local => syncStatusOf(local).kind === 'attention')
       .map(({ id }) => id);
     return jobs.filter(
       job =>

@@ -1,4 +1,5 @@
 import {
+  fieldsOf,
   sameJobFields,
   type Attachment,
   type Job,
@@ -6,13 +7,17 @@ import {
 } from '@pestwatch/contract';
 import { isOlder } from './jobListing';
 import {
-  fieldsOf,
   noChanges,
   withServerJob,
   type LocalJob,
   type QueuedFile,
 } from './localJob';
-import { afterDoubt, afterLanding, sendable, type Edit } from './merge';
+import {
+  afterUnconfirmedSave,
+  afterAcceptedSave,
+  sendable,
+  type Edit,
+} from './merge';
 import type { Refusal } from './ports';
 
 export const meansDeleted = ({ code }: Refusal): boolean =>
@@ -26,11 +31,11 @@ function editAfter(
 ): Edit {
   const before = fieldsOf(server);
   // Only this phone knew a new job's id, so if the job exists its first save has landed.
-  if (accepted || server === null) return afterLanding(edit, before, sent);
+  if (accepted || server === null) return afterAcceptedSave(edit, before, sent);
   // The server went back to a backup, so wherever the phone differs, it is the later.
   if (stored.version < server.version && isOlder(stored, server))
     return { ...edit, base: fieldsOf(stored) };
-  return afterDoubt(edit, before, sent, fieldsOf(stored));
+  return afterUnconfirmedSave(edit, before, sent, fieldsOf(stored));
 }
 
 /** The server answered a save with its copy: the save's own result, or someone else's. */

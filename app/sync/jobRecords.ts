@@ -2,7 +2,7 @@ import {
   hasWork,
   IDLE,
   localFiles,
-  settled,
+  rebaseLayers,
   withActivity,
   type Activity,
   type LocalJob,
@@ -47,7 +47,7 @@ export class JobRecords {
   }
 
   put(changed: LocalJob, { minor = false } = {}): void {
-    const job = settled(changed);
+    const job = rebaseLayers(changed);
     if (!hasWork(job) && !this.openForms.has(job.id)) return this.drop(job.id);
     const before = this.jobs.get(job.id);
     const { activity: _activity, ...record } = job;
@@ -57,7 +57,7 @@ export class JobRecords {
       this.noteTrash(released);
       this.write(`job/${job.id}`, JSON.stringify(record));
     });
-    this.jobs.set(job.id, withActivity(job, { unstored: !stored }));
+    this.jobs.set(job.id, withActivity(job, { storageFull: !stored }));
     if (stored) this.emptyTrash(released);
     this.announce(minor && before !== undefined && hasWork(before));
   }
@@ -103,7 +103,7 @@ export class JobRecords {
   release(id: string): void {
     this.openForms.delete(id);
     if (this.read('form') === id) this.attempt(() => this.erase('form'));
-    this.update(id, job => withActivity(job, { quietAt: 0 }));
+    this.update(id, job => withActivity(job, { debounceUntil: 0 }));
   }
 
   /** The job whose form was changed and never left. */
@@ -115,7 +115,7 @@ export class JobRecords {
   private load(id: string): void {
     try {
       const record = JSON.parse(this.read(`job/${id}`) ?? '') as StoredJob;
-      const job = settled({ ...record, activity: IDLE });
+      const job = rebaseLayers({ ...record, activity: IDLE });
       if (hasWork(job) || this.read('form') === id) this.jobs.set(id, job);
       else this.erase(`job/${id}`);
     } catch {

@@ -1,5 +1,5 @@
 import {
-  EMPTY_JOB,
+  fieldsOf,
   sameJobFields,
   type Job,
   type JobFields,
@@ -45,45 +45,28 @@ export interface Delay {
   message: string;
 }
 
-/** The item that stands for a job's fields or its deletion. Any other item is a file's id. */
+/** Requests are tracked by item: this one for the job itself, and a file's id for that file. */
 export const TEXT = 'text';
 
 /** What is going on now. It is not stored, so a restart tries everything at once. */
 export interface Activity {
   sending: { item: string; fraction: number } | null;
   delays: Partial<Record<string, Delay>>;
-  /** Fields wait for a pause in the typing. */
-  quietAt: number;
+  /** The fields are not sent before this time, so that typing is sent after a pause. */
+  debounceUntil: number;
   /** The phone's storage refused the last write. */
-  unstored: boolean;
+  storageFull: boolean;
 }
 
 export const IDLE: Activity = {
   sending: null,
   delays: {},
-  quietAt: 0,
-  unstored: false,
+  debounceUntil: 0,
+  storageFull: false,
 };
 
 export interface LocalJob extends StoredJob {
   activity: Activity;
-}
-
-export function fieldsOf(job: JobFields | null): JobFields {
-  if (!job) return EMPTY_JOB;
-  const { type, species, severity, jobDate, address, lat, lng, notes } = job;
-  const { details } = job;
-  return {
-    type,
-    species,
-    severity,
-    jobDate,
-    address,
-    lat,
-    lng,
-    notes,
-    details,
-  };
 }
 
 export function noChanges(fields: JobFields): Changes {
@@ -149,8 +132,8 @@ export function hasWork(job: StoredJob): boolean {
   );
 }
 
-/** Restores the rules that tie the three layers together, after any of them has changed. */
-export function settled(job: LocalJob): LocalJob {
+/** Merges `queued` onto `server` and `unsaved` onto `queued`. Call it after any of them changes. */
+export function rebaseLayers(job: LocalJob): LocalJob {
   const confirmed = job.server?.attachments ?? [];
   const { files } = job.queued;
   const unsent = files.filter(

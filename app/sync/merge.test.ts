@@ -1,8 +1,8 @@
 import { EMPTY_JOB, sameJobFields, type JobFields } from '@pestwatch/contract';
 import fc from 'fast-check';
 import {
-  afterDoubt,
-  afterLanding,
+  afterUnconfirmedSave,
+  afterAcceptedSave,
   choose,
   clashesOf,
   rebase,
@@ -83,10 +83,15 @@ describe('merging two edits', () => {
     expect(result.sendable).toMatchObject({ notes: 'B', severity: 'high' });
   });
 
-  test('a save in doubt counts as landed only where it shows', () => {
+  test('an unconfirmed save counts as accepted only where the server holds it', () => {
     const sent = { ...BASE, notes: 'Mud', severity: 'high' as const };
     const stored = { ...BASE, severity: 'high' as const };
-    const edit = afterDoubt({ base: BASE, fields: sent }, BASE, sent, stored);
+    const edit = afterUnconfirmedSave(
+      { base: BASE, fields: sent },
+      BASE,
+      sent,
+      stored,
+    );
     expect(rebase(edit, stored).fields.notes).toBe('Mud');
   });
 });
@@ -157,7 +162,7 @@ describe('for any edits', () => {
   test('typing on after a save never clashes with that save', () => {
     holds((base, sent, fields) => {
       for (const start of [base, EMPTY_JOB]) {
-        const edit = afterLanding({ base: start, fields }, start, sent);
+        const edit = afterAcceptedSave({ base: start, fields }, start, sent);
         expect(rebase(edit, sent)).toEqual({ base: sent, fields });
       }
     });

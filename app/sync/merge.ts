@@ -1,37 +1,42 @@
-import type { JobFields } from '@pestwatch/contract';
+import {
+  JOB_FIELD_NAMES,
+  sameFieldValue,
+  type JobFields,
+} from '@pestwatch/contract';
 
-/** Someone's fields, with the values that they started from. */
+/** Edited fields, with the values that the edit started from. */
 export interface Edit {
   base: JobFields;
   fields: JobFields;
 }
 
 /**
- * What merges as one. `place` is the address with its point. `pest` is the type with its species
- * and details, which mean nothing under another type; while the type stays, they merge one by one.
+ * Fields that merge together. `place` keeps an address with its pin. Species and details mean
+ * nothing under another type, so `pest` is one part when the sides' types differ.
  */
-export type Part =
-  | 'pest'
-  | 'species'
-  | `details.${string}`
-  | 'severity'
-  | 'jobDate'
-  | 'place'
-  | 'notes';
-
-const KEYS: Partial<Record<Part, (keyof JobFields)[]>> = {
+const GROUPS = {
   pest: ['type', 'species', 'details'],
   species: ['species'],
-  severity: ['severity'],
-  jobDate: ['jobDate'],
   place: ['address', 'lat', 'lng'],
-  notes: ['notes'],
-};
+} as const;
+type Group = keyof typeof GROUPS;
+type Ungrouped = Exclude<keyof JobFields, (typeof GROUPS)[Group][number]>;
+
+/** The unit of merging: a group, one detail, or any other field. */
+export type Part = Group | `details.${string}` | Ungrouped;
+
+const GROUPED: string[] = Object.values(GROUPS).flat();
+const UNGROUPED = JOB_FIELD_NAMES.filter(
+  (name): name is Ungrouped => !GROUPED.includes(name),
+);
 
 export const isDetail = (path: string): path is `details.${string}` =>
   path.startsWith('details.');
 
 export const detailIdOf = (part: Part): string => part.slice('details.'.length);
+
+const namesIn = (part: Group | Ungrouped): readonly (keyof JobFields)[] =>
+  part in GROUPS ? GROUPS[part as Group] : [part as Ungrouped];
 
 function detailParts(versions: JobFields[]): Part[] {
   const ids = new Set(versions.flatMap(fields => Object.keys(fields.details)));
@@ -43,26 +48,20 @@ function partsOf(...versions: JobFields[]): Part[] {
   const pest: Part[] = oneType
     ? ['species', ...detailParts(versions)]
     : ['pest'];
-  return [...pest, 'severity', 'jobDate', 'place', 'notes'];
+  return [...pest, 'place', ...UNGROUPED];
 }
 
 function agree(part: Part, one: JobFields, other: JobFields): boolean {
-  const keys = KEYS[part];
-  if (!keys)
-    return one.details[detailIdOf(part)] === other.details[detailIdOf(part)];
-  return keys.every(key =>
-    key === 'details'
-      ? detailParts([one, other]).every(detail => agree(detail, one, other))
-      : one[key] === other[key],
-  );
+  return isDetail(part)
+    ? one.details[detailIdOf(part)] === other.details[detailIdOf(part)]
+    : namesIn(part).every(name => sameFieldValue(one[name], other[name]));
 }
 
 function take(part: Part, from: JobFields, into: JobFields): JobFields {
-  const keys = KEYS[part];
-  if (keys)
+  if (!isDetail(part))
     return {
       ...into,
-      ...Object.fromEntries(keys.map(key => [key, from[key]])),
+      ...Object.fromEntries(namesIn(part).map(name => [name, from[name]])),
     };
   const id = detailIdOf(part);
   const { [id]: _replaced, ...others } = into.details;
@@ -80,8 +79,8 @@ export function unchanged(fields: JobFields): Edit {
   return { base: fields, fields };
 }
 
-/** Two sides that moved to the same type both began its species and details from nothing. */
-function sharedStart(
+/** The merge base. If both sides switched to the same type, its species and details start empty. */
+function mergeBase(
   base: JobFields,
   one: JobFields,
   other: JobFields,
@@ -96,7 +95,7 @@ function sharedStart(
  * side's value, so a clash needs no record of its own and ends when either side gives way.
  */
 export function rebase(edit: Edit, theirs: JobFields): Edit {
-  let base = sharedStart(edit.base, edit.fields, theirs);
+  let base = mergeBase(edit.base, edit.fields, theirs);
   let { fields } = edit;
   for (const part of partsOf(base, fields, theirs)) {
     if (agree(part, fields, base)) fields = take(part, theirs, fields);
@@ -129,8 +128,8 @@ export function choose(
   };
 }
 
-/** Moves the base over what a save changed, so that typing on never clashes with one's own words. */
-export function afterLanding(
+/** Makes the saved values the new base, so that later typing does not clash with this phone's own save. */
+export function afterAcceptedSave(
   edit: Edit,
   before: JobFields,
   sent: JobFields,
@@ -142,23 +141,23 @@ export function afterLanding(
 }
 
 /**
- * The same for a save that may or may not have landed before someone else's did.
- * Only the changes that show in the stored fields count as landed.
+ * For a save whose reply was lost before another device saved.
+ * Only the parts that the server now holds as they were sent count as accepted.
  */
-export function afterDoubt(
+export function afterUnconfirmedSave(
   edit: Edit,
   before: JobFields,
   sent: JobFields,
   stored: JobFields,
 ): Edit {
-  const start = sharedStart(before, sent, stored);
+  const start = mergeBase(before, sent, stored);
   const showing = partsOf(start, sent, stored).filter(part =>
     agree(part, sent, stored),
   );
-  return afterLanding(edit, before, takeAll(showing, sent, start));
+  return afterAcceptedSave(edit, before, takeAll(showing, sent, start));
 }
 
-/** Lays a later edit, rebased on an earlier one's fields, over it. Its clashes carry over. */
+/** Combines two edits. `later` must be rebased on `earlier.fields`, and keeps its clashes. */
 export function stack(earlier: Edit, later: Edit): Edit {
   return {
     base: takeAll(clashesOf(later, earlier.fields), later.base, earlier.base),

@@ -6,7 +6,7 @@ import {
   type JobFilter,
 } from './jobListing';
 import {
-  settled,
+  rebaseLayers,
   withServerJob,
   type LocalJob,
   type StoredJob,
@@ -30,7 +30,7 @@ export function withLocalWork(
   author: Author,
 ): Job {
   const newer = fetched && !local.sent && !isOlder(fetched, local.server);
-  const job = newer ? settled(withServerJob(local, fetched)) : local;
+  const job = newer ? rebaseLayers(withServerJob(local, fetched)) : local;
   return {
     id: job.id,
     ...author,

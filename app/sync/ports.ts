@@ -19,7 +19,7 @@ export interface Clock {
   after(ms: number, call: () => void): () => void;
 }
 
-export interface FileShelf {
+export interface FileStore {
   remove(storedName: string): Promise<void>;
 }
 
@@ -36,7 +36,7 @@ export type Reply<Value> =
   /** No answer, or a passing fault: the request may or may not have taken effect. */
   | { outcome: 'unknown'; message: string }
   /** The session or the membership has ended, so nothing else can be sent either. */
-  | { outcome: 'barred' };
+  | { outcome: 'unauthorized' };
 
 export interface UploadedFile {
   id: string;
@@ -65,8 +65,8 @@ export interface Transport {
   removeAttachment(jobId: string, fileId: string): Promise<Reply<unknown>>;
 }
 
-/** What the queue has learned about the server, for whoever caches it. */
-export type ServerNews =
+/** A change that the server has confirmed, for the app's cache of jobs. */
+export type ServerChange =
   | { kind: 'job'; job: Job }
   | { kind: 'deleted'; jobId: string }
   | { kind: 'attached'; jobId: string; attachment: Attachment }
@@ -80,12 +80,12 @@ export interface QueueScope {
 
 export interface QueuePorts {
   storage: KeyValueStorage;
-  files: FileShelf;
+  files: FileStore;
   clock: Clock;
 }
 
 /** The link to the server, which lasts as long as one session. */
 export interface Connection {
   transport: Transport;
-  onNews(news: ServerNews): void;
+  onServerChange(change: ServerChange): void;
 }

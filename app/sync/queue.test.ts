@@ -4,7 +4,7 @@ import { localJobOf, shownFields } from './localJob';
 import { listWithLocalWork, withLocalWork } from './overlay';
 import type { Reply, Transport } from './ports';
 import { JobQueue } from './queue';
-import { standingOf } from './standing';
+import { syncStatusOf } from './syncStatus';
 import { fakeClock, memoryStorage } from './testing/fakes';
 
 const SCOPE = { serverUrl: 'https://a.test', userId: 'ann', businessId: 'biz' };
@@ -69,7 +69,7 @@ function setUp() {
       queue.close(id);
     },
     connect(to = queue) {
-      to.sender.connect({ transport, onNews: () => undefined });
+      to.sender.connect({ transport, onServerChange: () => undefined });
       return to.sender.idle();
     },
     wait(ms: number) {
@@ -122,7 +122,7 @@ test('a failing file backs off alone, and stays until the server confirms it', a
   draft('a', '1', '2');
   await connect();
   expect(removed).toEqual(['2']);
-  expect(standingOf(queue.get('a'))).toMatchObject({ sent: 1, total: 2 });
+  expect(syncStatusOf(queue.get('a'))).toMatchObject({ sent: 1, total: 2 });
 
   const seen = [];
   for (let second = 0; second < 14; second += 2) {
@@ -164,7 +164,7 @@ test('a refused job waits for the user and blocks no other', async () => {
   await connect();
   await wait(600_000);
   expect(calls).toEqual(['save a', 'save b']);
-  expect(standingOf(queue.get('a'))).toEqual({
+  expect(syncStatusOf(queue.get('a'))).toEqual({
     kind: 'attention',
     trouble: 'refused',
     message: 'invalid.',
@@ -173,7 +173,7 @@ test('a refused job waits for the user and blocks no other', async () => {
 
 test('nothing is sent while offline, or after the session is refused', async () => {
   const { queue, calls, answers, draft, connect, wait } = setUp();
-  answers.set('save a', { outcome: 'barred' });
+  answers.set('save a', { outcome: 'unauthorized' });
   queue.sender.setOnline(false);
   draft('a');
   draft('b');
@@ -243,7 +243,9 @@ test('a full phone says so, and still sends the work', async () => {
     throw new Error('No space');
   };
   draft('a');
-  expect(standingOf(queue.get('a'))).toMatchObject({ trouble: 'unstored' });
+  expect(syncStatusOf(queue.get('a'))).toMatchObject({
+    trouble: 'storageFull',
+  });
   await connect();
   expect([calls, queue.list()]).toEqual([['save a'], []]);
 });

@@ -1,11 +1,10 @@
-import type { Job, JobFields } from '@pestwatch/contract';
+import { fieldsOf, type Job, type JobFields } from '@pestwatch/contract';
 import { isOlder } from './jobListing';
 import { JobRecords } from './jobRecords';
 import {
-  fieldsOf,
   localJobOf,
   noChanges,
-  settled,
+  rebaseLayers,
   withActivity,
   withServerJob,
   type LocalJob,
@@ -88,14 +87,14 @@ export class JobQueue {
     if (this.adding.has(id)) return void this.adding.set(id, { left: true });
     this.untouched.delete(id);
     this.records.release(id);
-    this.sender.nudge();
+    this.sender.schedule();
   }
 
   edit(id: string, patch: Partial<JobFields>): void {
-    const quietAt = this.ports.clock.now() + TYPING_PAUSE_MS;
+    const debounceUntil = this.ports.clock.now() + TYPING_PAUSE_MS;
     this.applyInForm(
       id,
-      job => withActivity(withFields(job, patch), { quietAt }),
+      job => withActivity(withFields(job, patch), { debounceUntil }),
       { minor: true },
     );
   }
@@ -140,12 +139,12 @@ export class JobQueue {
   /** The user pressed Save: everything goes out now, held changes included. */
   save(id: string): void {
     this.apply(id, saved);
-    this.sender.hurry(id);
+    this.sender.prioritize(id);
   }
 
   retry(id: string, fileId?: string): void {
     this.apply(id, job => retried(job, fileId));
-    this.sender.hurry(id);
+    this.sender.prioritize(id);
   }
 
   choose(id: string, part: Part, choice: Choice): void {
@@ -167,7 +166,7 @@ export class JobQueue {
         refusal: null,
       });
     else this.records.drop(id);
-    this.sender.nudge();
+    this.sender.schedule();
   }
 
   discardAll(): void {
@@ -191,7 +190,7 @@ export class JobQueue {
     if (!this.records.get(copy.id)) this.records.put(copy);
     this.records.drop(id);
     this.records.release(id);
-    this.sender.nudge();
+    this.sender.schedule();
     return copy.id;
   }
 
@@ -202,7 +201,7 @@ export class JobQueue {
 
   private blank(id: string, server: Job | null): LocalJob {
     const now = new Date(this.ports.clock.now()).toISOString();
-    return settled(localJobOf(id, now, server));
+    return rebaseLayers(localJobOf(id, now, server));
   }
 
   private applyInForm(
@@ -223,7 +222,7 @@ export class JobQueue {
     if (!job) return;
     this.untouched.delete(id);
     this.records.put(change(job), options);
-    this.sender.nudge();
+    this.sender.schedule();
   }
 
   private announce(): void {

@@ -21,7 +21,7 @@ function connected(transport: Partial<Transport>) {
   });
   queue.sender.connect({
     transport: transport as Transport,
-    onNews: () => undefined,
+    onServerChange: () => undefined,
   });
   return queue;
 }

@@ -2,7 +2,7 @@ import type { JobRecords } from './jobRecords';
 import { withActivity } from './localJob';
 import type { Clock, Connection } from './ports';
 import { dueAt, pendingSteps, type Step } from './steps';
-import { takeStep } from './takeStep';
+import { runStep } from './runStep';
 
 const FIRST_DELAY_MS = 2_000;
 const LONGEST_DELAY_MS = 120_000;
@@ -11,8 +11,8 @@ const LONGEST_DELAY_MS = 120_000;
 export class Sender {
   private connection: Connection | null = null;
   private online = true;
-  private barred = false;
-  private awaitedId: string | undefined;
+  private unauthorized = false;
+  private priorityId: string | undefined;
   private current: { step: Step; abort: AbortController } | null = null;
   private draining: Promise<void> | null = null;
   private cancelTimer: (() => void) | undefined;
@@ -38,19 +38,19 @@ export class Sender {
   /** Tries everything now, whatever it was waiting for. */
   wake(): void {
     for (const { id } of this.records.all())
-      this.records.setActivity(id, { delays: {}, quietAt: 0 });
-    this.hurry(this.awaitedId);
+      this.records.setActivity(id, { delays: {}, debounceUntil: 0 });
+    this.prioritize(this.priorityId);
   }
 
-  /** Puts a job at the front. */
-  hurry(jobId: string | undefined): void {
-    this.awaitedId = jobId;
-    this.barred = false;
-    this.nudge();
+  /** Sends this job before the others. */
+  prioritize(jobId: string | undefined): void {
+    this.priorityId = jobId;
+    this.unauthorized = false;
+    this.schedule();
   }
 
   /** Looks for work, and breaks off an upload that is no longer wanted. */
-  nudge(): void {
+  schedule(): void {
     const step = this.current?.step;
     if (step?.kind === 'upload') {
       const job = this.records.get(step.job.id);
@@ -70,8 +70,8 @@ export class Sender {
     await Promise.resolve();
     try {
       this.cancelTimer?.();
-      while (this.connection && this.online && !this.barred) {
-        const steps = pendingSteps(this.records.all(), this.awaitedId);
+      while (this.connection && this.online && !this.unauthorized) {
+        const steps = pendingSteps(this.records.all(), this.priorityId);
         const now = this.clock.now();
         const due = steps.find(step => dueAt(step) <= now);
         if (!due) return this.sleep(steps, now);
@@ -85,7 +85,7 @@ export class Sender {
   private sleep(steps: Step[], now: number): void {
     if (steps.length === 0) return;
     const wait = Math.min(...steps.map(dueAt)) - now;
-    this.cancelTimer = this.clock.after(wait, () => this.nudge());
+    this.cancelTimer = this.clock.after(wait, () => this.schedule());
   }
 
   private async send(step: Step, connection: Connection): Promise<void> {
@@ -97,17 +97,18 @@ export class Sender {
 
     this.current = { step, abort };
     onProgress(0);
-    const reply = await takeStep(step, {
+    const reply = await runStep(step, {
       records,
       transport: connection.transport,
       // An answer that outlives its session is recorded, but reaches no other account's cache.
-      onNews: news => this.connection === connection && connection.onNews(news),
+      onServerChange: change =>
+        this.connection === connection && connection.onServerChange(change),
       watch: { signal: abort.signal, onProgress },
     });
     this.current = null;
 
-    if (reply.outcome === 'barred' && this.connection === connection)
-      this.barred = true;
+    if (reply.outcome === 'unauthorized' && this.connection === connection)
+      this.unauthorized = true;
     records.update(job.id, latest => {
       const { [item]: last, ...delays } = latest.activity.delays;
       if (reply.outcome === 'unknown' && !abort.signal.aborted) {

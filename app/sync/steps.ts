@@ -1,5 +1,5 @@
-import { sameJobFields, type JobFields } from '@pestwatch/contract';
-import { fieldsOf, TEXT, type LocalJob, type QueuedFile } from './localJob';
+import { fieldsOf, sameJobFields, type JobFields } from '@pestwatch/contract';
+import { TEXT, type LocalJob, type QueuedFile } from './localJob';
 import { sendable } from './merge';
 
 /** One request that a job is waiting to make. */
@@ -39,14 +39,17 @@ function stepsOf(job: LocalJob): Step[] {
 }
 
 export function dueAt({ job, item, kind }: Step): number {
-  const { delays, quietAt } = job.activity;
-  return Math.max(delays[item]?.until ?? 0, kind === 'save' ? quietAt : 0);
+  const { delays, debounceUntil } = job.activity;
+  return Math.max(
+    delays[item]?.until ?? 0,
+    kind === 'save' ? debounceUntil : 0,
+  );
 }
 
 /** Text before files; then the job that someone is waiting for; then the oldest. */
-export function pendingSteps(jobs: LocalJob[], awaitedId?: string): Step[] {
+export function pendingSteps(jobs: LocalJob[], priorityId?: string): Step[] {
   const rank = (step: Step): number =>
-    (step.kind === 'upload' ? 2 : 0) + (step.job.id === awaitedId ? 0 : 1);
+    (step.kind === 'upload' ? 2 : 0) + (step.job.id === priorityId ? 0 : 1);
   return jobs
     .flatMap(stepsOf)
     .sort(

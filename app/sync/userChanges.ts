@@ -1,7 +1,6 @@
-import { LIMITS, type JobFields } from '@pestwatch/contract';
+import { fieldsOf, LIMITS, type JobFields } from '@pestwatch/contract';
 import { v5 as uuidOfName } from 'uuid';
 import {
-  fieldsOf,
   isDraft,
   localFiles,
   localJobOf,
@@ -84,7 +83,10 @@ export function retried(job: LocalJob, fileId?: string): LocalJob {
   );
   const next = { ...job, queued: { ...job.queued, files } };
   if (fileId === undefined)
-    return withActivity({ ...next, refusal: null }, { delays: {}, quietAt: 0 });
+    return withActivity(
+      { ...next, refusal: null },
+      { delays: {}, debounceUntil: 0 },
+    );
   return withActivity(next, {
     delays: { ...job.activity.delays, [fileId]: undefined },
   });

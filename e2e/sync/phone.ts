@@ -3,9 +3,9 @@ import type { Job, JobFields } from '@pestwatch/contract';
 import { createClient } from '../../app/api/createClient';
 import { createJobTransport } from '../../app/api/jobTransport';
 import { shownFields } from '../../app/sync/localJob';
-import type { FileShelf, ServerNews } from '../../app/sync/ports';
+import type { FileStore, ServerChange } from '../../app/sync/ports';
 import { JobQueue } from '../../app/sync/queue';
-import { standingOf } from '../../app/sync/standing';
+import { syncStatusOf } from '../../app/sync/syncStatus';
 import { fakeClock, memoryStorage } from '../../app/sync/testing/fakes';
 import { openSession } from '../../server/users/sessions';
 import type { TestServer } from '../../server/testing/createTestServer';
@@ -16,7 +16,7 @@ import { Link, tick, type Flight } from './link';
 const SERVER_URL = 'https://pestwatch.test';
 const LONGER_THAN_ANY_DELAY_MS = 600_000;
 
-export interface Shelf extends FileShelf {
+export interface Shelf extends FileStore {
   put(name: string, bytes: Buffer): unknown;
   read(name: string): Promise<Buffer | undefined>;
   names(): Promise<string[]>;
@@ -162,8 +162,8 @@ export class Phone {
     return local ? shownFields(local) : this.seen.get(id);
   }
 
-  standing(id: string) {
-    return standingOf(this.queue.get(id));
+  syncStatus(id: string) {
+    return syncStatusOf(this.queue.get(id));
   }
 
   private connect() {
@@ -189,16 +189,18 @@ export class Phone {
         describe: error => (error as Error).message,
         fileGoneMessage: 'The file is gone.',
       }),
-      onNews: news => !life.over && this.remember(news),
+      onServerChange: change => !life.over && this.remember(change),
     });
   }
 
-  private remember(news: ServerNews) {
-    if (news.kind === 'job') return this.seen.set(news.job.id, news.job);
-    const job = this.seen.get(news.jobId);
-    if (news.kind === 'deleted' || !job) return this.seen.delete(news.jobId);
-    const added = news.kind === 'attached' ? [news.attachment] : [];
-    const id = news.kind === 'attached' ? news.attachment.id : news.fileId;
+  private remember(change: ServerChange) {
+    if (change.kind === 'job') return this.seen.set(change.job.id, change.job);
+    const job = this.seen.get(change.jobId);
+    if (change.kind === 'deleted' || !job)
+      return this.seen.delete(change.jobId);
+    const added = change.kind === 'attached' ? [change.attachment] : [];
+    const id =
+      change.kind === 'attached' ? change.attachment.id : change.fileId;
     const others = job.attachments.filter(file => file.id !== id);
     this.seen.set(job.id, { ...job, attachments: [...others, ...added] });
   }

@@ -1,7 +1,6 @@
-import type { Job, Page } from '@pestwatch/contract';
+import { fieldsOf, type Job, type Page } from '@pestwatch/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { fieldsOf } from '../../app/sync/localJob';
 import {
   createTestServer,
   type TestServer,

@@ -93,5 +93,5 @@ test('a staged file that has gone is explained, and the other still uploads', as
   await phone.restart();
   await phone.sync();
   expect(await fileNames(id)).toEqual(['b.jpg']);
-  expect(phone.standing(id)).toMatchObject({ message: 'The file is gone.' });
+  expect(phone.syncStatus(id)).toMatchObject({ message: 'The file is gone.' });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { clashes } from '../../app/sync/standing';
+import { clashes } from '../../app/sync/syncStatus';
 import { loseReply, REPORT, scene } from './scene';
 
 test('F7: a draft deleted elsewhere is explained and can be kept, and the others sync', async () => {
@@ -14,7 +14,7 @@ test('F7: a draft deleted elsewhere is explained and can be kept, and the others
   phone.queue.sender.setOnline(true);
   await phone.sync();
   for (const id of others) expect((await stored(id)).notes).toBe('Offline');
-  expect(phone.standing(first)).toMatchObject({ trouble: 'deleted' });
+  expect(phone.syncStatus(first)).toMatchObject({ trouble: 'deleted' });
 
   const kept = phone.queue.keepAsNew(first)!;
   await phone.sync();
@@ -55,7 +55,7 @@ test.each([
     phone.queue.choose(id, 'notes', choice);
     await phone.sync();
     expect((await stored(id)).notes).toBe(notes);
-    expect(phone.standing(id).kind).toBe('synced');
+    expect(phone.syncStatus(id).kind).toBe('synced');
   },
 );
 
@@ -72,7 +72,7 @@ test.each(['a new draft', 'an edit'])(
     await ownerEdits(jobId, { species: 'other' });
     phone.edit(jobId, { notes: 'Mud tubes', severity: REPORT.severity });
     await phone.sync();
-    expect(phone.standing(jobId).kind).toBe('synced');
+    expect(phone.syncStatus(jobId).kind).toBe('synced');
     expect(await stored(jobId)).toMatchObject({
       notes: 'Mud tubes',
       severity: REPORT.severity,
@@ -87,7 +87,7 @@ test('half-typed edits of a draft that the owner then published wait for Save', 
   await owner.post(`/jobs/${id}/publish`);
   phone.edit(id, { severity: 'low' });
   await phone.sync();
-  expect(phone.standing(id).kind).toBe('unsaved');
+  expect(phone.syncStatus(id).kind).toBe('unsaved');
   expect((await stored(id)).severity).toBe('high');
 
   phone.queue.save(id);
@@ -107,7 +107,7 @@ test('deleting a draft that was published meanwhile is explained, and neither de
 
   phone.queue.sender.setOnline(true);
   await phone.sync();
-  expect(phone.standing(id)).toMatchObject({ trouble: 'refused' });
+  expect(phone.syncStatus(id)).toMatchObject({ trouble: 'refused' });
   expect(await stored(id)).toEqual(published.body);
 
   phone.queue.discard(id);

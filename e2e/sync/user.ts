@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { SEVERITIES, type JobFields } from '@pestwatch/contract';
+import { fieldsOf, SEVERITIES, type JobFields } from '@pestwatch/contract';
 import { expect } from 'vitest';
-import { fieldsOf, localFiles } from '../../app/sync/localJob';
+import { localFiles } from '../../app/sync/localJob';
 import { keptAttachments, withLocalWork } from '../../app/sync/overlay';
-import { clashes } from '../../app/sync/standing';
+import { clashes } from '../../app/sync/syncStatus';
 import { latitudeOf, textsOf, type Ledger } from './ledger';
 import type { Phone } from './phone';
 
@@ -110,7 +110,7 @@ export class User {
     this.phone.queue.deleteDraft(job);
   }
 
-  /** Does what a job's standing asks for. */
+  /** Does what a job's sync status asks for. */
   async attend(id: string) {
     const { phone, ledger } = this;
     const job = phone.queue.get(id);

@@ -51,14 +51,14 @@ test('F4: when photo 4 of 5 fails, the job is incomplete and Retry sends only th
   await phone.sync(flight =>
     flight.route === fourth ? flight.lose() : flight.reply(),
   );
-  expect(phone.standing(id)).toMatchObject({ sent: 4, total: 5 });
+  expect(phone.syncStatus(id)).toMatchObject({ sent: 4, total: 5 });
 
   phone.link.routes.length = 0;
   phone.queue.retry(id, files[3]);
   await phone.drain();
   expect(phone.link.routes).toEqual([fourth]);
   expect(await fileNames(id)).toEqual([...'12345']);
-  expect(phone.standing(id).kind).toBe('synced');
+  expect(phone.syncStatus(id).kind).toBe('synced');
 });
 
 test('a refused file needs attention, holds up no other, and can be removed', async () => {
@@ -67,14 +67,14 @@ test('a refused file needs attention, holds up no other, and can be removed', as
   const bad = await phone.attach(id, 'bad', Buffer.from('plain text'));
   await phone.attach(id, 'good');
   await phone.sync();
-  expect(phone.standing(id)).toMatchObject({
+  expect(phone.syncStatus(id)).toMatchObject({
     trouble: 'file',
     message: expect.stringContaining('Only JPEG'),
   });
 
   phone.queue.detach(id, bad);
   await phone.sync();
-  expect(phone.standing(id).kind).toBe('synced');
+  expect(phone.syncStatus(id).kind).toBe('synced');
   expect(await fileNames(id)).toEqual(['good']);
 });
 
@@ -101,7 +101,7 @@ test('F5: an upload that takes 60 s finishes, and only 15 s without progress tim
     await vi.advanceTimersByTimeAsync(6_000);
     slow?.progress(tenth / 10);
   }
-  expect(phone.standing(id)).toMatchObject({ kind: 'sending', progress: 1 });
+  expect(phone.syncStatus(id)).toMatchObject({ kind: 'sending', progress: 1 });
   await phone.drain();
   expect(await fileNames(id)).toEqual(['slow']);
 
@@ -168,7 +168,7 @@ test('a deactivated inspector’s drafts wait, and go out after reactivation', a
   await owner.patch(member, { status: 'deactivated' });
   const id = phone.draft(REPORT);
   await phone.sync();
-  expect(phone.standing(id).kind).toBe('onPhone');
+  expect(phone.syncStatus(id).kind).toBe('onPhone');
 
   await owner.patch(member, { status: 'active' });
   await phone.restart();

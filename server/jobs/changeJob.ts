@@ -5,7 +5,7 @@ import { moveTallies } from '../stats/tallies';
 import { toColumns, withKeys } from './jobColumns';
 
 /**
- * The one way to change a stored job, so that the map's counts and the stats always follow. The job must be locked.
+ * Changes a job's fields or status, and keeps the map's counts and the stats in step. The job must be locked.
  * Every publisher in a region shares some of those counts, so make this the transaction's last step.
  */
 export async function changeJob(

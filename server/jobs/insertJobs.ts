@@ -1,3 +1,4 @@
+import { JOB_FIELD_NAMES } from '@pestwatch/contract';
 import type { Insertable } from 'kysely';
 import { compileForSets } from '../db/compileOnce';
 import type { Db } from '../db/database';
@@ -9,16 +10,8 @@ const COLUMNS = [
   'id',
   'businessId',
   'inspectorId',
-  'type',
-  'species',
-  'severity',
-  'jobDate',
-  'address',
+  ...JOB_FIELD_NAMES,
   'suburb',
-  'lat',
-  'lng',
-  'notes',
-  'details',
   'status',
   'version',
   'attachmentCount',

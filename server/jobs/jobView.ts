@@ -1,3 +1,4 @@
+import { JOB_FIELD_NAMES } from '@pestwatch/contract';
 import type { Attachment, Job, JobStatus } from '@pestwatch/contract';
 import { attachmentsByJob } from './attachmentView';
 import type { Db } from '../db/database';
@@ -8,16 +9,8 @@ import { placeOfKey, pointOfPlace } from '../map/cells';
 export const VIEWED_COLUMNS = [
   'id',
   'inspectorId',
-  'type',
-  'species',
-  'severity',
-  'jobDate',
-  'address',
+  ...JOB_FIELD_NAMES,
   'suburb',
-  'lat',
-  'lng',
-  'notes',
-  'details',
   'status',
   'hiddenReason',
   'version',

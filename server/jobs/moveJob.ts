@@ -10,10 +10,10 @@ import { requireAllowance } from './allowance';
 import { changeJob } from './changeJob';
 import { lockEditable } from './jobAccess';
 import type { LiveJob } from './jobAccess';
-import { requireStandard, staleVersion } from './jobChecks';
+import { requireComplete, staleVersion } from './jobChecks';
 import { viewJob } from './jobView';
 
-/** What meeting the public standard guarantees. */
+/** A job that passed the checks for publishing. */
 type Publishable = LiveJob & Point & { type: string };
 
 function requireMove({ status }: LiveJob, to: JobStatus): void {
@@ -41,7 +41,7 @@ export function publishJob(
     requireMove(job, 'published');
     if (baseVersion !== undefined && baseVersion !== job.version)
       throw await staleVersion(tx, job, member);
-    requireStandard(job, 'public', member, now);
+    requireComplete(job, 'public', member, now);
     await requireAllowance(tx, business, member, now);
 
     await createInfestationAlerts(tx, services, job as Publishable);
@@ -67,7 +67,7 @@ export function archiveJob(
 
     const now = clock();
     requireMove(job, 'archived');
-    if (job.status === 'draft') requireStandard(job, 'private', member, now);
+    if (job.status === 'draft') requireComplete(job, 'private', member, now);
     const archived = await changeJob(tx, job, { status: 'archived' }, now);
     return viewJob(tx, archived, member);
   });

@@ -3,7 +3,7 @@ import type { Member } from '../http/access';
 import { toPublicJob } from '../public/publicJob';
 import type { Services } from '../services';
 import { findJob, readable } from './jobAccess';
-import { requireStandard } from './jobChecks';
+import { requireComplete } from './jobChecks';
 import { withKeys } from './jobColumns';
 
 /** Made by the same steps as a published job's public view, so the two cannot differ. */
@@ -13,7 +13,7 @@ export async function previewJob(
   id: string,
 ): Promise<PublicJob> {
   const job = readable(await findJob(db, id), member);
-  requireStandard(job, 'public', member, clock());
+  requireComplete(job, 'public', member, clock());
   const published = withKeys({ ...job, status: 'published' });
   return toPublicJob({ ...published, companyName: member.businessName });
 }

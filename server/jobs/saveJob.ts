@@ -5,7 +5,7 @@ import {
   dayIn,
   jobProblems,
   sameJobFields,
-  standardOf,
+  requiredCompleteness,
 } from '@pestwatch/contract';
 import type { Job, JobInput } from '@pestwatch/contract';
 import { batched } from '../db/batched';
@@ -17,7 +17,7 @@ import type { Services } from '../services';
 import { changeJob } from './changeJob';
 import { insertJobs } from './insertJobs';
 import { findJob, lockEditable } from './jobAccess';
-import { requireStandard, staleVersion } from './jobChecks';
+import { requireComplete, staleVersion } from './jobChecks';
 import { newDraft, suburbFor } from './jobColumns';
 import { toJob, viewJob } from './jobView';
 
@@ -39,7 +39,7 @@ async function createDraft(
   const fields = applyJobInput(EMPTY_JOB, input);
   const problems = jobProblems(fields, 'draft', CATALOGUE, today);
   if (Object.keys(problems).length > 0) {
-    // What cannot stand alone may still be a sound change to a stored job.
+    // Input that is invalid as a new job may be a valid edit of a stored one.
     if (await findJob(db, id)) return undefined;
     throw new Refusal('invalid', { fields: problems });
   }
@@ -75,7 +75,7 @@ function editJob(
       );
 
     const now = clock();
-    requireStandard(fields, standardOf(stored), member, now);
+    requireComplete(fields, requiredCompleteness(stored), member, now);
     const changes = { ...fields, suburb: suburbFor(fields) };
     return viewJob(tx, await changeJob(tx, stored, changes, now), member);
   });

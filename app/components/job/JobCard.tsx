@@ -2,9 +2,9 @@ import type { Job } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStanding } from '../../hooks/localJobs';
+import { useSyncStatus } from '../../hooks/localJobs';
 import { EntityCard } from '../controls';
-import StandingPill from './StandingPill';
+import SyncPill from './SyncPill';
 import JobStatusPill from './JobStatusPill';
 import { SEVERITY_TONES } from './jobTones';
 import TypeAvatar from './TypeAvatar';
@@ -18,7 +18,7 @@ function JobCard({ job }: Props): ReactElement {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const words = useJobWords(job);
-  const synced = useStanding(job.id).kind === 'synced';
+  const synced = useSyncStatus(job.id).kind === 'synced';
   return (
     <EntityCard
       title={words.title}
@@ -35,7 +35,7 @@ function JobCard({ job }: Props): ReactElement {
       ].filter(fact => !!fact)}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
     >
-      {!synced && <StandingPill jobId={job.id} />}
+      {!synced && <SyncPill jobId={job.id} />}
     </EntityCard>
   );
 }

@@ -6,7 +6,7 @@ import { useMe } from '../../store/session';
 import { Screen, StaleNotice, Text } from '../controls';
 import DetailHeader from '../header/DetailHeader';
 import PublishDialog from '../report/PublishDialog';
-import StandingPanel from '../report/StandingPanel';
+import SyncPanel from '../report/SyncPanel';
 import JobClosingActions from './JobClosingActions';
 import JobFacts from './JobFacts';
 import JobFiles from './JobFiles';
@@ -52,7 +52,7 @@ export default function JobDetails({
         status={<JobStatusPill status={job.status} />}
       />
       <StaleNotice error={error} onRetry={onRefresh} />
-      <StandingPanel jobId={job.id} />
+      <SyncPanel jobId={job.id} />
       <JobStatusNotice job={job} />
       <JobFiles job={job} />
       <JobFacts job={job} />

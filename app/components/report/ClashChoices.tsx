@@ -1,9 +1,9 @@
+import { fieldsOf } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
-import { fieldsOf } from '../../sync/localJob';
-import { clashes } from '../../sync/standing';
+import { clashes } from '../../sync/syncStatus';
 import { joinedNotes, type Choice } from '../../sync/userChanges';
 import { radius, space, useTheme } from '../../theme';
 import { Button, Section, Text } from '../controls';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useJobQueue } from '../../store/jobQueue';
-import type { StagedAttachment } from '../../sync/standing';
+import type { StagedAttachment } from '../../sync/syncStatus';
 import { radius, space, useTheme, type Tone } from '../../theme';
 import {
   confirm,

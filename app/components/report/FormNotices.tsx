@@ -2,10 +2,10 @@ import type { JobStatus } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalJob } from '../../store/jobQueue';
-import { standingOf } from '../../sync/standing';
+import { syncStatusOf } from '../../sync/syncStatus';
 import { Notice } from '../controls';
 import { useReport } from './reportContext';
-import StandingPanel from './StandingPanel';
+import SyncPanel from './SyncPanel';
 
 interface Props {
   jobId: string;
@@ -15,8 +15,8 @@ interface Props {
 export default function FormNotices({ jobId, status }: Props): ReactElement {
   const { t } = useTranslation('report');
   const trouble = useLocalJob(jobId, job => {
-    const standing = standingOf(job);
-    return standing.kind === 'attention' ? standing.trouble : null;
+    const sync = syncStatusOf(job);
+    return sync.kind === 'attention' ? sync.trouble : null;
   });
   const valid = useReport((_, problems) => Object.keys(problems).length === 0);
   // A refused file or a bad field already says so beside itself.
@@ -24,9 +24,7 @@ export default function FormNotices({ jobId, status }: Props): ReactElement {
 
   return (
     <>
-      {trouble !== null && !toldElsewhere && (
-        <StandingPanel jobId={jobId} inForm />
-      )}
+      {trouble !== null && !toldElsewhere && <SyncPanel jobId={jobId} inForm />}
       {status !== 'draft' && (
         <Notice
           tone="info"

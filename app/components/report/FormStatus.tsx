@@ -4,7 +4,7 @@ import { useJobQueue, useLocalJob } from '../../store/jobQueue';
 import { isDetail, type Part } from '../../sync/merge';
 import { FieldError, Text } from '../controls';
 import { useReport } from './reportContext';
-import StandingPill from '../job/StandingPill';
+import SyncPill from '../job/SyncPill';
 import { usePartWords } from './usePartWords';
 
 const PARTS: Partial<Record<string, Part>> = {
@@ -40,5 +40,5 @@ export default function FormStatus({ jobId }: { jobId: string }): ReactElement {
         {t('form.autosave')}
       </Text>
     );
-  return <StandingPill jobId={jobId} />;
+  return <SyncPill jobId={jobId} />;
 }

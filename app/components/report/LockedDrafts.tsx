@@ -13,7 +13,7 @@ export default function LockedDrafts(): ReactElement | null {
     const sure = await confirm({
       title: t('locked.confirmTitle'),
       message: t('locked.confirmMessage'),
-      confirmLabel: t('standing.discard'),
+      confirmLabel: t('sync.discard'),
       danger: true,
     });
     if (sure) discard();

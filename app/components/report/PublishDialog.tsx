@@ -80,7 +80,7 @@ export default function PublishDialog({
           tone="warning"
           title={t('publish.incomplete')}
           message={errorMessage(preview.error)}
-          action={{ label: t('standing.edit'), onPress: edit }}
+          action={{ label: t('sync.edit'), onPress: edit }}
         />
       );
     const retry = { label: t('common:retry'), onPress: preview.refetch };

@@ -35,9 +35,9 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   const [move, setMove] = useState<Move | null>(null);
   const MoveDialog = move === 'public' ? PublishDialog : FilePrivatelyDialog;
 
-  function meets(standard?: Move): boolean {
+  function meets(level?: Move): boolean {
     setAttempt(attempt + 1);
-    return Object.keys(check(standard)).length === 0;
+    return Object.keys(check(level)).length === 0;
   }
 
   function save(): void {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
-import { useStanding } from '../../hooks/localJobs';
+import { useSyncStatus } from '../../hooks/localJobs';
 import { Notice, Text } from '../controls';
 import StagedFileTiles from './StagedFileTiles';
-import StandingPill from '../job/StandingPill';
+import SyncPill from '../job/SyncPill';
 
 interface Props {
   jobId: string;
@@ -20,21 +20,21 @@ export default function SendingFirst({
   const { t } = useTranslation(['report', 'common']);
   const queue = useJobQueue();
   const online = useOnline();
-  const standing = useStanding(jobId);
+  const sync = useSyncStatus(jobId);
 
   if (!online)
     return <Notice tone="warning" icon="wifi" message={offlineMessage} />;
-  if (standing.kind === 'unsaved')
+  if (sync.kind === 'unsaved')
     return <Notice tone="warning" message={t('wait.unsaved')} />;
 
-  const reason = 'waitingFor' in standing && standing.waitingFor;
+  const reason = 'waitingFor' in sync && sync.waitingFor;
   return (
     <>
-      {standing.kind === 'attention' ? (
+      {sync.kind === 'attention' ? (
         <Notice
           tone="danger"
           title={t('wait.attention')}
-          message={t(`standing.trouble.${standing.trouble}`, { ...standing })}
+          message={t(`sync.trouble.${sync.trouble}`, { ...sync })}
         />
       ) : (
         <>
@@ -50,7 +50,7 @@ export default function SendingFirst({
           ) : (
             <Text>{t('wait.sending')}</Text>
           )}
-          <StandingPill jobId={jobId} />
+          <SyncPill jobId={jobId} />
         </>
       )}
       <StagedFileTiles jobId={jobId} openable={false} />

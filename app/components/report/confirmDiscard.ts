@@ -3,9 +3,9 @@ import { confirm } from '../controls';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
-    title: i18n.t('report:standing.discardTitle'),
-    message: i18n.t('report:standing.discardMessage'),
-    confirmLabel: i18n.t('report:standing.discard'),
+    title: i18n.t('report:sync.discardTitle'),
+    message: i18n.t('report:sync.discardMessage'),
+    confirmLabel: i18n.t('report:sync.discard'),
     danger: true,
   });
 }

@@ -5,7 +5,7 @@ import {
   type Catalogue,
   type FieldErrors,
   type JobFields,
-  type JobStandard,
+  type Completeness,
 } from '@pestwatch/contract';
 
 /**
@@ -14,7 +14,7 @@ import {
  */
 export function formProblems(
   fields: JobFields,
-  standard: JobStandard,
+  level: Completeness,
   catalogue: Catalogue,
   today: string,
 ): FieldErrors {
@@ -25,7 +25,7 @@ export function formProblems(
       : path.startsWith('details.') &&
         !known.some(({ id }) => path === `details.${id}`);
 
-  const rules = Object.entries(jobProblems(fields, standard, catalogue, today));
+  const rules = Object.entries(jobProblems(fields, level, catalogue, today));
   const issues = jobFields.safeParse(fields).error?.issues ?? [];
   return Object.fromEntries([
     ...rules.filter(([path]) => !isLeftToServer(path)),

@@ -1,8 +1,8 @@
 import {
-  standardOf,
+  requiredCompleteness,
   type FieldErrors,
   type JobFields,
-  type JobStandard,
+  type Completeness,
 } from '@pestwatch/contract';
 import { useMemo, useState } from 'react';
 import { useCatalogue } from '../../api/catalogue';
@@ -14,8 +14,8 @@ import type { Report } from './reportContext';
 
 interface ReportChecks {
   report: Report;
-  /** Shows what is missing for this standard from now on, and gives it. */
-  check(standard?: JobStandard): FieldErrors;
+  /** Shows what is missing for this level of completeness from now on, and gives it. */
+  check(level?: Completeness): FieldErrors;
 }
 
 export function useReportChecks(jobId: string): ReportChecks {
@@ -23,9 +23,9 @@ export function useReportChecks(jobId: string): ReportChecks {
   const { catalogue } = useCatalogue();
   const today = useBusinessToday();
   const least = useLocalJob(jobId, job =>
-    job?.server ? standardOf(job.server) : 'draft',
+    job?.server ? requiredCompleteness(job.server) : 'draft',
   );
-  const [asked, setAsked] = useState<JobStandard>('draft');
+  const [asked, setAsked] = useState<Completeness>('draft');
   const shown = least === 'draft' ? asked : least;
 
   const report = useMemo((): Report => {
@@ -45,11 +45,11 @@ export function useReportChecks(jobId: string): ReportChecks {
 
   return {
     report,
-    check(standard = least) {
-      setAsked(standard);
+    check(level = least) {
+      setAsked(level);
       const job = queue.get(jobId);
       return job
-        ? formProblems(shownFields(job), standard, catalogue, today())
+        ? formProblems(shownFields(job), level, catalogue, today())
         : {};
     },
   };

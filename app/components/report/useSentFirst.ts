@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
-import { useIsAddingFiles, useStanding } from '../../hooks/localJobs';
+import { useIsAddingFiles, useSyncStatus } from '../../hooks/localJobs';
 
 /** Hurries a job's unsent work along, and tells when the server has all of it. */
 export function useSentFirst(jobId: string): boolean {
   const queue = useJobQueue();
   const online = useOnline();
-  const standing = useStanding(jobId);
+  const sync = useSyncStatus(jobId);
   const adding = useIsAddingFiles(jobId);
   useEffect(() => queue.retry(jobId), [queue, jobId]);
-  return online && !adding && standing.kind === 'synced';
+  return online && !adding && sync.kind === 'synced';
 }

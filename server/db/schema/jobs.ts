@@ -1,21 +1,19 @@
-import type { JobFields, JobStatus, Severity } from '@pestwatch/contract';
+import type { JobFields, JobStatus } from '@pestwatch/contract';
 import type { Selectable } from 'kysely';
 import type { Json } from '../columns';
 
-export interface JobTable {
+/** Each of a job's fields is a column. Lists and records are stored as JSON. */
+type FieldColumns = {
+  [Name in keyof JobFields]: JobFields[Name] extends object
+    ? Json<JobFields[Name]>
+    : JobFields[Name];
+};
+
+export interface JobTable extends FieldColumns {
   id: string;
   businessId: string;
   inspectorId: string | null;
-  type: string | null;
-  species: string | null;
-  severity: Severity | null;
-  jobDate: string | null;
-  address: string;
   suburb: string | null;
-  lat: number | null;
-  lng: number | null;
-  notes: string;
-  details: Json<JobFields['details']>;
   /** A deleted draft stays as an empty row, so that its id cannot be saved again. */
   status: JobStatus | 'deleted';
   hiddenReason: string | null;

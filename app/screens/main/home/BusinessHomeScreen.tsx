@@ -21,7 +21,7 @@ import MonthFigures from '../../../components/home/MonthFigures';
 import JobRow from '../../../components/job/JobRow';
 import JobStatusPill from '../../../components/job/JobStatusPill';
 import PublishDialog from '../../../components/report/PublishDialog';
-import StandingPill from '../../../components/job/StandingPill';
+import SyncPill from '../../../components/job/SyncPill';
 import {
   useJobsWithLocalWork,
   useReadyDrafts,
@@ -68,7 +68,7 @@ export default function BusinessHomeScreen(): ReactElement {
           <JobRow
             key={job.id}
             job={job}
-            trailing={<StandingPill jobId={job.id} />}
+            trailing={<SyncPill jobId={job.id} />}
           />
         )}
       />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
-import { useStanding } from '../../hooks/localJobs';
+import { useSyncStatus } from '../../hooks/localJobs';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { Button, Notice, ProgressBar } from '../controls';
 import ClashChoices from './ClashChoices';
 import { confirmDiscard } from './confirmDiscard';
-import { STANDING_LOOKS } from '../job/StandingPill';
+import { SYNC_LOOKS } from '../job/SyncPill';
 
 interface Props {
   jobId: string;
@@ -24,7 +24,7 @@ interface Action {
 }
 
 /** Why a job is not synced, and what mends it. For a screen whose route has a `jobId`. */
-export default function StandingPanel({
+export default function SyncPanel({
   jobId,
   inForm,
 }: Props): ReactElement | null {
@@ -32,8 +32,8 @@ export default function StandingPanel({
   const navigation = useNavigation<ScreenProps<'JobDetail'>['navigation']>();
   const queue = useJobQueue();
   const online = useOnline();
-  const standing = useStanding(jobId);
-  if (standing.kind === 'synced') return null;
+  const sync = useSyncStatus(jobId);
+  if (sync.kind === 'synced') return null;
 
   const retry = { label: t('common:retry'), onPress: () => queue.retry(jobId) };
   const toForm = (label: string): Action[] =>
@@ -46,14 +46,14 @@ export default function StandingPanel({
           },
         ];
   const keepAsNew = {
-    label: t('standing.keepAsNew'),
+    label: t('sync.keepAsNew'),
     onPress: () => navigation.setParams({ jobId: queue.keepAsNew(jobId) }),
   };
   const discard = {
-    label: t('standing.discard'),
+    label: t('sync.discard'),
     async onPress() {
       if (!(await confirmDiscard())) return;
-      if (standing.kind === 'unsaved') return queue.discardUnsaved(jobId);
+      if (sync.kind === 'unsaved') return queue.discardUnsaved(jobId);
       const job = queue.get(jobId);
       if (!job?.server || job.deletedElsewhere) navigation.goBack();
       queue.discard(jobId);
@@ -61,29 +61,29 @@ export default function StandingPanel({
   };
 
   function explain(): [message: string, actions: Action[]] {
-    switch (standing.kind) {
+    switch (sync.kind) {
       case 'unsaved':
         return [
-          t('standing.unsavedMessage'),
-          [...toForm(t('standing.review')), discard],
+          t('sync.unsavedMessage'),
+          [...toForm(t('sync.review')), discard],
         ];
       case 'attention':
         return [
-          t(`standing.trouble.${standing.trouble}`, { ...standing }),
+          t(`sync.trouble.${sync.trouble}`, { ...sync }),
           {
             deleted: [keepAsNew, discard],
             clash: [],
-            refused: [...toForm(t('standing.edit')), retry, discard],
-            file: [retry, ...toForm(t('standing.edit'))],
-            unstored: [retry],
-          }[standing.trouble],
+            refused: [...toForm(t('sync.edit')), retry, discard],
+            file: [retry, ...toForm(t('sync.edit'))],
+            storageFull: [retry],
+          }[sync.trouble],
         ];
       default: {
-        const reason = 'waitingFor' in standing && standing.waitingFor;
-        if (!online) return [t('standing.offline'), []];
+        const reason = 'waitingFor' in sync && sync.waitingFor;
+        if (!online) return [t('sync.offline'), []];
         return reason
-          ? [t('standing.delayed', { reason }), [retry]]
-          : [t('standing.underWay'), []];
+          ? [t('sync.delayed', { reason }), [retry]]
+          : [t('sync.underWay'), []];
       }
     }
   }
@@ -92,14 +92,14 @@ export default function StandingPanel({
   return (
     <View style={styles.panel}>
       <Notice
-        title={t(`standing.${standing.kind}`, { ...standing })}
+        title={t(`sync.${sync.kind}`, { ...sync })}
         message={message}
-        {...STANDING_LOOKS[standing.kind]}
+        {...SYNC_LOOKS[sync.kind]}
       />
-      {standing.kind === 'sending' && (
-        <ProgressBar value={standing.progress} label={t('standing.progress')} />
+      {sync.kind === 'sending' && (
+        <ProgressBar value={sync.progress} label={t('sync.progress')} />
       )}
-      {standing.kind === 'attention' && standing.trouble === 'clash' && (
+      {sync.kind === 'attention' && sync.trouble === 'clash' && (
         <ClashChoices jobId={jobId} />
       )}
       {actions.length > 0 && (

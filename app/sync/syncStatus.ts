@@ -1,6 +1,6 @@
+import { fieldsOf } from '@pestwatch/contract';
 import {
   hasWork,
-  fieldsOf,
   TEXT,
   type Activity,
   type LocalJob,
@@ -8,10 +8,10 @@ import {
 } from './localJob';
 import { clashesOf, type Part } from './merge';
 
-export type Trouble = 'deleted' | 'clash' | 'refused' | 'file' | 'unstored';
+export type Trouble = 'deleted' | 'clash' | 'refused' | 'file' | 'storageFull';
 
-/** Where a job stands. Its values are plain, so two can be compared shallowly. */
-export type Standing =
+/** How much of a job the server has. The values are plain, so two can be compared shallowly. */
+export type SyncStatus =
   | { kind: 'synced' }
   | { kind: 'unsaved' }
   | { kind: 'onPhone'; waitingFor?: string }
@@ -53,8 +53,8 @@ export function stagedAttachments(
   });
 }
 
-function troubleOf(job: LocalJob): Standing | undefined {
-  const attention = (trouble: Trouble, message?: string): Standing => ({
+function troubleOf(job: LocalJob): SyncStatus | undefined {
+  const attention = (trouble: Trouble, message?: string): SyncStatus => ({
     kind: 'attention',
     trouble,
     message,
@@ -67,10 +67,10 @@ function troubleOf(job: LocalJob): Standing | undefined {
   }
   const refused = job.queued.files.find(file => file.refusal);
   if (refused) return attention('file', refused.refusal?.message);
-  return job.activity.unstored ? attention('unstored') : undefined;
+  return job.activity.storageFull ? attention('storageFull') : undefined;
 }
 
-export function standingOf(job: LocalJob | undefined): Standing {
+export function syncStatusOf(job: LocalJob | undefined): SyncStatus {
   if (!job || !hasWork(job)) return { kind: 'synced' };
   const trouble = troubleOf(job);
   if (trouble) return trouble;

@@ -17,22 +17,22 @@ interface Context extends Connection {
   watch: UploadWatch;
 }
 
-type Taker<Kind extends Step['kind']> = (
+type StepHandler<Kind extends Step['kind']> = (
   step: Extract<Step, { kind: Kind }>,
   context: Context,
 ) => Promise<Reply<unknown>>;
 
-function forget(jobId: string, { records, onNews }: Context): void {
-  onNews({ kind: 'deleted', jobId });
+function forget(jobId: string, { records, onServerChange }: Context): void {
+  onServerChange({ kind: 'deleted', jobId });
   if (records.get(jobId)?.deleting) records.drop(jobId);
   else records.update(jobId, afterDeletionElsewhere);
 }
 
-const save: Taker<'save'> = async (
+const save: StepHandler<'save'> = async (
   { job: { id, server }, fields },
   context,
 ) => {
-  const { records, transport, onNews } = context;
+  const { records, transport, onServerChange } = context;
   records.update(id, job => ({ ...job, sent: fields }));
   const reply = await transport.save(id, fields, server?.version);
   if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
@@ -40,7 +40,7 @@ const save: Taker<'save'> = async (
   const accepted = reply.outcome === 'done';
   const stored = accepted ? reply.value : reply.job;
   if (stored) {
-    onNews({ kind: 'job', job: stored });
+    onServerChange({ kind: 'job', job: stored });
     records.update(id, job => afterSave(job, fields, stored, accepted));
   } else if (!accepted && meansDeleted(reply.refusal)) forget(id, context);
   else if (!accepted)
@@ -48,7 +48,7 @@ const save: Taker<'save'> = async (
   return reply;
 };
 
-const deleteDraft: Taker<'delete'> = async ({ job: { id } }, context) => {
+const deleteDraft: StepHandler<'delete'> = async ({ job: { id } }, context) => {
   const reply = await context.transport.deleteDraft(id);
   if (reply.outcome === 'refused' && !meansDeleted(reply.refusal))
     context.records.update(id, job => afterRefusedDelete(job, reply.refusal));
@@ -57,7 +57,10 @@ const deleteDraft: Taker<'delete'> = async ({ job: { id } }, context) => {
   return reply;
 };
 
-const removeFile: Taker<'removal'> = async ({ job: { id }, item }, context) => {
+const removeFile: StepHandler<'removal'> = async (
+  { job: { id }, item },
+  context,
+) => {
   const reply = await context.transport.removeAttachment(id, item);
   if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
 
@@ -65,16 +68,20 @@ const removeFile: Taker<'removal'> = async ({ job: { id }, item }, context) => {
     reply.outcome === 'refused' && !meansDeleted(reply.refusal)
       ? reply.refusal
       : null;
-  if (!refusal) context.onNews({ kind: 'detached', jobId: id, fileId: item });
+  if (!refusal)
+    context.onServerChange({ kind: 'detached', jobId: id, fileId: item });
   context.records.update(id, job => afterRemoval(job, item, refusal));
   return reply;
 };
 
-const upload: Taker<'upload'> = async ({ job: { id }, file }, context) => {
-  const { records, transport, onNews, watch } = context;
+const upload: StepHandler<'upload'> = async (
+  { job: { id }, file },
+  context,
+) => {
+  const { records, transport, onServerChange, watch } = context;
   const reply = await transport.upload(id, file, watch);
   if (reply.outcome === 'done') {
-    onNews({ kind: 'attached', jobId: id, attachment: reply.value });
+    onServerChange({ kind: 'attached', jobId: id, attachment: reply.value });
     records.update(id, job => afterUpload(job, reply.value));
   } else if (reply.outcome === 'refused') {
     if (meansDeleted(reply.refusal)) forget(id, context);
@@ -87,10 +94,7 @@ const upload: Taker<'upload'> = async ({ job: { id }, file }, context) => {
 };
 
 /** Makes a step's request, and records a definite answer on the job as it is by then. */
-export function takeStep(
-  step: Step,
-  context: Context,
-): Promise<Reply<unknown>> {
+export function runStep(step: Step, context: Context): Promise<Reply<unknown>> {
   switch (step.kind) {
     case 'save':
       return save(step, context);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStanding } from '../../hooks/localJobs';
-import type { Standing } from '../../sync/standing';
+import { useSyncStatus } from '../../hooks/localJobs';
+import type { SyncStatus } from '../../sync/syncStatus';
 import { space, type Tone } from '../../theme';
 import { ProgressBar, StatusPill } from '../controls';
 
-export const STANDING_LOOKS: Record<
-  Standing['kind'],
+export const SYNC_LOOKS: Record<
+  SyncStatus['kind'],
   { tone: Exclude<Tone, 'text' | 'muted'>; icon: string }
 > = {
   synced: { tone: 'accent', icon: 'circle-check' },
@@ -21,22 +21,19 @@ interface Props {
   jobId: string;
 }
 
-export default function StandingPill({ jobId }: Props): ReactElement {
+export default function SyncPill({ jobId }: Props): ReactElement {
   const { t } = useTranslation('report');
-  const standing = useStanding(jobId);
+  const sync = useSyncStatus(jobId);
 
   return (
-    <View style={styles.standing}>
+    <View style={styles.sync}>
       <StatusPill
-        label={t(`standing.${standing.kind}`, { ...standing })}
-        {...STANDING_LOOKS[standing.kind]}
+        label={t(`sync.${sync.kind}`, { ...sync })}
+        {...SYNC_LOOKS[sync.kind]}
       />
-      {standing.kind === 'sending' && (
+      {sync.kind === 'sending' && (
         <View style={styles.bar}>
-          <ProgressBar
-            value={standing.progress}
-            label={t('standing.progress')}
-          />
+          <ProgressBar value={sync.progress} label={t('sync.progress')} />
         </View>
       )}
     </View>
@@ -44,6 +41,6 @@ export default function StandingPill({ jobId }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  standing: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
+  sync: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
   bar: { flexGrow: 1, minWidth: 48 },
 });
