@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStagedUri } from '../../device/useStagedUri';
-import type { StagedAttachment } from '../../sync/standing';
+import type { StagedAttachment } from '../../sync/syncStatus';
 import { LoadingState } from '../controls';
 import PdfPage from './PdfPage';
 import PhotoPage from './PhotoPage';
