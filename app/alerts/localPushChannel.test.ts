@@ -3,8 +3,8 @@ import type { DeliveryLedger } from './deliveryLedger';
 import {
   createLocalPushChannel,
   POLL_INTERVAL_MS,
-  type UnreadQuery,
 } from './localPushChannel';
+import type { UnreadQuery } from './pollAlerts';
 import { sampleAlert } from './testing/sampleAlert';
 
 const PAGE = 3;
@@ -92,7 +92,7 @@ test('F14: polling twice, restarting and an edit of the job deliver each alert o
   await nextPoll();
   quit();
   await phone.launch();
-  phone.committed[0]!.job!.severity = 'low';
+  (phone.committed[0] as Alert<'infestation'>).job!.severity = 'low';
   await nextPoll();
 
   expect(phone.delivered).toEqual([['home', 'shed']]);

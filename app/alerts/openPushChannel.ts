@@ -1,4 +1,4 @@
-import type { AlertPage } from '@pestwatch/contract';
+import type { Alert, AlertPage } from '@pestwatch/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createLocalPushChannel } from './localPushChannel';
 import type { PushChannel, Unsubscribe } from './pushChannel';
@@ -40,7 +40,7 @@ export function openPushChannel(account: string, token: string): PushChannel {
   return createLocalPushChannel({
     deviceToken,
     async fetchUnread(query) {
-      const page = await client.get<AlertPage>('/alerts', {
+      const page = await client.get<AlertPage<Alert>>('/alerts', {
         params: { ...query, unread: true },
       });
       // The answer also changes when an alert is withdrawn, or read on another device.

@@ -1,4 +1,8 @@
-import type { Alert, NotificationSettings } from '@pestwatch/contract';
+import {
+  withDefaultSettings,
+  type Alert,
+  type NotificationSettings,
+} from '@pestwatch/contract';
 import {
   notificationPermission,
   showNotification,
@@ -15,11 +19,13 @@ const GROUP_MAX = 5;
 /** Shows alerts that arrived together as one banner or one group. The centre lists them either way. */
 export async function raiseBanners(
   alerts: Alert[],
-  settings: NotificationSettings,
+  stored: Partial<NotificationSettings>,
   pestName: PestName,
 ): Promise<void> {
+  const settings = withDefaultSettings(stored);
+  // An unknown kind has no setting, and is shown.
   const wanted = alerts.filter(
-    alert => !alert.withdrawn && settings[alert.kind],
+    alert => !alert.withdrawn && settings[alert.kind] !== false,
   );
   const banners = wanted
     .slice(0, GROUP_MAX)

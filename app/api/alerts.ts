@@ -1,9 +1,11 @@
-import type { Alert, AlertPage } from '@pestwatch/contract';
+import type { Alert, AlertKind, AlertPage } from '@pestwatch/contract';
 import {
   useQuery,
   type InfiniteData,
+  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { PLAN_KEY } from './billing';
 import { api } from './client';
 import { usePagedQuery, type PagedQuery } from './paging';
 import { queryClient } from './queryClient';
@@ -19,10 +21,10 @@ const alertKeys = {
   detail: (id: string) => ['alerts', 'detail', id],
 } as const;
 
-type AlertList = InfiniteData<AlertPage>;
+type AlertList = InfiniteData<AlertPage<Alert>>;
 
 export function useAlertList(): PagedQuery<Alert> {
-  return usePagedQuery<Alert, AlertPage>({
+  return usePagedQuery<Alert, AlertPage<Alert>>({
     queryKey: alertKeys.list,
     path: '/alerts',
     persist: true,
@@ -30,11 +32,11 @@ export function useAlertList(): PagedQuery<Alert> {
 }
 
 /** The newest few, with the count of them all. */
-export function useUnreadAlerts(): UseQueryResult<AlertPage> {
+export function useUnreadAlerts(): UseQueryResult<AlertPage<Alert>> {
   return useQuery({
     queryKey: alertKeys.unread,
     queryFn: ({ signal }) =>
-      api.get<AlertPage>('/alerts', {
+      api.get<AlertPage<Alert>>('/alerts', {
         params: { unread: true, limit: UNREAD_PREVIEW },
         signal,
       }),
@@ -48,7 +50,7 @@ export function useUnreadCount(): number {
 
 function findCachedAlert(id: string): Alert | undefined {
   const pages = [
-    queryClient.getQueryData<AlertPage>(alertKeys.unread),
+    queryClient.getQueryData<AlertPage<Alert>>(alertKeys.unread),
     ...(queryClient.getQueryData<AlertList>(alertKeys.list)?.pages ?? []),
   ];
   return pages.flatMap(page => page?.items ?? []).find(item => item.id === id);
@@ -89,28 +91,29 @@ export function refreshAlerts(): Promise<void> {
 }
 
 /** Lets the bell and the lists follow a poll of unread alerts. */
-export async function followPoll(page: AlertPage): Promise<void> {
+export async function followPoll(page: AlertPage<Alert>): Promise<void> {
   if (page.items.length < Math.min(page.unreadCount, UNREAD_PREVIEW)) {
     return refreshAlerts();
   }
   // A whole neighbourhood polls at once, so what the poll already holds is not asked for again.
   await queryClient.cancelQueries({ queryKey: alertKeys.unread });
-  queryClient.setQueryData<AlertPage>(alertKeys.unread, {
+  queryClient.setQueryData<AlertPage<Alert>>(alertKeys.unread, {
     ...page,
     items: page.items.slice(0, UNREAD_PREVIEW),
   });
   await queryClient.invalidateQueries({ queryKey: alertKeys.list });
 }
 
-const RECORD_KEYS = {
-  infestation: publicKey,
-  request: requestKeys.all,
-  news: ['news'],
+const RECORD_KEYS: Record<AlertKind, QueryKey[]> = {
+  infestation: [publicKey],
+  request: [requestKeys.all],
+  membership: [['me'], ['team'], PLAN_KEY],
+  moderation: [['jobs']],
+  news: [['news']],
 };
 
 /** An alert means that the records it is about have changed. */
 export function refreshRecordsOf(alerts: Alert[]): void {
-  for (const kind of new Set(alerts.map(alert => alert.kind))) {
-    void queryClient.invalidateQueries({ queryKey: RECORD_KEYS[kind] });
-  }
+  const keys = new Set(alerts.flatMap(({ kind }) => RECORD_KEYS[kind] ?? []));
+  for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
 }

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { Alert, Point } from '@pestwatch/contract';
+import type { Point } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { randomId } from '../db/columns';
 import type { Tx } from '../db/database';
 import { holdRecipients } from '../db/recipientsLock';
 import { afterCommit } from '../db/transaction';
-import type { Services } from '../services';
+import { signalUsers } from './personalAlerts';
+import type { AlertServices } from './personalAlerts';
 import { matchAlarms } from './matchAlarms';
-
-type AlertServices = Pick<Services, 'clock' | 'signals' | 'engine'>;
 
 const SHARED_ID_CHARS = 14;
 
@@ -29,9 +28,10 @@ export interface PublishedJob extends Point {
 /** Call it once, in the transaction that publishes the job. It returns nothing, because the publisher must learn nothing. */
 export async function createInfestationAlerts(
   tx: Tx,
-  { clock, signals, engine }: AlertServices,
+  services: AlertServices,
   job: PublishedJob,
 ): Promise<void> {
+  const { clock, engine } = services;
   const owner = tx
     .selectFrom('memberships')
     .select('memberships.userId')
@@ -60,35 +60,7 @@ export async function createInfestationAlerts(
     .expression(matches)
     .returning('userId')
     .execute();
-  const userIds = [...new Set(alerted.map(alert => alert.userId))];
-  if (userIds.length > 0) {
-    afterCommit(tx, () => signals.send('usersAlerted', userIds));
-  }
-}
-
-/** `userId` is the reader, and `side` is the reader's. */
-export type RequestAlert = NonNullable<Alert['request']> & {
-  userId: string;
-  requestId: string;
-};
-
-export async function createRequestAlert(
-  tx: Tx,
-  { clock, signals }: AlertServices,
-  { userId, requestId, ...move }: RequestAlert,
-): Promise<void> {
-  await tx
-    .insertInto('alerts')
-    .values({
-      id: randomUUID(),
-      userId,
-      kind: 'request',
-      createdAt: clock().toISOString(),
-      requestId,
-      request: JSON.stringify(move),
-    })
-    .execute();
-  afterCommit(tx, () => signals.send('usersAlerted', [userId]));
+  signalUsers(tx, services, alerted);
 }
 
 /** One for every user but the author, in one statement. */

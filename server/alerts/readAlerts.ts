@@ -1,98 +1,14 @@
-import { ALARM_RADII_KM, roughDistanceKm } from '@pestwatch/contract';
-import type {
-  Alert,
-  AlertListQuery,
-  AlertPage,
-  PublicJob,
-} from '@pestwatch/contract';
+import type { AlertListQuery, AlertPage, Alert } from '@pestwatch/contract';
 import { sql } from 'kysely';
-import type { AliasedExpression } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
 import { sharedRead } from '../db/sharedRead';
 import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
-import { PUBLIC_JOB_COLUMNS, toPublicJob } from '../public/publicJob';
-import type { PublicJobRow } from '../public/publicJob';
+import { toAlert, withSubjects } from './alertView';
 
 const alertsOf = (db: Db, userId: string) =>
   db.selectFrom('alerts').selectAll().where('userId', '=', userId);
-
-type StoredAlert = Awaited<
-  ReturnType<ReturnType<typeof alertsOf>['executeTakeFirstOrThrow']>
->;
-
-/** Only a published job joins, so a withdrawn alert has nothing of its job to leak. */
-const withSubjects = (
-  db: Db,
-  alerts: AliasedExpression<StoredAlert, 'alerts'>,
-) =>
-  db
-    .selectFrom(alerts)
-    .leftJoin('properties', 'properties.id', 'alerts.propertyId')
-    .leftJoin('jobs', join =>
-      join
-        .onRef('jobs.id', '=', 'alerts.jobId')
-        .on('jobs.status', '=', sql.lit('published')),
-    )
-    .leftJoin('businesses', 'businesses.id', 'jobs.businessId')
-    .leftJoin('articles', 'articles.id', 'alerts.articleId')
-    .select(PUBLIC_JOB_COLUMNS)
-    .select([
-      'alerts.id as alertId',
-      'alerts.userId',
-      'alerts.kind',
-      'alerts.read',
-      'alerts.createdAt',
-      'alerts.jobId',
-      'alerts.propertyId',
-      'alerts.requestId',
-      'alerts.request',
-      'alerts.articleId',
-      'articles.title as articleTitle',
-      'properties.label as propertyLabel',
-      'properties.lat as propertyLat',
-      'properties.lng as propertyLng',
-    ]);
-
-type AlertRow = Awaited<
-  ReturnType<ReturnType<typeof withSubjects>['executeTakeFirstOrThrow']>
->;
-
-/** The widest alarm, and the way from a job to its grid point. */
-const FARTHEST_ALERT_KM = Math.max(...ALARM_RADII_KM) + 0.5;
-
-/** A greater distance means that the property or the job has been moved since the alarm rang. */
-function distanceTo(job: PublicJob, row: AlertRow): number | null {
-  const { propertyLat: lat, propertyLng: lng } = row;
-  if (lat === null || lng === null) return null;
-  const km = roughDistanceKm(
-    { lat, lng },
-    { lat: job.gridLat, lng: job.gridLng },
-  );
-  return km <= FARTHEST_ALERT_KM ? km : null;
-}
-
-function toAlert(row: AlertRow): Alert {
-  const job = row.id === null ? null : toPublicJob(row as PublicJobRow);
-  return {
-    id: row.alertId,
-    userId: row.userId,
-    kind: row.kind,
-    read: row.read,
-    withdrawn: row.kind === 'infestation' && !job,
-    createdAt: row.createdAt,
-    jobId: row.jobId,
-    job,
-    propertyId: row.propertyId,
-    propertyLabel: row.propertyLabel,
-    distanceKm: job && distanceTo(job, row),
-    requestId: row.requestId,
-    request: row.request,
-    articleId: row.articleId,
-    articleTitle: row.articleTitle,
-  };
-}
 
 const unreadOf = (db: Db, userId: string) =>
   db
@@ -159,7 +75,7 @@ export async function listAlerts(
   db: Db,
   userId: string,
   { limit, cursor, since, unread }: AlertListQuery,
-): Promise<AlertPage> {
+): Promise<AlertPage<Alert>> {
   const [beforeTime, beforeId] = readCursor(cursor, creationKey) ?? AFTER_ALL;
   const rows = await findPage(db, {
     userId,

@@ -1,5 +1,5 @@
 import {
-  alert,
+  alertReply,
   alertListQuery,
   alertPage,
   idParams,
@@ -8,6 +8,7 @@ import {
 import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
+import { toReply } from './alertView';
 import { liveSockets } from './liveSockets';
 import { findAlert, listAlerts, markRead } from './readAlerts';
 
@@ -25,7 +26,10 @@ export const alertRoutes: Routes = (app, services) => {
         response: { 200: alertPage },
       },
     },
-    ({ caller, query }) => listAlerts(db, caller.userId, query),
+    async ({ caller, query }) => {
+      const page = await listAlerts(db, caller.userId, query);
+      return { ...page, items: page.items.map(toReply) };
+    },
   );
 
   app.get(
@@ -34,10 +38,11 @@ export const alertRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Read an alert',
         params: idParams,
-        response: { 200: alert },
+        response: { 200: alertReply },
       },
     },
-    ({ caller, params }) => findAlert(db, caller.userId, params.id),
+    ({ caller, params }) =>
+      findAlert(db, caller.userId, params.id).then(toReply),
   );
 
   app.post(

@@ -1,4 +1,4 @@
-import type { Alert } from '@pestwatch/contract';
+import type { Alert, AlertReply } from '@pestwatch/contract';
 
 const START = Date.parse('2027-03-15T02:00:00Z');
 
@@ -6,7 +6,7 @@ const START = Date.parse('2027-03-15T02:00:00Z');
 export function sampleAlert(
   id: string,
   minute = 0,
-  fields: Partial<Alert> = {},
+  fields: Partial<Omit<AlertReply, 'kind'>> & { kind?: string } = {},
 ): Alert {
   return {
     id,
@@ -35,5 +35,5 @@ export function sampleAlert(
     articleId: null,
     articleTitle: null,
     ...fields,
-  };
+  } as Alert;
 }

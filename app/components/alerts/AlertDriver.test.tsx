@@ -114,6 +114,32 @@ test('a kind that is switched off raises no banner, and the others still do', as
   expect(shown()).toMatchObject([{ title: 'Swarm season' }]);
 });
 
+test('a kind that the app does not know is shown plainly, not as news', async () => {
+  await launch();
+  await arrive(sampleAlert('a', 0, { kind: 'recall', job: null }));
+
+  expect(shown()).toMatchObject([
+    { title: 'New alert', body: 'Update PestWatch to read it.' },
+  ]);
+});
+
+test('a setting that the stored session lacks is on', async () => {
+  const { user } = useSession.getState().session!.me;
+  const released = JSON.parse(
+    '{"infestation":false,"request":false,"news":false}',
+  );
+  updateMe({ user: { ...user, notificationSettings: released } });
+  await launch();
+  const membership = {
+    change: 'madeOwner',
+    businessName: 'Sunny',
+    memberName: null,
+  } as const;
+  await arrive(sampleAlert('a', 0, { kind: 'membership', membership }));
+
+  expect(shown()).toMatchObject([{ title: 'You now own Sunny' }]);
+});
+
 test('without permission nothing is raised, then or after it is given', async () => {
   await launch();
   jest.mocked(notificationPermission).mockResolvedValueOnce('denied');

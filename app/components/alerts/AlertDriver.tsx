@@ -1,6 +1,6 @@
 import type { Alert } from '@pestwatch/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { followLink } from '../../alerts/alertLink';
+import { followLink } from '../../alerts/followLink';
 import { raiseBanners } from '../../alerts/raiseBanners';
 import { refreshRecordsOf } from '../../api/alerts';
 import {

@@ -1,38 +1,38 @@
 import type { Alert } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { followLink, linkTo } from '../../alerts/alertLink';
+import { linkTo } from '../../alerts/alertLink';
+import { followLink } from '../../alerts/followLink';
 import { describeAlert, distanceWords } from '../../alerts/describeAlert';
 import { useCatalogue } from '../../api/catalogue';
 import { formatAgo } from '../../locales/dates';
 import { StatRow, StatusPill } from '../controls';
 import { SEVERITY_TONES } from '../job/jobTones';
+import { kindIcon } from './kindIcon';
 import usePestName from './usePestName';
-
-const KIND_ICONS = {
-  infestation: 'ban',
-  request: 'calendar-check',
-  news: 'newspaper',
-};
 
 export default function AlertRow({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation(['alerts', 'common']);
   const { typeIcon } = useCatalogue();
   const { title, body } = describeAlert(alert, usePestName());
-  const { job, read, withdrawn } = alert;
+  const { read, withdrawn } = alert;
+  const job = alert.kind === 'infestation' ? alert.job : null;
 
   const ago = formatAgo(alert.createdAt);
   const unreadTone = job ? SEVERITY_TONES[job.severity] : 'accent';
-  const summary = job
-    ? t('infestation.summary', {
-        suburb: job.suburb,
-        ...distanceWords(alert),
-      })
-    : body;
+  const summary =
+    alert.kind === 'infestation' && job
+      ? t('infestation.summary', {
+          suburb: job.suburb,
+          ...distanceWords(alert),
+        })
+      : body;
 
   return (
     <StatRow
-      leadingIcon={job ? typeIcon(job.type) : KIND_ICONS[alert.kind]}
+      leadingIcon={
+        job ? typeIcon(job.type) : withdrawn ? 'ban' : kindIcon(alert.kind)
+      }
       tone={read || withdrawn ? 'muted' : unreadTone}
       caption={read ? ago : `${t('unread')} · ${ago}`}
       value={title}

@@ -19,7 +19,7 @@ import { SEVERITY_TONES } from '../job/jobTones';
 import usePestName from './usePestName';
 
 interface Props {
-  alert: Alert;
+  alert: Alert<'infestation'>;
   job: PublicJob;
 }
 

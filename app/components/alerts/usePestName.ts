@@ -1,11 +1,9 @@
-import { useCatalogue } from '../../api/catalogue';
+import { pestName } from '@pestwatch/contract';
 import type { PestName } from '../../alerts/describeAlert';
+import { useCatalogue } from '../../api/catalogue';
+import { sentence } from '../../locales';
 
-/** "Not identified" and "Other" mean nothing as a headline, so there the type names the pest. */
 export default function usePestName(): PestName {
-  const { typeName, speciesName } = useCatalogue();
-  return ({ type, species }) =>
-    species === 'not-identified' || species === 'other'
-      ? typeName(type)
-      : speciesName(type, species);
+  const { catalogue } = useCatalogue();
+  return pest => sentence(pestName(catalogue, pest));
 }

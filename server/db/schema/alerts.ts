@@ -1,4 +1,10 @@
-import type { Alert, Property } from '@pestwatch/contract';
+import type {
+  AlertKind,
+  MembershipChange,
+  ModerationChange,
+  Property,
+  RequestMove,
+} from '@pestwatch/contract';
 import type { ColumnType, Generated } from 'kysely';
 
 export interface PropertyTable {
@@ -17,17 +23,24 @@ export interface PropertyTable {
   createdAt: string;
 }
 
+/** JSON that only one kind of alert has, and that never changes. */
+type Snapshot<Value> = ColumnType<Value | null, string | null, never>;
+
 export interface AlertTable {
   id: string;
   userId: string;
-  kind: Alert['kind'];
+  kind: AlertKind;
   read: Generated<boolean>;
   createdAt: string;
   jobId: string | null;
   propertyId: string | null;
   requestId: string | null;
   /** The move as it was then, since the request moves on. */
-  request: ColumnType<Alert['request'], string | null, never>;
+  request: Snapshot<Omit<RequestMove, 'currentStatus'>>;
+  membership: Snapshot<Omit<MembershipChange, 'memberName'>>;
+  /** The inspector who left. Their name is not copied, so that it goes with their account. */
+  memberId: string | null;
+  moderation: Snapshot<ModerationChange>;
   articleId: string | null;
 }
 

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeAlert } from '../../../alerts/describeAlert';
 import { useAlert } from '../../../api/alerts';
 import InfestationDetail from '../../../components/alerts/InfestationDetail';
+import { kindIcon } from '../../../components/alerts/kindIcon';
+import usePestName from '../../../components/alerts/usePestName';
 import {
   Button,
   EmptyState,
@@ -15,39 +18,46 @@ export default function AlertDetailScreen({
   route,
 }: ScreenProps<'AlertDetail'>): ReactElement {
   const { t } = useTranslation('alerts');
+  const pestName = usePestName();
   const query = useAlert(route.params.alertId);
-  const { job, propertyId } = query.data ?? {};
+  const infestation = query.data?.kind === 'infestation' ? query.data : null;
+  const company = infestation?.job?.company;
 
-  const requestButton = job && (
+  const requestButton = company && !company.closed && (
     <Button
       label={t('detail.requestInspection')}
       onPress={() =>
         navigation.navigate('RequestForm', {
-          businessId: job.company.id,
-          propertyId: propertyId ?? undefined,
+          businessId: company.id,
+          propertyId: infestation.propertyId,
         })
       }
     />
   );
+  const search = infestation && {
+    label: t('detail.search'),
+    onPress: () =>
+      navigation.navigate('Search', { propertyId: infestation.propertyId }),
+  };
 
   return (
     <Screen footer={requestButton} onRefresh={query.refetch}>
       <QueryView query={query}>
-        {alert =>
-          alert.job ? (
-            <InfestationDetail alert={alert} job={alert.job} />
-          ) : (
+        {alert => {
+          if (infestation?.job)
+            return (
+              <InfestationDetail alert={infestation} job={infestation.job} />
+            );
+          const { title, body } = describeAlert(alert, pestName);
+          return (
             <EmptyState
-              icon="ban"
-              title={t('withdrawn.title', { property: alert.propertyLabel })}
-              message={t('withdrawn.body')}
-              action={{
-                label: t('detail.search'),
-                onPress: () => navigation.navigate('Search'),
-              }}
+              icon={alert.withdrawn ? 'ban' : kindIcon(alert.kind)}
+              title={title}
+              message={body}
+              action={search ?? undefined}
             />
-          )
-        }
+          );
+        }}
       </QueryView>
     </Screen>
   );
