@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { notificationSettings } from './alerts';
 import { business, membership } from './business';
 import {
   currentPassword,
@@ -51,14 +52,6 @@ export const pushTokenInput = z.object({
   token: requiredText(300, 'Give the device token.'),
 });
 
-/** Which kinds of alert raise a banner. The notifications centre always gets them. */
-export const notificationSettings = z.object({
-  infestation: z.boolean(),
-  request: z.boolean(),
-  news: z.boolean(),
-});
-export type NotificationSettings = z.infer<typeof notificationSettings>;
-
 export const profileChange = z
   .object({
     name: personName,
@@ -67,7 +60,7 @@ export const profileChange = z
       LIMITS.licenceChars,
       'Enter the licence number.',
     ).nullable(),
-    notificationSettings,
+    notificationSettings: notificationSettings.partial(),
   })
   .partial();
 export type ProfileChange = z.infer<typeof profileChange>;

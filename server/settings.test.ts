@@ -45,6 +45,8 @@ test.each([
   ['DATABASE_URL', 'postgres://root:secret@localhost:port/db'],
   ['SMTP_URL', 'secret@mail.example.com'],
   ['MAIL_FROM', 'PestWatch'],
+  ['PUBLIC_URL', 'pestwatch.example.com'],
+  ['PUBLIC_URL', 'https://me:secret@example.com/app'],
   ['MAP_TILES', 'missing.pmtiles'],
   ['TRUST_PROXY', 'true'],
   ['BILLING', 'on'],

@@ -10,6 +10,8 @@ export interface Settings {
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** What links in mail start with. It has no slash at its end. */
+  publicUrl?: string;
   mapTiles?: string;
   trustProxy: string[];
   billing: 'off' | 'local';
@@ -60,6 +62,14 @@ const environment = z.object({
     .string()
     .includes('@', 'must look like PestWatch <mail@example.com>')
     .default('PestWatch <pestwatch@localhost>'),
+  PUBLIC_URL: z
+    .string()
+    .refine(
+      text => /^https?:\/\/[^/?#@]+\/*$/i.test(text) && URL.canParse(text),
+      'must look like https://pestwatch.example.com, with no path',
+    )
+    .transform(text => new URL(text).origin)
+    .optional(),
   MAP_TILES: z
     .string()
     .refine(
@@ -104,6 +114,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    publicUrl: data.PUBLIC_URL,
     mapTiles: data.MAP_TILES && resolve(data.MAP_TILES),
     trustProxy: data.TRUST_PROXY,
     billing: data.BILLING,

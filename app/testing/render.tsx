@@ -1,4 +1,4 @@
-import type { Me } from '@pestwatch/contract';
+import { withDefaultSettings, type Me } from '@pestwatch/contract';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
@@ -32,7 +32,7 @@ export function accountOf(role: Role): Me {
     emailConfirmed: false,
     licenceNo: null,
     pushTokens: [],
-    notificationSettings: { infestation: true, request: true, news: true },
+    notificationSettings: withDefaultSettings(),
     createdAt,
   };
   if (role === 'resident' || role === 'editor') {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Alert, Attachment, Job } from '@pestwatch/contract';
+import type { AlertReply, Attachment, Job } from '@pestwatch/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -117,7 +117,7 @@ test.each(ENGINES)(
       );
     }
     const alerted = (
-      await everyPage<Alert>(server.url, resident.token, '/alerts')
+      await everyPage<AlertReply>(server.url, resident.token, '/alerts')
     ).map(alert => alert.jobId);
     const published = [...jobs.values()].filter(
       job => job.status === 'published',

@@ -1,5 +1,5 @@
 import type {
-  Alert,
+  AlertReply,
   Article,
   InspectionRequest,
   Job,
@@ -75,7 +75,7 @@ const TOURS: Record<
   },
 
   async resident({ resident, owner }) {
-    const { items: alerts } = await resident.call<ListPage<Alert>>(
+    const { items: alerts } = await resident.call<ListPage<AlertReply>>(
       'GET',
       '/alerts',
     );

@@ -1,4 +1,5 @@
 import type { ProfileChange, User } from '@pestwatch/contract';
+import { changeNotificationSettings } from '../alerts/notificationSettings';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
 import { Refusal } from '../http/refusal';
@@ -10,18 +11,18 @@ import { lockUser, readUser } from '../users/users';
 export async function editProfile(
   db: Db,
   userId: string,
-  change: ProfileChange,
+  { notificationSettings, ...change }: ProfileChange,
 ): Promise<User> {
-  if (Object.keys(change).length > 0) {
-    const notificationSettings =
-      change.notificationSettings &&
-      JSON.stringify(change.notificationSettings);
-    await db
-      .updateTable('users')
-      .set({ ...change, notificationSettings })
-      .where('id', '=', userId)
-      .execute();
-  }
+  await transact(db, async tx => {
+    if (notificationSettings)
+      await changeNotificationSettings(tx, userId, notificationSettings);
+    if (Object.keys(change).length > 0)
+      await tx
+        .updateTable('users')
+        .set(change)
+        .where('id', '=', userId)
+        .execute();
+  });
   return readUser(db, userId);
 }
 

@@ -1,3 +1,4 @@
+import { withDefaultSettings } from '@pestwatch/contract';
 import type { Me, SignedIn } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import { outcome, tally, times } from '../testing/replies';
@@ -27,7 +28,7 @@ test('a new account is signed in, and signs in again with its email in any case'
     emailConfirmed: false,
     licenceNo: null,
     pushTokens: [],
-    notificationSettings: { infestation: true, request: true, news: true },
+    notificationSettings: withDefaultSettings(),
     createdAt: '2027-03-15T02:00:00.000Z',
   });
 

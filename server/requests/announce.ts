@@ -1,5 +1,5 @@
 import type { InspectionRequest, RequestSide } from '@pestwatch/contract';
-import { createRequestAlert } from '../alerts/createAlerts';
+import { createRequestAlerts } from '../alerts/personalAlerts';
 import type { Tx } from '../db/database';
 import type { Services } from '../services';
 
@@ -31,10 +31,12 @@ export async function announce(
           userId: await ownerOf(tx, request.businessId),
           otherParty: request.resident.name,
         } as const);
-  await createRequestAlert(tx, services, {
-    ...reader,
-    requestId: request.id,
-    status: request.status,
-    scheduledAt: request.scheduledAt,
-  });
+  await createRequestAlerts(tx, services, [
+    {
+      ...reader,
+      requestId: request.id,
+      status: request.status,
+      scheduledAt: request.scheduledAt,
+    },
+  ]);
 }

@@ -1,5 +1,5 @@
 import { OPEN_REQUEST_STATUSES } from '@pestwatch/contract';
-import { createRequestAlert } from '../alerts/createAlerts';
+import { createRequestAlerts } from '../alerts/personalAlerts';
 import type { Tx } from '../db/database';
 import type { Services } from '../services';
 
@@ -16,14 +16,16 @@ export async function cancelOpenRequests(
     .where('status', 'in', OPEN_REQUEST_STATUSES)
     .returning(['id', 'residentId', 'scheduledAt'])
     .execute();
-  for (const { id, residentId, scheduledAt } of cancelled) {
-    await createRequestAlert(tx, services, {
+  await createRequestAlerts(
+    tx,
+    services,
+    cancelled.map(({ id, residentId, scheduledAt }) => ({
       userId: residentId,
       requestId: id,
       side: 'resident',
       otherParty: business.name,
       status: 'cancelled',
       scheduledAt,
-    });
-  }
+    })),
+  );
 }

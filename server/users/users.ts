@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { NotificationSettings, User } from '@pestwatch/contract';
+import { withDefaultSettings } from '@pestwatch/contract';
+import type { User } from '@pestwatch/contract';
 import type { Selectable } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db, Tx } from '../db/database';
@@ -7,12 +8,6 @@ import type { UserTable } from '../db/schema/accounts';
 import { Refusal, refusalOf } from '../http/refusal';
 
 export type UserRow = Selectable<UserTable>;
-
-const ALL_BANNERS: NotificationSettings = {
-  infestation: true,
-  request: true,
-  news: true,
-};
 
 export async function createUser(
   db: Db,
@@ -25,7 +20,7 @@ export async function createUser(
       ...details,
       id: randomUUID(),
       authId: randomUUID(),
-      notificationSettings: JSON.stringify(ALL_BANNERS),
+      notificationSettings: '{}',
       createdAt: now.toISOString(),
     })
     .onConflict(conflict => conflict.column('email').doNothing())
@@ -97,6 +92,7 @@ export async function readUser(db: Db, userId: string): Promise<User> {
   const { passwordHash, pushToken, ...user } = rows[0];
   return {
     ...user,
+    notificationSettings: withDefaultSettings(user.notificationSettings),
     pushTokens: [...new Set(rows.flatMap(row => row.pushToken ?? []))],
   };
 }

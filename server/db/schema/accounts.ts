@@ -17,7 +17,7 @@ export interface UserTable {
   phone: string | null;
   licenceNo: string | null;
   passwordHash: string;
-  notificationSettings: Json<NotificationSettings>;
+  notificationSettings: Json<Partial<NotificationSettings>>;
   createdAt: string;
 }
 
