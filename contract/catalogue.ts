@@ -28,7 +28,14 @@ const reportType = z.object({
 });
 export type ReportType = z.infer<typeof reportType>;
 
-export const catalogue = z.object({ types: z.array(reportType) });
+const treatmentField = z.object({ id: z.string(), label: z.string() });
+export type TreatmentField = z.infer<typeof treatmentField>;
+
+export const catalogue = z.object({
+  types: z.array(reportType),
+  /** The optional texts of a job's treatment record, on every type. A type's own `fields` are needed to publish. */
+  treatmentFields: z.array(treatmentField),
+});
 export type Catalogue = z.infer<typeof catalogue>;
 
 /** A new report type is one more entry here. Its position picks its colour on maps and charts. */
@@ -80,6 +87,12 @@ export const CATALOGUE: Catalogue = {
       ],
     },
   ],
+  treatmentFields: [
+    { id: 'product', label: 'Product' },
+    { id: 'amount', label: 'Strength or amount' },
+    { id: 'areas', label: 'Areas treated' },
+    { id: 'advice', label: 'Advice to the client' },
+  ],
 };
 
 export function findReportType(
@@ -97,6 +110,13 @@ export function findSpecies(
   return findReportType(from, typeId)?.species.find(
     entry => entry.id === speciesId,
   );
+}
+
+/** Every type's species. "Not identified" and "Other" come once, at the end. */
+export function allSpecies({ types }: Catalogue): Species[] {
+  const every = types.flatMap(type => type.species);
+  const ids = every.map(entry => entry.id);
+  return every.filter((entry, index) => ids.lastIndexOf(entry.id) === index);
 }
 
 const wordsOf = (text: string): string[] =>

@@ -1,5 +1,6 @@
 import type { Membership } from './business';
 import {
+  allSpecies,
   findReportType,
   type Catalogue,
   type DetailField,
@@ -55,6 +56,25 @@ function anyType({
   };
 }
 
+/** The fields that are optional at every level. */
+function recordProblems(fields: JobFields, catalogue: Catalogue): FieldErrors {
+  const problems: FieldErrors = {};
+  if (fields.nothingFound && fields.species !== null)
+    problems.nothingFound = 'A job on which nothing was found has no species.';
+  if (
+    fields.alsoFound.some(
+      id => !allSpecies(catalogue).some(entry => entry.id === id),
+    )
+  )
+    problems.alsoFound =
+      'One of the other species found is not in the catalogue.';
+  for (const id of Object.keys(fields.treatmentRecord))
+    if (!catalogue.treatmentFields.some(field => field.id === id))
+      problems[`treatmentRecord.${id}`] =
+        'The treatment record has no such field.';
+  return problems;
+}
+
 /**
  * What is wrong or missing at this level of completeness, by field path.
  * `today` is the business's. A type that the catalogue lacks is reported under `type` alone.
@@ -65,7 +85,12 @@ export function jobProblems(
   catalogue: Catalogue,
   today: string,
 ): FieldErrors {
-  const problems: FieldErrors = {};
+  if (fields.nothingFound && level === 'public')
+    return {
+      nothingFound: 'A job on which nothing was found cannot be public.',
+    };
+
+  const problems = recordProblems(fields, catalogue);
   const type =
     fields.type === null
       ? anyType(catalogue)
@@ -133,7 +158,14 @@ export function applyJobInput(stored: JobFields, input: JobInput): JobFields {
   ) as JobFields;
   const typeChanged = stored.type !== null && fields.type !== stored.type;
   const details = typeChanged && !input.details ? {} : fields.details;
-  return { ...fields, details: withoutNulls(details) };
+  return {
+    ...fields,
+    details: withoutNulls(details),
+    treatmentRecord: withoutNulls(fields.treatmentRecord),
+    alsoFound: [...new Set(fields.alsoFound)],
+    // Naming a species replaces "Nothing found", unless the input says both.
+    nothingFound: input.nothingFound ?? (fields.nothingFound && !input.species),
+  };
 }
 
 const withoutNulls = <Value>(

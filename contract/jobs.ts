@@ -38,6 +38,8 @@ const detailValue = z.union(
   'Give text, or true or false.',
 );
 
+const treatmentValue = freeText(LIMITS.treatmentChars);
+
 /**
  * What a person fills in. A draft may leave any of it empty.
  * Storage, saving and merging follow from this list, or fail to compile without a new key.
@@ -52,6 +54,19 @@ export const jobFields = z.object({
   lng: longitude.nullable(),
   notes: freeText(LIMITS.notesChars),
   details: z.record(freeText(60), detailValue),
+  client: freeText(LIMITS.clientChars),
+  /** A finished inspection with no species. It can only be filed privately. */
+  nothingFound: z.boolean('Give true or false.'),
+  /** Further species, of any type. They are never public and alert nobody. */
+  alsoFound: z
+    .array(catalogueId, 'Give a list of species.')
+    .max(LIMITS.alsoFound, `Choose at most ${LIMITS.alsoFound} species.`),
+  /** The business's own name for the species "Other". */
+  otherSpecies: freeText(LIMITS.nameChars),
+  /** Text by the ids of the catalogue's `treatmentFields`. */
+  treatmentRecord: z.record(freeText(60), treatmentValue),
+  /** The earlier job that this one revisits. It may not have reached the server, so it is not looked up. */
+  followUpOf: uuid.nullable(),
 });
 export type JobFields = z.infer<typeof jobFields>;
 
@@ -65,6 +80,12 @@ export const EMPTY_JOB: JobFields = {
   lng: null,
   notes: '',
   details: {},
+  client: '',
+  nothingFound: false,
+  alsoFound: [],
+  otherSpecies: '',
+  treatmentRecord: {},
+  followUpOf: null,
 };
 
 export const JOB_FIELD_NAMES = jobFields.keyof().options;
@@ -91,6 +112,9 @@ export const jobInput = z
   .object({
     ...nullableFields,
     details: z.record(freeText(60), detailValue.nullable()).nullable(),
+    treatmentRecord: z
+      .record(freeText(60), treatmentValue.nullable())
+      .nullable(),
     baseVersion: version.nullable(),
   })
   .partial();
@@ -130,6 +154,12 @@ export const job = z.object({
   gridLng: z.number().nullable(),
   notes: z.string(),
   details: z.record(z.string(), z.union([z.boolean(), z.string()])),
+  client: z.string(),
+  nothingFound: z.boolean(),
+  alsoFound: z.array(z.string()),
+  otherSpecies: z.string(),
+  treatmentRecord: z.record(z.string(), z.string()),
+  followUpOf: z.string().nullable(),
   status: jobStatus,
   hiddenReason: z.string().nullable(),
   version: z.number(),

@@ -1,4 +1,5 @@
 import {
+  allSpecies,
   CATALOGUE,
   findReportType,
   findSpecies,
@@ -27,12 +28,19 @@ function plainly(id: string): string {
   return id.charAt(0).toUpperCase() + id.slice(1).replace(/[-_]/g, ' ');
 }
 
+/** A catalogue that an earlier release cached lacks the lists added since. */
+const withDefaults = (cached: Catalogue): Catalogue => ({
+  ...CATALOGUE,
+  ...cached,
+});
+
 /** The server's catalogue, or the one built into the app until that has been fetched. */
 export function useCatalogue(): CatalogueNames {
   const { series, muted } = useTheme().colors;
   const { data: catalogue = CATALOGUE } = useQuery({
     queryKey: ['catalogue'],
     queryFn: ({ signal }) => api.get<Catalogue>('/catalogue', { signal }),
+    select: withDefaults,
     staleTime: FRESH_MS,
     // Every row of a list uses this hook, and must not try again as it scrolls in.
     retryOnMount: false,
@@ -55,7 +63,10 @@ export function useCatalogue(): CatalogueNames {
       speciesName: (typeId, id) =>
         id
           ? sentence(
-              findSpecies(catalogue, typeId ?? null, id)?.name ?? plainly(id),
+              (
+                findSpecies(catalogue, typeId ?? null, id) ??
+                allSpecies(catalogue).find(entry => entry.id === id)
+              )?.name ?? plainly(id),
             )
           : i18n.t('noSpecies'),
     }),

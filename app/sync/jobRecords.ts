@@ -8,6 +8,7 @@ import {
   type LocalJob,
   type StoredJob,
 } from './localJob';
+import { upgraded } from './upgrade';
 import { keyPrefix } from './storageKeys';
 import type { QueuePorts, QueueScope } from './ports';
 
@@ -115,7 +116,7 @@ export class JobRecords {
   private load(id: string): void {
     try {
       const record = JSON.parse(this.read(`job/${id}`) ?? '') as StoredJob;
-      const job = rebaseLayers({ ...record, activity: IDLE });
+      const job = rebaseLayers({ ...upgraded(record), activity: IDLE });
       if (hasWork(job) || this.read('form') === id) this.jobs.set(id, job);
       else this.erase(`job/${id}`);
     } catch {

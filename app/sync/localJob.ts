@@ -20,7 +20,7 @@ export interface Changes {
   removals: string[];
 }
 
-/** What is stored for one job. Changing its shape needs a new `FORMAT` in storageKeys.ts. */
+/** What is stored for one job. A key added here needs a default in upgrade.ts. */
 export interface StoredJob {
   id: string;
   createdAt: string;

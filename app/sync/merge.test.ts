@@ -11,6 +11,7 @@ import {
 } from './merge';
 
 const BASE: JobFields = {
+  ...EMPTY_JOB,
   type: 'termite',
   species: 'coptotermes',
   severity: 'low',
@@ -107,6 +108,16 @@ describe('for any edits', () => {
     lat: few(null, 0, 1),
     lng: few(null, 0),
     notes: few('', 'a', 'b'),
+    client: few('', 'a'),
+    nothingFound: few(false, false, true),
+    alsoFound: few([], ['a'], ['a', 'b']),
+    otherSpecies: few('', 'a'),
+    followUpOf: few(null, 'a'),
+    treatmentRecord: few<Record<string, string>>(
+      {},
+      { x: 'a' },
+      { x: 'b', y: 'a' },
+    ),
     details: fc.dictionary(few('x', 'y'), few<string | boolean>('a', false), {
       noNullPrototype: true,
     }),

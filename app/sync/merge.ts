@@ -15,60 +15,86 @@ export interface Edit {
  * nothing under another type, so `pest` is one part when the sides' types differ.
  */
 const GROUPS = {
-  pest: ['type', 'species', 'details'],
-  species: ['species'],
+  pest: ['type', 'species', 'nothingFound', 'details'],
+  species: ['species', 'nothingFound'],
   place: ['address', 'lat', 'lng'],
 } as const;
 type Group = keyof typeof GROUPS;
-type Ungrouped = Exclude<keyof JobFields, (typeof GROUPS)[Group][number]>;
 
-/** The unit of merging: a group, one detail, or any other field. */
-export type Part = Group | `details.${string}` | Ungrouped;
+/** Fields that hold values by id. Each entry merges by itself. */
+const RECORDS = ['details', 'treatmentRecord'] as const;
+type RecordName = (typeof RECORDS)[number];
+type Entry = `${RecordName}.${string}`;
 
-const GROUPED: string[] = Object.values(GROUPS).flat();
-const UNGROUPED = JOB_FIELD_NAMES.filter(
-  (name): name is Ungrouped => !GROUPED.includes(name),
+type Single = Exclude<
+  keyof JobFields,
+  (typeof GROUPS)[Group][number] | RecordName
+>;
+const NOT_SINGLE: string[] = [...Object.values(GROUPS).flat(), ...RECORDS];
+const SINGLES = JOB_FIELD_NAMES.filter(
+  (name): name is Single => !NOT_SINGLE.includes(name),
 );
 
-export const isDetail = (path: string): path is `details.${string}` =>
-  path.startsWith('details.');
+/** The unit of merging: a group, one entry of a record, or any other field. */
+export type Part = Group | Entry | Single;
 
-export const detailIdOf = (part: Part): string => part.slice('details.'.length);
+export const isEntry = (path: string): path is Entry =>
+  RECORDS.some(name => path.startsWith(`${name}.`));
 
-const namesIn = (part: Group | Ungrouped): readonly (keyof JobFields)[] =>
-  part in GROUPS ? GROUPS[part as Group] : [part as Ungrouped];
+export function splitEntry(entry: Entry): [record: RecordName, id: string] {
+  const dot = entry.indexOf('.');
+  return [entry.slice(0, dot) as RecordName, entry.slice(dot + 1)];
+}
 
-function detailParts(versions: JobFields[]): Part[] {
-  const ids = new Set(versions.flatMap(fields => Object.keys(fields.details)));
-  return [...ids].map((id): Part => `details.${id}`);
+/** The part that holds a field, given its path in a list of problems. */
+export function partAt(path: string): Part {
+  if (isEntry(path)) return path;
+  const name = path.split('.')[0];
+  const holds = (part: Group | Single): boolean =>
+    namesIn(part).some(held => held === name);
+  return (['species', 'place', ...SINGLES] as const).find(holds) ?? 'pest';
+}
+
+const namesIn = (part: Group | Single): readonly (keyof JobFields)[] =>
+  part in GROUPS ? GROUPS[part as Group] : [part as Single];
+
+function entriesOf(record: RecordName, versions: JobFields[]): Part[] {
+  const ids = new Set(versions.flatMap(fields => Object.keys(fields[record])));
+  return [...ids].map((id): Part => `${record}.${id}`);
 }
 
 function partsOf(...versions: JobFields[]): Part[] {
   const oneType = new Set(versions.map(fields => fields.type)).size === 1;
   const pest: Part[] = oneType
-    ? ['species', ...detailParts(versions)]
+    ? ['species', ...entriesOf('details', versions)]
     : ['pest'];
-  return [...pest, 'place', ...UNGROUPED];
+  return [
+    ...pest,
+    'place',
+    ...SINGLES,
+    ...entriesOf('treatmentRecord', versions),
+  ];
 }
 
 function agree(part: Part, one: JobFields, other: JobFields): boolean {
-  return isDetail(part)
-    ? one.details[detailIdOf(part)] === other.details[detailIdOf(part)]
-    : namesIn(part).every(name => sameFieldValue(one[name], other[name]));
+  if (!isEntry(part))
+    return namesIn(part).every(name => sameFieldValue(one[name], other[name]));
+  const [record, id] = splitEntry(part);
+  return one[record][id] === other[record][id];
 }
 
 function take(part: Part, from: JobFields, into: JobFields): JobFields {
-  if (!isDetail(part))
+  if (!isEntry(part))
     return {
       ...into,
       ...Object.fromEntries(namesIn(part).map(name => [name, from[name]])),
     };
-  const id = detailIdOf(part);
-  const { [id]: _replaced, ...others } = into.details;
-  const value = from.details[id];
+  const [record, id] = splitEntry(part);
+  const { [id]: _replaced, ...others } = into[record];
+  const value = from[record][id];
   return {
     ...into,
-    details: value === undefined ? others : { ...others, [id]: value },
+    [record]: value === undefined ? others : { ...others, [id]: value },
   };
 }
 
@@ -86,7 +112,13 @@ function mergeBase(
   other: JobFields,
 ): JobFields {
   return one.type === other.type && one.type !== base.type
-    ? { ...base, type: one.type, species: null, details: {} }
+    ? {
+        ...base,
+        type: one.type,
+        species: null,
+        nothingFound: false,
+        details: {},
+      }
     : base;
 }
 

@@ -1,10 +1,18 @@
-import type { Job, JobFields } from '@pestwatch/contract';
+import {
+  applyJobInput,
+  EMPTY_JOB,
+  type Job,
+  type JobFields,
+} from '@pestwatch/contract';
 import { testServer } from '../../server/testing/testServer';
 import { completeJob } from '../support/api';
 import type { Flight } from './link';
 import { Phone, type Shelf } from './phone';
 
-export const REPORT = completeJob({ jobDate: '2027-03-15' }) as JobFields;
+export const REPORT = applyJobInput(
+  EMPTY_JOB,
+  completeJob({ jobDate: '2027-03-15' }),
+);
 
 export const loseRequest = (flight: Flight) => flight.lose();
 

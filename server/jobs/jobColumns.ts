@@ -56,5 +56,10 @@ export function newDraft(origin: Origin, fields: JobFields): JobRow {
 }
 
 export function toColumns(job: JobRow): Insertable<JobTable> {
-  return { ...job, details: JSON.stringify(job.details) };
+  return {
+    ...job,
+    details: JSON.stringify(job.details),
+    alsoFound: JSON.stringify(job.alsoFound),
+    treatmentRecord: JSON.stringify(job.treatmentRecord),
+  };
 }

@@ -1,22 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
-import { isDetail, type Part } from '../../sync/merge';
+import { partAt } from '../../sync/merge';
 import { FieldError, Text } from '../controls';
 import { useReport } from './reportContext';
 import SyncPill from '../job/SyncPill';
 import { usePartWords } from './usePartWords';
-
-const PARTS: Partial<Record<string, Part>> = {
-  type: 'pest',
-  species: 'species',
-  severity: 'severity',
-  jobDate: 'jobDate',
-  notes: 'notes',
-};
-
-const partAt = (path: string): Part =>
-  isDetail(path) ? path : (PARTS[path] ?? 'place');
 
 /** The line above the form's buttons: what stops it being saved, or else where it stands. */
 export default function FormStatus({ jobId }: { jobId: string }): ReactElement {

@@ -2,7 +2,7 @@ import type { JobFields } from '@pestwatch/contract';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
 import { formatDay } from '../../locales/dates';
-import { detailIdOf, isDetail, type Part } from '../../sync/merge';
+import { isEntry, splitEntry, type Part } from '../../sync/merge';
 import { pointLabel } from '../job/pointLabel';
 import { detailField } from './detailFields';
 
@@ -20,9 +20,12 @@ export function usePartWords(): PartWords {
   const { catalogue, typeName, speciesName } = useCatalogue();
 
   function labelOf(part: Part, fields: JobFields): string {
-    return isDetail(part)
-      ? detailField(catalogue, fields, detailIdOf(part)).label
-      : t(`field.${part}`);
+    if (!isEntry(part)) return t(`field.${part}`);
+    const [record, id] = splitEntry(part);
+    const treatment =
+      record === 'treatmentRecord' &&
+      catalogue.treatmentFields.find(field => field.id === id);
+    return (treatment || detailField(catalogue, fields, id)).label;
   }
 
   function detailValue(id: string, fields: JobFields): string {
@@ -35,7 +38,12 @@ export function usePartWords(): PartWords {
   }
 
   function valueOf(part: Part, fields: JobFields): string {
-    if (isDetail(part)) return detailValue(detailIdOf(part), fields);
+    if (isEntry(part)) {
+      const [record, id] = splitEntry(part);
+      return record === 'details'
+        ? detailValue(id, fields)
+        : (fields.treatmentRecord[id] ?? '');
+    }
     const { type, species, severity, jobDate, address, lat, lng } = fields;
     switch (part) {
       case 'pest':
@@ -48,6 +56,7 @@ export function usePartWords(): PartWords {
           ),
         ]);
       case 'species':
+        if (fields.nothingFound) return t('field.nothingFound');
         return species ? speciesName(type, species) : '';
       case 'severity':
         return severity ? t(`common:severity.${severity}`) : '';
@@ -58,8 +67,14 @@ export function usePartWords(): PartWords {
           address,
           lat === null || lng === null ? null : pointLabel({ lat, lng }),
         ]);
+      case 'alsoFound':
+        return fields.alsoFound.map(id => speciesName(type, id)).join(', ');
+      case 'followUpOf':
+        return fields.followUpOf ? t('common:yes') : '';
+      case 'client':
+      case 'otherSpecies':
       case 'notes':
-        return fields.notes;
+        return fields[part];
     }
   }
 

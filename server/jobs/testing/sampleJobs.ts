@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_JOB } from '@pestwatch/contract';
 import type { Job, JobFields, JobInput, Page } from '@pestwatch/contract';
 import type { Client, Reply } from '../../testing/client';
 
@@ -6,6 +7,7 @@ export const HOME = { lat: -27.4712, lng: 153.0231 };
 
 /** Complete enough to publish, and dated the test clock's own day. */
 export const TERMITE_JOB: JobFields = {
+  ...EMPTY_JOB,
   type: 'termite',
   species: 'not-identified',
   severity: 'high',
