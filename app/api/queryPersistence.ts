@@ -3,6 +3,7 @@ import type { Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { textStorage } from '../store/storage';
 import { firstPageOf } from './pagedData';
+import { upgradeCachedJobs } from './upgradeCachedJobs';
 
 /** Leaves most of a browser's 5 MB to the draft queue, which shares it. */
 export const MOST_PERSISTED_CHARS = 750_000;
@@ -42,4 +43,5 @@ export const queryPersister = createAsyncStoragePersister({
   key: 'queries',
   throttleTime: 250,
   serialize: serializeBounded,
+  deserialize: text => upgradeCachedJobs(JSON.parse(text)),
 });
