@@ -143,6 +143,62 @@ test('a pin outlives the choice of its own suburb, and is asked about for a dist
   expect(await save(page, resident)).toMatchObject({ ...HOME });
 });
 
+test('a pin far from the place that the address names is asked about, and never shown as simply set', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident, { geolocation: HOME });
+  const { address, suggestions, pinSet, press } = await openPicker(page);
+  const question = page.getByText(/This pin is about 1,3\d\d km from Cairns/);
+  await address.fill('5 Lake St Cairns');
+  await suggestions.first().click();
+
+  await press('Use current position');
+  await expect(question).toBeVisible();
+  await shot(page, 'picker-far-question');
+  await press('Cancel');
+  await expect(page.getByText('Suburb only')).toBeVisible();
+
+  await press('Use current position');
+  await press('Use this pin');
+  await expect(page.getByText('Check the pin')).toBeVisible();
+  await expect(pinSet).toBeHidden();
+  await shot(page, 'picker-far');
+
+  // An address that is typed and never picked counts too.
+  await address.fill('5 High St, Toowong');
+  await expect(suggestions.first()).toContainText('Toowong');
+  await expect(pinSet).toBeVisible();
+  await address.fill('5 High St, Townsville');
+  await expect(page.getByText(/km from Townsville/)).toBeVisible();
+});
+
+test('Enter picks the best match once it arrives, and only an alarm of 2 km or more may use the middle of a suburb', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const page = await phone(resident, { viewport: { width: 360, height: 740 } });
+  const { address, press } = await openPicker(page);
+  const useCentre = page.getByRole('button', { name: /middle of the suburb/ });
+  const roughPin = page.getByText('Rough pin');
+  await address.fill('toowong');
+  await address.press('Enter');
+  await expect(address).toHaveValue('Toowong QLD 4066');
+  await useCentre.click();
+  await expect(roughPin).toBeVisible();
+  await shot(page, 'picker-rough');
+
+  await page.getByRole('radio', { name: '1 km', exact: true }).click();
+  await expect(page.getByText('Suburb only')).toBeVisible();
+  await expect(roughPin.or(useCentre)).toBeHidden();
+
+  await page.getByRole('radio', { name: '2 km', exact: true }).click();
+  await press('Use the middle of the suburb');
+  expect(distanceKm(await save(page, resident), HOME)).toBeLessThan(4);
+});
+
 test('F12: each press takes a fresh position, and a rough one needs confirming', async ({
   api,
   phone,

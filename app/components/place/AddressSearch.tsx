@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { FieldError, SearchBox } from '../controls';
 import SuggestionList from './SuggestionList';
+import { useSubmitBest } from './useSubmitBest';
 import { useSuggestions } from './useSuggestions';
 
 interface Props {
@@ -33,10 +34,7 @@ export default function AddressSearch({
     onPick(place);
   }
 
-  function pickBest(): void {
-    const [best] = suggestions.places;
-    if (best && !suggestions.busy) pick(best);
-  }
+  const pickBest = useSubmitBest(value, suggestions, pick);
 
   return (
     <View style={styles.search}>

@@ -2,12 +2,17 @@ import { formatCoordinates } from '@pestwatch/contract';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePlaceAt } from '../../api/places';
 import { radius, space, useTheme } from '../../theme';
 import { Button, Icon, Text } from '../controls';
 import MapCanvas from '../map/MapCanvas';
 import type { SourcedPoint } from './pickedPlace';
 
 interface Props extends SourcedPoint {
+  /** The place that the address names, when the pin is far from it. */
+  farFrom?: string;
+  farKm?: number;
+  suburbIsEnough: boolean;
   radiusKm?: number;
   type?: string | null;
   onEdit: () => void;
@@ -17,6 +22,9 @@ interface Props extends SourcedPoint {
 function PinPreview({
   point,
   source,
+  farFrom,
+  farKm,
+  suburbIsEnough,
   radiusKm,
   type,
   onEdit,
@@ -25,11 +33,21 @@ function PinPreview({
   const { colors } = useTheme();
   const { lat, lng } = point;
   const pins = useMemo(() => [{ id: 'pin', lat, lng, type }], [lat, lng, type]);
+  const { data: near } = usePlaceAt(
+    suburbIsEnough && source.kind !== 'suburb' ? point : null,
+  );
+  const isRough = source.kind === 'suburb' && !suburbIsEnough;
+
+  function title(): string {
+    if (farFrom) return t('far.check');
+    return t(isRough ? 'picker.roughPin' : 'picker.pinSet');
+  }
 
   function precision(): string {
-    if (source.kind === 'pin' || source.kind === 'coordinates') {
+    if (farFrom) return t('far.distance', { km: farKm, place: farFrom });
+    if (near) return t('source.near', { suburb: near.suburb });
+    if (source.kind === 'pin' || source.kind === 'coordinates')
       return formatCoordinates(point);
-    }
     if (source.kind !== 'position') return t(`source.${source.kind}`);
     const metres = Math.max(5, Math.round(source.accuracyM));
     return t('source.position', { metres });
@@ -46,9 +64,13 @@ function PinPreview({
         style={styles.map}
       />
       <View style={[styles.row, { backgroundColor: colors.card }]}>
-        <Icon name="circle-check" tone="accent" />
+        {farFrom || isRough ? (
+          <Icon name="triangle-exclamation" tone="warning" />
+        ) : (
+          <Icon name="circle-check" tone="accent" />
+        )}
         <View role="status" style={styles.words}>
-          <Text>{t('picker.pinSet')}</Text>
+          <Text>{title()}</Text>
           <Text variant="caption" tone="muted">
             {precision()}
           </Text>

@@ -12,23 +12,33 @@ import {
   TextField,
 } from '../controls';
 import CurrentPositionButton from './CurrentPositionButton';
-import type { PickedPlace } from './pickedPlace';
+import type { EarlierPlace, PickedPlace } from './pickedPlace';
+import PickerNotices from './PickerNotices';
 import PinEditor from './PinEditor';
 import PinPreview from './PinPreview';
+import StreetOffer from './StreetOffer';
 import SuggestionList from './SuggestionList';
+import SuggestionRow from './SuggestionRow';
 import { usePlacePicking } from './usePlacePicking';
 import { useSteadyCallback } from './useSteadyCallback';
+import { useSubmitBest } from './useSubmitBest';
+
+/** An alarm this wide still covers a house that is far from its suburb's centre. */
+const ROUGH_ALARM_KM = 2;
 
 interface Props {
   value: PickedPlace;
   onChange: (next: PickedPlace) => void;
   label?: string;
   error?: string | null;
-  /** Hands out a suburb's middle as the point, with no pin to confirm. */
+  /** Picking a suburb sets its centre as the point, with no pin to confirm. */
   suburbIsEnough?: boolean;
+  /** The alarm or service area to draw. */
   radiusKm?: number;
   /** The report type, which colours the pin. */
   type?: string | null;
+  /** Matches of the typed address among the user's own places, offered first. */
+  earlierPlaces?: EarlierPlace[];
 }
 
 /** An address and its point, from a suggestion, the current position, coordinates or a pin on the map. */
@@ -40,24 +50,36 @@ export default function PlacePicker({
   suburbIsEnough = false,
   radiusKm,
   type,
+  earlierPlaces = [],
 }: Props): ReactElement {
   const { t } = useTranslation(['places', 'common']);
   const { colors } = useTheme();
   const [editingPin, setEditingPin] = useState(false);
   const [focused, setFocused] = useState(false);
-  const picking = usePlacePicking(value, onChange, suburbIsEnough);
-  const { suggestions, typing, source, unconfirmed, earlierPin, pinStayed } =
-    picking;
+  const allowsCentre = suburbIsEnough || (radiusKm ?? 0) >= ROUGH_ALARM_KM;
+  const picking = usePlacePicking(value, onChange, {
+    suburbIsEnough,
+    allowsCentre,
+  });
+  const { suggestions, typing, source, unconfirmed, pinStayed, far } = picking;
   const { places, noMatch, error: failure } = suggestions;
   const { address, point } = value;
-  const guess = !typing && !suburbIsEnough && unconfirmed?.source;
   // With a pin in place, neither a vague address nor a failed look-up is a problem.
-  const doubt = guess && (!point || guess.kind === 'position') && guess;
   const suggesting = typing && (!point || places.length > 0);
+  const earlier = typing ? earlierPlaces : [];
   // A late answer must not scroll the form away from another field.
-  const offer = focused && typing && `${places.length} ${noMatch} ${!!failure}`;
-  const takePosition = useSteadyCallback((fix: Point, accuracyM: number) =>
-    picking.setPoint({ point: fix, source: { kind: 'position', accuracyM } }),
+  const offer =
+    focused &&
+    typing &&
+    `${earlier.length} ${places.length} ${noMatch} ${!!failure}`;
+  const lacksAddress = !suburbIsEnough && (!address.trim() || (far && !typing));
+  const pickBest = useSubmitBest(address, suggestions, picking.pick);
+  const takePosition = useSteadyCallback(
+    (fix: Point, accuracyM: number) =>
+      void picking.setPoint({
+        point: fix,
+        source: { kind: 'position', accuracyM },
+      }),
   );
   const editPin = useCallback((): void => {
     Keyboard.dismiss();
@@ -75,6 +97,7 @@ export default function PlacePicker({
           icon="location-dot"
           value={address}
           onChangeText={picking.type}
+          onSubmitEditing={typing && !point ? pickBest : undefined}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           error={error}
@@ -99,6 +122,22 @@ export default function PlacePicker({
           }
         />
         {pinStayed && <Notice icon="map-pin" message={t('picker.pinStayed')} />}
+        {earlier.map(place => (
+          <SuggestionRow
+            key={`${place.address} ${place.point.lat} ${place.point.lng}`}
+            icon="clock-rotate-left"
+            title={place.address}
+            detail={place.detail}
+            place={place}
+            onPick={() => {
+              Keyboard.dismiss();
+              picking.pickEarlier(place);
+            }}
+          />
+        ))}
+        {point && lacksAddress && (
+          <StreetOffer pin={point} onPick={picking.nameThePin} />
+        )}
         {suggesting && (
           <SuggestionList
             suggestions={suggestions}
@@ -107,39 +146,19 @@ export default function PlacePicker({
             onPick={picking.pick}
           />
         )}
-        {doubt && (
-          <Notice
-            tone="warning"
-            title={t(
-              doubt.kind === 'position'
-                ? 'picker.roughFix'
-                : 'precision.suburb',
-            )}
-            message={t(
-              doubt.kind === 'position'
-                ? 'picker.roughFixHelp'
-                : 'picker.suburbOnlyHelp',
-            )}
-          />
-        )}
-        {earlierPin && (
-          <Notice
-            message={t('picker.askAgain')}
-            action={{
-              label: t('picker.keepPin'),
-              onPress: () =>
-                picking.setPoint({
-                  point: earlierPin,
-                  source: { kind: 'pin' },
-                }),
-            }}
-          />
-        )}
+        <PickerNotices
+          picking={picking}
+          hasPin={!!point}
+          allowsCentre={allowsCentre}
+        />
       </RevealTogether>
       {point && (
         <PinPreview
           point={point}
           source={source}
+          farKm={far?.km}
+          farFrom={far?.place}
+          suburbIsEnough={suburbIsEnough}
           radiusKm={radiusKm}
           type={type}
           onEdit={editPin}
@@ -158,11 +177,11 @@ export default function PlacePicker({
       {editingPin && (
         <PinEditor
           start={point ?? unconfirmed?.point}
-          isRough={!point}
+          isRough={!point || source.kind === 'suburb'}
           onDismiss={() => setEditingPin(false)}
           onConfirm={pin => {
             setEditingPin(false);
-            picking.setPoint({ point: pin, source: { kind: 'pin' } });
+            void picking.setPoint({ point: pin, source: { kind: 'pin' } });
           }}
         />
       )}

@@ -1,10 +1,9 @@
-import type { Place } from '@pestwatch/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { Avatar, Text, Touchable } from '../controls';
 
-interface Props {
+interface Props<Place> {
   icon: string;
   title: string;
   detail: string;
@@ -12,13 +11,13 @@ interface Props {
   onPick: (place: Place) => void;
 }
 
-function SuggestionRow({
+function SuggestionRow<Place>({
   icon,
   title,
   detail,
   place,
   onPick,
-}: Props): ReactElement {
+}: Props<Place>): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -36,7 +35,7 @@ function SuggestionRow({
   );
 }
 
-export default memo(SuggestionRow);
+export default memo(SuggestionRow) as typeof SuggestionRow;
 
 const styles = StyleSheet.create({
   row: {

@@ -6,9 +6,17 @@ export interface PickedPlace {
   point: Point | null;
 }
 
-/** How a point was come by, which tells how far it can be trusted. */
+/** A place that the user has been to before, offered with its pin. */
+export interface EarlierPlace {
+  address: string;
+  point: Point;
+  detail: string;
+}
+
+/** Where a point came from, which tells how far it can be trusted. */
 export type PointSource =
-  | { kind: 'address' | 'street' | 'suburb' | 'coordinates' | 'pin' }
+  | { kind: 'address' | 'street' | 'suburb' | 'earlier' }
+  | { kind: 'coordinates' | 'pin' }
   | { kind: 'position'; accuracyM: number };
 
 export interface SourcedPoint {

@@ -1,45 +1,75 @@
 import { withinKm, type Place, type Point } from '@pestwatch/contract';
-import { useState } from 'react';
-import type { PickedPlace, PointSource, SourcedPoint } from './pickedPlace';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../controls';
+import {
+  farFromAddress,
+  placesNamedIn,
+  type FarFromAddress,
+  type NamedPlace,
+} from './farFromAddress';
+import type {
+  EarlierPlace,
+  PickedPlace,
+  PointSource,
+  SourcedPoint,
+} from './pickedPlace';
 import { useSuggestions, type Suggestions } from './useSuggestions';
 
 /** A fix that may be further out than the smallest alarm reaches needs confirming. */
 const ROUGHEST_FIX_M = 500;
 const SAME_SUBURB_KM = 10;
-/** These points stand for an address, so they go when it changes. */
-const LOOKED_UP: PointSource['kind'][] = ['address', 'street', 'suburb'];
-/** A saved point does not say where it came from, and may have been taken on site. */
-const SAVED: PointSource = { kind: 'pin' };
+/** These points came from the address, so they are dropped when it changes. */
+const LOOKED_UP: PointSource['kind'][] = [
+  'address',
+  'street',
+  'suburb',
+  'earlier',
+];
 
-/** What the user last did. It describes the value only while the value is still as it left it. */
+/** The user's last action. It is forgotten when the form changes the value by itself. */
 interface Step {
   value: PickedPlace;
   typing?: boolean;
   source?: PointSource;
+  /** The suggestion that the address came from. */
+  picked?: NamedPlace;
   unconfirmed?: SourcedPoint;
-  earlierPin?: Point;
+  droppedPin?: Point;
   pinStayed?: boolean;
+}
+
+interface Options {
+  /** Picking a suburb sets its centre as the point. */
+  suburbIsEnough: boolean;
+  /** The user may choose a suburb's centre as a rough point. */
+  allowsCentre: boolean;
 }
 
 export interface PlacePicking {
   suggestions: Suggestions;
   typing: boolean;
   source: PointSource;
-  /** A guess too rough to be the point. It is never handed out by itself. */
+  /** A point too rough to be used until the user confirms it. */
   unconfirmed: SourcedPoint | undefined;
-  /** The point that a change took away, which the user may have back. */
-  earlierPin: Point | undefined;
-  /** The point outlived a change, which the user has to be told. */
+  /** The pin that a change of address removed. The user may keep it. */
+  droppedPin: Point | undefined;
+  /** The address changed and the pin did not. */
   pinStayed: boolean;
+  far: FarFromAddress | null;
   type: (address: string) => void;
   pick: (place: Place) => void;
-  setPoint: (sourced: SourcedPoint) => void;
+  pickEarlier: (place: EarlierPlace) => void;
+  /** Takes an address and leaves the pin where it is. */
+  nameThePin: (place: Place) => void;
+  /** Asks first when the point is far from the address. */
+  setPoint: (sourced: SourcedPoint) => Promise<void>;
+  /** Takes a point that the user has just been warned about. */
+  acceptPoint: (sourced: SourcedPoint) => void;
 }
 
-const isSame = (a: PickedPlace, b: PickedPlace): boolean =>
-  a.address === b.address &&
-  a.point?.lat === b.point?.lat &&
-  a.point?.lng === b.point?.lng;
+const isSamePoint = (a: Point | null, b: Point | null): boolean =>
+  a?.lat === b?.lat && a?.lng === b?.lng;
 
 const sourcedPlace = ({ lat, lng, precision }: Place): SourcedPoint => ({
   point: { lat, lng },
@@ -50,65 +80,122 @@ const sourcedPlace = ({ lat, lng, precision }: Place): SourcedPoint => ({
 export function usePlacePicking(
   value: PickedPlace,
   onChange: (next: PickedPlace) => void,
-  suburbIsEnough: boolean,
+  { suburbIsEnough, allowsCentre }: Options,
 ): PlacePicking {
+  const { t } = useTranslation('places');
   const [lastStep, setLastStep] = useState<Step>({ value });
-  const step = isSame(lastStep.value, value) ? lastStep : { value };
-  const isSettled = !step.typing && (value.point ?? step.unconfirmed);
-  const suggestions = useSuggestions(isSettled ? '' : value.address);
-  const [best] = suggestions.places;
-  const heldSource = step.source ?? SAVED;
+  const isCurrent =
+    lastStep.value.address === value.address &&
+    isSamePoint(lastStep.value.point, value.point);
+  const step: Step = isCurrent ? lastStep : { value };
+  const { picked } = step;
+  const suggestions = useSuggestions(picked ? '' : value.address);
+  const { places, areCoordinates } = suggestions;
+  const isChosen = !step.typing && (value.point ?? step.unconfirmed);
+  const best = isChosen ? undefined : places[0];
+  const named = picked ? [picked] : placesNamedIn(value.address, places);
+
+  // A saved point does not say where it came from. Unless it is a suburb's centre, it may have been taken on site.
+  const isCentre = named.some(
+    place => place.precision === 'suburb' && isSamePoint(place, value.point),
+  );
+  const source = step.source ?? { kind: isCentre ? 'suburb' : 'pin' };
+
+  const farFrom = (point: Point | null): FarFromAddress | null =>
+    point && !suburbIsEnough ? farFromAddress(point, named) : null;
 
   function take(next: Step): void {
     setLastStep(next);
     onChange(next.value);
   }
 
-  /** The next step of a change that brings no point of its own. */
+  // Making an alarm smaller takes back the centre that only a large one may use.
+  useEffect(() => {
+    const { address, point } = value;
+    if (point && step.source?.kind === 'suburb' && !allowsCentre) {
+      const unconfirmed = { point, source };
+      take({ value: { address, point: null }, picked, unconfirmed });
+    }
+  });
+
+  /** The step for a new address that comes without a point. */
   function withAddress(address: string, keepsPin: boolean): Step {
     return keepsPin && value.point
-      ? {
-          value: { address, point: value.point },
-          source: heldSource,
-          pinStayed: true,
-        }
+      ? { value: { address, point: value.point }, source, pinStayed: true }
       : {
           value: { address, point: null },
-          earlierPin: value.point ?? step.earlierPin,
+          droppedPin: value.point ?? step.droppedPin,
         };
   }
 
-  function settle(address: string, { point, source }: SourcedPoint): void {
-    const isRough =
-      source.kind === 'suburb' ||
-      (source.kind === 'position' && source.accuracyM > ROUGHEST_FIX_M);
-    if (suburbIsEnough || !isRough) {
-      return take({ value: { address, point }, source });
+  function withPoint(address: string, next: SourcedPoint): Step {
+    if (!needsConfirming(next)) {
+      return { value: { address, point: next.point }, source: next.source };
     }
     const agrees =
-      !!value.point && withinKm(value.point, point, SAME_SUBURB_KM);
-    take({ ...withAddress(address, agrees), unconfirmed: { point, source } });
+      !!value.point && withinKm(value.point, next.point, SAME_SUBURB_KM);
+    const keepsPin = agrees && source.kind !== 'suburb';
+    return { ...withAddress(address, keepsPin), unconfirmed: next };
   }
 
-  const { areCoordinates } = suggestions;
+  const needsConfirming = ({ source: from }: SourcedPoint): boolean =>
+    !suburbIsEnough &&
+    (from.kind === 'suburb' ||
+      (from.kind === 'position' && from.accuracyM > ROUGHEST_FIX_M));
+
+  async function setPoint(next: SourcedPoint): Promise<void> {
+    const far = needsConfirming(next) ? null : farFrom(next.point);
+    const agreed =
+      !far ||
+      (await confirm({
+        title: t('far.title'),
+        message: t('far.question', { ...far }),
+        confirmLabel: t('far.confirm'),
+      }));
+    if (!agreed) return;
+    take({ ...withPoint(areCoordinates ? '' : value.address, next), picked });
+  }
+
   return {
     suggestions,
     // A house that was typed earlier and never chosen is offered again.
     typing: step.typing ?? (!!best && best.precision !== 'suburb'),
-    source: heldSource,
+    source,
     unconfirmed: step.unconfirmed ?? (best && sourcedPlace(best)),
-    earlierPin: step.earlierPin,
+    droppedPin: step.droppedPin,
     pinStayed: !!step.pinStayed,
+    far: step.typing && suggestions.busy ? null : farFrom(value.point),
     type: address =>
       take({
-        ...withAddress(address, !LOOKED_UP.includes(heldSource.kind)),
+        ...withAddress(address, !LOOKED_UP.includes(source.kind)),
         typing: true,
       }),
-    pick: place =>
-      settle(place.address, {
-        ...sourcedPlace(place),
-        ...(areCoordinates && { source: { kind: 'coordinates' } }),
+    pick(place) {
+      const next = sourcedPlace(place);
+      take(
+        areCoordinates
+          ? withPoint('', { ...next, source: { kind: 'coordinates' } })
+          : { ...withPoint(place.address, next), picked: place },
+      );
+    },
+    pickEarlier: ({ address, point }) =>
+      take({
+        value: { address, point },
+        source: { kind: 'earlier' },
+        picked: { ...point, label: address, precision: 'address' },
       }),
-    setPoint: sourced => settle(areCoordinates ? '' : value.address, sourced),
+    nameThePin: place =>
+      take({
+        value: { ...value, address: place.address },
+        source,
+        picked: place,
+      }),
+    setPoint,
+    acceptPoint: next =>
+      take({
+        value: { ...value, point: next.point },
+        source: next.source,
+        picked,
+      }),
   };
 }

@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** One function for a component's life, which calls the latest one given. A memoised child can take it. */
+/** A function whose identity never changes and which calls the latest `callback`, so that a memoised child does not render again. */
 export function useSteadyCallback<Args extends unknown[]>(
   callback: (...args: Args) => void,
 ): (...args: Args) => void {

@@ -14,7 +14,7 @@ export interface Suggestions {
   places: Place[];
   /** The one place is the pair of coordinates that was typed. It needs no connection. */
   areCoordinates: boolean;
-  /** The places are those of earlier text. */
+  /** The places are still those of earlier text. */
   busy: boolean;
   /** Unlike `busy`, false during the pause after a keystroke. */
   fetching: boolean;
@@ -23,19 +23,19 @@ export interface Suggestions {
   retry: () => void;
 }
 
-function useAfterPause(text: string): string {
-  const [settled, setSettled] = useState(text);
+function useDebounced(text: string): string {
+  const [debounced, setDebounced] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    const timer = setTimeout(() => setDebounced(text), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
-  return text && settled;
+  return text && debounced;
 }
 
 export function useSuggestions(typed: string): Suggestions {
   const point = parseCoordinates(typed);
   const text = point || typed.trim().length < MIN_LETTERS ? '' : typed.trim();
-  const asked = useAfterPause(text);
+  const asked = useDebounced(text);
   const { data, error, isFetching, refetch } = usePlaces(asked, useNearby());
   const busy = asked !== text || isFetching;
   const coordinates: Place | null = point && {
