@@ -13,6 +13,8 @@ import { OperatorError } from './operatorError';
 export const databaseFile = (dataDir: string): string =>
   join(dataDir, 'pestwatch.db');
 
+export const filesFolder = (dataDir: string): string => join(dataDir, 'files');
+
 export function requireDatabaseIn(dataDir: string): void {
   if (!existsSync(databaseFile(dataDir)))
     throw new OperatorError(
@@ -21,7 +23,7 @@ export function requireDatabaseIn(dataDir: string): void {
 }
 
 /** A freshly mounted volume counts as empty. */
-export const isEmptyFolder = async (folder: string): Promise<boolean> =>
+const isEmptyFolder = async (folder: string): Promise<boolean> =>
   (await readdir(folder)).every(name => name === 'lost+found');
 
 /**
@@ -39,4 +41,13 @@ export async function preparePrivateFolder(folder: string): Promise<void> {
       `Cannot use the folder ${folder}: ${(error as Error).message}.`,
     );
   }
+}
+
+export async function prepareEmptyFolder(
+  folder: string,
+  advice: string,
+): Promise<void> {
+  await preparePrivateFolder(folder);
+  if (!(await isEmptyFolder(folder)))
+    throw new OperatorError(`${folder} is not empty. ${advice}`);
 }

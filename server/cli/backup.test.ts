@@ -46,8 +46,16 @@ test('a backup taken while files are being replaced restores with the file that 
     err: '',
   });
   const restored = await serve(elsewhere);
-  const { business } = await restored.call<Me>('GET', '/me', token);
-  const served = await restored.send('GET', business?.logoUrl ?? '', token);
+  const again = await restored.call<SignedIn>('POST', '/auth/sign-in', '', {
+    email: 'olive@example.com',
+    password: PASSWORD,
+  });
+  const { business } = await restored.call<Me>('GET', '/me', again.token);
+  const served = await restored.send(
+    'GET',
+    business?.logoUrl ?? '',
+    again.token,
+  );
   expect(await sharp(await served.arrayBuffer()).metadata()).toMatchObject({
     width: 20,
   });

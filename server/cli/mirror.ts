@@ -1,4 +1,4 @@
-import { copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
+import { copyFile, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import pLimit from 'p-limit';
 import { codeOf } from '../db/faults';
@@ -9,9 +9,26 @@ function ignoreMissing(error: unknown): undefined {
   if (codeOf(error) !== 'ENOENT') throw error;
 }
 
-export async function flush(path: string): Promise<void> {
+async function flush(path: string): Promise<void> {
   const handle = await open(path);
   await handle.sync().finally(() => handle.close());
+}
+
+/** The file gets its name last, so one that was cut short is never taken for a whole one. */
+export async function writeWhole<Result>(
+  file: string,
+  write: (partial: string) => Promise<Result>,
+): Promise<Result> {
+  const partial = `${file}.partial`;
+  try {
+    const result = await write(partial);
+    await flush(partial);
+    await rename(partial, file);
+    await flush(dirname(file));
+    return result;
+  } finally {
+    await rm(partial, { force: true });
+  }
 }
 
 async function listFiles(folder: string): Promise<string[]> {

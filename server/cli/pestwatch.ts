@@ -55,7 +55,9 @@ program
   .command('restore')
   .description('copy a backup into an empty DATA_DIR')
   .argument('<dir>')
-  .action(async (folder: string) => (await import('./backup')).restore(folder));
+  .action(async (folder: string) =>
+    (await import('./restore')).restore(folder),
+  );
 
 try {
   await program.parseAsync();

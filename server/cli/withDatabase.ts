@@ -4,13 +4,16 @@ import {
   preparePrivateFolder,
   requireDatabaseIn,
 } from '../dataDir';
+import { afterRestore, backupTime, isRestoredCopy } from '../db/afterRestore';
 import { openDatabase } from '../db/database';
 import type { Database } from '../db/database';
 import { DatabaseUnavailable, codeOf } from '../db/faults';
 import { migrate } from '../db/migrate';
+import { afterCommit, transact } from '../db/transaction';
 import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
 import type { Settings } from '../settings';
+import { restoreNotice } from './restoreNotice';
 
 function explain(error: unknown, { databaseUrl, dataDir }: Settings): unknown {
   if (!(error instanceof DatabaseUnavailable) && !codeOf(error)) return error;
@@ -26,6 +29,17 @@ function explain(error: unknown, { databaseUrl, dataDir }: Settings): unknown {
   );
 }
 
+/** A database that was put back without `pestwatch restore`, as by pg_restore, gets the same care here. */
+async function prepare(database: Database): Promise<void> {
+  await migrate(database);
+  await transact(database.db, async tx => {
+    if (!(await isRestoredCopy(tx))) return;
+    const time = await backupTime(tx);
+    await afterRestore(tx);
+    afterCommit(tx, () => console.error(restoreNotice(time)));
+  });
+}
+
 /** Reads the settings, opens and migrates the database, and closes it when `work` is done. */
 export async function withDatabase<Result>(
   work: (context: Database & { settings: Settings }) => Promise<Result>,
@@ -38,7 +52,7 @@ export async function withDatabase<Result>(
   await preparePrivateFolder(settings.dataDir);
   const database = openDatabase(settings);
   try {
-    await migrate(database).catch((error: unknown) => {
+    await prepare(database).catch((error: unknown) => {
       throw explain(error, settings);
     });
     return await work({ ...database, settings });

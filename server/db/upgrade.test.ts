@@ -7,6 +7,8 @@ import {
   checksum,
   releasedServer,
 } from '../testing/releasedServer';
+import { afterRestore } from './afterRestore';
+import { transact } from './transaction';
 
 test('all that the last release answered is still answered from its data', async () => {
   const people = await releasedServer();
@@ -51,4 +53,26 @@ test("the last release's passwords, codes and versions still work", async () => 
     await owner.put(`/jobs/${jobs.deleted}`, { notes: 'Late.' }),
   ];
   expect(replies.map(reply => reply.status)).toEqual([200, 200, 204, 200, 409]);
+});
+
+test('a restore ends the codes that the backup held', async () => {
+  const { server } = await releasedServer();
+  const { openInvite, reset } = RELEASED;
+  await transact(server.db, tx => afterRestore(tx));
+  const replies = [
+    await server.stranger.post('/auth/sign-up', {
+      name: 'Ivy Invited',
+      email: openInvite.email,
+      password: PASSWORD,
+      inviteCode: openInvite.code,
+    }),
+    await server.stranger.post('/auth/password-reset/confirm', {
+      ...reset,
+      password: PASSWORD,
+    }),
+  ];
+  expect(replies.map(reply => reply.error?.code)).toEqual([
+    'invite_expired',
+    'reset_invalid',
+  ]);
 });
