@@ -14,6 +14,7 @@ export * from './jobs';
 export * from './limits';
 export * from './map';
 export * from './news';
+export * from './pdf';
 export * from './places';
 export * from './properties';
 export * from './publicJobs';

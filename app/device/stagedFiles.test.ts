@@ -66,6 +66,7 @@ test.each([
   ['RIFF\n\0\0\0WEBPVP8 ', 'image/webp'],
   ['\0\0\0\x18ftypheic', 'image/heic'],
   ['%PDF-1.7', 'application/pdf'],
+  ['\r\n\r\n%PDF-1.7', 'application/pdf'],
   ['\0\0\0\x18ftypmp42', null],
   ['GIF89a', null],
   ['<html>%PDF', null],

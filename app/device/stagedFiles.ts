@@ -1,6 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import { PDF_HEAD_BYTES } from '@pestwatch/contract';
 import { toByteArray } from 'base64-js';
-import { HEAD_BYTES } from './fileType';
 import type { PickedFile, StagedFile } from './types';
 
 // iOS's image loader appends ".png" to a file address that has no extension.
@@ -49,10 +49,13 @@ export async function stagedUri(name: string): Promise<string> {
   return encodeURI(`file://${pathOf(name)}`);
 }
 
-export async function stagedHead(name: string): Promise<Uint8Array> {
+export async function stagedHead(
+  name: string,
+  length = PDF_HEAD_BYTES,
+): Promise<Uint8Array> {
   // Android's read fails on an empty file.
   if ((await fs.stat(pathOf(name))).size === 0) return new Uint8Array();
-  return toByteArray(await fs.read(pathOf(name), HEAD_BYTES, 0, 'base64'));
+  return toByteArray(await fs.read(pathOf(name), length, 0, 'base64'));
 }
 
 export async function stagedForm(

@@ -1,6 +1,6 @@
+import { PDF_HEAD_BYTES } from '@pestwatch/contract';
 import { createStore, del, get, set } from 'idb-keyval';
 import { heldBlob, holdBlob, releaseBlob } from './blobUris.web';
-import { HEAD_BYTES } from './fileType';
 import type { PickedFile, StagedFile } from './types';
 
 const store = createStore('pestwatch-staged', 'files');
@@ -46,9 +46,12 @@ export async function stagedUri(name: string): Promise<string> {
   return uri;
 }
 
-export async function stagedHead(name: string): Promise<Uint8Array> {
+export async function stagedHead(
+  name: string,
+  length = PDF_HEAD_BYTES,
+): Promise<Uint8Array> {
   const blob = await stagedBlob(name);
-  return new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer());
+  return new Uint8Array(await blob.slice(0, length).arrayBuffer());
 }
 
 export async function stagedForm(

@@ -1,4 +1,4 @@
-import { ERRORS, LIMITS, type ErrorCode } from '@pestwatch/contract';
+import { endsAsPdf, ERRORS, LIMITS, type ErrorCode } from '@pestwatch/contract';
 import { Image } from 'react-native';
 import { mimeOf } from '../../device/fileType';
 import {
@@ -60,6 +60,11 @@ export async function attachPicked(
     if (sizeBytes > LIMITS.fileBytes)
       return refuse(reasonFor('file_too_large'));
     if (!drawable && DRAWN_EVERYWHERE.includes(mime))
+      return refuse(reasonFor('damaged_file'));
+    if (
+      mime === 'application/pdf' &&
+      !endsAsPdf(await stagedHead(id, sizeBytes))
+    )
       return refuse(reasonFor('damaged_file'));
     if (!queue.get(jobId)) return refuse(reasonFor('not_found'));
 
