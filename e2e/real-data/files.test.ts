@@ -58,12 +58,9 @@ test('a photo that was stored on its side ends up like the same one stored uprig
   ).toBeLessThan(5);
 });
 
-test.each(names.filter(name => !isPdf(name)))(
-  'half of %s is refused as damaged',
-  async name => {
-    const { attach } = await uploadRig();
-    const whole = read(name);
-    const { error } = await attach(whole.subarray(0, whole.length / 2), name);
-    expect(error?.code).toBe('damaged_file');
-  },
-);
+test.each(names)('half of %s is refused as damaged', async name => {
+  const { attach } = await uploadRig();
+  const whole = read(name);
+  const { error } = await attach(whole.subarray(0, whole.length / 2), name);
+  expect(error?.code).toBe('damaged_file');
+});

@@ -1,3 +1,4 @@
+import { endsAsPdf, startsAsPdf } from '@pestwatch/contract';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal, refusalOf } from '../http/refusal';
 import type { PictureFormat } from './picture.worker';
@@ -62,6 +63,7 @@ export async function cleanFile(
       'unsupported_file',
       'Choose a JPEG, PNG, WebP or HEIC picture.',
     );
-  if (mime === 'application/pdf') return { mime, bytes, thumbnail: null };
-  throw refusalOf('file', 'unsupported_file');
+  if (!startsAsPdf(bytes)) throw refusalOf('file', 'unsupported_file');
+  if (!endsAsPdf(bytes)) damaged();
+  return { mime: 'application/pdf', bytes, thumbnail: null };
 }

@@ -13,6 +13,7 @@ import {
 import { uploadRig } from './testing/uploadRig';
 
 const TEN_MIB = 10 * 2 ** 20;
+const EDIT = '2 0 obj<</Length 4>>stream\nedit';
 
 test.each(['jpeg', 'png', 'webp'] as const)(
   'a %s is known by its bytes, and gets a thumbnail',
@@ -76,6 +77,18 @@ test('a PDF of exactly 10 MiB is stored byte for byte, with no thumbnail', async
   expect((await owner.get(`${body.url}/thumbnail`)).status).toBe(404);
 });
 
+test.each([
+  ['a blank line before it', `\r\n\r\n${PDF}`],
+  ['a byte order mark before it', `\ufeff${PDF}`],
+  ['a web page after it', `${PDF}${'<p>Thank you.</p>'.repeat(200)}`],
+  ['an edit after its first end', `${PDF}${EDIT}\nendobj\n%%EOF`],
+])('a PDF with %s is stored byte for byte', async (_name, text) => {
+  const { owner, attach } = await uploadRig();
+  const { body } = await attach(Buffer.from(text));
+  expect(body.mime).toBe('application/pdf');
+  expect((await owner.get(body.url)).raw.toString()).toBe(text);
+});
+
 const cutShort = async (image: Promise<Buffer>) =>
   (await image).subarray(0, -200);
 const BROKEN_HEIC = Buffer.concat(
@@ -102,6 +115,13 @@ test.each<[string, () => Buffer | Promise<Buffer>, string, RegExp]>([
   [
     'a WebP cut short',
     () => cutShort(plainImage('webp')),
+    'damaged_file',
+    /damaged/,
+  ],
+  ['a PDF cut short', () => PDF.subarray(0, -10), 'damaged_file', /damaged/],
+  [
+    'a PDF cut short after an earlier end',
+    () => Buffer.from(`${PDF}${EDIT}`),
     'damaged_file',
     /damaged/,
   ],
