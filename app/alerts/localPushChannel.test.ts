@@ -1,9 +1,6 @@
 import type { Alert } from '@pestwatch/contract';
 import type { DeliveryLedger } from './deliveryLedger';
-import {
-  createLocalPushChannel,
-  POLL_INTERVAL_MS,
-} from './localPushChannel';
+import { createLocalPushChannel, POLL_INTERVAL_MS } from './localPushChannel';
 import type { UnreadQuery } from './pollAlerts';
 import { sampleAlert } from './testing/sampleAlert';
 

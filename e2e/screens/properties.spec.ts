@@ -1,4 +1,4 @@
-import type { Page as ListPage, Property } from '@pestwatch/contract';
+import type { Me, Page as ListPage, Property } from '@pestwatch/contract';
 import type { Account } from '../support/api';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
@@ -111,4 +111,52 @@ test('offline, a switch moves back and says why, and an edit stays as typed', as
   await page.context().setOffline(false);
   await page.getByRole('alert').getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('button', { name: /Beach house/ })).toBeVisible();
+});
+
+test('a retry, an edit and a notification switch each send only what was asked', async ({
+  api,
+  phone,
+}) => {
+  const resident = await api.resident();
+  const { id } = await api.property(resident);
+  const page = await phone(resident);
+
+  // The switch is stored, its reply is lost, and the list is read again before Retry.
+  await page.route(
+    `**/properties/${id}`,
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  const alarm = page.getByRole('switch', { name: 'Alarm for Home' });
+  await alarm.click();
+  const retry = page.getByRole('alert').getByRole('button', { name: 'Retry' });
+  await expect(retry).toBeVisible();
+  await page.evaluate(() =>
+    window.dispatchEvent(new Event('visibilitychange')),
+  );
+  await expect(alarm).not.toBeChecked();
+  await Promise.all([
+    page.waitForResponse(`**/properties/${id}`),
+    retry.click(),
+  ]);
+  expect(await saved(resident)).toMatchObject([{ alarmOn: false }]);
+
+  await page.getByRole('button', { name: /Alarm off.*Home/ }).click();
+  await page.getByLabel('Label').fill('Cottage');
+  const elsewhere = { radiusKm: 5, alarmOn: true, lat: -27.5 };
+  await resident.call('PATCH', `/properties/${id}`, elsewhere);
+  await page.getByRole('button', { name: 'Save property' }).click();
+  await expect
+    .poll(() => saved(resident))
+    .toMatchObject([{ label: 'Cottage', ...elsewhere }]);
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await resident.call('PATCH', '/me', {
+    notificationSettings: { request: false },
+  });
+  await page.getByRole('switch', { name: 'News' }).click();
+  await expect
+    .poll(async () => (await resident.call<Me>('GET', '/me')).user)
+    .toMatchObject({ notificationSettings: { request: false, news: false } });
 });

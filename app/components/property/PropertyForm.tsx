@@ -4,12 +4,14 @@ import {
   LIMITS,
   propertyFields,
   type Property,
+  type PropertyFields,
 } from '@pestwatch/contract';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCatalogue } from '../../api/catalogue';
+import { changedFields } from '../../api/changedFields';
 import {
   useAddProperty,
   useChangeProperty,
@@ -59,7 +61,7 @@ export default function PropertyForm({
   const add = useAddProperty();
   const change = useChangeProperty(id);
   const remove = useDeleteProperty(id);
-  const save = property ? change : add;
+  const unchanged = useRef<Partial<PropertyFields>>(property ?? {});
 
   const form = useForm({
     resolver: zodResolver(propertyForm),
@@ -83,10 +85,26 @@ export default function PropertyForm({
     leave();
   };
 
+  function saveChanges(edited: PropertyFields): Promise<Property> {
+    const changes = changedFields<Partial<PropertyFields>>(
+      unchanged.current,
+      edited,
+      ['address', 'lat', 'lng'],
+    );
+    // A save whose reply is lost may have been stored, so its fields go with every later try.
+    unchanged.current = Object.fromEntries(
+      Object.entries(unchanged.current).filter(([name]) => !(name in changes)),
+    );
+    return change.mutateAsync(changes);
+  }
+
   const { submit, busy, failure, attempt } = useSubmit(
     form,
     async ({ place, ...fields }) => {
-      await save.mutateAsync({ id, ...fields, ...place });
+      const edited = { ...fields, ...place };
+      await (property
+        ? saveChanges(edited)
+        : add.mutateAsync({ id, ...edited }));
       finish(t('form.saved'));
     },
   );

@@ -42,7 +42,7 @@ export default function PropertyRow({ property }: Props): ReactElement {
       />
       <ErrorNotice
         error={change.error}
-        onRetry={() => change.mutate({ alarmOn: !property.alarmOn })}
+        onRetry={() => change.variables && change.mutate(change.variables)}
       />
     </>
   );
