@@ -3,7 +3,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkBundle } from './native/bundles';
-import { checkAutolinking, checkCodegen } from './native/linking';
+import {
+  checkPodTargets,
+  checkScenes,
+  checkSimulatorLaunch,
+} from './native/ios';
+import { checkPatches, checkAutolinking, checkCodegen } from './native/linking';
 import { checkAndroidResources, checkFonts, checkPaths } from './native/paths';
 
 const output = mkdtempSync(path.join(tmpdir(), 'pestwatch-native-'));
@@ -12,6 +17,10 @@ const checks: Record<string, () => string> = {
   'Named paths': checkPaths,
   'Android resources': checkAndroidResources,
   Fonts: checkFonts,
+  'iOS scenes': checkScenes,
+  'Pod targets': checkPodTargets,
+  'Simulator launch': checkSimulatorLaunch,
+  Patches: checkPatches,
   Autolinking: checkAutolinking,
   Codegen: () => checkCodegen(path.join(output, 'codegen')),
   'Android bundle': () => checkBundle('android', output),

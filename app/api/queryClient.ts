@@ -37,10 +37,13 @@ cache.subscribe(({ type }) => {
     .forEach(query => cache.remove(query));
 });
 
-useSession.subscribe((now, before) => {
-  if (accessKey(now) === accessKey(before)) return;
+export function dropCachedAnswers(): void {
   queryClient.clear();
   void queryPersister.removeClient();
+}
+
+useSession.subscribe((now, before) => {
+  if (accessKey(now) !== accessKey(before)) dropCachedAnswers();
 });
 
 /** Tabs stay mounted, so a change of screen is the cue to catch up. A list scrolled past its first page is left alone. */

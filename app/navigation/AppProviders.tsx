@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../api/queryClient';
 import { isPersisted, queryPersister } from '../api/queryPersistence';
@@ -9,6 +10,7 @@ import ThemeProvider from '../theme/ThemeProvider';
 import PromptHost from '../components/controls/PromptHost';
 import TapShield from '../components/controls/TapShield';
 import ToastHost from '../components/controls/ToastHost';
+import CrashNotice from './CrashNotice';
 
 /** Raise this when a persisted reply changes shape. */
 const CACHE_VERSION = 1;
@@ -23,19 +25,21 @@ export default function AppProviders({
   return (
     <SafeAreaProvider>
       <ThemeProvider>
-        <PersistQueryClientProvider
-          key={access}
-          client={queryClient}
-          persistOptions={{
-            persister: queryPersister,
-            buster: `${CACHE_VERSION} ${access}`,
-            maxAge: Infinity,
-            dehydrateOptions: { shouldDehydrateQuery: isPersisted },
-          }}
-        >
-          {children}
-          <PromptHost />
-        </PersistQueryClientProvider>
+        <ErrorBoundary FallbackComponent={CrashNotice}>
+          <PersistQueryClientProvider
+            key={access}
+            client={queryClient}
+            persistOptions={{
+              persister: queryPersister,
+              buster: `${CACHE_VERSION} ${access}`,
+              maxAge: Infinity,
+              dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+            }}
+          >
+            {children}
+            <PromptHost />
+          </PersistQueryClientProvider>
+        </ErrorBoundary>
         <ToastHost />
         <TapShield />
       </ThemeProvider>

@@ -37,7 +37,11 @@ export default function RootNavigator(): ReactElement {
       onStateChange={refetchAged}
     >
       <Stack.Navigator
-        screenOptions={{ header: props => <PushedHeader {...props} /> }}
+        screenOptions={{
+          header: props => <PushedHeader {...props} />,
+          // iOS 26 would take a drag of a photo, a map or a pin for Back. A swipe from the edge still goes back.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {names.map(name => (
           <Stack.Screen

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { globSync } from 'tinyglobby';
 import {
@@ -9,6 +10,9 @@ import {
   runScript,
   type Platform,
 } from './tools';
+
+const PDF_VIEW =
+  'node_modules/react-native-pdf/android/src/main/java/org/wonday/pdf/PdfView.java';
 
 interface Autolinking {
   project: { android: { applicationId: string } };
@@ -44,6 +48,21 @@ export function checkAutolinking(): string {
     }
   }
   return `${libraries.length} libraries on both platforms`;
+}
+
+/** `git apply --reverse` succeeds only on files that already have the patch. */
+export function checkPatches(): string {
+  const patches = globSync('patches/*.patch', { cwd: inRepo() });
+  execFileSync('git', ['apply', '--reverse', '--check', ...patches], {
+    cwd: inRepo(),
+    stdio: 'pipe',
+  });
+  assert.match(
+    readText(PDF_VIEW),
+    /void recycle\(\) \{\s*RenderThread\.awaitIdle/,
+    'react-native-pdf can close a document while it is being drawn.',
+  );
+  return `${patches.length} applied`;
 }
 
 export function checkCodegen(output: string): string {

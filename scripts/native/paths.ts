@@ -3,10 +3,9 @@ import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
-import { captures, inRepo, readText } from './tools';
+import { captures, inRepo, readText, XCODE_PROJECT, INFO_PLIST } from './tools';
 
 const ANDROID_MAIN = 'app/android/app/src/main';
-const XCODE_PROJECT = 'app/ios/PestWatch.xcodeproj/project.pbxproj';
 
 function gradlePaths(): string[] {
   return globSync('app/android/{,app/}*.gradle', { cwd: inRepo() }).flatMap(
@@ -80,10 +79,7 @@ export function checkAndroidResources(): string {
 
 /** iOS loads only the fonts that Info.plist lists, and only if the project or a pod ships them. */
 export function checkFonts(): string {
-  const listed = captures(
-    readText('app/ios/PestWatch/Info.plist'),
-    /<string>(.+\.ttf)</g,
-  );
+  const listed = captures(readText(INFO_PLIST), /<string>(.+\.ttf)</g);
   const copied = captures(
     readText(XCODE_PROJECT),
     /\/\* (\S+\.ttf) in Resources \*\/,/g,

@@ -5,6 +5,9 @@ import path from 'node:path';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
+export const XCODE_PROJECT = 'app/ios/PestWatch.xcodeproj/project.pbxproj';
+export const INFO_PLIST = 'app/ios/PestWatch/Info.plist';
+
 export const inRepo = (...parts: string[]): string =>
   path.resolve(import.meta.dirname, '../..', ...parts);
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { radius, TOUCH, useTheme, type Tone } from '../../theme';
+import { oncePerTap } from './doubleTap';
 import Icon from './Icon';
-import Touchable from './Touchable';
 
 interface Props {
   /** An icon's name, or a drawing. */
@@ -27,33 +28,26 @@ export default function IconButton({
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
+    <PaperIconButton
+      icon={() =>
+        typeof icon === 'string' ? (
+          <Icon name={icon} size={18} tone={tone} />
+        ) : (
+          icon
+        )
+      }
+      accessibilityLabel={label}
+      onPress={repeats ? () => onPress() : oncePerTap(onPress)}
       disabled={disabled}
-      repeats={repeats}
-      style={[
-        styles.button,
-        filled && { backgroundColor: colors.card },
-        disabled && styles.disabled,
-      ]}
-    >
-      {typeof icon === 'string' ? (
-        <Icon name={icon} size={18} tone={tone} />
-      ) : (
-        icon
-      )}
-    </Touchable>
+      containerColor={filled ? colors.card : undefined}
+      rippleColor={colors.pressed}
+      hitSlop={0}
+      style={[styles.button, disabled && styles.disabled]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH,
-    height: TOUCH,
-    borderRadius: radius.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { width: TOUCH, height: TOUCH, margin: 0, borderRadius: radius.pill },
   disabled: { opacity: 0.45 },
 });

@@ -1,7 +1,21 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
-import { fonts, radius, space, textSize, TOUCH, useTheme } from '../../theme';
+import {
+  fonts,
+  radius,
+  space,
+  textSize,
+  TOUCH,
+  useTheme,
+  type Palette,
+} from '../../theme';
 import Icon from './Icon';
 
 export interface InputBoxProps extends TextInputProps {
@@ -13,7 +27,20 @@ export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** The outlined box of a text field or search box. */
+export function boxColors(
+  colors: Palette,
+  { focused, invalid }: { focused: boolean; invalid: boolean },
+): ViewStyle {
+  const usual = focused ? colors.accent : colors.outline;
+  const borderColor = invalid ? colors.danger : usual;
+  return {
+    backgroundColor: colors.card,
+    borderColor,
+    ...(focused && { boxShadow: `0 0 0 1px ${borderColor}` }),
+  };
+}
+
+/** The outlined box of a text field. */
 export default function InputBox({
   icon,
   shape = 'filled',
@@ -25,8 +52,6 @@ export default function InputBox({
 }: InputBoxProps): ReactElement {
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
-  const restingColor = focused ? colors.accent : colors.outline;
-  const borderColor = invalid ? colors.danger : restingColor;
 
   const input = {
     placeholderTextColor: colors.muted,
@@ -55,8 +80,7 @@ export default function InputBox({
       style={[
         styles.box,
         styles[shape],
-        { backgroundColor: colors.card, borderColor },
-        focused && { boxShadow: `0 0 0 1px ${borderColor}` },
+        boxColors(colors, { focused, invalid }),
       ]}
     >
       {!!icon && (

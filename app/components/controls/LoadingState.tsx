@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 export default function LoadingState(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <ActivityIndicator
       aria-label={t('loading')}
-      size="large"
-      color={colors.accent}
+      size={36}
       style={styles.spinner}
     />
   );

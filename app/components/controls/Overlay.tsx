@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import {
   Keyboard,
   Modal,
@@ -20,13 +20,21 @@ interface Props {
   children: ReactNode;
 }
 
-/** A layer above the whole app, for dialogs and menus. It covers the app's toasts, so it shows them itself, away from a dialog's buttons. */
+/**
+ * A layer above the whole app, for dialogs and menus. It covers the app's toasts
+ * and tap shield, so it has its own.
+ */
 export default function Overlay({
   label,
   scrim,
   onDismiss,
   children,
 }: Props): ReactElement {
+  // On iOS the layer takes no focus, so the keyboard would stay and cover it.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'ios') Keyboard.dismiss();
+  }, []);
+
   const layer = (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
       <Pressable

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { useTheme } from '../../theme';
 
 interface Props {
@@ -15,22 +16,17 @@ export default function ProgressBar({
   color,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
+  const progress = Math.min(value || 0, 1);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.pressed }]}
-    >
-      <View
-        style={[
-          styles.bar,
-          { width: `${percent}%`, backgroundColor: color ?? colors.accent },
-        ]}
+    // In a browser, Paper's bar takes its parent's whole height.
+    <View style={styles.bar}>
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuenow={Math.round(progress * 100)}
+        progress={progress}
+        color={color}
+        style={[styles.bar, { backgroundColor: colors.pressed }]}
+        fillStyle={styles.bar}
       />
     </View>
   );

@@ -35,8 +35,11 @@ export function ask(
   });
 }
 
+export function dismissPrompts(): void {
+  usePrompts.getState().waiting.forEach(prompt => prompt.dismiss());
+}
+
 // A question put to one account is not for the next to answer.
 useSession.subscribe((now, before) => {
-  if (now.session?.token === before.session?.token) return;
-  usePrompts.getState().waiting.forEach(prompt => prompt.dismiss());
+  if (now.session?.token !== before.session?.token) dismissPrompts();
 });

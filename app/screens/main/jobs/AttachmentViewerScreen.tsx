@@ -52,6 +52,7 @@ export default function AttachmentViewerScreen({
   const pager = files.length > 1 && (
     <View style={styles.pager}>
       <IconButton
+        repeats
         icon="chevron-left"
         label={t('viewer.previous')}
         disabled={index === 0}
@@ -61,6 +62,7 @@ export default function AttachmentViewerScreen({
         {t('viewer.position', { at: index + 1, of: files.length })}
       </Text>
       <IconButton
+        repeats
         icon="chevron-right"
         label={t('viewer.next')}
         disabled={index === files.length - 1}
