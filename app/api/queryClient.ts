@@ -46,8 +46,8 @@ useSession.subscribe((now, before) => {
   if (accessKey(now) !== accessKey(before)) dropCachedAnswers();
 });
 
-/** Tabs stay mounted, so a change of screen is the cue to catch up. A list scrolled past its first page is left alone. */
-export function refetchAged(): void {
+/** Tabs stay mounted, so their stale queries are refetched on each change of screen. A list scrolled past its first page is left alone. */
+export function refetchStale(): void {
   void queryClient.refetchQueries(
     {
       type: 'active',

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-/** Tells react-query, and all who listen to it, about the connection and the app coming to the front. */
+/** Feeds react-query's online and focus managers from NetInfo and AppState. */
 export function watchDevice(): void {
   // Left on, NetInfo probes a Google address. Only our own server's answer matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { HtmlViewProps } from './types';
 
-// An address outside this list is handed to the system browser, so all are let through to be refused below.
+// The web view opens unlisted origins in the system browser. So list all, and refuse them in the handler.
 const EVERY_ORIGIN = ['*'];
 
 export default function HtmlView({

@@ -17,6 +17,6 @@ export async function requestLocationPermission(): Promise<boolean> {
 
 export async function hasLocationPermission(): Promise<boolean> {
   if (Platform.OS === 'android') return PermissionsAndroid.check(COARSE);
-  // The library cannot check on iOS, but asking again is silent while an answer stands.
+  // The library cannot check on iOS, but asking again shows no prompt once the user has answered.
   return askedBefore.contains('location') && requestLocationPermission();
 }

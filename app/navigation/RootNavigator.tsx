@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refetchAged } from '../api/queryClient';
+import { refetchStale } from '../api/queryClient';
 import PushedHeader from '../components/header/PushedHeader';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme';
@@ -34,7 +34,7 @@ export default function RootNavigator(): ReactElement {
           [options?.title, t('common:appName')].filter(Boolean).join(' · '),
       }}
       onReady={openWaitingScreen}
-      onStateChange={refetchAged}
+      onStateChange={refetchStale}
     >
       <Stack.Navigator
         screenOptions={{

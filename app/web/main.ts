@@ -2,14 +2,14 @@ import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import App from '../App';
 import { name } from '../app.json';
-import { hasStoodDown, keepToOneTab } from './oneTab';
+import { wasReplaced, keepToOneTab } from './oneTab';
 import OtherTabNotice from './OtherTabNotice';
 
-// Takes the tabs that are not in front out of the page, and so out of the keyboard's reach.
+// Hides inactive tabs, so that the Tab key cannot focus their controls.
 enableScreens();
 
-const stoodDown = hasStoodDown();
-if (!stoodDown) keepToOneTab();
+const replaced = wasReplaced();
+if (!replaced) keepToOneTab();
 
-AppRegistry.registerComponent(name, () => (stoodDown ? OtherTabNotice : App));
+AppRegistry.registerComponent(name, () => (replaced ? OtherTabNotice : App));
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

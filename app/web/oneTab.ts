@@ -1,15 +1,15 @@
 import { useSession } from '../store/session';
 
-const STOOD_DOWN = 'pestwatch.stoodDown';
+const REPLACED = 'pestwatch.replaced';
 
 const isMember = ({ session } = useSession.getState()): boolean =>
   Boolean(session?.me.business);
 
-/** Whether this page was loaded in order to give way to another tab. */
-export function hasStoodDown(): boolean {
-  const stoodDown = sessionStorage.getItem(STOOD_DOWN) !== null;
-  sessionStorage.removeItem(STOOD_DOWN);
-  return stoodDown;
+/** Whether this page was loaded because another tab took over. */
+export function wasReplaced(): boolean {
+  const replaced = sessionStorage.getItem(REPLACED) !== null;
+  sessionStorage.removeItem(REPLACED);
+  return replaced;
 }
 
 /**
@@ -20,7 +20,7 @@ export function keepToOneTab(): void {
   const tabs = new BroadcastChannel('pestwatch.tabs');
   tabs.onmessage = () => {
     if (!isMember()) return;
-    sessionStorage.setItem(STOOD_DOWN, '1');
+    sessionStorage.setItem(REPLACED, '1');
     // A reload also ends the calls in flight, whose answers would be stored.
     location.reload();
   };

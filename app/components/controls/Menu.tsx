@@ -44,7 +44,7 @@ export default function Menu<Value extends OptionValue>({
     roomBelow >= Math.min(options.length * TOUCH, MOST_HEIGHT, roomAbove);
   const width = Math.max(anchor.width, LEAST_WIDTH);
   const place = {
-    // Until the button has been measured there is nowhere to be.
+    // Hidden until the button has been measured.
     opacity: anchor.width ? 1 : 0,
     width,
     left: Math.min(anchor.x, screen.width - width - space.gutter),

@@ -12,13 +12,13 @@ import { space } from '../../theme';
 import { RevealContext } from './useReveal';
 
 interface Props {
-  /** Names what is on offer now, or false for nothing. Only a change of it costs a measurement. */
+  /** A key for the suggestions now shown, or false for none. Each new key scrolls them into view. */
   offer: string | false;
   gap: number;
   children: ReactNode;
 }
 
-/** A field with what it offers beneath it. Both come into view with each new offer, and with the field's message. */
+/** Scrolls a field and its suggestions into view together, when they change or the field has an error. */
 export default function RevealTogether({
   offer,
   gap,
@@ -30,7 +30,7 @@ export default function RevealTogether({
     if (view.current) reveal?.(view.current, space.inner);
   }, [reveal]);
 
-  // A press of Save renews `reveal`, and then only fields with a message may ask.
+  // Not a dependency: `reveal` changes on Save, when only a field with an error should scroll.
   const onOffer = useEffectEvent(revealAll);
   useEffect(() => {
     if (offer) onOffer();

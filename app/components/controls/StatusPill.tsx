@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 9,
     paddingVertical: 1,
     borderWidth: 1,
-    // A full pill on one line, whose corners stay clear of words that wrap.
+    // Fully round on one line. A larger radius would clip a label that wraps.
     borderRadius: radius.block,
   },
   label: { fontFamily: fonts.medium, flexShrink: 1 },

@@ -39,7 +39,7 @@ export function dismissPrompts(): void {
   usePrompts.getState().waiting.forEach(prompt => prompt.dismiss());
 }
 
-// A question put to one account is not for the next to answer.
+// Open dialogs close when the account changes.
 useSession.subscribe((now, before) => {
   if (now.session?.token !== before.session?.token) dismissPrompts();
 });

@@ -1,7 +1,7 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../../api/errors';
 
-/** Puts the server's messages beside the form's fields, and tells whether any found a place. */
+/** Puts the server's messages beside the form's fields, and returns whether any matched a field. */
 export function showFieldErrors<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>,
   error: unknown,

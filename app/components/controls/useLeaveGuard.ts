@@ -4,8 +4,8 @@ import i18n from '../../locales';
 import { confirm } from './confirm';
 
 /**
- * Asks before leaving the screen would lose what was entered. The function that
- * it gives leaves without asking, for after a save: back, unless told where.
+ * Asks for confirmation before leaving a changed form. Call the returned function
+ * after a save: it goes back, or runs `go`, without asking.
  */
 export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
   const navigation = useNavigation();

@@ -8,8 +8,8 @@ import type { PagedQuery } from '../../api/paging';
 type ScrollHandler = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 
 /**
- * A list with later pages is never refreshed unasked. Within a screen of its top
- * it has no place to lose, so it starts again from a fresh first page.
+ * A list with several pages loaded is not refetched automatically. Once it is
+ * scrolled back to within a screen of its top, this reloads its first page.
  */
 export function useRestartAtTop(query: PagedQuery<unknown>): ScrollHandler {
   const [nearTop, setNearTop] = useState(true);
@@ -28,7 +28,7 @@ export function useRestartAtTop(query: PagedQuery<unknown>): ScrollHandler {
 
   return ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
     const isNearTop = contentOffset.y < layoutMeasurement.height;
-    // This runs on every frame, and React need hear only of a crossing.
+    // This runs on every frame, so set state only when the value changes.
     if (isNearTop === wasNearTop.current) return;
     wasNearTop.current = isNearTop;
     setNearTop(isNearTop);

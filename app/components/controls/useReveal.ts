@@ -33,7 +33,7 @@ interface Revealing {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
-/** A pinned Save button is far from the field that it complains about. Of views that ask together, the first is shown. */
+/** Scrolls errors into view. Of several that appear in one frame, the topmost is shown. */
 export function useReveal(
   scroller: RefObject<ScrollView | null>,
   attempt?: number,
@@ -65,7 +65,7 @@ export function useReveal(
           });
       });
     },
-    // A new function makes the messages that are already shown ask again.
+    // A new function for each attempt reruns the effects of errors that are already shown.
     // eslint-disable-next-line react-hooks/exhaustive-deps
     [scroller, attempt],
   );

@@ -12,7 +12,7 @@ export interface Submission {
   failure: { error: unknown; onRetry?: () => void };
 }
 
-/** Validates, sends once however often it is pressed, and puts each refusal where it belongs. */
+/** Validates, sends once however often it is pressed, and shows a server error beside its field if it has one. */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   send: (values: Parsed) => Promise<unknown>,

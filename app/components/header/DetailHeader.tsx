@@ -5,7 +5,7 @@ import { space } from '../../theme';
 import { Text } from '../controls';
 import WordsAndPill from '../controls/WordsAndPill';
 
-/** A header does not scroll away, so it leaves most of the screen to the page. */
+/** Limits large text here, since a header does not scroll away. */
 const MOST_SCALE = 1.3;
 
 interface Props {

@@ -31,7 +31,7 @@ const gripIn = ({ nativeEvent }: GestureResponderEvent): Grip =>
     nativeEvent.touches.map(touch => ({ x: touch.pageX, y: touch.pageY })),
   );
 
-/** Pinch and drag, with a button for a hand that holds a torch. */
+/** A photo that zooms by pinching, or by a button for one-handed use. */
 export default function PhotoPage({
   uri,
   label,
