@@ -10,6 +10,7 @@ import {
   ROW_LENGTH,
   UNITS_PER_DEGREE,
 } from './gazetteerFiles';
+import { isWithinTypos, typosAt } from './typos';
 
 export interface Locality extends Point {
   id: number;
@@ -25,10 +26,15 @@ export interface KeyHit {
   alias: boolean;
 }
 
+type KeyTest = (key: string) => boolean;
+
 export const labelOf = (
   { name, region, postcodes }: Locality,
   postcode = postcodes[0],
 ): string => `${name}${region.suffix}${postcode ? ` ${postcode}` : ''}`;
+
+/** Checking this many keys costs about as much as looking up the typos of one position. */
+const KEYS_WORTH_SCANNING = 500;
 
 const readBytes = (path: string): ArrayBuffer =>
   new Uint8Array(readFileSync(path)).buffer;
@@ -62,7 +68,7 @@ class Gazetteer {
       lng,
       postcodes: postcodes ? postcodes.split(' ') : [],
       region: this.regionOf(id),
-      population: this.column(id, 'population'),
+      population: this.populationOf(id),
     };
   }
 
@@ -73,6 +79,10 @@ class Gazetteer {
     };
   }
 
+  populationOf(id: number): number {
+    return this.column(id, 'population');
+  }
+
   regionOf(id: number): Region {
     return this.regions[this.column(id, 'region')]!;
   }
@@ -81,8 +91,24 @@ class Gazetteer {
     return this.hitsFrom(key, found => found === key);
   }
 
-  startingWith(prefix: string): KeyHit[] {
-    return this.hitsFrom(prefix, found => found.startsWith(prefix));
+  startingWith(prefix: string, keep?: KeyTest): KeyHit[] {
+    return this.hitsFrom(prefix, found => found.startsWith(prefix), keep);
+  }
+
+  oneTypoFrom(key: string): KeyHit[] {
+    const hits: KeyHit[] = [];
+    for (let at = 0; at <= key.length; at++) {
+      const start = key.slice(0, at);
+      const sharing =
+        this.firstKeyFrom(`${start}\uffff`) - this.firstKeyFrom(start);
+      if (sharing <= KEYS_WORTH_SCANNING) {
+        const isTypo = (found: string): boolean =>
+          found !== key && isWithinTypos(found, key, 1);
+        return [...hits, ...this.startingWith(start, isTypo)];
+      }
+      hits.push(...typosAt(key, at).flatMap(typo => this.named(typo)));
+    }
+    return hits;
   }
 
   hasPrefix(prefix: string): boolean {
@@ -128,13 +154,14 @@ class Gazetteer {
     return low;
   }
 
-  private hitsFrom(key: string, fits: (found: string) => boolean): KeyHit[] {
+  private hitsFrom(key: string, fits: KeyTest, keep?: KeyTest): KeyHit[] {
     const hits: KeyHit[] = [];
     for (
       let at = this.firstKeyFrom(key);
       at < this.keys.length && fits(this.keys[at]!);
       at++
     ) {
+      if (keep && !keep(this.keys[at]!)) continue;
       const target = this.keyTargets[at]!;
       hits.push({ id: target >> 1, alias: (target & 1) === 1 });
     }

@@ -8,7 +8,7 @@ import {
 import type { Db } from '../db/database';
 import { labelOf } from './gazetteer';
 import { matchSuburbs, rankSuburbs } from './matchSuburbs';
-import { postcodeOf } from './mentions';
+import { postcodeOf } from './qualifiers';
 import { matchStreets } from './streets/matchStreets';
 import { streetPlaces } from './streets/streetPlaces';
 import { suburbOf } from './suburbOf';

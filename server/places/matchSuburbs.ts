@@ -4,7 +4,7 @@ import {
   exactMentions,
   postcodeMentions,
   prefixMentions,
-  slipMentions,
+  typoMentions,
 } from './mentions';
 import { MIN_FIT, type SuburbMatch, weighMentions } from './weighMentions';
 import type { Word } from './words';
@@ -24,7 +24,7 @@ export function matchSuburbs(words: Word[], near?: Point): SuburbMatch[] {
   );
   const loose = [
     ...prefixMentions(words, countryAt(near), near),
-    ...slipMentions(words),
+    ...typoMentions(words),
     ...(isConfirmed ? [] : postcodeMentions(words)),
   ];
   return [...exact, ...weighMentions(words, loose)];
@@ -58,10 +58,10 @@ export function rankSuburbs(
     );
   const lowest = Math.max(MIN_FIT, (ranked[0]?.score ?? 0) - OFFER_MARGIN);
   const seen = new Set<number>();
-  // Beside a name that was spelled right, a slip is likely only if it is close by.
+  // Beside a name that was spelled right, a typo is likely only if it is close by.
   const isSpelledRight = ranked[0]?.match.kind === 'name';
   const isLikely = (match: SuburbMatch, km: number): boolean =>
-    match.kind !== 'slip' || !isSpelledRight || (!!near && km <= NEARBY_KM);
+    match.kind !== 'typo' || !isSpelledRight || (!!near && km <= NEARBY_KM);
   return ranked
     .filter(({ match, score, km }) => score >= lowest && isLikely(match, km))
     .map(({ match }) => match)

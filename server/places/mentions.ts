@@ -1,24 +1,20 @@
 import { distanceKm, type Point } from '@pestwatch/contract';
-import { gazetteer } from './gazetteer';
+import { gazetteer, type KeyHit } from './gazetteer';
+import { postcodeOf, qualifierStarts } from './qualifiers';
 import { beginsStreetType, isStreetType } from './vocabulary';
-import {
-  hasDigit,
-  keyOf,
-  slipsOf,
-  type Span,
-  spelledKeyOf,
-  type Word,
-} from './words';
+import { hasDigit, keyOf, type Span, spelledKeyOf, type Word } from './words';
 
 /** Words of the typed text that could stand for a locality. */
 export interface Mention extends Span {
   id: number;
-  kind: 'name' | 'alias' | 'prefix' | 'slip' | 'postcode';
+  kind: 'name' | 'alias' | 'prefix' | 'typo' | 'postcode';
 }
 
 const MAX_NAME_WORDS = 5;
 const MIN_PREFIX_LETTERS = 2;
-const MIN_SLIP_LETTERS = 3;
+const MIN_TYPO_LETTERS = 3;
+const MAX_TYPO_SPANS = 6;
+const MAX_EXACT_MENTIONS = 400;
 const PREFIX_MENTIONS = 15;
 
 /** Localities whose whole name is in the text. */
@@ -37,7 +33,8 @@ export function exactMentions(words: Word[]): Mention[] {
       }
     }
   }
-  return mentions;
+  // Only nonsense has more. The suburb comes last in an address.
+  return mentions.slice(-MAX_EXACT_MENTIONS);
 }
 
 /** A suburb is expected here: at the start, after a comma, or after "Rd" and its like. */
@@ -70,19 +67,23 @@ function looseSpans(words: Word[], end: number): Span[] {
 }
 
 /** The nearest, or without `near` the largest, of the country's localities, and the world's largest. */
-function likeliest(ids: number[], country: string, near?: Point): number[] {
-  const largestFirst = [...Int32Array.from(new Set(ids)).sort()];
-  const local = largestFirst
-    .filter(id => gazetteer().regionOf(id).country === country)
-    .map(id => ({
-      id,
-      km: near ? distanceKm(near, gazetteer().pointOf(id)) : 0,
-    }))
-    .sort((a, b) => a.km - b.km);
-  return [
-    ...local.slice(0, PREFIX_MENTIONS).map(({ id }) => id),
-    ...largestFirst.slice(0, PREFIX_MENTIONS),
-  ];
+function likeliest(hits: KeyHit[], country: string, near?: Point): number[] {
+  const places = gazetteer();
+  const local = new Set<number>();
+  const abroad: number[] = [];
+  for (const { id, alias } of hits) {
+    if (places.regionOf(id).country === country) local.add(id);
+    // Abroad, an alias is a name that few would type: Quito is also San Francisco de Quito.
+    else if (!alias) abroad.push(id);
+  }
+  const largest = Int32Array.from(abroad.concat([...local]))
+    .sort()
+    .subarray(0, PREFIX_MENTIONS);
+  const nearest = [...local]
+    .map(id => ({ id, km: near ? distanceKm(near, places.pointOf(id)) : 0 }))
+    .sort((a, b) => a.km - b.km || a.id - b.id)
+    .slice(0, PREFIX_MENTIONS);
+  return [...nearest.map(({ id }) => id), ...largest];
 }
 
 /** Localities whose name the end of the text begins. */
@@ -100,15 +101,11 @@ export function prefixMentions(
       keyOf(typed),
     ]);
     if (spelledKeyOf(typed).length < MIN_PREFIX_LETTERS) return [];
-    const ids = [...prefixes]
-      .flatMap(prefix => gazetteer().startingWith(prefix))
-      // Abroad, an alias is a name that few would type: Quito is also San Francisco de Quito.
-      .filter(
-        ({ id, alias }) =>
-          !alias || gazetteer().regionOf(id).country === country,
-      )
-      .map(hit => hit.id);
-    return likeliest(ids, country, near).map((id): Mention => ({
+    // `flatMap` is slow with the thousands of names that begin with "sa".
+    const hits = ([] as KeyHit[]).concat(
+      ...[...prefixes].map(prefix => gazetteer().startingWith(prefix)),
+    );
+    return likeliest(hits, country, near).map((id): Mention => ({
       ...span,
       id,
       kind: 'prefix',
@@ -116,55 +113,27 @@ export function prefixMentions(
   });
 }
 
-/** The text's end, and each earlier position that only postcodes, states and countries follow. */
-export function qualifierStarts(words: Word[]): number[] {
-  const starts = new Set([words.length]);
-  for (const end of starts) {
-    if (end > 0 && hasDigit(words[end - 1]!)) starts.add(end - 1);
-    for (let start = Math.max(0, end - 4); start < end; start++) {
-      if (gazetteer().regionNames.has(spelledKeyOf(words.slice(start, end)))) {
-        starts.add(start);
-      }
-    }
-  }
-  return [...starts];
-}
-
-function slippedIds(key: string): number[] {
-  if (key.length < MIN_SLIP_LETTERS) return [];
-  // The slip cannot lie after the first letter that no name has.
-  let known = 0;
-  while (known < key.length && gazetteer().hasPrefix(key.slice(0, known + 1))) {
-    known++;
-  }
-  return slipsOf(key, known)
-    .flatMap(slip => gazetteer().named(slip))
-    .map(hit => hit.id);
-}
-
 /** Localities whose name is one letter away from words where the suburb belongs. */
-export function slipMentions(words: Word[]): Mention[] {
+export function typoMentions(words: Word[]): Mention[] {
   return qualifierStarts(words)
     .flatMap(end => looseSpans(words, end))
+    .slice(0, MAX_TYPO_SPANS)
     .flatMap(span => {
       const typed = words.slice(span.start, span.end);
       return [...new Set([keyOf(typed), spelledKeyOf(typed)])]
-        .flatMap(slippedIds)
-        .map((id): Mention => ({ ...span, id, kind: 'slip' }));
+        .filter(key => key.length >= MIN_TYPO_LETTERS)
+        .flatMap(key => gazetteer().oneTypoFrom(key))
+        .map(({ id }): Mention => ({ ...span, id, kind: 'typo' }));
     });
 }
 
-/** Darwin's 0800 is often written 800. */
-export const postcodeOf = (word: Word): string =>
-  /^[89]\d\d$/.test(word.spelling) ? `0${word.spelling}` : word.spelling;
-
-/** The localities of a postcode at the end of the text. */
+/** The localities of the first postcode among the qualifiers that end the text. */
 export function postcodeMentions(words: Word[]): Mention[] {
-  return qualifierStarts(words)
-    .filter(start => start < words.length)
-    .flatMap(start =>
-      gazetteer()
-        .inPostcode(postcodeOf(words[start]!))
-        .map((id): Mention => ({ id, start, end: start, kind: 'postcode' })),
-    );
+  for (const start of qualifierStarts(words).sort((a, b) => a - b)) {
+    const word = words[start];
+    const ids = word ? gazetteer().inPostcode(postcodeOf(word)) : [];
+    if (ids.length === 0) continue;
+    return ids.map(id => ({ id, start, end: start, kind: 'postcode' }));
+  }
+  return [];
 }

@@ -15,6 +15,16 @@ test.each([
     'Indooroopilly',
   ],
   ['not one that a street is named after', '5 Toowong Rd', 'Indooroopilly'],
+  ['not a street with its name', '12 Kelvin Grove', 'Indooroopilly'],
+  ['not such a street after a comma', '3/12, kelvin grove', 'Indooroopilly'],
+  ['not such a street in a known state', '12 Red Hill QLD', 'Indooroopilly'],
+  ['not the end of a street', '12 Upper Kelvin Grove', 'Indooroopilly'],
+  ['not the middle of a street', '9 Old Red Hill Quarry Rd', 'Indooroopilly'],
+  ['not the start of a street', 'Red Hill Quarry Rd', 'Indooroopilly'],
+  ['the one after such a street', '12 Kelvin Grove, Toowong', 'Toowong'],
+  ['the one after a street with no type', '5 Broadway Toowong', 'Toowong'],
+  ['one that ends like a street', '5 High St Kelvin Grove', 'Kelvin Grove'],
+  ['one that stands alone', 'Kelvin Grove', 'Kelvin Grove'],
   ['never typed text', 'The Smiths, behind the bakery', 'Indooroopilly'],
 ])('the suburb is %s', (_, address, suburb) => {
   expect(suburbOf(address, INDOOROOPILLY)).toBe(suburb);

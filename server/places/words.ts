@@ -75,22 +75,6 @@ export const textOf = (
 
 export const hasDigit = (word: Word): boolean => /\d/.test(word.spelling);
 
-/** Every key that is one letter added, dropped, changed or swapped away, at or before `lastPosition`. */
-export function slipsOf(key: string, lastPosition = key.length): string[] {
-  const slips = new Set<string>();
-  for (let at = 0; at <= lastPosition; at++) {
-    const before = key.slice(0, at);
-    slips.add(before + key.slice(at + 1));
-    slips.add(before + key.charAt(at + 1) + key.charAt(at) + key.slice(at + 2));
-    for (const letter of 'abcdefghijklmnopqrstuvwxyz') {
-      slips.add(before + letter + key.slice(at));
-      slips.add(before + letter + key.slice(at + 1));
-    }
-  }
-  slips.delete(key);
-  return [...slips];
-}
-
 /** For data that comes in capitals. Mixed case is kept as it is. */
 export function titleCase(name: string): string {
   if (name !== name.toUpperCase()) return name;

@@ -43,6 +43,11 @@ export async function up(
     )
     .execute();
   await db.schema
+    .createIndex('streetsByCity')
+    .on('streets')
+    .columns(['cityKey', 'stem'])
+    .execute();
+  await db.schema
     .createIndex('streetsByRegion')
     .on('streets')
     .columns(['regionId', 'lat', 'lng'])

@@ -3,14 +3,20 @@ import type { Db } from '../../db/database';
 import type { StreetRow } from '../../db/schema/addresses';
 import type { SuburbMatch } from '../weighMentions';
 import { hasDigit, keyOf, nameKey, type Word } from '../words';
-import { nearestStreets, stemBegins, stemIn, streetsInCities } from './queries';
+import {
+  nearestStreets,
+  stemBegins,
+  stemIn,
+  streetsInCities,
+  streetsSpelledLike,
+} from './queries';
 import { AGREEMENTS, type AreaMatch, citySpans, matchArea } from './streetArea';
 import {
   matchName,
   type NameMatch,
   type Opening,
   openingsIn,
-  slippedStems,
+  mistypedStem,
   stemsAt,
   unfinishedStem,
 } from './streetName';
@@ -79,6 +85,7 @@ function lookUps(
     bestSuburb && bestSuburb.start > mainOpening.start && bestSuburb.locality;
   const anchor = namedPlace || near || { lat: 0, lng: 0 };
   const unfinished = unfinishedStem(words, mainOpening);
+  const mistyped = mistypedStem(words, mainOpening);
 
   return [
     () => streetsInCities(db, stems, [...namedCities, ...typedCities]),
@@ -92,8 +99,8 @@ function lookUps(
     async () =>
       unfinished ? nearestStreets(db, stemIn(stems), postcodes, anchor) : [],
     async () =>
-      namedCities.length > 0
-        ? streetsInCities(db, slippedStems(words, mainOpening), namedCities)
+      mistyped && namedCities.length > 0
+        ? streetsSpelledLike(db, mistyped, namedCities)
         : [],
   ];
 }

@@ -3,6 +3,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { compileOnce } from '../../db/compileOnce';
 import type { Db } from '../../db/database';
 import type { StreetRow } from '../../db/schema/addresses';
+import { isWithinTypos } from '../typos';
 
 const MOST_STREETS = 30;
 
@@ -25,6 +26,34 @@ export function streetsInCities(
     .where('cityKey', 'in', padded(cityKeys))
     .limit(MOST_STREETS * 4)
     .execute();
+}
+
+/** The cities' streets whose stem is one typo from this one. */
+export async function streetsSpelledLike(
+  db: Db,
+  stem: string,
+  cityKeys: string[],
+): Promise<StreetRow[]> {
+  // One typo leaves the start or the end of a word as it was.
+  const kept = Math.floor((stem.length - 1) / 2);
+  const alike = await db
+    .selectFrom('streets')
+    .select('stem')
+    .distinct()
+    .where('cityKey', 'in', padded(cityKeys))
+    .where(sql`length(stem)`, '>=', stem.length - 1)
+    .where(sql`length(stem)`, '<=', stem.length + 1)
+    .where(({ eb, or }) =>
+      or([
+        eb('stem', 'like', `${stem.slice(0, kept)}%`),
+        eb('stem', 'like', `%${stem.slice(-kept)}`),
+      ]),
+    )
+    .execute();
+  const stems = alike
+    .map(row => row.stem)
+    .filter(other => isWithinTypos(stem, other, 1));
+  return stems.length > 0 ? streetsInCities(db, stems, cityKeys) : [];
 }
 
 export const stemIn = (stems: string[]): Expression<SqlBool> =>

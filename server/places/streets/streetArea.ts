@@ -1,9 +1,9 @@
 import { withinKm } from '@pestwatch/contract';
 import type { StreetRow } from '../../db/schema/addresses';
 import { gazetteer, type Locality } from '../gazetteer';
-import { qualifierStarts } from '../mentions';
+import { CITY, qualifierPoints, qualifierStarts } from '../qualifiers';
 import { UNIT_WORDS } from '../vocabulary';
-import { CITY, qualifierPoints, type SuburbMatch } from '../weighMentions';
+import type { SuburbMatch } from '../weighMentions';
 import {
   hasDigit,
   keyOf,
@@ -28,15 +28,19 @@ const NEIGHBOUR_KM = 5;
 /** More than a neighbouring postcode costs, and less than another state does. */
 const TOLERATED_POINTS = 3;
 const MAX_CITY_WORDS = 4;
+const MAX_CITY_SPANS = 24;
 
-/** Every run of words that could be a city's name. */
+/** The runs of words that could be a city's name. */
 export function citySpans(words: Word[], from: number): Span[] {
   const spans: Span[] = [];
   for (let start = from; start < words.length; start++) {
     const limit = Math.min(words.length, start + MAX_CITY_WORDS);
-    for (let end = start + 1; end <= limit; end++) spans.push({ start, end });
+    for (let end = start + 1; end <= limit; end++) {
+      if (end > start + 1 && words[end - 1]!.opensPart) break;
+      spans.push({ start, end });
+    }
   }
-  return spans;
+  return spans.slice(-MAX_CITY_SPANS);
 }
 
 /** The street's own state and postcode, in a form that typed ones can be weighed against. */

@@ -1,3 +1,4 @@
+import { isWithinTypos } from '../typos';
 import {
   beginsStreetType,
   CORNER_WORDS,
@@ -8,7 +9,6 @@ import type { SuburbMatch } from '../weighMentions';
 import {
   hasDigit,
   keyOf,
-  slipsOf,
   type Span,
   spelledKeyOf,
   type Word,
@@ -93,10 +93,10 @@ function typedStem(words: Word[], { start, limit }: Opening): Word[] {
   return typed.slice(0, Math.max(0, typeAt));
 }
 
-/** The stems one letter away from the words before "St" or its like. A numbered street has no slips. */
-export function slippedStems(words: Word[], opening: Opening): string[] {
+/** The words before "St" or its like, when they could hold a typo. A numbered street's cannot. */
+export function mistypedStem(words: Word[], opening: Opening): string | null {
   const stem = keyOf(typedStem(words, opening));
-  return /^\D{4,20}$/.test(stem) ? slipsOf(stem) : [];
+  return /^\D{4,20}$/.test(stem) ? stem : null;
 }
 
 /** Where the street's stem ends in the text, and whether it was typed exactly. */
@@ -115,12 +115,9 @@ function findStem(
   ) {
     return { end: words.length, isExact: false };
   }
-  const end = opening.start + typedStem(words, opening).length;
-  return end > opening.start &&
-    Math.abs(keyOf(words.slice(opening.start, end)).length - stem.length) <=
-      1 &&
-    slippedStems(words, opening).includes(stem)
-    ? { end, isExact: false }
+  const mistyped = mistypedStem(words, opening);
+  return mistyped && isWithinTypos(mistyped, stem, 1)
+    ? { end: opening.start + typedStem(words, opening).length, isExact: false }
     : null;
 }
 
