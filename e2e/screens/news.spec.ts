@@ -1,8 +1,17 @@
-import type { Page } from '@playwright/test';
+import type { Article } from '@pestwatch/contract';
+import type { FileChooser, Page } from '@playwright/test';
 import { photoFile } from '../support/photos';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
-import { button, inspect, openTab, rows } from './steps/controls';
+import {
+  button,
+  confirmWith,
+  field,
+  inspect,
+  mention,
+  openTab,
+  rows,
+} from './steps/controls';
 import { setTextScale, textFaults } from './steps/largeText';
 
 const TITLE = 'Termite swarms start early this summer';
@@ -26,16 +35,27 @@ Winged termites fly on **humid evenings**, and leave:
 
 <b>Stay alert</b>`;
 
+async function choosePicture(
+  page: Page,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^(Add a|Change) picture$/).click();
+  await (await chooser).setFiles(file);
+  await expect(button(page, 'Change picture')).toBeVisible();
+}
+
+async function publish(page: Page) {
+  await button(page, 'Publish').click();
+  await confirmWith(page, 'Publish');
+}
+
 async function writeArticle(page: Page) {
   await page.getByLabel('Title', { exact: true }).fill(TITLE);
   await page
     .getByLabel('Summary', { exact: true })
     .fill('A wet spring has brought flights forward by a month.');
   await page.getByRole('textbox', { name: 'Article', exact: true }).fill(BODY);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add a picture').click();
-  await (await chooser).setFiles(await photoFile('timber.jpg', 3000, 2000));
-  await expect(button(page, 'Change picture')).toBeVisible();
 }
 
 test('Check 11: a published article tops the feed, with its Markdown rendered', async ({
@@ -55,8 +75,9 @@ test('Check 11: a published article tops the feed, with its Markdown rendered', 
   await button(desk, 'Publish').click();
   await expect(desk.getByText('Enter a title.')).toBeVisible();
   await writeArticle(desk);
+  await choosePicture(desk, await photoFile('timber.jpg', 3000, 2000));
   await shot(desk, 'article-editor');
-  await button(desk, 'Publish').click();
+  await publish(desk);
   await expect(desk.getByRole('heading', { name: TITLE })).toBeVisible();
 
   const page = await phone(await api.resident());
@@ -90,7 +111,7 @@ test('Check 11: a published article tops the feed, with its Markdown rendered', 
   await shot(page, 'article');
 });
 
-test('a picture that fails to upload is sent again, and makes no second article', async ({
+test('an article survives a reload and is published whole or not at all, once', async ({
   api,
   phone,
 }) => {
@@ -98,18 +119,83 @@ test('a picture that fails to upload is sent again, and makes no second article'
   const page = await phone(editor);
   await button(page, 'Write an article').click();
   await writeArticle(page);
-  await page.route('**/news/*/image', route => route.abort(), { times: 1 });
+  await page.reload();
+  await expect(field(page, 'Article')).toHaveValue(BODY);
+  await inspect(page, 'article-restored');
 
+  const portrait = await photoFile('tree.jpg', 600, 900);
+  await choosePicture(page, portrait);
+  await page.route('**/news/pictures', route => route.abort(), { times: 1 });
   await button(page, 'Publish').click();
-  await expect(
-    page.getByText('The article is published, but its picture is not.'),
-  ).toBeVisible();
-  await button(page, 'Finish').click();
+  await inspect(page, 'article-confirm');
+  await confirmWith(page, 'Publish');
+  await expect(button(page, 'Retry')).toBeVisible();
+  expect(await editor.call('GET', '/news')).toMatchObject({ items: [] });
 
-  await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
+  await page.route(
+    '**/api/v1/news',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await publish(page);
+  await expect(button(page, 'Retry')).toBeVisible();
+  await publish(page);
+
+  const picture = page.getByRole('img', { name: `Picture for ${TITLE}` });
+  await expect
+    .poll(async () => {
+      const box = await picture.boundingBox();
+      return box && box.width / box.height;
+    })
+    .toBeCloseTo(600 / 900);
+  await inspect(page, 'article-portrait');
   expect(await editor.call('GET', '/news')).toMatchObject({
     items: [{ title: TITLE, imageUrl: expect.any(String) }],
   });
+  await button(page, 'Back').click();
+  await button(page, 'Write an article').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await field(page, 'Title').fill('Abandoned');
+  await button(page, 'Back').click();
+  await confirmWith(page, 'Discard');
+  await button(page, 'Write an article').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+});
+
+test('an editor corrects an article without undoing a colleague, and removes it', async ({
+  api,
+  phone,
+}) => {
+  const colleague = await api.editor();
+  const { id } = await colleague.call<Article>('POST', '/news', {
+    title: 'Fire ants move nroth',
+    summary: 'New nests.',
+    bodyMarkdown: 'Report any nest.',
+  });
+  const page = await phone(await api.editor());
+  await openTab(page, 'News');
+  await rows(page, 'Fire ants').click();
+  await button(page, 'Correct').click();
+  await field(page, 'Title').fill('Fire ants move north');
+  await colleague.call('PATCH', `/news/${id}`, { summary: 'Three new nests.' });
+
+  await button(page, 'Save correction').click();
+  await expect(mention(page, 'corrected since you opened it')).toBeVisible();
+  await inspect(page, 'article-overtaken');
+  await button(page, 'Save correction').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Fire ants move north' }),
+  ).toBeVisible();
+  await expect(mention(page, 'Three new nests.')).toBeVisible();
+  await button(page, 'Remove').click();
+  await confirmWith(page, 'Remove');
+  await expect(mention(page, 'No news yet')).toBeVisible();
+  await page.goto(`/news/${id}`);
+  await expect(mention(page, 'This article was removed')).toBeVisible();
 });
 
 test('a wide table scrolls sideways and keeps its words whole', async ({

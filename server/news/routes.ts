@@ -1,21 +1,25 @@
 import {
   article,
+  articleChange,
   articleInput,
+  articleRemoval,
   idParams,
   pageOf,
   pageQuery,
+  uploadedPicture,
 } from '@pestwatch/contract';
 import { saveUpload } from '../files/saveUpload';
 import { sendFile, sendThumbnail } from '../files/sendFile';
 import type { Routes } from '../http/routes';
-import { fileReply, fileUpload } from '../http/schemas';
+import { fileReply, fileUpload, noContent } from '../http/schemas';
+import { findPicture, holdPicture, replacePicture } from './pictures';
 import {
   findArticle,
   listArticles,
-  publishArticle,
+  lockArticle,
   toArticle,
-} from './articles';
-import { findPicture, replacePicture } from './pictures';
+} from './readArticles';
+import { correctArticle, publishArticle, removeArticle } from './writeArticles';
 
 export const newsRoutes: Routes = (app, services) => {
   const { db } = services;
@@ -32,6 +36,54 @@ export const newsRoutes: Routes = (app, services) => {
     },
     async ({ caller, body }) =>
       toArticle(await publishArticle(services, caller.userId, body)),
+  );
+
+  app.put(
+    '/news/pictures',
+    {
+      config: { access: 'editor' },
+      schema: {
+        ...fileUpload,
+        summary: 'Upload a picture, to publish or correct an article with',
+        response: { 200: uploadedPicture },
+      },
+    },
+    request =>
+      saveUpload(services, request, 'images', (tx, file) =>
+        holdPicture(tx, services, file),
+      ),
+  );
+
+  app.patch(
+    '/news/:id',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Correct an article, which alerts nobody',
+        params: idParams,
+        body: articleChange,
+        response: { 200: article },
+      },
+    },
+    async ({ params, body }) =>
+      toArticle(await correctArticle(services, params.id, body)),
+  );
+
+  app.delete(
+    '/news/:id',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Remove an article and its alerts',
+        params: idParams,
+        querystring: articleRemoval,
+        response: { 204: noContent },
+      },
+    },
+    async ({ params, query }, reply) => {
+      await removeArticle(services, params.id, query.baseVersion);
+      return reply.code(204).send();
+    },
   );
 
   app.get(
@@ -72,8 +124,8 @@ export const newsRoutes: Routes = (app, services) => {
     async request => {
       const { id } = await findArticle(db, request.params.id);
       return toArticle(
-        await saveUpload(services, request, 'images', (tx, file) =>
-          replacePicture(tx, services, id, file),
+        await saveUpload(services, request, 'images', async (tx, file) =>
+          replacePicture(tx, services, await lockArticle(tx, id), file),
         ),
       );
     },

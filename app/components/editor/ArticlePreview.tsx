@@ -1,4 +1,4 @@
-import type { ArticleInput } from '@pestwatch/contract';
+import type { ArticleText } from '@pestwatch/contract';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import ArticleBody from '../news/ArticleBody';
 export default function ArticlePreview({
   control,
 }: {
-  control: Control<ArticleInput>;
+  control: Control<ArticleText>;
 }): ReactElement | null {
   const { t } = useTranslation('editor');
   const markdown = useDeferredValue(

@@ -3,51 +3,65 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { pickPhotos } from '../../device/pickers';
 import type { PickedFile } from '../../device/types';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import { Button, Field, IconButton } from '../controls';
+import ArticlePicture from '../news/ArticlePicture';
+import { usePictureFrame } from '../news/usePictureFrame';
 
 interface Props {
-  value: PickedFile | undefined;
-  onChange: (picture: PickedFile | undefined) => void;
+  picked: PickedFile | null | undefined;
+  /** The article's present picture, while it is neither replaced nor removed. */
+  publishedUrl: string | null | undefined;
+  onChange: (picture: PickedFile | null) => void;
 }
 
-export default function PictureField({ value, onChange }: Props): ReactElement {
+export default function PictureField({
+  picked,
+  publishedUrl,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation(['editor', 'device']);
   const [error, setError] = useState<string>();
+  const frame = usePictureFrame(picked?.uri);
+  const hasPicture = !!(picked || publishedUrl);
 
   async function choose(): Promise<void> {
     setError(undefined);
     const result = await pickPhotos(1);
-    if (result.outcome === 'picked') onChange(result.files[0]);
+    if (result.outcome === 'picked') onChange(result.files[0] ?? null);
     else if (result.outcome !== 'cancelled')
       setError(t(`device:picker.${result.outcome}`));
   }
 
   return (
     <Field label={t('article.picture')} error={error}>
-      {value && (
+      {!!publishedUrl && (
+        <ArticlePicture url={publishedUrl} label={t('article.chosenPicture')} />
+      )}
+      {!!picked && (
         <Image
           accessible
           aria-label={t('article.chosenPicture')}
-          source={{ uri: value.uri }}
-          style={styles.picture}
+          source={{ uri: picked.uri }}
+          resizeMode="contain"
+          style={frame}
         />
       )}
       <View style={styles.actions}>
         <Button
           variant="outline"
           icon="image"
-          label={t(value ? 'article.changePicture' : 'article.addPicture')}
+          label={t(hasPicture ? 'article.changePicture' : 'article.addPicture')}
           onPress={choose}
           style={styles.choose}
         />
-        {value && (
+        {hasPicture && (
           <IconButton
             filled
             icon="trash"
             tone="danger"
             label={t('article.removePicture')}
-            onPress={() => onChange(undefined)}
+            onPress={() => onChange(null)}
           />
         )}
       </View>
@@ -56,11 +70,6 @@ export default function PictureField({ value, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    aspectRatio: 16 / 9,
-    borderRadius: radius.row,
-    marginBottom: space.inner / 2,
-  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
   choose: { flex: 1 },
 });

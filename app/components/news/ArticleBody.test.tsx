@@ -3,18 +3,39 @@ import { Image, Linking } from 'react-native';
 import { renderWithApp } from '../../testing/render';
 import ArticleBody from './ArticleBody';
 
-test('only an https link opens', async () => {
+test('web, mail and phone links open, as does a pasted address, and no other kind', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   renderWithApp(
-    <ArticleBody markdown="[safe](https://example.com/a) [plain](http://example.com) [call](tel:000) [run](javascript:alert(1))" />,
+    <ArticleBody markdown="[safe](https://example.com/a) [plain](http://example.com) [write](mailto:a@example.com) [call](tel:132523) See https://example.com/b. [run](javascript:alert(1)) [app](intent://x) notes.md" />,
   );
 
-  fireEvent.press(await screen.findByText('plain'));
-  fireEvent.press(screen.getByText('call'));
-  fireEvent.press(screen.getByRole('link'));
+  for (const link of await screen.findAllByRole('link')) fireEvent.press(link);
 
-  expect(openUrl.mock.calls).toEqual([['https://example.com/a']]);
+  expect(openUrl.mock.calls.flat()).toEqual([
+    'https://example.com/a',
+    'http://example.com',
+    'mailto:a@example.com',
+    'tel:132523',
+    'https://example.com/b',
+  ]);
 });
+
+test('signs stay as typed', async () => {
+  renderWithApp(<ArticleBody markdown="Section 12(c), (r) and +-2" />);
+  expect(
+    await screen.findByText('Section 12(c), (r) and +-2'),
+  ).toBeOnTheScreen();
+});
+
+test.each(['  \n', '\\\n', '\n'])(
+  'the line break %j inside bold keeps the words apart',
+  async lineBreak => {
+    renderWithApp(
+      <ArticleBody markdown={`**Never spray${lineBreak}a nest**`} />,
+    );
+    expect(await screen.findByText('Never spray a nest')).toBeOnTheScreen();
+  },
+);
 
 test('an image in the text shows its description and loads nothing', async () => {
   renderWithApp(

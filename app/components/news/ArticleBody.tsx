@@ -1,10 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown from 'react-native-markdown-display';
 import { fonts, radius, space, textSize, useTheme } from '../../theme';
+import { markdownParser } from './markdownParser';
 import { MARKDOWN_RULES } from './markdownRules';
-
-const parser = MarkdownIt({ html: false, typographer: true });
 
 export default function ArticleBody({
   markdown,
@@ -17,7 +16,7 @@ export default function ArticleBody({
     return {
       ...styles,
       body: { ...styles.body, color: colors.text },
-      httpsLink: { ...styles.httpsLink, color: colors.accent },
+      linkText: { ...styles.linkText, color: colors.accent },
       imageDescription: { ...styles.body, color: colors.muted },
       blockquote: {
         ...styles.blockquote,
@@ -35,7 +34,7 @@ export default function ArticleBody({
 
   return (
     <Markdown
-      markdownit={parser}
+      markdownit={markdownParser}
       rules={MARKDOWN_RULES}
       style={style}
       mergeStyle={false}
@@ -74,7 +73,7 @@ const styles = StyleSheet.create({
   // We ship no italic Poppins, and a phone does not slant an upright one.
   em: { fontFamily: 'System', fontStyle: 'italic' },
   link: {},
-  httpsLink: { textDecorationLine: 'underline' },
+  linkText: { textDecorationLine: 'underline' },
   blockquote: { gap: space.inner, padding: space.gutter, borderLeftWidth: 2 },
   bullet_list_icon: { ...marker, fontFamily: fonts.bold },
   ordered_list_icon: marker,

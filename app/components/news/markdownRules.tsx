@@ -22,15 +22,15 @@ const heading =
     </View>
   );
 
-const isHttps = (href: unknown): href is string =>
-  typeof href === 'string' && /^https:\/\//i.test(href);
+const canOpen = (href: unknown): href is string =>
+  typeof href === 'string' && /^(https?:\/\/|mailto:|tel:)/i.test(href);
 
 function open(href: string): void {
   Linking.openURL(href).catch(() => toast(i18n.t('news:linkFailed')));
 }
 
 const link: RenderFunction = ({ key, attributes: { href } }, children) =>
-  isHttps(href) ? (
+  canOpen(href) ? (
     <Text key={key} role="link" onPress={() => open(href)}>
       {children}
     </Text>
@@ -38,7 +38,7 @@ const link: RenderFunction = ({ key, attributes: { href } }, children) =>
     <Text key={key}>{children}</Text>
   );
 
-/** A link's look comes from its words, so that one that does not open also does not look as if it would. */
+/** Underlines the text of a link only if that link can be opened. */
 const text: RenderFunction = (
   { key, content },
   _children,
@@ -50,8 +50,8 @@ const text: RenderFunction = (
     key={key}
     style={[
       inherited,
-      parents.some(({ attributes }) => isHttps(attributes?.href)) &&
-        styles.httpsLink,
+      parents.some(({ attributes }) => canOpen(attributes?.href)) &&
+        styles.linkText,
     ]}
   >
     {content}
@@ -89,6 +89,4 @@ export const MARKDOWN_RULES: RenderRules = {
   table: tablePart(ArticleTable),
   th: tablePart(ArticleCell),
   td: tablePart(ArticleCell),
-  // The words on either side are already separate blocks.
-  hardbreak: () => null,
 };

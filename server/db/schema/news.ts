@@ -7,8 +7,10 @@ export interface ArticleRow {
   imageMime: string | null;
   publishedAt: string;
   authorId: string | null;
+  version: number;
 }
 
 export interface NewsTables {
   articles: ArticleRow;
+  removedArticles: { id: string };
 }

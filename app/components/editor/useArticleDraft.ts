@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  articleText,
+  type Article,
+  type ArticleText,
+} from '@pestwatch/contract';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { newUuid } from '../../device/uuid';
+import { keepArticleDraft, useArticleDrafts } from '../../store/articleDrafts';
+import { accountKey, useSession } from '../../store/session';
+
+const BLANK: ArticleText = { title: '', summary: '', bodyMarkdown: '' };
+
+interface DraftForm {
+  form: UseFormReturn<ArticleText>;
+  id: string;
+  baseVersion: number | undefined;
+  /** The form opened with text that was kept from an earlier visit. */
+  restored: boolean;
+  hasChanges: boolean;
+  changesIn: (text: ArticleText) => Partial<ArticleText>;
+  discard: () => void;
+}
+
+function differences(
+  base: ArticleText,
+  text: ArticleText,
+): Partial<ArticleText> {
+  const fields = articleText.keyof().options;
+  return Object.fromEntries(
+    fields
+      .filter(field => text[field] !== base[field])
+      .map(field => [field, text[field]]),
+  );
+}
+
+/** The form for a new article or a correction. Its text stays on the device until it is sent or discarded. */
+export function useArticleDraft(article?: Article): DraftForm {
+  const account = useSession(({ session }) => session && accountKey(session));
+  const [{ key, base, kept, id, baseVersion }] = useState(() => {
+    const draftKey = `${account} ${article?.id ?? 'new'}`;
+    const draft = useArticleDrafts.getState()[draftKey];
+    return {
+      key: draftKey,
+      base: article ?? BLANK,
+      kept: draft?.changes,
+      id: article?.id ?? draft?.id ?? newUuid(),
+      baseVersion: draft?.baseVersion ?? article?.version,
+    };
+  });
+  const form = useForm<ArticleText>({
+    resolver: zodResolver(articleText),
+    defaultValues: { ...base, ...kept },
+  });
+
+  const stopKeeping = useRef(() => {});
+  useEffect(() => {
+    stopKeeping.current = form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) =>
+        keepArticleDraft(key, {
+          id,
+          baseVersion,
+          changes: differences(base, values),
+        }),
+    });
+    return stopKeeping.current;
+  }, [form, key, id, base, baseVersion]);
+
+  return {
+    form,
+    id,
+    baseVersion,
+    restored: kept !== undefined,
+    hasChanges: useArticleDrafts(drafts => drafts[key] !== undefined),
+    changesIn: text => differences(base, text),
+    discard() {
+      stopKeeping.current();
+      keepArticleDraft(key);
+    },
+  };
+}
