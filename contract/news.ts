@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { queryNumber, requiredText, timestamp, uuid } from './fields';
+import {
+  queryNumber,
+  recordVersion,
+  requiredText,
+  timestamp,
+  uuid,
+} from './fields';
 import { LIMITS } from './limits';
-
-const versionMessage = 'The version is a whole number from 1.';
-const version = z.int(versionMessage).min(1, versionMessage);
 
 export const articleText = z.object({
   title: requiredText(LIMITS.titleChars, 'Enter a title.'),
@@ -21,12 +24,12 @@ export type ArticleInput = z.infer<typeof articleInput>;
 
 /** With `baseVersion`, only the article as the editor saw it is corrected. */
 export const articleChange = articleContent
-  .extend({ baseVersion: version })
+  .extend({ baseVersion: recordVersion })
   .partial();
 export type ArticleChange = z.infer<typeof articleChange>;
 
 export const articleRemoval = z.object({
-  baseVersion: queryNumber(version).optional(),
+  baseVersion: queryNumber(recordVersion).optional(),
 });
 
 export const uploadedPicture = z.object({ pictureId: z.string() });

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { errorReply } from './errors';
 import {
   freeText,
   pageOf,
   pageQuery,
+  phone,
   plainDate,
+  recordVersion,
   timestamp,
   uuid,
 } from './fields';
@@ -26,7 +29,10 @@ const MOVES: Record<
   Partial<Record<RequestStatus, RequestStatus[]>>
 > = {
   resident: { pending: ['cancelled'], accepted: ['cancelled'] },
-  business: { pending: ['accepted', 'declined'], accepted: ['completed'] },
+  business: {
+    pending: ['accepted', 'declined'],
+    accepted: ['accepted', 'completed', 'cancelled'],
+  },
 };
 
 export function requestMoves(
@@ -34,13 +40,6 @@ export function requestMoves(
   from: RequestStatus,
 ): RequestStatus[] {
   return MOVES[side][from] ?? [];
-}
-
-/** The side whose move ends in this status. Nothing moves back to pending. */
-export function requestMover(to: RequestStatus): RequestSide | undefined {
-  return requestSide.options.find(side =>
-    Object.values(MOVES[side]).some(moves => moves.includes(to)),
-  );
 }
 
 export const OPEN_REQUEST_STATUSES = ['pending', 'accepted'] as const;
@@ -58,6 +57,8 @@ export const requestInput = z.object({
       `Choose at most ${LIMITS.preferredDates} dates.`,
     ),
   message: freeText(LIMITS.messageChars).default(''),
+  /** For this company only, in place of the profile's. */
+  phone: phone.nullish(),
   contactConsent: z
     .boolean('Say whether the company may contact you.')
     .refine(given => given, 'The company needs your consent to contact you.'),
@@ -73,6 +74,10 @@ export const requestChange = z
         error: 'Give a date and time like 2027-03-01T09:00:00+11:00.',
       })
       .nullish(),
+    /** For the other side. */
+    note: freeText(LIMITS.reasonChars).trim().optional(),
+    /** With it, only the request as its user saw it is moved. */
+    baseVersion: recordVersion.optional(),
   })
   .refine(change => change.status !== 'accepted' || change.scheduledAt, {
     path: ['scheduledAt'],
@@ -92,6 +97,11 @@ export const inspectionRequest = z.object({
   contactConsent: z.boolean(),
   status: requestStatus,
   scheduledAt: timestamp.nullable(),
+  /** The business's, in which the visit's time is shown. */
+  timeZone: z.string(),
+  /** What came with the latest move. */
+  note: z.string(),
+  version: z.number(),
   resident: z.object({
     name: z.string(),
     email: z.string(),
@@ -108,6 +118,11 @@ export const inspectionRequest = z.object({
   createdAt: timestamp,
 });
 export type InspectionRequest = z.infer<typeof inspectionRequest>;
+
+/** A `request_pending` comes with the id of the request that is waiting. */
+export const requestConflict = errorReply.extend({
+  requestId: z.string().optional(),
+});
 
 /** Without a side, the list holds both the caller's own requests and their business's. */
 export const requestListQuery = pageQuery.extend({

@@ -1,3 +1,4 @@
+import { requestConflict } from '@pestwatch/contract';
 import type {
   InspectionRequest,
   RequestChange,
@@ -13,7 +14,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from './client';
-import { hasCode } from './errors';
+import { ApiError, hasCode } from './errors';
 import { usePagedQuery, type PagedQuery } from './paging';
 import { queryClient } from './queryClient';
 
@@ -66,6 +67,13 @@ export async function sendRequest(input: RequestInput): Promise<void> {
   rememberRequest(await api.post<InspectionRequest>('/requests', input));
 }
 
+/** The id of the pending request that made the server refuse a second one. */
+export function pendingRequestIn(error: unknown): string | undefined {
+  return error instanceof ApiError
+    ? requestConflict.safeParse(error.body).data?.requestId
+    : undefined;
+}
+
 export function useMoveRequest(
   id: string,
 ): UseMutationResult<InspectionRequest, Error, RequestChange> {
@@ -74,8 +82,9 @@ export function useMoveRequest(
       api.patch<InspectionRequest>(`/requests/${id}`, change),
     onSuccess: rememberRequest,
     onError: error => {
-      // The other side moved first, so show where the request now stands.
-      if (hasCode(error, 'wrong_state')) refreshRequests();
+      // Someone else changed the request first, so load it again.
+      if (hasCode(error, 'wrong_state', 'stale_version', 'not_found'))
+        refreshRequests();
     },
   });
 }

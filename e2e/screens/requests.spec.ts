@@ -1,4 +1,8 @@
-import type { InspectionRequest, RequestPage } from '@pestwatch/contract';
+import {
+  formatDay,
+  type InspectionRequest,
+  type RequestPage,
+} from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import type { Account, Api } from '../support/api';
 import { HOME } from '../support/places';
@@ -102,6 +106,7 @@ test('the form names what is missing, takes a new property, and sends once when 
   await openCompany(page);
   await button(page, 'Request inspection').click();
   await page.getByLabel('Message').fill('Wings on the sill.');
+  await page.getByLabel('Phone (optional)').fill('0412 345 678');
 
   await button(page, 'Send request').click();
   for (const text of ['Choose the property', 'at least one date', 'consent'])
@@ -117,7 +122,9 @@ test('the form names what is missing, takes a new property, and sends once when 
   await page.getByRole('checkbox', { name: 'may contact me' }).click();
   await addDate(page, daysAgo(1));
   await button(page, 'Send request').click();
-  await expect(mention(page, 'has passed')).toBeVisible();
+  await expect(
+    mention(page, `${formatDay(daysAgo(1))} has passed`),
+  ).toBeVisible();
   await rows(page, /^Remove /).click();
   await addDate(page, inDays(1));
 
@@ -133,7 +140,10 @@ test('the form names what is missing, takes a new property, and sends once when 
   await button(page, 'Retry').click();
   await expect(mention(page, 'when the company answers')).toBeVisible();
   expect((await owner.call<RequestPage>('GET', '/requests')).items).toEqual([
-    expect.objectContaining({ message: 'Wings on the sill.' }),
+    expect.objectContaining({
+      message: 'Wings on the sill.',
+      resident: expect.objectContaining({ phone: '0412 345 678' }),
+    }),
   ]);
 });
 
@@ -157,12 +167,13 @@ test('the owner declines and completes, and an inspector only reads', async ({
 
   const page = await phone(owner);
   await button(page, 'Requests').click();
-  for (const [name, action, status] of [
-    ['Dana', 'Decline', 'Declined'],
-    ['Cam', 'Mark completed', 'Completed'],
+  for (const [name, action, warning, status] of [
+    ['Dana', 'Decline', 'cannot accept it', 'Declined'],
+    ['Cam', 'Mark completed', 'The visit is not until', 'Completed'],
   ] as const) {
     await rows(page, name).click();
     await button(page, action).click();
+    await expect(page.getByRole('dialog')).toContainText(warning);
     await confirmWith(page, action);
     await expect(button(page, action)).toHaveCount(0);
     await button(page, 'Back').click();

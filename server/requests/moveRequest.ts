@@ -1,8 +1,9 @@
-import { requestMover, requestMoves } from '@pestwatch/contract';
+import { requestMoves } from '@pestwatch/contract';
 import type {
   InspectionRequest,
   RequestChange,
   RequestSide,
+  RequestStatus,
 } from '@pestwatch/contract';
 import { startOfMinute } from 'date-fns';
 import { lockAsOwner, lockBusiness } from '../business/lock';
@@ -11,35 +12,48 @@ import { transact } from '../db/transaction';
 import type { Caller } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { announce } from './announce';
+import { alertOtherSide } from './alertOtherSide';
 import { readRequest } from './readRequests';
 
 const LAST_INSTANT = new Date('9999-12-31T23:59:59Z');
 
-/** Moves, closing and transfer all take the business's lock, so each sees what the one before it did. */
-async function lockAsMover(
+/**
+ * Gives the side that the caller acts for. Moves, closing and transfer all lock the business,
+ * so each sees what the one before it did.
+ */
+async function lockForMove(
   tx: Tx,
   { userId, member }: Caller,
   request: InspectionRequest,
-  mover: RequestSide,
+  to: RequestStatus,
   now: Date,
-): Promise<void> {
-  if (mover === 'business') {
-    if (member?.businessId !== request.businessId)
-      throw new Refusal('owner_only');
-    await lockAsOwner(tx, member, now);
-    return;
+): Promise<RequestSide> {
+  if (to === 'cancelled' && userId === request.residentId) {
+    await lockBusiness(tx, request.businessId, now);
+    return 'resident';
   }
-  if (userId !== request.residentId) {
-    throw new Refusal('forbidden', {
-      message: 'Only the resident who sent this request can cancel it.',
+  if (member?.businessId !== request.businessId)
+    throw new Refusal('owner_only');
+  await lockAsOwner(tx, member, now);
+  return 'business';
+}
+
+function refuseMove(from: RequestStatus, to: RequestStatus): Refusal {
+  if (from === 'pending' && to === 'cancelled') {
+    return new Refusal('forbidden', {
+      message: 'Only the resident can cancel a pending request. Decline it.',
     });
   }
-  await lockBusiness(tx, request.businessId, now);
+  return new Refusal('wrong_state', {
+    message:
+      from === 'pending'
+        ? 'Accept this request before completing it.'
+        : `This request has already been ${from}.`,
+  });
 }
 
 function checkSchedule(at: Date, now: Date): void {
-  // A picker gives whole minutes, so the minute under way still counts.
+  // A picker gives whole minutes, so the current minute is still allowed.
   const problem =
     (at < startOfMinute(now) && 'This time has passed. Choose a later one.') ||
     (at > LAST_INSTANT && 'This time is too far ahead.');
@@ -51,18 +65,17 @@ export function moveRequest(
   services: Services,
   caller: Caller,
   id: string,
-  { status, ...change }: RequestChange,
+  { status, note, baseVersion, ...change }: RequestChange,
 ): Promise<InspectionRequest> {
   return transact(services.db, async tx => {
     const now = services.clock();
-    const seen = await readRequest(tx, caller, id);
-    const mover = requestMover(status);
-    if (!mover) {
+    const beforeLock = await readRequest(tx, caller, id);
+    if (status === 'pending') {
       throw new Refusal('wrong_state', {
         message: 'A request cannot go back to pending.',
       });
     }
-    await lockAsMover(tx, caller, seen, mover, now);
+    const side = await lockForMove(tx, caller, beforeLock, status, now);
     const stored = await readRequest(tx, caller, id);
 
     const at =
@@ -70,26 +83,38 @@ export function moveRequest(
         ? new Date(change.scheduledAt)
         : undefined;
     const scheduledAt = at?.toISOString() ?? stored.scheduledAt;
-    if (stored.status === status && stored.scheduledAt === scheduledAt)
-      return stored;
+    const alreadyDone =
+      stored.status === status &&
+      stored.scheduledAt === scheduledAt &&
+      (!note || note === stored.note);
+    if (alreadyDone) return stored;
 
-    if (!requestMoves(mover, stored.status).includes(status)) {
-      throw new Refusal('wrong_state', {
+    if (!requestMoves(side, stored.status).includes(status))
+      throw refuseMove(stored.status, status);
+    if (baseVersion !== undefined && baseVersion !== stored.version) {
+      throw new Refusal('stale_version', {
         message:
-          stored.status === 'pending'
-            ? 'Accept this request before completing it.'
-            : `This request has already been ${stored.status}.`,
+          'This request has changed since you saw it, so nothing was done. Check it, then try again.',
       });
     }
     if (at) checkSchedule(at, now);
 
+    const columns = {
+      status,
+      scheduledAt,
+      note: note ?? '',
+      version: stored.version + 1,
+    };
     await tx
       .updateTable('inspectionRequests')
-      .set({ status, scheduledAt })
+      .set(columns)
       .where('id', '=', id)
       .execute();
-    const moved = { ...stored, status, scheduledAt };
-    await announce(tx, services, moved, mover);
+    const moved = { ...stored, ...columns };
+    await alertOtherSide(tx, services, moved, {
+      mover: side,
+      rescheduled: stored.status === status,
+    });
     return moved;
   });
 }

@@ -14,7 +14,7 @@ import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 
 /** Every read goes through this, since a request holds a resident's contact details. */
-function seenBy(caller: Caller, side?: RequestSide): Expression<SqlBool> {
+function visibleTo(caller: Caller, side?: RequestSide): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'inspectionRequests'>();
   const sent = eb('inspectionRequests.residentId', '=', caller.userId);
   if (side === 'resident' || (!side && !caller.member)) return sent;
@@ -31,15 +31,25 @@ const withParties = (db: Db) =>
     .selectAll('inspectionRequests')
     .select([
       'businesses.name as businessName',
+      'businesses.timeZone',
       'users.name',
       'users.email',
-      'users.phone',
+      'users.phone as profilePhone',
     ]);
 
 type Row = InferResult<ReturnType<typeof withParties>>[number];
 
-function toRequest({ name, email, phone, ...request }: Row): InspectionRequest {
-  return { ...request, resident: { name, email, phone } };
+function toRequest({
+  name,
+  email,
+  phone,
+  profilePhone,
+  ...request
+}: Row): InspectionRequest {
+  return {
+    ...request,
+    resident: { name, email, phone: phone ?? profilePhone },
+  };
 }
 
 export async function readRequest(
@@ -49,7 +59,7 @@ export async function readRequest(
 ): Promise<InspectionRequest> {
   const row = await withParties(db)
     .where('inspectionRequests.id', '=', id)
-    .where(seenBy(caller))
+    .where(visibleTo(caller))
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found');
   return toRequest(row);
@@ -60,11 +70,11 @@ export async function listRequests(
   caller: Caller,
   { side, status, limit, cursor }: RequestListQuery,
 ): Promise<RequestPage> {
-  const seen = seenBy(caller, side);
+  const visible = visibleTo(caller, side);
   const after = readCursor(cursor, creationKey);
 
   let page = withParties(db)
-    .where(seen)
+    .where(visible)
     .orderBy('inspectionRequests.createdAt', 'desc')
     .orderBy('inspectionRequests.id', 'desc')
     .limit(limit + 1);
@@ -84,7 +94,7 @@ export async function listRequests(
     db
       .selectFrom('inspectionRequests')
       .select(eb => eb.fn.countAll<number>().as('openCount'))
-      .where(seen)
+      .where(visible)
       .where('status', 'in', OPEN_REQUEST_STATUSES)
       .executeTakeFirstOrThrow(),
   ]);

@@ -2,6 +2,7 @@ import {
   idParams,
   inspectionRequest,
   requestChange,
+  requestConflict,
   requestInput,
   requestListQuery,
   requestPage,
@@ -18,7 +19,7 @@ export const requestRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Ask a company to inspect a property',
         body: requestInput,
-        response: { 200: inspectionRequest },
+        response: { 200: inspectionRequest, 409: requestConflict },
       },
     },
     ({ caller, body }) => sendRequest(services, caller, body),
@@ -52,7 +53,8 @@ export const requestRoutes: Routes = (app, services) => {
     '/requests/:id',
     {
       schema: {
-        summary: 'Accept, decline, complete or cancel an inspection request',
+        summary:
+          'Accept, reschedule, decline, complete or cancel an inspection request',
         params: idParams,
         body: requestChange,
         response: { 200: inspectionRequest },

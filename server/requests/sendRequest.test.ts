@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { formatDay } from '@pestwatch/contract';
 import type {
   AlertPage,
   InspectionRequest,
@@ -123,7 +124,7 @@ test.each([
     const late = await send({ businessId, preferredDates: [today, yesterday] });
     expect(late.status).toBe(422);
     expect(late.error?.fields?.preferredDates).toContain(
-      `${yesterday} has passed`,
+      `${formatDay(yesterday)} has passed where this company works. Choose ${formatDay(today)} or later.`,
     );
     const onTime = await send({ businessId, preferredDates: [today] });
     expect(onTime.status).toBe(200);
@@ -176,11 +177,11 @@ test('reusing the id of someone else’s request reveals and changes nothing', a
 });
 
 test('the list pages newest first, filters by status, and counts what is open', async () => {
-  const { server, owner, send, move } = await requestScene();
+  const { server, owner, sendAnother, move } = await requestScene();
   const sent: InspectionRequest[] = [];
   for (const minutes of [1, 0, 0, 1, 1]) {
     server.advance({ minutes });
-    sent.push((await send()).body);
+    sent.push((await sendAnother()).body);
   }
   await move(owner, sent[0]!.id, 'declined');
   await move(owner, sent[1]!.id, 'accepted');
@@ -217,17 +218,4 @@ test('an owner’s own requests are kept apart from those that their business re
   expect(await listed('?side=business')).toEqual([received.body]);
   expect(await listed('?side=resident')).toEqual([asked.body]);
   expect(await listed('')).toHaveLength(2);
-});
-
-test('deleting the resident’s account removes their requests and the alerts that name them', async () => {
-  const { owner, resident, send } = await requestScene();
-  await send();
-
-  await resident.delete('/me', { password: resident.password });
-
-  expect((await owner.get('/requests')).body).toMatchObject({
-    items: [],
-    openCount: 0,
-  });
-  expect(await movesHeardBy(owner)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn } from '@pestwatch/contract';
+import { dayIn, formatDay } from '@pestwatch/contract';
 import type { InspectionRequest, RequestInput } from '@pestwatch/contract';
 import { lockBusiness } from '../business/lock';
 import type { Tx } from '../db/database';
@@ -8,8 +8,10 @@ import type { Caller } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { suburbOf } from '../places/suburbOf';
 import type { Services } from '../services';
-import { announce } from './announce';
+import { lockUser } from '../users/users';
+import { alertOtherSide } from './alertOtherSide';
 import { readRequest } from './readRequests';
+import { openRequestsOf, requireRoomForRequest } from './requestBudget';
 
 async function placeOf(
   tx: Tx,
@@ -38,19 +40,24 @@ function upcomingDates(dates: string[], timeZone: string, now: Date): string[] {
   if (past) {
     throw new Refusal('invalid', {
       fields: {
-        preferredDates: `${past} has passed where this company works. Choose ${today} or later.`,
+        preferredDates: `${formatDay(past)} has passed where this company works. Choose ${formatDay(today)} or later.`,
       },
     });
   }
   return inOrder(dates);
 }
 
-const fingerprint = ({
-  propertyId,
-  preferredDates,
-  message,
-}: RequestInput | InspectionRequest): string =>
-  JSON.stringify([propertyId, inOrder(preferredDates), message]);
+type Content = Pick<RequestInput, 'preferredDates' | 'message' | 'phone'> & {
+  propertyId: string | null;
+};
+
+const fingerprint = (request: Content): string =>
+  JSON.stringify([
+    request.propertyId,
+    inOrder(request.preferredDates),
+    request.message,
+    request.phone ?? null,
+  ]);
 
 export function sendRequest(
   services: Services,
@@ -60,18 +67,19 @@ export function sendRequest(
   return transact(services.db, async tx => {
     const now = services.clock();
     const business = await lockBusiness(tx, input.businessId, now);
+    await lockUser(tx, caller.userId);
 
-    const isRepeat = await tx
+    const earlier = await tx
       .selectFrom('inspectionRequests')
-      .select('id')
+      .selectAll()
       .where(eb =>
         eb.and({ id, residentId: caller.userId, businessId: business.id }),
       )
       .executeTakeFirst();
-    if (isRepeat) {
-      const earlier = await readRequest(tx, caller, id);
-      // The same again succeeds even if its dates have since passed or the business has closed.
-      if (fingerprint(earlier) === fingerprint(input)) return earlier;
+    if (earlier) {
+      // An exact repeat succeeds even if its dates have since passed or the business has closed.
+      if (fingerprint(earlier) === fingerprint(input))
+        return readRequest(tx, caller, id);
       if (earlier.status !== 'pending') {
         throw new Refusal('wrong_state', {
           message: `This request was sent without your latest changes, and has already been ${earlier.status}.`,
@@ -84,20 +92,35 @@ export function sendRequest(
     const dates = upcomingDates(input.preferredDates, business.timeZone, now);
     const columns = {
       ...input,
+      phone: input.phone ?? null,
       property: JSON.stringify(property),
       preferredDates: JSON.stringify(dates),
     };
 
+    const open = await openRequestsOf(tx, caller.userId);
+    const waiting = open.find(
+      other =>
+        other.id !== id &&
+        other.status === 'pending' &&
+        other.businessId === business.id &&
+        other.propertyId === input.propertyId,
+    );
+    if (waiting)
+      throw new Refusal('request_pending', {
+        extra: { requestId: waiting.id },
+      });
+
     // The first reply was lost, and the resident changed the form before sending it again.
-    if (isRepeat) {
+    if (earlier) {
       await tx
         .updateTable('inspectionRequests')
-        .set(columns)
+        .set({ ...columns, version: earlier.version + 1 })
         .where('id', '=', id)
         .execute();
       return readRequest(tx, caller, id);
     }
 
+    await requireRoomForRequest(tx, caller.userId, open.length, now);
     const inserted = await tx
       .insertInto('inspectionRequests')
       .values({
@@ -117,7 +140,7 @@ export function sendRequest(
     }
 
     const request = await readRequest(tx, caller, id);
-    await announce(tx, services, request, 'resident');
+    await alertOtherSide(tx, services, request, { mover: 'resident' });
     return request;
   });
 }

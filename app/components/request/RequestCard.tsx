@@ -2,7 +2,7 @@ import type { InspectionRequest, RequestSide } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAgo, formatDay, formatInstant } from '../../locales/dates';
+import { formatAgo, formatDay, formatVisit } from '../../locales/dates';
 import { Avatar, EntityCard } from '../controls';
 import RequestStatusPill from './RequestStatusPill';
 
@@ -27,7 +27,10 @@ function RequestCard({ request, side }: Props): ReactElement {
       trailing={<RequestStatusPill status={request.status} />}
       tiles={[
         scheduledAt
-          ? { caption: t('scheduled'), value: formatInstant(scheduledAt) }
+          ? {
+              caption: t('scheduled'),
+              value: formatVisit(scheduledAt, request.timeZone),
+            }
           : {
               caption: t('preferredDates'),
               value: preferredDates.map(formatDay).join(', '),

@@ -2,11 +2,7 @@ import { requestMoves, type InspectionRequest } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  formatDay,
-  formatInstant,
-  formatInstantDay,
-} from '../../locales/dates';
+import { formatDay, formatInstantDay, formatVisit } from '../../locales/dates';
 import { useMe } from '../../store/session';
 import { Avatar, LinkRow, Notice, Section, StatRow } from '../controls';
 import DetailHeader from '../header/DetailHeader';
@@ -52,13 +48,26 @@ export default function RequestDetails({ request }: Props): ReactElement {
       {!asked && !answers && answerMoves.length > 0 && (
         <Notice message={t('detail.ownerAnswers')} />
       )}
+      <Section title={t('property')}>
+        <StatRow
+          icon="location-dot"
+          caption={property.label}
+          value={property.address || property.suburb}
+          detail={pointLabel(property)}
+        />
+        <SmallMap
+          lat={property.lat}
+          lng={property.lng}
+          label={t('detail.map')}
+        />
+      </Section>
       <Section title={t('detail.when')}>
         {!!scheduledAt && (
           <StatRow
             icon="calendar-check"
             tone={status === 'cancelled' ? 'muted' : 'accent'}
             caption={t('scheduled')}
-            value={formatInstant(scheduledAt)}
+            value={formatVisit(scheduledAt, request.timeZone)}
           />
         )}
         <StatRow
@@ -68,15 +77,25 @@ export default function RequestDetails({ request }: Props): ReactElement {
           value={request.preferredDates.map(formatDay).join('\n')}
         />
       </Section>
+      <TextBlock title={t('note')} text={request.note} />
       <TextBlock title={t('message')} text={request.message} />
-      <RequestActions request={request} moves={moves} />
+      <RequestActions
+        request={request}
+        side={asked ? 'resident' : 'business'}
+        moves={moves}
+      />
       <Section title={t('detail.contact')}>
         {asked ? (
           <LinkRow
             icon="building"
             label={request.businessName}
             detail={t('detail.companyProfile')}
-            onPress={() => navigation.navigate('Company', { businessId })}
+            onPress={() =>
+              navigation.navigate('Company', {
+                businessId,
+                propertyId: request.propertyId ?? undefined,
+              })
+            }
           />
         ) : (
           <>
@@ -86,19 +105,6 @@ export default function RequestDetails({ request }: Props): ReactElement {
             <ContactRow kind="email" value={resident.email} />
           </>
         )}
-      </Section>
-      <Section title={t('property')}>
-        <SmallMap
-          lat={property.lat}
-          lng={property.lng}
-          label={t('detail.map')}
-        />
-        <StatRow
-          icon="location-dot"
-          caption={property.label}
-          value={property.address || property.suburb}
-          detail={pointLabel(property)}
-        />
       </Section>
     </>
   );

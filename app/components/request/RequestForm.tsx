@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { requestInput, type Company, type Property } from '@pestwatch/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { sendRequest } from '../../api/requests';
+import { z } from 'zod';
+import { pendingRequestIn, sendRequest } from '../../api/requests';
 import { newUuid } from '../../device/uuid';
 import { useMe } from '../../store/session';
+import { FIELD_KINDS } from '../auth/fieldKinds';
 import {
   Avatar,
   Button,
@@ -15,6 +17,7 @@ import {
   ErrorNotice,
   Field,
   FormTextField,
+  Notice,
   Screen,
   toast,
   useLeaveGuard,
@@ -28,6 +31,13 @@ interface Props {
   properties: Property[];
   propertyId?: string;
 }
+
+const schema = requestInput.extend({
+  phone: z
+    .string()
+    .transform(typed => typed.trim() || null)
+    .pipe(requestInput.shape.phone.unwrap()),
+});
 
 export default function RequestForm({
   company,
@@ -44,17 +54,19 @@ export default function RequestForm({
       ? properties[0]
       : properties.find(property => property.id === propertyId);
   const form = useForm({
-    resolver: zodResolver(requestInput),
+    resolver: zodResolver(schema),
     defaultValues: {
       id,
       businessId: company.id,
       propertyId: suggested?.id ?? '',
       preferredDates: [],
       message: '',
+      phone: '',
       contactConsent: false,
     },
   });
   const { control } = form;
+  const phone = useWatch({ control, name: 'phone' }).trim() || user.phone;
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const { submit, busy, failure } = useSubmit(form, async input => {
@@ -63,13 +75,28 @@ export default function RequestForm({
     const detail = StackActions.replace('RequestDetail', { requestId: id });
     leave(() => navigation.dispatch(detail));
   });
+  const pendingId = pendingRequestIn(failure.error);
 
   return (
     <Screen
       attempt={form.formState.submitCount}
       footer={
         <>
-          <ErrorNotice {...failure} />
+          {pendingId ? (
+            <Notice
+              tone="warning"
+              message={t('form.alreadyPending')}
+              action={{
+                label: t('form.openPending'),
+                onPress: () =>
+                  navigation.navigate('RequestDetail', {
+                    requestId: pendingId,
+                  }),
+              }}
+            />
+          ) : (
+            <ErrorNotice {...failure} />
+          )}
           <Button label={t('form.send')} busy={busy} onPress={submit} />
         </>
       }
@@ -109,13 +136,22 @@ export default function RequestForm({
         placeholder={t('form.messageHint')}
         multiline
       />
+      {!user.phone && (
+        <FormTextField
+          {...FIELD_KINDS.phone}
+          control={control}
+          name="phone"
+          label={t('form.phone')}
+          hint={t('form.phoneHint')}
+        />
+      )}
       <Controller
         control={control}
         name="contactConsent"
         render={({ field, fieldState }) => (
           <Field
             hint={t('form.shared', {
-              contact: [user.name, user.email, user.phone]
+              contact: [user.name, user.email, phone]
                 .filter(Boolean)
                 .join(', '),
             })}

@@ -1,4 +1,5 @@
 import type { InspectionRequest, RequestStatus } from '@pestwatch/contract';
+import type { Generated } from 'kysely';
 import type { Json } from '../columns';
 
 export interface InspectionRequestTable {
@@ -13,6 +14,10 @@ export interface InspectionRequestTable {
   contactConsent: boolean;
   status: RequestStatus;
   scheduledAt: string | null;
+  note: Generated<string>;
+  /** Null when the resident's profile gives it. */
+  phone: string | null;
+  version: Generated<number>;
   createdAt: string;
 }
 

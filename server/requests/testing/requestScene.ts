@@ -37,6 +37,16 @@ export async function requestScene() {
   };
   const send = (changes: object = {}, by = cast.resident) =>
     by.post<InspectionRequest>('/requests', { ...input, ...changes });
+  /** One more request, which needs its own property while another is pending. */
+  async function sendAnother() {
+    const { body: another } = await cast.resident.post<Property>(
+      '/properties',
+      HOME,
+    );
+    const reply = await send({ propertyId: another.id });
+    await cast.resident.delete(`/properties/${another.id}`);
+    return reply;
+  }
   const move = (
     by: Pick<Person, 'patch'>,
     id: string,
@@ -44,7 +54,7 @@ export async function requestScene() {
     scheduledAt = VISIT,
   ) => by.patch<InspectionRequest>(`/requests/${id}`, { status, scheduledAt });
 
-  return { server, ...cast, property, input, send, move };
+  return { server, ...cast, property, input, send, sendAnother, move };
 }
 
 /** The moves that the person was alerted to, in alphabetical order. */

@@ -21,7 +21,7 @@ export default function RequestDetailScreen({
         />
       ) : (
         <QueryView query={query}>
-          {request => <RequestDetails request={request} />}
+          {request => <RequestDetails key={request.id} request={request} />}
         </QueryView>
       )}
     </Screen>

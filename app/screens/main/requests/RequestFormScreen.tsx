@@ -17,6 +17,7 @@ export default function RequestFormScreen({
   if (company.data?.closed === false && properties.data) {
     return (
       <RequestForm
+        key={`${businessId} ${propertyId}`}
         company={company.data}
         properties={properties.data}
         propertyId={propertyId}

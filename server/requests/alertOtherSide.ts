@@ -1,5 +1,5 @@
 import type { InspectionRequest, RequestSide } from '@pestwatch/contract';
-import { createRequestAlerts } from '../alerts/personalAlerts';
+import { createRequestAlerts, signalUsers } from '../alerts/personalAlerts';
 import type { Tx } from '../db/database';
 import type { Services } from '../services';
 
@@ -12,13 +12,17 @@ async function ownerOf(tx: Tx, businessId: string): Promise<string> {
   return userId;
 }
 
-/** Tells the other side where the request now stands. Call it with the business locked, so that its owner cannot change. */
-export async function announce(
+/**
+ * Alerts the other side to a move, and marks the request's earlier alerts read, since they are out of date.
+ * The business must be locked, so that its owner cannot change.
+ */
+export async function alertOtherSide(
   tx: Tx,
   services: Services,
   request: InspectionRequest,
-  mover: RequestSide,
+  { mover, rescheduled = false }: { mover: RequestSide; rescheduled?: boolean },
 ): Promise<void> {
+  const { id: requestId, status, scheduledAt, timeZone, note } = request;
   const reader =
     mover === 'business'
       ? ({
@@ -31,12 +35,14 @@ export async function announce(
           userId: await ownerOf(tx, request.businessId),
           otherParty: request.resident.name,
         } as const);
+  const outdated = await tx
+    .updateTable('alerts')
+    .set({ read: true })
+    .where(eb => eb.and({ requestId, read: false }))
+    .returning('userId')
+    .execute();
+  signalUsers(tx, services, outdated);
   await createRequestAlerts(tx, services, [
-    {
-      ...reader,
-      requestId: request.id,
-      status: request.status,
-      scheduledAt: request.scheduledAt,
-    },
+    { ...reader, requestId, status, scheduledAt, timeZone, note, rescheduled },
   ]);
 }
