@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { business } from './business';
 import {
+  freeText,
   latitude,
   longitude,
   pageQuery,
@@ -79,6 +80,11 @@ export type Company = z.infer<typeof company>;
 export const hideInput = z.object({
   reason: requiredText(LIMITS.reasonChars, 'Tell the business why.'),
 });
+
+/** With the reason that the editor saw, a job that was since hidden for another stays hidden. */
+export const showInput = z
+  .object({ hiddenReason: freeText(LIMITS.reasonChars).optional() })
+  .nullish();
 
 export const hiddenJob = publicJob.extend({ hiddenReason: z.string() });
 export type HiddenJob = z.infer<typeof hiddenJob>;

@@ -17,15 +17,17 @@ export function useHiddenReports(): PagedQuery<HiddenJob> {
 }
 
 export async function hideReport(id: string, reason: string): Promise<void> {
-  await api.post(`/moderation/jobs/${id}/hide`, { reason });
-  refreshReports();
+  await api
+    .post(`/moderation/jobs/${id}/hide`, { reason })
+    .finally(refreshReports);
 }
 
-export function useShowReport(
-  id: string,
-): UseMutationResult<void, Error, void> {
+export function useShowReport({
+  id,
+  hiddenReason,
+}: HiddenJob): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: () => api.post(`/moderation/jobs/${id}/show`),
-    onSuccess: refreshReports,
+    mutationFn: () => api.post(`/moderation/jobs/${id}/show`, { hiddenReason }),
+    onSettled: refreshReports,
   });
 }

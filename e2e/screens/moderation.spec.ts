@@ -21,6 +21,9 @@ test('an editor hides a report with a reason, and shows it again', async ({
   await expect(button('Hide')).toBeVisible();
   await shot(page, 'editor-home');
   await button('Hide').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /Paddington.*Sample Pest Control/,
+  );
   await button('Hide report').click();
   await expect(page.getByText('Tell the business why.')).toBeVisible();
   await page.getByLabel('Reason').fill(REASON);

@@ -8,7 +8,9 @@ import type {
 import { sql } from 'kysely';
 import type { SqlBool } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../db/database';
+import { createModerationAlerts } from '../alerts/personalAlerts';
+import type { Db, Tx } from '../db/database';
+import type { JobRow } from '../db/schema/jobs';
 import { transact } from '../db/transaction';
 import { readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
@@ -19,37 +21,83 @@ import type { Services } from '../services';
 
 const cursorKey = z.tuple([freeText(30), uuid]);
 
-/** Hides the job for a reason, or with none shows it again. Neither alerts anybody. */
-export function moderateJob(
+async function lockReport(tx: Tx, id: string): Promise<JobRow> {
+  const job = await lockJob(tx, id);
+  // An editor learns no more than the public, so a job that was never public is not found.
+  if (!job?.publishedAt) throw new Refusal('not_found');
+  if (job.status === 'archived') {
+    throw new Refusal('wrong_state', {
+      message: 'The business has archived this job, so it is no longer public.',
+    });
+  }
+  return job;
+}
+
+async function publicViewOf(tx: Tx, job: JobRow): Promise<PublicJob> {
+  const company = await tx
+    .selectFrom('businesses')
+    .select(['name as companyName', 'closedAt as companyClosedAt'])
+    .where('id', '=', job.businessId)
+    .executeTakeFirstOrThrow();
+  return toPublicJob({ ...job, ...company });
+}
+
+/** Refuses when the job is hidden for a reason other than this one. */
+function requireReason(job: JobRow, reason: string): void {
+  if (job.status === 'hidden' && job.hiddenReason !== reason) {
+    throw new Refusal('wrong_state', {
+      message: `Nothing was changed, because an editor has hidden this report for another reason: ${job.hiddenReason}`,
+    });
+  }
+}
+
+export function hideJob(
+  services: Services,
+  id: string,
+  reason: string,
+): Promise<PublicJob> {
+  return transact(services.db, async tx => {
+    const job = await lockReport(tx, id);
+    requireReason(job, reason);
+    const publicJob = await publicViewOf(tx, job);
+    if (job.status === 'hidden') return publicJob;
+
+    const { businessId, inspectorId } = job;
+    await createModerationAlerts(tx, services, {
+      ...publicJob,
+      businessId,
+      inspectorId,
+      hiddenReason: reason,
+    });
+    const now = services.clock();
+    await changeJob(
+      tx,
+      job,
+      { status: 'hidden', hiddenAt: now.toISOString(), hiddenReason: reason },
+      now,
+    );
+    return publicJob;
+  });
+}
+
+/** Alerts nobody. */
+export function showJob(
   { db, clock }: Services,
   id: string,
-  hiddenReason: string | null,
+  seenReason?: string,
 ): Promise<PublicJob> {
   return transact(db, async tx => {
-    const job = await lockJob(tx, id);
-    // An editor learns no more than the public, so a job that was never public does not exist.
-    if (!job?.publishedAt) throw new Refusal('not_found');
-    if (job.status === 'archived') {
-      throw new Refusal('wrong_state', {
-        message:
-          'The business has archived this job, so it is no longer public.',
-      });
-    }
-
-    const company = await tx
-      .selectFrom('businesses')
-      .select(['name as companyName', 'closedAt as companyClosedAt'])
-      .where('id', '=', job.businessId)
-      .executeTakeFirstOrThrow();
-    if (job.hiddenReason !== hiddenReason) {
-      const now = clock();
-      const visibility =
-        hiddenReason === null
-          ? { status: 'published' as const, hiddenAt: null }
-          : { status: 'hidden' as const, hiddenAt: now.toISOString() };
-      await changeJob(tx, job, { ...visibility, hiddenReason }, now);
-    }
-    return toPublicJob({ ...job, ...company });
+    const job = await lockReport(tx, id);
+    if (seenReason !== undefined) requireReason(job, seenReason);
+    const publicJob = await publicViewOf(tx, job);
+    if (job.status === 'hidden')
+      await changeJob(
+        tx,
+        job,
+        { status: 'published', hiddenAt: null, hiddenReason: null },
+        clock(),
+      );
+    return publicJob;
   });
 }
 

@@ -1,4 +1,4 @@
-import type { HiddenJob, Job, Page } from '@pestwatch/contract';
+import type { AlertPage, HiddenJob, Job, Page } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import {
   HOME,
@@ -48,6 +48,7 @@ test('showing a job again alerts nobody', async () => {
     hiddenReason: null,
   });
   expect((await resident.get<Page<unknown>>('/alerts')).body.items).toEqual([]);
+  expect((await owner.get<AlertPage>('/alerts')).body.items).toHaveLength(1);
 });
 
 test('an editor can neither reach a draft nor bring an archived job back', async () => {
@@ -80,4 +81,49 @@ test('hidden jobs are listed, the last hidden first', async () => {
     'Second',
     'First',
   ]);
+});
+
+test('hiding alerts the owner and the inspector who filed the job, once', async () => {
+  const server = await testServer();
+  const { owner, inspector, colleague, editor } = await server.cast();
+  const { id } = await publishNew(inspector);
+
+  await editor.post(`/moderation/jobs/${id}/hide`, { reason });
+  await editor.post(`/moderation/jobs/${id}/hide`, { reason });
+
+  const alertedTo = async (person: typeof owner) =>
+    (await person.get<AlertPage>('/alerts')).body.items.filter(
+      alert => alert.jobId === id,
+    );
+  expect(await alertedTo(owner)).toMatchObject([
+    { kind: 'moderation', moderation: { hiddenReason: reason } },
+  ]);
+  expect(await alertedTo(inspector)).toMatchObject([
+    { kind: 'moderation', moderation: { hiddenReason: reason } },
+  ]);
+  expect(await alertedTo(colleague)).toEqual([]);
+});
+
+test('a second editor neither replaces a reason nor undoes a hiding that they have not seen', async () => {
+  const server = await testServer();
+  const { owner, editor } = await server.cast();
+  const second = await server.editor();
+  const path = `/moderation/jobs/${(await publishNew(owner)).id}`;
+  await editor.post(`${path}/hide`, { reason });
+
+  for (const reply of [
+    await second.post(`${path}/hide`, { reason: 'Duplicate' }),
+    await second.post(`${path}/show`, { hiddenReason: 'Duplicate' }),
+  ]) {
+    expect(reply.error).toMatchObject({
+      code: 'wrong_state',
+      message: expect.stringContaining(reason),
+    });
+  }
+  expect((await editor.get('/moderation/jobs')).body).toMatchObject({
+    items: [{ hiddenReason: reason }],
+  });
+  expect(
+    (await second.post(`${path}/show`, { hiddenReason: reason })).status,
+  ).toBe(200);
 });

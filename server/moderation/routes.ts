@@ -5,9 +5,10 @@ import {
   pageOf,
   pageQuery,
   publicJob,
+  showInput,
 } from '@pestwatch/contract';
 import type { Routes } from '../http/routes';
-import { listHiddenJobs, moderateJob } from './moderate';
+import { hideJob, listHiddenJobs, showJob } from './moderate';
 
 export const moderationRoutes: Routes = (app, services) => {
   const config = { access: 'editor' } as const;
@@ -24,7 +25,7 @@ export const moderationRoutes: Routes = (app, services) => {
       },
     },
     async ({ params, body: { reason } }) => ({
-      ...(await moderateJob(services, params.id, reason)),
+      ...(await hideJob(services, params.id, reason)),
       hiddenReason: reason,
     }),
   );
@@ -36,10 +37,11 @@ export const moderationRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Show a hidden job again',
         params: idParams,
+        body: showInput,
         response: { 200: publicJob },
       },
     },
-    request => moderateJob(services, request.params.id, null),
+    ({ params, body }) => showJob(services, params.id, body?.hiddenReason),
   );
 
   app.get(

@@ -11,7 +11,7 @@ export default function HiddenReportRow({
   job: HiddenJob;
 }): ReactElement {
   const { t } = useTranslation('editor');
-  const show = useShowReport(job.id);
+  const show = useShowReport(job);
   return (
     <ReportCard job={job}>
       <Text>{t('hidden.reason', { reason: job.hiddenReason })}</Text>

@@ -12,6 +12,7 @@ import {
   toast,
   useSubmit,
 } from '../controls';
+import PublicJobRow from '../job/PublicJobRow';
 
 interface Props {
   job: PublicJob;
@@ -45,6 +46,7 @@ export default function HideReportDialog({
         { label: t('hide.confirm'), variant: 'danger', busy, onPress: submit },
       ]}
     >
+      <PublicJobRow job={job} />
       <Text tone="muted">
         {t('hide.message', { company: job.company.name })}
       </Text>
