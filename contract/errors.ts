@@ -28,6 +28,10 @@ export const ERRORS = {
   ],
   already_a_member: [409, 'This account already belongs to a business.'],
   owner_must_hand_over: [409, 'Transfer the business or close it first.'],
+  request_pending: [
+    409,
+    'You already have a pending request to this company for this property.',
+  ],
   business_closed: [409, 'This business has closed.'],
   stale_version: [409, 'This job was changed on another device.'],
   job_deleted: [409, 'This draft was deleted on another device.'],
@@ -63,6 +67,10 @@ export const ERRORS = {
   ],
   damaged_file: [422, 'This file is damaged and cannot be read.'],
 
+  too_many_open_requests: [
+    429,
+    `An account can have ${LIMITS.openRequestsPerUser} open inspection requests. Try again once one is declined, completed or cancelled.`,
+  ],
   too_many_tries: [429, 'Too many tries. Wait a few minutes, then try again.'],
 
   internal: [500, 'Something went wrong on the server. Try again.'],

@@ -19,6 +19,9 @@ export const requiredText = (max: number, missing: string): z.ZodString =>
 export const uuid = z.guid('This is not a valid id.').toLowerCase();
 export const timestamp = z.string().meta({ format: 'date-time' });
 
+const versionMessage = 'The version is a whole number from 1.';
+export const recordVersion = z.int(versionMessage).min(1, versionMessage);
+
 export const plainDate = z.iso
   .date({ error: 'Give a real date as YYYY-MM-DD.', abort: true })
   .refine(day => day >= '1970-01-01', 'Give a date from 1970 on.');

@@ -20,6 +20,8 @@ export const LIMITS = {
   fileBytes: 10 * 1024 * 1024,
   propertiesPerUser: 20,
   preferredDates: 5,
+  openRequestsPerUser: 50,
+  requestsPerDay: 100,
   serviceRadiusMinKm: 5,
   serviceRadiusMaxKm: 200,
   searchRadiusMaxKm: 200,

@@ -80,7 +80,7 @@ export const ROUTES: Routes = {
   PropertyEditor: { screen: PropertyEditorScreen, path: 'property/:propertyId?', for: settled },
   News: { screen: NewsFeedScreen, path: 'account/news', for: settled },
   Article: { screen: ArticleScreen, path: 'news/:articleId', for: settled },
-  ArticleEditor: { screen: ArticleEditorScreen, path: 'editor/write', for: editor },
+  ArticleEditor: { screen: ArticleEditorScreen, path: 'editor/write/:articleId?', for: editor },
   HiddenReports: { screen: HiddenReportsScreen, path: 'editor/hidden', for: editor },
   Team: { screen: TeamScreen, path: 'team', for: owner },
   Subscription: { screen: SubscriptionScreen, path: 'account/subscription', for: member },

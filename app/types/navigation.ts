@@ -47,7 +47,7 @@ export type StackParams = {
 
   News: undefined;
   Article: { articleId: string };
-  ArticleEditor: undefined;
+  ArticleEditor: { articleId?: string } | undefined;
   HiddenReports: undefined;
 
   Team: undefined;

@@ -3,6 +3,7 @@ import { changeNotificationSettings } from '../alerts/notificationSettings';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
 import { Refusal } from '../http/refusal';
+import { withdrawOpenRequests } from '../requests/cancelOpenRequests';
 import type { Services } from '../services';
 import { activeMembership } from '../team/memberships';
 import { endSessions } from '../users/sessions';
@@ -36,5 +37,6 @@ export const deleteAccount = (
     if ((await activeMembership(tx, userId))?.role === 'owner')
       throw new Refusal('owner_must_hand_over');
     await endSessions(tx, services, { userId });
+    await withdrawOpenRequests(tx, services, userId);
     await tx.deleteFrom('users').where('id', '=', userId).execute();
   });

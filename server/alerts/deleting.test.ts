@@ -34,9 +34,11 @@ test('deleting an account removes its alerts, and those that name it to a busine
   ]);
 
   await resident.delete('/me', { password: resident.password });
-  expect(await server.db.selectFrom('alerts').selectAll().execute()).toEqual(
-    [],
-  );
+  expect(
+    await server.db.selectFrom('alerts').selectAll().execute(),
+  ).toMatchObject([
+    { userId: owner.id, requestId: null, request: { otherParty: '' } },
+  ]);
 });
 
 test.each(['properties', 'users'] as const)(

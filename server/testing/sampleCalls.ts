@@ -195,7 +195,20 @@ export const SAMPLE_CALLS = {
     request,
     body({ status: 'accepted', scheduledAt: VISIT }),
   ),
-  'POST /news': () => ({ body: { ...ARTICLE, id: randomUUID() } }),
+  'POST /news': () => ({
+    body: { ...ARTICLE, id: randomUUID(), pictureId: null },
+  }),
+  'PUT /news/pictures': photo,
+  'PATCH /news/:id': about(
+    article,
+    body({
+      ...ARTICLE,
+      title: 'Swarms begin',
+      pictureId: null,
+      baseVersion: 1,
+    }),
+  ),
+  'DELETE /news/:id': about(article, query({ baseVersion: '1' })),
   'PUT /news/:id/image': about(article, photo),
   'GET /news': query(PAGE),
   'GET /news/:id': about(article),

@@ -7,7 +7,10 @@ import { confirm } from './confirm';
  * Asks for confirmation before leaving a changed form. Call the returned function
  * after a save: it goes back, or runs `go`, without asking.
  */
-export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
+export function useLeaveGuard(
+  dirty: boolean,
+  onLeave?: () => void,
+): (go?: () => void) => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
@@ -21,7 +24,9 @@ export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
         cancelLabel: i18n.t('leave.stay'),
         danger: true,
       }));
-    if (leaves) navigation.dispatch(data.action);
+    if (!leaves) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return (go = () => navigation.goBack()) => {

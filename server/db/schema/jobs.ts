@@ -69,6 +69,8 @@ export interface LooseFileTable {
   key: string;
   listedAt: string;
   doomed: boolean;
+  /** Set only for a picture that waits for its article. */
+  mime: string | null;
 }
 
 export interface JobTables {

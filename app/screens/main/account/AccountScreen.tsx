@@ -22,7 +22,7 @@ import {
 import type { StackParams } from '../../../types/navigation';
 
 type PlainRoute = {
-  [Name in keyof StackParams]: StackParams[Name] extends undefined
+  [Name in keyof StackParams]: undefined extends StackParams[Name]
     ? Name
     : never;
 }[keyof StackParams];
