@@ -91,5 +91,7 @@ export const me = z.object({
   business: business.nullable(),
   /** The active membership, or else the latest deactivated one. */
   membership: membership.nullable(),
+  /** Who owns the membership's business. Null once it has closed. */
+  ownerId: z.string().nullable(),
 });
 export type Me = z.infer<typeof me>;

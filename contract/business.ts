@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isTimeZone } from './calendar';
 import {
+  currentPassword,
   email,
   latitude,
   longitude,
@@ -34,6 +35,10 @@ export const businessInput = z.object({
   ),
 });
 export type BusinessInput = z.infer<typeof businessInput>;
+
+/** The caller may make the id, so that a repeat is told apart from a second business. */
+export const newBusinessInput = businessInput.extend({ id: uuid.optional() });
+export type NewBusinessInput = z.infer<typeof newBusinessInput>;
 
 export const plan = z.enum(['free', 'pro']);
 export type Plan = z.infer<typeof plan>;
@@ -72,11 +77,22 @@ export type Membership = z.infer<typeof membership>;
 export const teamMember = membership.extend({
   name: z.string(),
   email: z.string(),
+  /** They left by their own choice, and come back only by a new invite. */
+  hasLeft: z.boolean(),
 });
 export type TeamMember = z.infer<typeof teamMember>;
 
 export const teamMemberChange = z.object({ status: membershipStatus });
-export const transferInput = z.object({ userId: uuid });
+export const transferInput = z.object({
+  userId: uuid,
+  password: currentPassword,
+});
+
+/** With `businessId`, nothing happens if the caller has since moved to another business. */
+const seenBusiness = z.object({ businessId: uuid.optional() });
+export const leaveInput = seenBusiness.nullish();
+export const closeInput = seenBusiness.extend({ password: currentPassword });
+
 export const inviteInput = z.object({ email });
 export const redeemInput = z.object({ code: typedCode });
 

@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { hashPassword } from '../users/passwords';
 import { digest, randomCode } from '../users/secrets';
 import { endSessions } from '../users/sessions';
-import { countTry, forgetTries, limitGuesses } from '../users/throttle';
+import { forgetTries, limitGuesses, limitSuccesses } from '../users/throttle';
 import { findUserByEmail, lockUser } from '../users/users';
 
 const RESET_CODE_CHARS = 8;
@@ -24,12 +24,16 @@ export async function requestReset(
   const report = (err: unknown): void =>
     log.warn({ err }, 'A password reset was not mailed');
 
-  await countTry(services, { action: 'resetMail', ip, subject: email });
   // Checked for every email, so that an outage gets the same answer whether or not the account exists.
-  await mailer.check().catch((error: unknown) => {
-    report(error);
-    throw new Refusal('mail_unavailable');
-  });
+  await limitSuccesses(
+    services,
+    { action: 'resetMail', ip, subject: email },
+    () =>
+      mailer.check(email).catch((error: unknown) => {
+        report(error);
+        throw new Refusal('mail_unavailable');
+      }),
+  );
 
   const user = await findUserByEmail(db, email);
   if (user) {

@@ -7,7 +7,7 @@ import { withdrawOpenRequests } from '../requests/cancelOpenRequests';
 import type { Services } from '../services';
 import { activeMembership } from '../team/memberships';
 import { endSessions } from '../users/sessions';
-import { lockUser, readUser } from '../users/users';
+import { lockUser, readUser, setRole } from '../users/users';
 
 export async function editProfile(
   db: Db,
@@ -26,6 +26,16 @@ export async function editProfile(
   });
   return readUser(db, userId);
 }
+
+/** For someone who chose Business at sign-up, and has none. */
+export const becomeResident = (db: Db, userId: string): Promise<User> =>
+  transact(db, async tx => {
+    await lockUser(tx, userId);
+    if (await activeMembership(tx, userId))
+      throw new Refusal('already_a_member');
+    await setRole(tx, [userId], 'resident');
+    return readUser(tx, userId);
+  });
 
 /** Foreign keys do the rest: what was the person's own goes, and their jobs and articles stay without a name. */
 export const deleteAccount = (

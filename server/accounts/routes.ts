@@ -13,7 +13,7 @@ import { noContent } from '../http/schemas';
 import { removeExpired } from '../users/expiry';
 import { replacePassword } from './passwordReset';
 import { hashPassword } from '../users/passwords';
-import { deleteAccount, editProfile } from './profile';
+import { becomeResident, deleteAccount, editProfile } from './profile';
 import { confirmPassword } from '../users/checkPassword';
 import { readMe } from './readMe';
 
@@ -50,6 +50,17 @@ export const accountRoutes: Routes = (app, services) => {
       },
     },
     ({ caller, body }) => editProfile(db, caller.userId, body),
+  );
+
+  app.post(
+    '/me/resident',
+    {
+      schema: {
+        summary: 'Carry on as a resident, without registering a business',
+        response: { 200: user },
+      },
+    },
+    ({ caller }) => becomeResident(db, caller.userId),
   );
 
   app.post(

@@ -130,6 +130,16 @@ test('a new logo replaces the old one on disk, and a PDF is no logo', async () =
     .toHaveLength(2);
 });
 
+test('a removed logo leaves the profile and the disk', async () => {
+  const server = await testServer();
+  const owner = await server.owner();
+  await owner.upload('/business/logo', await geotaggedPhoto());
+  expect((await owner.delete('/business/logo')).body).toMatchObject({
+    logoUrl: null,
+  });
+  await expect.poll(() => storedFiles(server), { timeout: 20_000 }).toEqual([]);
+});
+
 test("a job's photo cannot be fetched as a logo", async () => {
   const server = await testServer();
   const { owner, resident } = await server.cast();

@@ -2,7 +2,7 @@ import { business, businessInput, idParams } from '@pestwatch/contract';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/routes';
 import { fileReply, fileUpload } from '../http/schemas';
-import { replaceLogo, sendLogo } from './logo';
+import { removeLogo, replaceLogo, sendLogo } from './logo';
 import { editBusiness } from './profile';
 
 export const businessRoutes: Routes = (app, services) => {
@@ -32,6 +32,15 @@ export const businessRoutes: Routes = (app, services) => {
       },
     },
     request => replaceLogo(services, request),
+  );
+
+  app.delete(
+    '/business/logo',
+    {
+      config,
+      schema: { summary: 'Remove the logo', response: { 200: business } },
+    },
+    request => removeLogo(services, memberOf(request)),
   );
 
   app.get(

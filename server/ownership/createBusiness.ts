@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Business, BusinessInput } from '@pestwatch/contract';
+import type { Business, NewBusinessInput } from '@pestwatch/contract';
 import { toBusiness } from '../business/view';
 import { transact } from '../db/transaction';
+import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { join } from '../team/memberships';
 
 export function createBusiness(
   { db, clock }: Services,
   userId: string,
-  input: BusinessInput,
+  { id = randomUUID(), ...input }: NewBusinessInput,
 ): Promise<Business> {
   const now = clock();
   return transact(db, async tx => {
@@ -16,12 +17,18 @@ export function createBusiness(
       .insertInto('businesses')
       .values({
         ...input,
-        id: randomUUID(),
+        id,
         plan: 'free',
         createdAt: now.toISOString(),
       })
+      .onConflict(conflict => conflict.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(
+        () =>
+          new Refusal('wrong_state', {
+            message: 'A business with this id exists.',
+          }),
+      );
     await join(tx, { businessId: row.id, userId, role: 'owner' }, now);
     return toBusiness(row, now);
   });

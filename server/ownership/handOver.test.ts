@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Me, SentInvite } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import { publishNew, saveDraft } from '../jobs/testing/sampleJobs';
@@ -7,8 +8,8 @@ import { outcome, tally } from '../testing/replies';
 import { testServer } from '../testing/testServer';
 import type { Person } from '../testing/testServer';
 
-const transfer = (owner: Person, { id }: Person) =>
-  owner.post('/business/transfer', { userId: id });
+const transfer = (owner: Person, { id }: Person, password = PASSWORD) =>
+  owner.post('/business/transfer', { userId: id, password });
 const close = (owner: Person, password = PASSWORD) =>
   owner.post('/business/close', { password });
 const me = async (person: Person) => (await person.get<Me>('/me')).body;
@@ -30,6 +31,20 @@ test('a transfer swaps owner and inspector at once, and frees the old owner to l
   });
   expect(outcome(await owner.get('/team'))).toBe('owner_only');
   expect(outcome(await owner.delete('/me', owner))).toBe('ok');
+});
+
+test('a transfer needs the password, and the account then names the new owner', async () => {
+  const { owner, inspector } = await (await testServer()).cast();
+  const unasked = await owner.post('/business/transfer', {
+    userId: inspector.id,
+  });
+  expect(unasked.error?.fields).toEqual({ password: 'Enter your password.' });
+  expect(outcome(await transfer(owner, inspector, 'a wrong guess'))).toBe(
+    'wrong_password',
+  );
+  expect((await me(owner)).ownerId).toBe(owner.id);
+  await transfer(owner, inspector);
+  expect((await me(owner)).ownerId).toBe(inspector.id);
 });
 
 test('only an active inspector of the business can take it over', async () => {
@@ -110,5 +125,36 @@ test('after closing, the owner can start again or delete the account', async () 
   expect((await me(owner)).membership).toMatchObject({
     role: 'owner',
     status: 'active',
+  });
+});
+
+test('closing from an old screen does not close the business that was opened since', async () => {
+  const owner = await (await testServer()).owner();
+  await close(owner);
+  expect((await me(owner)).ownerId).toBeNull();
+  await owner.post('/business', BUSINESS);
+  const { businessId, password } = owner;
+  expect(
+    outcome(await owner.post('/business/close', { businessId, password })),
+  ).toBe('not_a_member');
+  expect((await me(owner)).business).not.toBeNull();
+});
+
+test('registering again with the same id is a repeat, and with any other changes nothing', async () => {
+  const { resident, rival, editor } = await (await testServer()).cast();
+  const id = randomUUID();
+  const register = (person: Person, name: string, as = id) =>
+    person.post('/business', { ...BUSINESS, id: as, name });
+  await register(resident, 'First');
+  expect(outcome(await register(resident, 'Corrected'))).toBe('ok');
+  expect(outcome(await register(resident, 'Second', randomUUID()))).toBe(
+    'already_a_member',
+  );
+  expect(
+    await tally([register(rival, 'Taken'), register(editor, 'Taken')]),
+  ).toEqual({ wrong_state: 2 });
+  expect((await me(resident)).business).toMatchObject({
+    id,
+    name: 'Corrected',
   });
 });

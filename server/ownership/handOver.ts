@@ -1,4 +1,5 @@
-import { setRole } from '../users/users';
+import { createMembershipAlerts } from '../alerts/personalAlerts';
+import { lockAsOwner } from '../business/lock';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
@@ -7,27 +8,27 @@ import { cancelOpenRequests } from '../requests/cancelOpenRequests';
 import type { Services } from '../services';
 import { lockTeamMember } from '../team/members';
 import { deactivate } from '../team/memberships';
-import { lockAsOwner } from '../business/lock';
+import { setRole } from '../users/users';
 
 /** The two swap roles, so the number of seats in use stays as it is. */
 export function transferBusiness(
-  { db, clock }: Services,
+  services: Services,
   owner: Member,
   userId: string,
 ): Promise<void> {
-  const now = clock();
+  const now = services.clock();
   const { businessId } = owner;
-  return transact(db, async tx => {
-    await lockAsOwner(tx, owner, now);
+  return transact(services.db, async tx => {
+    const { name: businessName } = await lockAsOwner(tx, owner, now);
     const heir = await lockTeamMember(tx, businessId, userId);
     if (heir?.role !== 'inspector' || heir.status !== 'active') {
       throw new Refusal('invalid', {
         fields: { userId: 'Choose an active inspector of this business.' },
       });
     }
-    for (const [id, role] of [
-      [userId, 'owner'],
-      [owner.userId, 'inspector'],
+    for (const [id, role, change] of [
+      [userId, 'owner', 'madeOwner'],
+      [owner.userId, 'inspector', 'noLongerOwner'],
     ] as const) {
       await tx
         .updateTable('memberships')
@@ -35,6 +36,11 @@ export function transferBusiness(
         .where(eb => eb.and({ businessId, userId: id }))
         .execute();
       await setRole(tx, [id], role);
+      await createMembershipAlerts(tx, services, {
+        userIds: [id],
+        change,
+        businessName,
+      });
     }
   });
 }
@@ -57,7 +63,11 @@ export function closeBusiness(
       .deleteFrom('invites')
       .where('businessId', '=', businessId)
       .execute();
-    await deactivate(tx, { businessId }, now);
+    await createMembershipAlerts(tx, services, {
+      userIds: await deactivate(tx, { businessId }, now),
+      change: 'businessClosed',
+      businessName: business.name,
+    });
     await cancelOpenRequests(tx, services, business);
     await removeClosedBusinessJobs(tx, services, businessId);
   });

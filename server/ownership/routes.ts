@@ -1,12 +1,14 @@
 import {
   business,
-  businessInput,
-  passwordConfirmation,
+  closeInput,
+  newBusinessInput,
   transferInput,
 } from '@pestwatch/contract';
+import { editBusiness } from '../business/profile';
 import { memberOf } from '../http/access';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
+import { requireSameBusiness } from '../team/memberships';
 import { confirmPassword } from '../users/checkPassword';
 import { createBusiness } from './createBusiness';
 import { closeBusiness, transferBusiness } from './handOver';
@@ -19,11 +21,15 @@ export const ownershipRoutes: Routes = (app, services) => {
     {
       schema: {
         summary: 'Register a business and become its owner',
-        body: businessInput,
+        body: newBusinessInput,
         response: { 200: business },
       },
     },
-    ({ caller, body }) => createBusiness(services, caller.userId, body),
+    ({ caller: { userId, member }, body: { id, ...details } }) =>
+      // A repeat, after a lost reply.
+      member?.role === 'owner' && member.businessId === id
+        ? editBusiness(services, member, details)
+        : createBusiness(services, userId, { id, ...details }),
   );
 
   app.post(
@@ -37,6 +43,7 @@ export const ownershipRoutes: Routes = (app, services) => {
       },
     },
     async (request, reply) => {
+      await confirmPassword(services, request, request.body.password);
       await transferBusiness(services, memberOf(request), request.body.userId);
       return reply.code(204).send();
     },
@@ -48,11 +55,12 @@ export const ownershipRoutes: Routes = (app, services) => {
       config,
       schema: {
         summary: 'Close the business for good',
-        body: passwordConfirmation,
+        body: closeInput,
         response: { 204: noContent },
       },
     },
     async (request, reply) => {
+      requireSameBusiness(memberOf(request), request.body.businessId);
       await confirmPassword(services, request, request.body.password);
       await closeBusiness(services, memberOf(request));
       return reply.code(204).send();

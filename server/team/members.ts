@@ -4,7 +4,8 @@ import type {
   PageQuery,
   TeamMember,
 } from '@pestwatch/contract';
-import { lockAsOwner } from '../business/lock';
+import { createMembershipAlerts } from '../alerts/personalAlerts';
+import { lockAsOwner, lockBusiness } from '../business/lock';
 import type { Db, Tx } from '../db/database';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
@@ -58,14 +59,14 @@ export const lockTeamMember = (
     .executeTakeFirst();
 
 export function setMemberStatus(
-  { db, clock }: Services,
+  services: Services,
   owner: Member,
   userId: string,
   status: Membership['status'],
 ): Promise<TeamMember> {
-  const now = clock();
+  const now = services.clock();
   const { businessId } = owner;
-  return transact(db, async tx => {
+  return transact(services.db, async tx => {
     const business = await lockAsOwner(tx, owner, now);
     const member = await lockTeamMember(tx, businessId, userId);
     if (!member) throw new Refusal('not_found');
@@ -85,14 +86,53 @@ export function setMemberStatus(
           message: 'This person now belongs to another business.',
         });
       }
+      if (member.hasLeft) {
+        throw new Refusal('wrong_state', {
+          message: `${member.name} left the business. Send them a new invite.`,
+        });
+      }
       await requireSeat(tx, business, 'owner');
       await join(tx, { businessId, userId, role: 'inspector' }, now);
+      await tx
+        .deleteFrom('invites')
+        .where(eb => eb.and({ businessId, email: member.email, usedBy: null }))
+        .execute();
     }
-    // A code left over would let them back in after a later deactivation.
-    await tx
-      .deleteFrom('invites')
-      .where(eb => eb.and({ businessId, email: member.email, usedBy: null }))
-      .execute();
+    await createMembershipAlerts(tx, services, {
+      userIds: [userId],
+      change: status === 'active' ? 'reactivated' : 'deactivated',
+      businessName: business.name,
+    });
     return { ...member, status };
+  });
+}
+
+export function leaveTeam(
+  services: Services,
+  { businessId, userId }: Member,
+): Promise<void> {
+  const now = services.clock();
+  return transact(services.db, async tx => {
+    const { name: businessName } = await lockBusiness(tx, businessId, now);
+    // Read under the lock: the business may just have been handed to this person.
+    const member = await lockTeamMember(tx, businessId, userId);
+    if (member?.status !== 'active') throw new Refusal('not_a_member');
+    if (member.role === 'owner') throw new Refusal('owner_must_hand_over');
+    await deactivate(tx, { businessId, userId }, now, { hasLeft: true });
+    const owner = await teamOf(tx, businessId)
+      .where('memberships.role', '=', 'owner')
+      .where('status', '=', 'active')
+      .executeTakeFirstOrThrow();
+    await createMembershipAlerts(tx, services, {
+      userIds: [userId],
+      change: 'left',
+      businessName,
+    });
+    await createMembershipAlerts(tx, services, {
+      userIds: [owner.userId],
+      change: 'inspectorLeft',
+      businessName,
+      memberId: userId,
+    });
   });
 }

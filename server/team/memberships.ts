@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Membership } from '@pestwatch/contract';
-import { lockUser, setRole } from '../users/users';
 import type { Db, Tx } from '../db/database';
+import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
+import { lockUser, setRole } from '../users/users';
 
 export const activeMembership = (
   db: Db,
@@ -28,6 +29,7 @@ export async function join(
   const state = {
     role: member.role,
     status: 'active',
+    hasLeft: false,
     updatedAt: now.toISOString(),
   } as const;
   await setRole(tx, [member.userId], member.role);
@@ -46,31 +48,58 @@ export async function join(
     .executeTakeFirstOrThrow();
 }
 
-/** Deactivates one member or, without `userId`, the whole business. They become residents. */
+/** Deactivates one member or, without `userId`, the whole business. They become residents. Returns their ids. */
 export async function deactivate(
   tx: Tx,
   members: { businessId: string; userId?: string },
   now: Date,
-): Promise<void> {
+  { hasLeft = false } = {},
+): Promise<string[]> {
   const ended = await tx
     .updateTable('memberships')
-    .set({ status: 'deactivated', updatedAt: now.toISOString() })
+    .set({ status: 'deactivated', hasLeft, updatedAt: now.toISOString() })
     .where(eb => eb.and({ ...members, status: 'active' }))
     .returning('userId')
     .execute();
   const userIds = ended.map(member => member.userId);
-  if (userIds.length === 0) return;
+  if (userIds.length === 0) return [];
   await setRole(tx, userIds, 'resident');
   // An owner's alerts name the residents who wrote to the business.
   await tx
     .deleteFrom('alerts')
     .where('userId', 'in', userIds)
-    .where('requestId', 'in', eb =>
-      eb
-        .selectFrom('inspectionRequests')
-        .select('inspectionRequests.id')
-        .where('businessId', '=', members.businessId)
-        .whereRef('residentId', '!=', 'alerts.userId'),
+    .where(eb =>
+      eb.exists(
+        eb
+          .selectFrom('inspectionRequests')
+          .select('inspectionRequests.id')
+          .whereRef('inspectionRequests.id', '=', 'alerts.requestId')
+          .where('inspectionRequests.businessId', '=', members.businessId)
+          .whereRef('residentId', '!=', 'alerts.userId'),
+      ),
     )
     .execute();
+  // A code left over would let them back in.
+  await tx
+    .deleteFrom('invites')
+    .where(eb => eb.and({ businessId: members.businessId, usedBy: null }))
+    .where('email', 'in', eb =>
+      eb
+        .selectFrom('users')
+        .select('users.email')
+        .where('users.id', 'in', userIds),
+    )
+    .execute();
+  return userIds;
+}
+
+/** Refuses a call from a screen that still shows a business which the caller has left. */
+export function requireSameBusiness(
+  member: Member,
+  seenId = member.businessId,
+): void {
+  if (seenId !== member.businessId)
+    throw new Refusal('not_a_member', {
+      message: 'You are no longer a member of that business.',
+    });
 }

@@ -2,6 +2,7 @@ import {
   idParams,
   invite,
   inviteInput,
+  leaveInput,
   membership,
   pageOf,
   pageQuery,
@@ -21,7 +22,8 @@ import {
   revokeInvite,
   sendInvite,
 } from './invites';
-import { listTeam, setMemberStatus } from './members';
+import { leaveTeam, listTeam, setMemberStatus } from './members';
+import { requireSameBusiness } from './memberships';
 import { redeemInvite } from './redeem';
 
 export const teamRoutes: Routes = (app, services) => {
@@ -115,6 +117,24 @@ export const teamRoutes: Routes = (app, services) => {
       },
     },
     request => listTeam(services.db, memberOf(request), request.query),
+  );
+
+  app.post(
+    '/team/leave',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Leave the business, as an inspector',
+        body: leaveInput,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      const member = memberOf(request);
+      requireSameBusiness(member, request.body?.businessId);
+      await leaveTeam(services, member);
+      return reply.code(204).send();
+    },
   );
 
   app.patch(

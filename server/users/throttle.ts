@@ -85,7 +85,23 @@ export async function countTry(
   });
 }
 
-/** Counts first and gives the try back when `guess` finds something, so that parallel guesses cannot outrun the count. */
+async function refundTry(
+  { db, settings }: Services,
+  attempt: Try,
+): Promise<void> {
+  if (!settings.rateLimits) return;
+  await transact(db, async tx => {
+    for (const key of Object.values(countersOf(attempt))) {
+      await tx
+        .updateTable('throttles')
+        .set({ tries: sql`tries - 1` })
+        .where('key', '=', key)
+        .execute();
+    }
+  });
+}
+
+/** Counts wrong guesses. Each is counted first and refunded if right, so that parallel guesses cannot outrun the count. */
 export async function limitGuesses<Found>(
   services: Services,
   attempt: Try,
@@ -93,18 +109,23 @@ export async function limitGuesses<Found>(
 ): Promise<Found | undefined> {
   await countTry(services, attempt);
   const found = await guess();
-  if (found !== undefined && services.settings.rateLimits) {
-    await transact(services.db, async tx => {
-      for (const key of Object.values(countersOf(attempt))) {
-        await tx
-          .updateTable('throttles')
-          .set({ tries: sql`tries - 1` })
-          .where('key', '=', key)
-          .execute();
-      }
-    });
-  }
+  if (found !== undefined) await refundTry(services, attempt);
   return found;
+}
+
+/** Counts a try only if `work` succeeds, so that a mail outage uses up nobody's tries. */
+export async function limitSuccesses<Result>(
+  services: Services,
+  attempt: Try,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await countTry(services, attempt);
+  try {
+    return await work();
+  } catch (error) {
+    await refundTry(services, attempt);
+    throw error;
+  }
 }
 
 /** Lets someone in again who has proved who they are another way. */

@@ -1,5 +1,8 @@
-import type { Kysely } from 'kysely';
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
 import type { ColumnTypes } from '../columns';
+
+type Column = ColumnDefinitionBuilder;
+const flag = (column: Column): Column => column.notNull().defaultTo(false);
 
 export async function up(
   db: Kysely<unknown>,
@@ -8,9 +11,10 @@ export async function up(
   const users = db.schema.alterTable('users');
   const statements = [
     users.addColumn('licenceNo', types.text),
-    users.addColumn('emailConfirmed', types.boolean, column =>
-      column.notNull().defaultTo(false),
-    ),
+    users.addColumn('emailConfirmed', types.boolean, flag),
+    db.schema
+      .alterTable('memberships')
+      .addColumn('hasLeft', types.boolean, flag),
   ];
   for (const statement of statements) await statement.execute();
 }

@@ -59,6 +59,7 @@ export interface BusinessTable {
 }
 
 export interface MembershipTable extends Membership {
+  hasLeft: Generated<boolean>;
   createdAt: string;
   updatedAt: string;
 }
