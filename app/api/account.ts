@@ -1,7 +1,7 @@
 import type { ProfileChange, User } from '@pestwatch/contract';
 import { useQuery } from '@tanstack/react-query';
 import { updateMe } from '../store/session';
-import { api, refreshMe } from './client';
+import { api, changeMembership, refreshMe } from './client';
 import { repeatable } from './repeatable';
 
 export { refreshMe };
@@ -9,6 +9,10 @@ export { refreshMe };
 /** Follows changes made elsewhere, such as a new plan or a deactivation. */
 export function useFreshMe(): void {
   useQuery({ queryKey: ['me'], queryFn: () => refreshMe().then(() => null) });
+}
+
+export async function becomeResident(): Promise<void> {
+  await changeMembership(api.post('/me/resident'), () => false);
 }
 
 export async function saveProfile(change: ProfileChange): Promise<void> {

@@ -1,47 +1,61 @@
-import type { Business, BusinessInput } from '@pestwatch/contract';
+import type {
+  Business,
+  BusinessInput,
+  NewBusinessInput,
+} from '@pestwatch/contract';
 import { pickedForm } from '../device/stagedFiles';
 import type { PickedFile } from '../device/types';
 import { updateMe } from '../store/session';
 import { api, changeMembership } from './client';
-import { hasCode } from './errors';
 import { queryClient } from './queryClient';
 
-/** Safe to repeat: if an earlier try got through but its reply did not, this one updates that business. */
-export async function createBusiness(input: BusinessInput): Promise<void> {
-  try {
-    await api.post('/business', input);
-  } catch (error) {
-    if (!hasCode(error, 'already_a_member')) throw error;
-    await api.patch('/business', input);
-  }
+/** The account is not refreshed here, so that the form stays until the logo is sent. */
+export function createBusiness(input: NewBusinessInput): Promise<Business> {
+  return api.post('/business', input);
 }
 
-export async function uploadLogo(logo: PickedFile): Promise<Business> {
-  return api.upload('/business/logo', await pickedForm(logo));
-}
-
-export async function saveBusiness(
-  input: BusinessInput,
-  logo: PickedFile | null,
-): Promise<void> {
-  updateMe({ business: await api.patch<Business>('/business', input) });
-  if (logo) updateMe({ business: await uploadLogo(logo) });
+function remember(business: Business): void {
+  updateMe({ business });
   // The name and logo are on public pages, and the time zone decides which month it is.
   void queryClient.invalidateQueries({
     predicate: query => query.queryKey[0] !== 'image',
   });
 }
 
-export function transferBusiness(userId: string): Promise<void> {
-  return changeMembership(
-    api.post('/business/transfer', { userId }),
-    me => me.membership?.role === 'inspector',
+export async function editBusiness(
+  change: Partial<BusinessInput>,
+): Promise<void> {
+  remember(await api.patch<Business>('/business', change));
+}
+
+export async function uploadLogo(logo: PickedFile): Promise<Business> {
+  return api.upload('/business/logo', await pickedForm(logo));
+}
+
+export async function saveLogo(logo: PickedFile | 'removed'): Promise<void> {
+  remember(
+    await (logo === 'removed'
+      ? api.delete<Business>('/business/logo')
+      : uploadLogo(logo)),
   );
 }
 
-export function closeBusiness(input: { password: string }): Promise<void> {
+export function transferBusiness(input: {
+  userId: string;
+  password: string;
+}): Promise<boolean> {
+  return changeMembership(
+    api.post('/business/transfer', input),
+    me => me.ownerId === input.userId,
+  );
+}
+
+export function closeBusiness(input: {
+  businessId: string;
+  password: string;
+}): Promise<boolean> {
   return changeMembership(
     api.post('/business/close', input),
-    me => me.business === null,
+    me => me.membership?.businessId === input.businessId && me.ownerId === null,
   );
 }

@@ -1,11 +1,20 @@
 import type { Invite, SentInvite, TeamMember } from '@pestwatch/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useSession } from '../store/session';
 import { PLAN_KEY } from './billing';
 import { api, changeMembership } from './client';
+import { hasCode } from './errors';
 import { fetchAll } from './paging';
 import { queryClient } from './queryClient';
 
 const TEAM_KEY = ['team'];
+
+// The cache is cleared whenever the business changes. A former owner stays in it, and must lose the team's details.
+useSession.subscribe((now, before) => {
+  const wasOwner = before.session?.me.membership?.role === 'owner';
+  if (wasOwner && now.session?.me.membership?.role === 'inspector')
+    queryClient.removeQueries({ queryKey: TEAM_KEY });
+});
 
 export interface Team {
   members: TeamMember[];
@@ -60,9 +69,19 @@ export function setMemberStatus(
   return changingTeam(api.patch(`/team/${userId}`, { status }));
 }
 
-export function redeemInvite(input: { code: string }): Promise<void> {
+export function redeemInvite(input: { code: string }): Promise<boolean> {
   return changeMembership(
     api.post('/invites/redeem', input),
-    me => me.business !== null,
+    (me, refusal) =>
+      hasCode(refusal, 'invite_used') &&
+      me.membership?.status === 'active' &&
+      me.membership.role === 'inspector',
+  );
+}
+
+export function leaveTeam(businessId: string): Promise<boolean> {
+  return changeMembership(
+    api.post('/team/leave', { businessId }),
+    me => me.business?.id !== businessId,
   );
 }

@@ -11,3 +11,4 @@ export const member: Audience = me => !!me?.business;
 export const outsider: Audience = me => !!me && roleOf(me) === 'resident';
 export const owner: Audience = me => !!me && roleOf(me) === 'owner';
 export const editor: Audience = me => me?.user.role === 'editor';
+export const inspector: Audience = me => !!me && roleOf(me) === 'inspector';

@@ -75,3 +75,8 @@ export function useMe(): Me {
 export function useRole(): Role {
   return roleOf(useMe());
 }
+
+/** For use outside React, after a call that may have changed it. */
+export function currentBusinessName(): string | undefined {
+  return useSession.getState().session?.me.business?.name;
+}

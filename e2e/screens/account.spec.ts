@@ -121,6 +121,7 @@ test('an owner hands the business over before deleting their account', async ({
   await page.getByRole('button', { name: /^New owner/ }).click();
   await inspect(page, 'transfer');
   await page.getByRole('menuitem', { name: inspector.name }).click();
+  await field(page, 'Your password').fill(owner.password);
   await button(page, 'Transfer ownership').click();
   await button(page, 'Transfer').click();
 

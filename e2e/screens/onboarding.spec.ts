@@ -90,7 +90,7 @@ test('the suggestions are in view while the centre is typed, and beside the mess
   const suggestion = rows(page, /^Paddington QLD/).first();
   await expect(suggestion).toBeInViewport(WHOLLY);
 
-  await field(page, 'Time zone').click();
+  await field(page, 'Service radius (km)').click();
   await button(page, 'Create business').click();
   await expect(shown(page, /^Choose a suburb or address/)).toBeInViewport(
     WHOLLY,
@@ -108,23 +108,110 @@ test('unfinished onboarding resumes at the next sign-in', async ({ phone }) => {
   await expect(page.getByRole('tab')).toHaveCount(0);
 });
 
-test('the owner edits the business profile', async ({ api, phone }) => {
+test('a second device that is still on onboarding changes nothing of the business made on the first', async ({
+  api,
+  phone,
+  server,
+}) => {
+  const { business } = await (await api.owner()).call<Me>('GET', '/me');
+  const page = await phone();
+  await signUp(page, { as: 'Business', ...OWNER });
+  await field(page, 'Business name').fill('Second Thoughts');
+  await field(page, 'Licence number').fill('N/A');
+  await field(page, 'Phone').fill('0412345678');
+  await field(page, 'Centre of your service area').fill('paddington qld');
+  await rows(page, /^Paddington QLD/)
+    .first()
+    .click();
+
+  const { token } = await call<SignedIn>(
+    server.url,
+    null,
+    'POST',
+    '/auth/sign-in',
+    OWNER,
+  );
+  const first = await call(server.url, token, 'POST', '/business', {
+    ...business,
+    id: undefined,
+    name: 'First Pest',
+  });
+  await button(page, 'Create business').click();
+  await expect(
+    shown(
+      page,
+      'No business was created: this account already belongs to First Pest.',
+    ),
+  ).toBeVisible();
+  await expect(tab(page, 'Jobs')).toBeVisible();
+  expect((await call<Me>(server.url, token, 'GET', '/me')).business).toEqual(
+    first,
+  );
+});
+
+test('someone who chose Business by mistake carries on as a resident', async ({
+  phone,
+}) => {
+  const page = await phone();
+  await signUp(page, { as: 'Business', ...OWNER });
+  await field(page, 'Business name').fill('None');
+  await button(page, 'Carry on as a resident').click();
+  await expect(tab(page, 'Search')).toBeVisible();
+  await page.reload();
+  await expect(tab(page, 'Search')).toBeVisible();
+});
+
+test('the business profile sends only what changed, says when only the logo failed, and shows and removes a wide logo', async ({
+  api,
+  phone,
+}) => {
   const owner = await api.owner();
+  const stored = async () => (await owner.call<Me>('GET', '/me')).business;
   const page = await phone(owner);
+  async function chooseLogo(file: Awaited<ReturnType<typeof photoFile>>) {
+    const chooser = page.waitForEvent('filechooser');
+    await rows(page, /logo Optional/).click();
+    await (await chooser).setFiles(file);
+  }
+
   await openFromAccount(page, 'Business profile');
+  await expect(field(page, 'Centre of your service area')).toHaveValue(
+    'Paddington',
+  );
+  await expect(shown(page, /-27\.\d+/)).toBeHidden();
   await field(page, 'Business name').fill('Northside Termite Care');
-  await field(page, 'Time zone').fill('Mars/Olympus');
+  await button(page, 'Time zone: Brisbane time').click();
+  await page.getByLabel('City or country').fill('Olympus');
+  await expect(shown(page, /^Type a large city/)).toBeVisible();
+  await page.getByLabel('City or country').fill('est');
+  await inspect(page, 'time-zones');
+  await page.getByLabel('City or country').fill('sydney');
+  await rows(page, /^Sydney, Australia/).click();
+  await chooseLogo(await photoFile('wide.jpg', 900, 200));
+  await owner.call('PATCH', '/business', { phone: '13 12 34' });
+
+  await page.route('**/business/logo', route => route.abort(), { times: 1 });
   await button(page, 'Save').click();
   await expect(
-    shown(page, 'Give a time zone like Australia/Sydney.'),
+    shown(page, /^Your other changes are saved, but the logo is not/),
   ).toBeInViewport();
   await inspect(page, 'business-profile');
-
-  await field(page, 'Time zone').fill('Australia/Perth');
+  expect(await stored()).toMatchObject({
+    name: 'Northside Termite Care',
+    timeZone: 'Australia/Sydney',
+    phone: '13 12 34',
+  });
   await button(page, 'Save').click();
   await expect(shown(page, 'Owner, Northside Termite Care')).toBeVisible();
-  expect((await owner.call<Me>('GET', '/me')).business).toMatchObject({
-    timeZone: 'Australia/Perth',
-    phone: '(07) 5550 1234',
-  });
+
+  await openFromAccount(page, 'Business profile');
+  await expect(page.locator('div[style*="data:image/jpeg"]').last()).toHaveCSS(
+    'background-size',
+    'contain',
+  );
+  await inspect(page, 'business-logo');
+  await button(page, 'Remove logo').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  expect(await stored()).toMatchObject({ logoUrl: null });
 });

@@ -69,7 +69,19 @@ test('a password is reset with the mailed code, which signs other devices out', 
   const oldPhone = await phone(resident);
   const page = await phone();
 
+  await field(page, 'Email').fill(resident.email);
+  await field(page, 'Password').fill('not the password');
+  await button(page, 'Sign in').click();
+  const oldError = shown(page, 'The email or password is not right.');
+  await expect(oldError).toBeVisible();
+  await button(page, 'Forgot your password?').click();
+  await expect(field(page, 'Email')).toHaveValue(resident.email);
+  await button(page, 'Back').click();
+
   const code = await askForResetCode(page, server, resident.email);
+  await button(page, 'Back').click();
+  await button(page, 'Forgot your password?').click();
+  await button(page, 'I already have a code').click();
   await field(page, 'Reset code').fill('WRONG');
   await field(page, 'New password').fill('a newer password');
   await button(page, 'Set new password').click();
@@ -79,7 +91,8 @@ test('a password is reset with the mailed code, which signs other devices out', 
   await field(page, 'Reset code').fill(code.toLowerCase());
   await button(page, 'Set new password').click();
   await expect(button(page, 'Sign in')).toBeVisible();
-  await field(page, 'Email').fill(resident.email);
+  await expect(oldError).toBeHidden();
+  await expect(field(page, 'Email')).toHaveValue(resident.email);
   await field(page, 'Password').fill('a newer password');
   await button(page, 'Sign in').click();
   await expect(tab(page, 'Home')).toBeVisible();

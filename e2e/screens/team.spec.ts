@@ -132,13 +132,11 @@ test('a deactivated inspector lands on the resident home, and can be reactivated
   await button(page, 'Deactivate').click();
   await expect(shown(page, 'Deactivated')).toBeVisible();
 
-  await tab(theirs, 'Jobs').click();
   await expect(tab(theirs, 'Search')).toBeVisible();
   await expect(tab(theirs, 'Home')).toHaveAttribute('aria-selected', 'true');
 
   await button(page, `Reactivate ${inspector.name}`).click();
   await expect(shown(page, 'Active')).toBeVisible();
-  await theirs.reload();
   await expect(tab(theirs, 'Jobs')).toBeVisible();
 });
 

@@ -4,21 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FIELD_KINDS } from '../auth/fieldKinds';
-import {
-  confirm,
-  FormTextField,
-  Section,
-  StatRow,
-  useSubmit,
-} from '../controls';
+import { confirm, FormTextField, useSubmit } from '../controls';
+import EffectList, { type Effect } from './EffectList';
 import FormScreen from './FormScreen';
-
-export interface Effect {
-  icon: string;
-  text: string;
-  /** Something that stays as it is. */
-  kept?: boolean;
-}
 
 interface Props {
   title: string;
@@ -52,16 +40,7 @@ export default function FinalStepForm({
 
   return (
     <FormScreen danger submission={submission} action={action}>
-      <Section title={title}>
-        {effects.map(({ icon, text, kept }) => (
-          <StatRow
-            key={text}
-            leadingIcon={icon}
-            value={text}
-            tone={kept ? 'accent' : 'danger'}
-          />
-        ))}
-      </Section>
+      <EffectList title={title} effects={effects} />
       <FormTextField
         {...FIELD_KINDS.currentPassword}
         control={form.control}

@@ -1,9 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  LIMITS,
-  resetInput,
-  type ResetRequestReply,
-} from '@pestwatch/contract';
+import { LIMITS, resetInput } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,15 +16,18 @@ import {
 import AuthFrame from './AuthFrame';
 import { FIELD_KINDS } from './fieldKinds';
 import NewPasswordField from './NewPasswordField';
+import type { CodeSource } from './ResetRequestForm';
+import { useSignInDraft } from './signInDraft';
 
-interface Props extends ResetRequestReply {
+interface Props {
+  source: CodeSource;
   email: string;
   onStartOver: () => void;
 }
 
 export default function ResetCodeForm({
   email,
-  delivery,
+  source,
   onStartOver,
 }: Props): ReactElement {
   const { t } = useTranslation('auth');
@@ -41,6 +40,7 @@ export default function ResetCodeForm({
     form,
     async input => {
       await confirmReset(input);
+      useSignInDraft.setState(({ resets }) => ({ email, resets: resets + 1 }));
       toast(t('reset.done'));
       leave();
     },
@@ -51,7 +51,7 @@ export default function ResetCodeForm({
     <AuthFrame heading={t('reset.codeHeading')}>
       <Notice
         icon="envelope"
-        message={t(`reset.sent.${delivery}`, {
+        message={t(`reset.sent.${source}`, {
           email,
           minutes: LIMITS.resetMinutes,
         })}

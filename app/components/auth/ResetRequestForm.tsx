@@ -8,14 +8,17 @@ import { Button, ErrorNotice, FormTextField, useSubmit } from '../controls';
 import AuthFrame from './AuthFrame';
 import { FIELD_KINDS } from './fieldKinds';
 
+/** How the code was sent just now, or that it was asked for earlier. */
+export type CodeSource = ResetRequestReply['delivery'] | 'earlier';
+
 interface Props {
   email: string;
-  onSent: (email: string, delivery: ResetRequestReply['delivery']) => void;
+  onNext: (step: { email: string; source: CodeSource }) => void;
 }
 
 export default function ResetRequestForm({
   email,
-  onSent,
+  onNext,
 }: Props): ReactElement {
   const { t } = useTranslation('auth');
   const form = useForm({
@@ -23,7 +26,7 @@ export default function ResetRequestForm({
     defaultValues: { email },
   });
   const { submit, busy, failure } = useSubmit(form, async input =>
-    onSent(input.email, (await requestReset(input)).delivery),
+    onNext({ ...input, source: (await requestReset(input)).delivery }),
   );
   return (
     <AuthFrame heading={t('reset.heading')} subtitle={t('reset.subtitle')}>
@@ -38,6 +41,13 @@ export default function ResetRequestForm({
       />
       <ErrorNotice {...failure} />
       <Button label={t('reset.send')} busy={busy} onPress={submit} />
+      <Button
+        variant="link"
+        label={t('reset.haveCode')}
+        onPress={form.handleSubmit(input =>
+          onNext({ ...input, source: 'earlier' }),
+        )}
+      />
     </AuthFrame>
   );
 }

@@ -1,13 +1,14 @@
 import { businessInput, LIMITS } from '@pestwatch/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { deviceTimeZone } from '../../locales/dates';
+import { usePlaceAt } from '../../api/places';
 import { FIELD_KINDS } from '../auth/fieldKinds';
 import { licenceMask } from '../auth/masks';
-import { Button, FormTextField } from '../controls';
+import { FormTextField } from '../controls';
 import PlacePicker from '../place/PlacePicker';
 import LogoField from './LogoField';
+import TimeZoneField from './TimeZoneField';
 import { typedKm, type BusinessForm } from './useBusinessForm';
 
 interface Props {
@@ -23,14 +24,15 @@ export default function BusinessFields({
 }: Props): ReactElement {
   const { t } = useTranslation('business');
   const { control } = form;
-  const [typedRadius, timeZone] = useWatch({
-    control,
-    name: ['serviceRadiusKm', 'timeZone'],
-  });
+  const typedRadius = useWatch({ control, name: 'serviceRadiusKm' });
   const radiusKm = businessInput.shape.serviceRadiusKm.safeParse(
     typedKm(typedRadius),
   ).data;
-  const deviceZone = deviceTimeZone();
+  // A saved centre is only a point, so its suburb stands in the address box until the user changes it.
+  const [savedCentre, setSavedCentre] = useState(
+    form.getValues('centre').point,
+  );
+  const suburb = usePlaceAt(savedCentre).data?.suburb;
   const field = { control, shape };
 
   return (
@@ -81,8 +83,13 @@ export default function BusinessFields({
           <PlacePicker
             suburbIsEnough
             label={t('centre')}
-            value={value}
-            onChange={onChange}
+            value={
+              savedCentre && suburb ? { ...value, address: suburb } : value
+            }
+            onChange={place => {
+              setSavedCentre(null);
+              onChange(place);
+            }}
             radiusKm={radiusKm}
             error={fieldState.error?.message}
           />
@@ -99,27 +106,17 @@ export default function BusinessFields({
         icon="bullseye"
         inputMode="numeric"
       />
-      <FormTextField
-        {...field}
+      <Controller
+        control={control}
         name="timeZone"
-        label={t('timeZone')}
-        hint={t('timeZoneHint')}
-        icon="clock"
-        autoCapitalize="none"
-        autoCorrect={false}
+        render={({ field: { value, onChange }, fieldState }) => (
+          <TimeZoneField
+            value={value}
+            onChange={onChange}
+            error={fieldState.error?.message}
+          />
+        )}
       />
-      {timeZone !== deviceZone && (
-        <Button
-          variant="link"
-          label={t('useDeviceZone', { zone: deviceZone })}
-          onPress={() =>
-            form.setValue('timeZone', deviceZone, {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
-        />
-      )}
     </>
   );
 }

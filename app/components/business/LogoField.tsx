@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { pickPhotos } from '../../device/pickers';
-import type { PickedFile } from '../../device/types';
 import { radius, space } from '../../theme';
-import { Avatar, Field, Text, Touchable } from '../controls';
+import { Avatar, Field, IconButton, Text, Touchable } from '../controls';
+import type { LogoChoice } from './useBusinessForm';
 
 const SIZE = 64;
 
 interface Props {
   savedUrl?: string | null;
-  value: PickedFile | null;
-  onChange: (logo: PickedFile | null) => void;
+  value: LogoChoice;
+  onChange: (logo: LogoChoice) => void;
   error?: string;
 }
 
@@ -33,23 +33,40 @@ export default function LogoField({
     else if (result.outcome !== 'cancelled') setProblem(result.outcome);
   }
 
+  const picked = value === 'removed' ? null : value;
+  const url = value === null ? savedUrl : null;
+  const hasLogo = !!(picked ?? url);
+
   return (
     <Field error={problem ? t(`device:picker.${problem}`) : error}>
-      <Touchable onPress={pick} style={styles.row}>
-        {value ? (
-          <Image aria-hidden source={{ uri: value.uri }} style={styles.logo} />
-        ) : (
-          <Avatar icon="camera" url={savedUrl} size={SIZE} />
+      <View style={styles.row}>
+        <Touchable onPress={pick} style={[styles.row, styles.words]}>
+          {picked ? (
+            <Image
+              aria-hidden
+              source={{ uri: picked.uri }}
+              resizeMode="contain"
+              style={styles.logo}
+            />
+          ) : (
+            <Avatar icon="camera" url={url} size={SIZE} />
+          )}
+          <View style={styles.words}>
+            <Text tone="accent">{t(hasLogo ? 'logo.change' : 'logo.add')}</Text>
+            <Text variant="caption" tone="muted">
+              {t('logo.optional')}
+            </Text>
+          </View>
+        </Touchable>
+        {hasLogo && (
+          <IconButton
+            icon="trash"
+            tone="danger"
+            label={t('logo.remove')}
+            onPress={() => onChange(savedUrl ? 'removed' : null)}
+          />
         )}
-        <View style={styles.words}>
-          <Text tone="accent">
-            {t(value || savedUrl ? 'logo.change' : 'logo.add')}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {t('logo.optional')}
-          </Text>
-        </View>
-      </Touchable>
+      </View>
     </Field>
   );
 }
@@ -59,8 +76,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gutter,
-    borderRadius: SIZE / 2,
+    borderRadius: radius.tile,
   },
-  logo: { width: SIZE, height: SIZE, borderRadius: radius.pill },
+  logo: {
+    width: SIZE,
+    height: SIZE,
+    borderRadius: radius.tile,
+    backgroundColor: 'white',
+  },
   words: { flex: 1 },
 });

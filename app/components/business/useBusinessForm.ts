@@ -12,6 +12,9 @@ import i18n from '../../locales';
 import { deviceTimeZone } from '../../locales/dates';
 import type { PickedPlace } from '../place/pickedPlace';
 
+/** A new picture, the removal of the saved one, or no change. */
+export type LogoChoice = PickedFile | 'removed' | null;
+
 const USUAL_RADIUS_KM = 30;
 
 /** People add the unit, although the label has it. */
@@ -33,7 +36,9 @@ const schema = businessInput
           error: () => i18n.t('business:centreMissing'),
         }),
       ),
-    logo: z.custom<PickedFile | null>(),
+    // The server checks it: a phone may not know a zone that the server does.
+    timeZone: z.string(),
+    logo: z.custom<LogoChoice>(),
   })
   .transform(({ centre, logo, ...rest }) => ({
     input: {

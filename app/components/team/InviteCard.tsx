@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasCode } from '../../api/errors';
 import { resendInvite, revokeInvite } from '../../api/team';
 import { formatInstantDay } from '../../locales/dates';
 import { withSeat } from '../billing/upgradePrompt';
@@ -20,16 +21,27 @@ import { shareInvite } from './shareInvite';
 interface Props {
   invite: Invite;
   onResent: (invite: SentInvite) => void;
+  /** The invite was used or revoked meanwhile. The card is about to go, so it cannot say so itself. */
+  onGone: (message: string) => void;
 }
 
-export default function InviteCard({ invite, onResent }: Props): ReactElement {
+export default function InviteCard({
+  invite,
+  onResent,
+  onGone,
+}: Props): ReactElement {
   const { t } = useTranslation('team');
   const { id, email, expired } = invite;
+  function onError(error: unknown): void {
+    if (hasCode(error, 'invite_used')) onGone(t('invite.used', { email }));
+    if (hasCode(error, 'not_found')) onGone(t('invite.gone', { email }));
+  }
   const resend = useMutation({
     mutationFn: () => withSeat(() => resendInvite(id)),
     onSuccess: sent => sent && onResent(sent),
+    onError,
   });
-  const revoke = useMutation({ mutationFn: () => revokeInvite(id) });
+  const revoke = useMutation({ mutationFn: () => revokeInvite(id), onError });
   const named = (label: string) => ({
     label,
     'aria-label': t('actionFor', { action: label, name: email }),

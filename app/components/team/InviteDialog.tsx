@@ -1,16 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { inviteInput, LIMITS, type SentInvite } from '@pestwatch/contract';
+import {
+  FREE_PLAN,
+  inviteInput,
+  LIMITS,
+  type SentInvite,
+} from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { sendInvite } from '../../api/team';
 import { FIELD_KINDS } from '../auth/fieldKinds';
 import { withSeat } from '../billing/upgradePrompt';
-import { Dialog, ErrorNotice, FormTextField, useSubmit } from '../controls';
+import {
+  Dialog,
+  ErrorNotice,
+  FormTextField,
+  Notice,
+  useSubmit,
+} from '../controls';
 import { usePrompts } from '../controls/prompts';
 
 interface Props {
   visible: boolean;
+  /** Every seat that is left on the free plan has an open invite. */
+  seatsPromised: boolean;
   onSent: (invite: SentInvite) => void;
   onDismiss: () => void;
 }
@@ -18,6 +31,7 @@ interface Props {
 /** Stays mounted while hidden, so an email typed before it was dismissed is still there. */
 export default function InviteDialog({
   visible,
+  seatsPromised,
   onSent,
   onDismiss,
 }: Props): ReactElement {
@@ -55,6 +69,12 @@ export default function InviteDialog({
         returnKeyType="send"
         onSubmitEditing={submit}
       />
+      {seatsPromised && (
+        <Notice
+          tone="warning"
+          message={t('invite.lastSeats', { limit: FREE_PLAN.inspectors })}
+        />
+      )}
       <ErrorNotice {...failure} />
     </Dialog>
   );

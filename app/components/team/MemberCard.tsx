@@ -20,14 +20,12 @@ export default function MemberCard({
   member: TeamMember;
 }): ReactElement {
   const { t } = useTranslation('team');
-  const { userId, name, email, role, status } = member;
+  const { userId, name, email, role, status, hasLeft } = member;
   const active = status === 'active';
   const tone = active ? 'accent' : 'muted';
   const change = useMutation({
-    mutationFn: () =>
-      withSeat(() =>
-        setMemberStatus(userId, active ? 'deactivated' : 'active'),
-      ),
+    mutationFn: (wanted: TeamMember['status']) =>
+      withSeat(() => setMemberStatus(userId, wanted)),
   });
   const action = t(active ? 'deactivate.action' : 'reactivate');
 
@@ -40,7 +38,7 @@ export default function MemberCard({
         confirmLabel: action,
         danger: true,
       }));
-    if (sure) change.mutate();
+    if (sure) change.mutate(active ? 'deactivated' : 'active');
   }
 
   return (
@@ -50,12 +48,14 @@ export default function MemberCard({
       leading={<Avatar name={name} dot={tone} />}
       trailing={
         <StatusPill
-          label={t(`status.${role === 'owner' ? 'owner' : status}`)}
+          label={t(
+            `status.${role === 'owner' ? 'owner' : hasLeft ? 'left' : status}`,
+          )}
           tone={tone}
         />
       }
     >
-      {role !== 'owner' && (
+      {role !== 'owner' && !hasLeft && (
         <>
           <ErrorNotice error={change.error} />
           <Button

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { refreshMe } from '../../api/account';
+import { becomeResident, refreshMe } from '../../api/account';
 import { createBusiness, uploadLogo } from '../../api/business';
 import { errorMessage } from '../../api/errorMessage';
+import { hasCode } from '../../api/errors';
 import SignOutButton from '../../components/account/SignOutButton';
 import AuthFrame from '../../components/auth/AuthFrame';
 import BusinessFields from '../../components/business/BusinessFields';
@@ -15,6 +17,7 @@ import {
   useLeaveGuard,
   useSubmit,
 } from '../../components/controls';
+import { newUuid } from '../../device/uuid';
 import { needsOnboarding, useMe } from '../../store/session';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -24,12 +27,22 @@ export default function OnboardingScreen({
   const { t } = useTranslation(['business', 'navigation']);
   const isOnlyScreen = needsOnboarding(useMe());
   const form = useBusinessForm(null);
-  useLeaveGuard(form.formState.isDirty);
+  const [id] = useState(newUuid);
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const carryOn = useMutation({ mutationFn: becomeResident });
+  const goHome = (): void =>
+    leave(() => navigation.reset({ routes: [{ name: 'Tabs' }] }));
 
   const { submit, busy, failure } = useSubmit(form, async ({ input, logo }) => {
-    await createBusiness(input);
+    try {
+      await createBusiness({ ...input, id });
+    } catch (error) {
+      if (!hasCode(error, 'already_a_member')) throw error;
+      const { business } = await refreshMe();
+      return toast(t('onboarding.notDone', { name: business?.name }));
+    }
     // The business exists now, so a picture that fails must not keep its owner out.
-    if (logo) {
+    if (logo && logo !== 'removed') {
       await uploadLogo(logo).catch(error =>
         toast(t('onboarding.logoFailed', { reason: errorMessage(error) })),
       );
@@ -52,6 +65,13 @@ export default function OnboardingScreen({
             label={t('onboarding.invited')}
             onPress={() => navigation.navigate('RedeemInvite')}
           />
+          <Button
+            variant="link"
+            label={t('onboarding.resident')}
+            busy={carryOn.isPending}
+            onPress={() => carryOn.mutate(undefined, { onSuccess: goHome })}
+          />
+          <ErrorNotice error={carryOn.error} />
           <SignOutButton variant="link" />
           <Button
             variant="link"

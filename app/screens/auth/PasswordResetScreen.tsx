@@ -1,22 +1,22 @@
-import type { ResetRequestReply } from '@pestwatch/contract';
 import { useState, type ReactElement } from 'react';
 import ResetCodeForm from '../../components/auth/ResetCodeForm';
-import ResetRequestForm from '../../components/auth/ResetRequestForm';
+import ResetRequestForm, {
+  type CodeSource,
+} from '../../components/auth/ResetRequestForm';
+import { useSignInDraft } from '../../components/auth/signInDraft';
 
 export default function PasswordResetScreen(): ReactElement {
-  const [{ email, delivery }, setRequest] = useState<
-    { email: string } & Partial<ResetRequestReply>
-  >({ email: '' });
-  return delivery ? (
+  const [{ email, source }, setStep] = useState<{
+    email: string;
+    source?: CodeSource;
+  }>({ email: useSignInDraft.getState().email });
+  return source ? (
     <ResetCodeForm
       email={email}
-      delivery={delivery}
-      onStartOver={() => setRequest({ email })}
+      source={source}
+      onStartOver={() => setStep({ email })}
     />
   ) : (
-    <ResetRequestForm
-      email={email}
-      onSent={(to, by) => setRequest({ email: to, delivery: by })}
-    />
+    <ResetRequestForm email={email} onNext={setStep} />
   );
 }

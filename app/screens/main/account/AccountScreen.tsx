@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +35,7 @@ export default function AccountScreen(): ReactElement {
   const theme = useSettings(settings => settings.theme);
   const to = (name: PlainRoute) => ({
     label: t(`navigation:titles.${name}`),
-    onPress: () => navigation.navigate(name),
+    onPress: () => navigation.dispatch(CommonActions.navigate(name)),
   });
 
   return (
@@ -115,6 +115,9 @@ export default function AccountScreen(): ReactElement {
               {...to('CloseBusiness')}
             />
           </>
+        )}
+        {role === 'inspector' && (
+          <LinkRow icon="door-open" {...to('LeaveBusiness')} />
         )}
         <LinkRow icon="user-xmark" tone="danger" {...to('DeleteAccount')} />
       </Section>

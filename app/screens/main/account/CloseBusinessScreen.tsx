@@ -5,9 +5,11 @@ import FinalStepForm from '../../../components/account/FinalStepForm';
 import { toast } from '../../../components/controls';
 import { useMe } from '../../../store/session';
 
-export default function CloseBusinessScreen(): ReactElement {
+export default function CloseBusinessScreen(): ReactElement | null {
   const { t } = useTranslation('business');
-  const name = useMe().business?.name;
+  const { business } = useMe();
+  if (!business) return null;
+  const { id: businessId, name } = business;
   return (
     <FinalStepForm
       title={t('close.title')}
@@ -24,8 +26,8 @@ export default function CloseBusinessScreen(): ReactElement {
         confirmLabel: t('close.confirm'),
       }}
       onConfirmed={async input => {
-        await closeBusiness(input);
-        toast(t('close.done', { name }));
+        const done = await closeBusiness({ ...input, businessId });
+        toast(t(done ? 'close.done' : 'close.notDone', { name }));
       }}
     />
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../../api/auth';
-import FinalStepForm, {
-  type Effect,
-} from '../../../components/account/FinalStepForm';
+import type { Effect } from '../../../components/account/EffectList';
+import FinalStepForm from '../../../components/account/FinalStepForm';
 import { Button, Notice, Screen, toast } from '../../../components/controls';
 import { endSession, useMe, useRole, useSession } from '../../../store/session';
 import { forgetUnsentWork, useUnsentCount } from '../../../store/unsentWork';

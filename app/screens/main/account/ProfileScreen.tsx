@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileChange } from '@pestwatch/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveProfile } from '../../../api/account';
+import { changedFields } from '../../../api/changedFields';
 import FormScreen from '../../../components/account/FormScreen';
 import { FIELD_KINDS } from '../../../components/auth/fieldKinds';
+import { licenceMask } from '../../../components/auth/masks';
 import {
   FormTextField,
   StatRow,
@@ -17,23 +19,37 @@ import {
 import { useMe } from '../../../store/session';
 
 const schema = z.preprocess(
-  ({ name, phone }: { name: string; phone: string }) => ({
+  ({
+    name,
+    phone,
+    licenceNo,
+  }: Record<'name' | 'phone' | 'licenceNo', string>) => ({
     name,
     phone: phone.trim() || null,
+    licenceNo: licenceNo.trim() || null,
   }),
   profileChange,
 );
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['account', 'auth', 'common']);
-  const { user } = useMe();
+  const { user, business } = useMe();
+  const [opened] = useState({
+    name: user.name,
+    phone: user.phone,
+    licenceNo: user.licenceNo ?? null,
+  });
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: user.name, phone: user.phone ?? '' },
+    defaultValues: {
+      name: opened.name,
+      phone: opened.phone ?? '',
+      licenceNo: opened.licenceNo ?? '',
+    },
   });
   const leave = useLeaveGuard(form.formState.isDirty);
-  const submission = useSubmit(form, async change => {
-    await saveProfile(change);
+  const submission = useSubmit(form, async edited => {
+    await saveProfile(changedFields(opened, edited));
     toast(t('common:saved'));
     leave();
   });
@@ -53,6 +69,18 @@ export default function ProfileScreen(): ReactElement {
         label={t('profile.phone')}
         hint={t('profile.phoneHint')}
       />
+      {business && (
+        <FormTextField
+          control={form.control}
+          name="licenceNo"
+          label={t('profile.licence')}
+          hint={t('profile.licenceHint')}
+          icon="id-card"
+          mask={licenceMask}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
       <StatRow
         caption={t('profile.email')}
         value={user.email}

@@ -13,7 +13,7 @@ import {
   toast,
   useSubmit,
 } from '../../../components/controls';
-import { useMe } from '../../../store/session';
+import { currentBusinessName, useMe } from '../../../store/session';
 
 export default function RedeemInviteScreen(): ReactElement {
   const { t } = useTranslation(['team', 'auth']);
@@ -25,8 +25,12 @@ export default function RedeemInviteScreen(): ReactElement {
   const { submit, busy, failure } = useSubmit(
     form,
     async input => {
-      await redeemInvite(input);
-      toast(t('redeem.done'));
+      const done = await redeemInvite(input);
+      toast(
+        t(done ? 'redeem.done' : 'redeem.notDone', {
+          name: currentBusinessName(),
+        }),
+      );
     },
     { invite_invalid: 'code', invite_expired: 'code', invite_used: 'code' },
   );

@@ -13,6 +13,7 @@ import UsageBar from '../../../components/billing/UsageBar';
 import {
   Button,
   EmptyState,
+  Notice,
   QueryView,
   Screen,
   Text,
@@ -28,7 +29,7 @@ import type { ScreenProps } from '../../../types/navigation';
 export default function TeamScreen({
   navigation,
 }: ScreenProps<'Team'>): ReactElement {
-  const { t } = useTranslation('team');
+  const { t } = useTranslation(['team', 'common']);
   const team = useTeam();
   const plan = usePlan();
   const refreshControl = useRefreshControl(() =>
@@ -36,8 +37,14 @@ export default function TeamScreen({
   );
   const [inviting, setInviting] = useState(false);
   const [sent, setSent] = useState<SentInvite | null>(null);
+  const [gone, setGone] = useState<string | null>(null);
 
   const { invites = [], members = [] } = team.data ?? {};
+  const seatsLeft =
+    plan.data?.plan === 'free'
+      ? Math.max(0, FREE_PLAN.inspectors - plan.data.activeInspectors)
+      : Infinity;
+  const openInvites = invites.filter(invite => !invite.expired).length;
   const sections = [
     { title: t('invites'), data: invites },
     { title: t('members'), data: members },
@@ -48,11 +55,23 @@ export default function TeamScreen({
       scroll={false}
       padded={false}
       footer={
-        <Button
-          icon="user-plus"
-          label={t('invite.action')}
-          onPress={() => setInviting(true)}
-        />
+        <>
+          {gone !== null && (
+            <Notice
+              tone="warning"
+              message={gone}
+              action={{
+                label: t('common:close'),
+                onPress: () => setGone(null),
+              }}
+            />
+          )}
+          <Button
+            icon="user-plus"
+            label={t('invite.action')}
+            onPress={() => setInviting(true)}
+          />
+        </>
       }
     >
       <SectionList<Invite | TeamMember, { title: string }>
@@ -74,6 +93,14 @@ export default function TeamScreen({
                 )
               }
             </QueryView>
+            {openInvites > seatsLeft && (
+              <Notice
+                tone="warning"
+                message={t('invite.tooMany', {
+                  count: openInvites - seatsLeft,
+                })}
+              />
+            )}
           </View>
         }
         renderSectionHeader={({ section }) => (
@@ -84,7 +111,7 @@ export default function TeamScreen({
         renderItem={({ item }) => (
           <View style={styles.item}>
             {'code' in item ? (
-              <InviteCard invite={item} onResent={setSent} />
+              <InviteCard invite={item} onResent={setSent} onGone={setGone} />
             ) : (
               <MemberCard member={item} />
             )}
@@ -102,6 +129,7 @@ export default function TeamScreen({
       />
       <InviteDialog
         visible={inviting}
+        seatsPromised={seatsLeft > 0 && openInvites >= seatsLeft}
         onDismiss={() => setInviting(false)}
         onSent={invite => {
           setInviting(false);
