@@ -25,11 +25,16 @@ interface Inspector {
   name: string;
 }
 
-export function useJobList(filter: JobFilter): PagedQuery<Job> {
+export function useJobList(
+  filter: JobFilter,
+  enabled: boolean,
+): PagedQuery<Job> {
+  const { placeOf, ...params } = filter;
   const query = usePagedQuery<Job>({
     queryKey: jobKeys.list(filter, 'browse'),
-    path: '/jobs',
-    params: filter,
+    path: placeOf ? `/jobs/${placeOf.id}/visits` : '/jobs',
+    params,
+    enabled,
   });
   // A list drops its later pages when its filter changes. This copy keeps them for when there is no connection.
   const { data, dataUpdatedAt: updatedAt } = query;

@@ -12,17 +12,36 @@ interface ListedJobs {
   jobs: Job[];
 }
 
-/** The jobs under a filter. Until the server answers, and when it cannot, they are all that the phone has. */
-export function useListedJobs(filter: JobFilter): ListedJobs {
-  const query = useJobList(filter);
+/** Where to look for jobs. With `server`, the phone's own stand in until it answers, and when it cannot. */
+type Source = 'server' | 'phone' | 'nowhere';
+
+/** The jobs under a filter, as the server last gave them. The filter must keep its identity between renders. */
+export function useFetchedJobs(filter: JobFilter, source: Source): ListedJobs {
+  const query = useJobList(filter, source === 'server');
   const fromPhone = !query.data || isUnreachable(query.error);
-  const onPhone = useJobsOnPhone(fromPhone);
-  const known = useMemo(
+  const onPhone = useJobsOnPhone(fromPhone && source !== 'nowhere');
+  const jobs = useMemo(
     () =>
       fromPhone
         ? onPhone.filter(job => matchesFilter(job, filter))
         : itemsOf(query.data),
     [fromPhone, onPhone, query.data, filter],
   );
-  return { query, jobs: useJobsWithLocalWork(known, filter) };
+  return { query, jobs };
+}
+
+/** The same, with this phone's unsent work. */
+export function useListedJobs(
+  filter: JobFilter,
+  source: Source = 'server',
+): ListedJobs {
+  const { query, jobs: fetched } = useFetchedJobs(filter, source);
+  const withLocalWork = useJobsWithLocalWork(fetched);
+  const jobs = useMemo(() => {
+    const untouched = new Set(fetched);
+    return withLocalWork.filter(
+      job => untouched.has(job) || matchesFilter(job, filter),
+    );
+  }, [fetched, withLocalWork, filter]);
+  return { query, jobs };
 }

@@ -1,22 +1,41 @@
-import type { Job, JobListQuery } from '@pestwatch/contract';
+import {
+  holdsEvery,
+  isSamePlace,
+  searchTerms,
+  wordsOfJob,
+  type Job,
+  type JobExportQuery,
+  type JobPlace,
+} from '@pestwatch/contract';
 
-export type JobFilter = Pick<
-  JobListQuery,
-  'type' | 'status' | 'inspectorId' | 'from' | 'to'
->;
+export interface JobFilter extends JobExportQuery {
+  /** Only the other jobs at this job's place. */
+  placeOf?: JobPlace & Pick<Job, 'id'>;
+}
+
+const wordsByJob = new WeakMap<Job, string>();
+
+function holdsWords(job: Job, typed: string): boolean {
+  const words = wordsByJob.get(job) ?? wordsOfJob(job);
+  wordsByJob.set(job, words);
+  return holdsEvery(words, searchTerms(typed));
+}
 
 export const isFiltered = (filter: JobFilter): boolean =>
   Object.values(filter).some(Boolean);
 
-/** Whether `GET /jobs` lists the job under this filter. A date filter leaves out drafts with no date. */
+/** Whether the server lists the job under this filter. A date filter leaves out drafts with no date. */
 export function matchesFilter(job: Job, filter: JobFilter): boolean {
   const { jobDate } = job;
+  const { q, placeOf } = filter;
   return (
     (filter.type ?? job.type) === job.type &&
     (filter.status ?? job.status) === job.status &&
     (filter.inspectorId ?? job.inspectorId) === job.inspectorId &&
     (!filter.from || (jobDate !== null && jobDate >= filter.from)) &&
-    (!filter.to || (jobDate !== null && jobDate <= filter.to))
+    (!filter.to || (jobDate !== null && jobDate <= filter.to)) &&
+    (!q || holdsWords(job, q)) &&
+    (!placeOf || (job.id !== placeOf.id && isSamePlace(placeOf, job)))
   );
 }
 

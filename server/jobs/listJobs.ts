@@ -1,45 +1,25 @@
-import {
-  CATALOGUE,
-  JOB_STATUSES,
-  freeText,
-  plainDate,
-  uuid,
-} from '@pestwatch/contract';
-import type { Job, JobListQuery, Page } from '@pestwatch/contract';
+import { isSamePlace, placeTerm, searchTerms } from '@pestwatch/contract';
+import type { Job, JobListQuery, Page, SearchTerm } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
-import { z } from 'zod';
-import { attachmentsByJob } from './attachmentView';
-import { compileWide } from '../db/compileWide';
+import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
-import { readCursor, toPage } from '../http/paging';
+import type { JobRow } from '../db/schema/jobs';
+import { toPage } from '../http/paging';
+import { attachmentsByJob } from './attachmentView';
+import { findByWords } from './findByWords';
 import { VIEWED_COLUMNS, toJob } from './jobView';
-import { onPostgres } from '../db/onPostgres';
+import {
+  LIST_ORDER,
+  firstPassing,
+  isFiltered,
+  rangeOf,
+  within,
+} from './listRange';
+import type { ListFilter, ListRange } from './listRange';
 
-const cursorKey = z.tuple([plainDate, freeText(30), uuid]);
-
-/** A stretch of the list: from just after one job's place in it, back to a day. */
-interface Stretch {
-  businessId: string;
-  listDate: string;
-  createdAt: string;
-  id: string;
-  from: string;
-  limit: number;
-}
-
-// These sort before and after every date, time and id.
-const BEFORE_ALL = '0';
-const AFTER_ALL = '~';
-
-const LIST_ORDER = sql`jobs."listDate" desc, jobs."createdAt" desc, jobs.id desc`;
-
-function within(stretch: Stretch): RawBuilder<SqlBool> {
-  const { businessId, listDate, createdAt, id, from } = stretch;
-  return sql`jobs."businessId" = ${businessId}
-    and (jobs."listDate", jobs."createdAt", jobs.id) < (${listDate}, ${createdAt}, ${id})
-    and jobs."listDate" >= ${from} and coalesce(jobs."jobDate", ${sql.lit(BEFORE_ALL)}) >= ${from}`;
-}
+/** A job's visits are taken from this many of the latest jobs at or beside its place. */
+const MOST_NEAR_PLACE = 300;
 
 const selectPage = (db: Db, where: RawBuilder<SqlBool>, limit: number) =>
   db
@@ -51,65 +31,35 @@ const selectPage = (db: Db, where: RawBuilder<SqlBool>, limit: number) =>
     .orderBy(LIST_ORDER)
     .limit(limit);
 
-const selectUnfiltered = compileWide((db, stretch: Stretch) =>
-  selectPage(db, within(stretch), stretch.limit),
+const selectUnfiltered = compileOnce((db, range: ListRange) =>
+  selectPage(db, within(range), range.limit),
 );
 
-/**
- * Each pair of status and type is one run of an index, already in list order.
- * Merging a page from each run costs the same however rare the filter's matches are.
- */
-function matching(
+async function readRows(
   db: Db,
-  query: JobListQuery,
-  stretch: Stretch,
-): RawBuilder<SqlBool> {
-  // SQLite keeps no statistics here, and would walk the whole list by date.
-  const index = query.inspectorId ? 'jobsByInspector' : 'jobsByKind';
-  const byIndex = onPostgres(db) ? sql`` : sql`indexed by ${sql.id(index)}`;
-  const ofInspector = query.inspectorId
-    ? sql`and jobs."inspectorId" = ${query.inspectorId}`
-    : sql``;
-  const runs = (query.status ? [query.status] : JOB_STATUSES).flatMap(
-    status => {
-      const types = query.type
-        ? [query.type]
-        : CATALOGUE.types.map(type => type.id);
-      const ofTypes = types.map(type => sql`jobs.type = ${type}`);
-      if (status === 'draft' && !query.type)
-        ofTypes.push(sql`jobs.type is null`);
-      return ofTypes.map(
-        ofType => sql`select * from (
-        select id, "listDate", "createdAt" from jobs ${byIndex}
-        where ${within(stretch)} and jobs.status = ${sql.lit(status)} and ${ofType} ${ofInspector}
-        order by ${LIST_ORDER} limit ${stretch.limit}) as run`,
-      );
-    },
-  );
-  return sql`jobs.id in (
-    select id from (${sql.join(runs, sql` union all `)}) as jobs
-    order by ${LIST_ORDER} limit ${stretch.limit})`;
-}
-
-function stretchOf(businessId: string, query: JobListQuery): Stretch {
-  const to = query.to ?? AFTER_ALL;
-  const cursor = readCursor(query.cursor, cursorKey);
-  const [listDate, createdAt, id] =
-    cursor && cursor[0] <= to ? cursor : [to, AFTER_ALL, AFTER_ALL];
-  // Any real day as the lower end leaves out the drafts that have no date.
-  const from = query.from ?? (query.to ? '1970-01-01' : BEFORE_ALL);
-  return { businessId, listDate, createdAt, id, from, limit: query.limit + 1 };
+  filter: ListFilter,
+  range: ListRange,
+  terms: SearchTerm[],
+): ReturnType<typeof selectUnfiltered> {
+  if (terms.length > 0) {
+    const ids = await findByWords(db, filter, range, terms);
+    if (ids.length === 0) return [];
+    // A draft may have been deleted since it was found.
+    const found = sql<SqlBool>`jobs.id in (${sql.join(ids)}) and jobs.status != 'deleted'`;
+    return selectPage(db, found, range.limit).execute();
+  }
+  return isFiltered(filter)
+    ? selectPage(db, firstPassing(db, filter, range), range.limit).execute()
+    : selectUnfiltered(db, range);
 }
 
 export async function listJobs(
   db: Db,
   businessId: string,
   query: JobListQuery,
+  terms: SearchTerm[] = query.q ? searchTerms(query.q) : [],
 ): Promise<Page<Job>> {
-  const stretch = stretchOf(businessId, query);
-  const rows = await (query.status || query.type || query.inspectorId
-    ? selectPage(db, matching(db, query, stretch), stretch.limit).execute()
-    : selectUnfiltered(db, stretch));
+  const rows = await readRows(db, query, rangeOf(businessId, query), terms);
   const { items, nextCursor } = toPage(rows, query.limit, row => [
     row.listDate,
     row.createdAt,
@@ -122,4 +72,13 @@ export async function listJobs(
     ),
     nextCursor,
   };
+}
+
+/** The business's other jobs at this job's place, in list order. */
+export async function listVisits(db: Db, job: JobRow): Promise<Job[]> {
+  const term = placeTerm(job);
+  if (term.length === 0) return [];
+  const query = { limit: MOST_NEAR_PLACE };
+  const { items } = await listJobs(db, job.businessId, query, [term]);
+  return items.filter(other => other.id !== job.id && isSamePlace(job, other));
 }

@@ -1,18 +1,24 @@
-import { JOB_STATUSES } from '@pestwatch/contract';
+import { JOB_STATUSES, LIMITS } from '@pestwatch/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
 import type { JobFilter } from '../../sync/jobListing';
 import { useJobInspectors } from '../../api/jobs';
+import { useShareExport } from '../../api/records';
+import { useBusinessToday } from '../../hooks/localJobs';
 import { formatDay } from '../../locales/dates';
-import { space } from '../../theme';
+import { useMe } from '../../store/session';
+import { space, useTheme } from '../../theme';
 import {
   Button,
   DateField,
   Dropdown,
+  ErrorNotice,
   FilterPills,
   IconButton,
+  SearchBox,
+  Spinner,
   Text,
 } from '../controls';
 import TypeFilter from './TypeFilter';
@@ -20,15 +26,25 @@ import TypeFilter from './TypeFilter';
 interface Props {
   filters: JobFilter;
   onChange: (filters: JobFilter) => void;
+  /** The search box's text, which reaches `filters.q` after a pause. */
+  typed: string;
+  onType: (text: string) => void;
+  searching: boolean;
 }
 
 export default function JobFilterBar({
   filters,
   onChange,
+  typed,
+  onType,
+  searching,
 }: Props): ReactElement {
-  const { t } = useTranslation(['jobs', 'common']);
+  const { t } = useTranslation(['jobs', 'records', 'common']);
   const { typeName } = useCatalogue();
   const inspectors = useJobInspectors().data ?? [];
+  const { colors } = useTheme();
+  const isOwner = useMe().membership?.role === 'owner';
+  const exporting = useShareExport(filters, useBusinessToday()());
   const [open, setOpen] = useState(false);
   const { status, type, inspectorId, from, to } = filters;
   const change = (next: JobFilter): void => onChange({ ...filters, ...next });
@@ -43,6 +59,40 @@ export default function JobFilterBar({
 
   return (
     <View style={styles.bar}>
+      <SearchBox
+        label={t('records:list.search')}
+        value={typed}
+        onChangeText={onType}
+        maxLength={LIMITS.jobSearchChars}
+        autoCapitalize="none"
+        busy={searching}
+        trailing={
+          <>
+            <IconButton
+              icon={open ? 'chevron-up' : 'sliders'}
+              label={t(open ? 'filter.hide' : 'filter.show')}
+              filled
+              onPress={() => setOpen(!open)}
+            />
+            {isOwner && (
+              <IconButton
+                icon={
+                  exporting.isPending ? (
+                    <Spinner color={colors.muted} />
+                  ) : (
+                    'file-arrow-down'
+                  )
+                }
+                label={t('records:list.export')}
+                filled
+                disabled={exporting.isPending}
+                onPress={() => exporting.mutate()}
+              />
+            )}
+          </>
+        }
+      />
+      <ErrorNotice error={exporting.error} onRetry={() => exporting.mutate()} />
       <FilterPills
         label={t('filter.status')}
         value={status ?? null}
@@ -54,14 +104,6 @@ export default function JobFilterBar({
           })),
         ]}
         onChange={value => change({ status: value ?? undefined })}
-        leading={
-          <IconButton
-            icon={open ? 'chevron-up' : 'sliders'}
-            label={t(open ? 'filter.hide' : 'filter.show')}
-            filled
-            onPress={() => setOpen(!open)}
-          />
-        }
       />
       {open && (
         <>

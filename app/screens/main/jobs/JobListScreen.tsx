@@ -8,9 +8,11 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFiltered, type JobFilter } from '../../../sync/jobListing';
+import { isUnreachable } from '../../../api/errors';
 import { EmptyState, PagedList, Screen } from '../../../components/controls';
 import JobCard from '../../../components/job/JobCard';
 import JobFilterBar from '../../../components/job/JobFilterBar';
+import { useAfterPause } from '../../../hooks/useAfterPause';
 import { useListedJobs } from '../../../hooks/useListedJobs';
 import type { TabParams } from '../../../types/navigation';
 
@@ -26,19 +28,39 @@ function JobList({ status }: { status?: JobStatus }): ReactElement {
   const { t } = useTranslation(['jobs', 'records']);
   const navigation = useNavigation();
   const [others, setOthers] = useState<JobFilter>({});
-  const filters = useMemo(() => ({ ...others, status }), [others, status]);
+  const [typed, setTyped] = useState('');
+  const q = useAfterPause(typed.trim()) || undefined;
+  const filters = useMemo(
+    () => ({ ...others, status, q }),
+    [others, status, q],
+  );
   const setFilters = (next: JobFilter): void => {
     setOthers(next);
     navigation.dispatch(CommonActions.setParams({ status: next.status }));
   };
   const { query, jobs } = useListedJobs(filters);
+  const offline = isUnreachable(query.error);
 
-  const empty = isFiltered(filters) ? (
+  const showAll = {
+    label: t('list.showAll'),
+    onPress() {
+      setTyped('');
+      setFilters({});
+    },
+  };
+  const empty = offline ? (
+    <EmptyState
+      icon="wifi"
+      title={t('records:list.noneOnPhone')}
+      message={t('records:list.noneOnPhoneHint')}
+      action={isFiltered(filters) ? showAll : undefined}
+    />
+  ) : isFiltered(filters) ? (
     <EmptyState
       icon="filter"
       title={t('list.noMatch')}
-      message={t('list.noMatchHint')}
-      action={{ label: t('list.showAll'), onPress: () => setFilters({}) }}
+      message={t(q ? 'records:list.noWordsHint' : 'list.noMatchHint')}
+      action={showAll}
     />
   ) : (
     <EmptyState
@@ -58,9 +80,19 @@ function JobList({ status }: { status?: JobStatus }): ReactElement {
         query={query}
         items={jobs}
         renderItem={renderJob}
-        header={<JobFilterBar filters={filters} onChange={setFilters} />}
+        header={
+          <JobFilterBar
+            filters={filters}
+            onChange={setFilters}
+            typed={typed}
+            onType={setTyped}
+            searching={query.isLoading && jobs.length > 0}
+          />
+        }
         empty={empty}
-        offlineMessage={t('records:list.offline')}
+        offlineMessage={t(
+          q ? 'records:list.offlineSearch' : 'records:list.offline',
+        )}
       />
     </Screen>
   );
