@@ -28,6 +28,7 @@ import RequestDetailScreen from '../screens/main/requests/RequestDetailScreen';
 import RequestFormScreen from '../screens/main/requests/RequestFormScreen';
 import RequestListScreen from '../screens/main/requests/RequestListScreen';
 import StatsScreen from '../screens/main/stats/StatsScreen';
+import LeaveBusinessScreen from '../screens/main/team/LeaveBusinessScreen';
 import RedeemInviteScreen from '../screens/main/team/RedeemInviteScreen';
 import TeamScreen from '../screens/main/team/TeamScreen';
 import CompanyScreen from '../screens/search/CompanyScreen';
@@ -36,6 +37,7 @@ import SearchScreen from '../screens/search/SearchScreen';
 import type { ScreenProps, StackParams } from '../types/navigation';
 import {
   editor,
+  inspector,
   member,
   outsider,
   owner,
@@ -87,6 +89,7 @@ export const ROUTES: Routes = {
   BusinessProfile: { screen: BusinessProfileScreen, path: 'account/business', for: owner },
   TransferBusiness: { screen: TransferBusinessScreen, path: 'account/transfer', for: owner },
   CloseBusiness: { screen: CloseBusinessScreen, path: 'account/close', for: owner },
+  LeaveBusiness: { screen: LeaveBusinessScreen, path: 'account/leave', for: inspector },
   RedeemInvite: { screen: RedeemInviteScreen, path: 'join', for: outsider },
   Profile: { screen: ProfileScreen, path: 'account/profile', for: settled },
   ChangePassword: { screen: ChangePasswordScreen, path: 'account/password', for: settled },

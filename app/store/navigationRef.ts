@@ -3,6 +3,7 @@ import {
   createNavigationContainerRef,
 } from '@react-navigation/native';
 import type { StackParams } from '../types/navigation';
+import { useSession } from './session';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
@@ -23,3 +24,10 @@ export function openWaitingScreen(): void {
   waiting = null;
   navigationRef.dispatch(action);
 }
+
+// A change of business mounts a new navigator, which in a browser would reopen the screen that the address names.
+useSession.subscribe(({ session }, before) => {
+  const lost = before.session?.me.business?.id;
+  if (lost && session && session.me.business?.id !== lost)
+    waiting = CommonActions.reset({ routes: [{ name: 'Tabs' }] });
+});

@@ -36,10 +36,11 @@ export function accountOf(role: Role): Me {
     createdAt,
   };
   if (role === 'resident' || role === 'editor') {
-    return { user, business: null, membership: null };
+    return { user, business: null, membership: null, ownerId: null };
   }
   return {
     user,
+    ownerId: 'owner-id',
     business: {
       id: 'business-id',
       name: 'River City Pest',

@@ -55,6 +55,7 @@ export type StackParams = {
   BusinessProfile: undefined;
   TransferBusiness: undefined;
   CloseBusiness: undefined;
+  LeaveBusiness: undefined;
   RedeemInvite: undefined;
   Profile: undefined;
   ChangePassword: undefined;

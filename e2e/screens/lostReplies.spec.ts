@@ -16,6 +16,11 @@ async function loseNextReply(page: Page, path: string) {
   });
 }
 
+/** With its live connection, the app would hear of its new role before any Retry. */
+const WITHOUT_LIVE = {
+  prepare: (page: Page) => page.routeWebSocket('**/alerts/live', () => {}),
+};
+
 test('a sign-up whose reply was lost gets in on Retry', async ({
   api,
   phone,
@@ -155,7 +160,7 @@ test('a business whose closing lost its reply is left on the second try', async 
   phone,
 }) => {
   const owner = await api.owner();
-  const page = await phone(owner);
+  const page = await phone(owner, WITHOUT_LIVE);
   await openFromAccount(page, 'Close business');
   await field(page, 'Your password').fill(owner.password);
   await loseNextReply(page, '/business/close');
@@ -172,10 +177,11 @@ test('a transfer whose reply was lost leaves an inspector on the second try', as
 }) => {
   const owner = await api.owner();
   const inspector = await api.inspector(owner);
-  const page = await phone(owner);
+  const page = await phone(owner, WITHOUT_LIVE);
   await openFromAccount(page, 'Transfer');
   await button(page, /^New owner/).click();
   await page.getByRole('menuitem', { name: inspector.name }).click();
+  await field(page, 'Your password').fill(owner.password);
   await loseNextReply(page, '/business/transfer');
   await button(page, 'Transfer ownership').click();
   await button(page, 'Transfer').click();

@@ -101,8 +101,13 @@ test('a former owner who is deactivated keeps no alert that names a resident', a
     preferredDates: ['2027-03-20'],
     contactConsent: true,
   });
-  await owner.post('/business/transfer', { userId: inspector.id });
-  expect(await alertsOf(owner)).toHaveLength(1);
+  await owner.post('/business/transfer', {
+    userId: inspector.id,
+    password: owner.password,
+  });
+  const kinds = async () =>
+    (await alertsOf(owner)).map(alert => alert.kind).sort();
+  expect(await kinds()).toEqual(['membership', 'request']);
   await inspector.patch(`/team/${owner.id}`, { status: 'deactivated' });
-  expect(await alertsOf(owner)).toEqual([]);
+  expect(await kinds()).toEqual(['membership', 'membership']);
 });

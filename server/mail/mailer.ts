@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
+import { tryEnvelope } from './tryEnvelope';
 
 export interface Mail {
   to: string;
@@ -12,8 +13,8 @@ export interface Mail {
 
 export interface Mailer {
   delivery: 'mail' | 'outbox';
-  /** Rejects when a mail could not be handed over now. */
-  check(): Promise<unknown>;
+  /** Rejects when a mail could not be handed over now, to this address if one is given. */
+  check(to?: string): Promise<unknown>;
   send(mail: Mail): Promise<unknown>;
 }
 
@@ -32,19 +33,17 @@ function guardingPassword(smtpUrl: string): string {
 }
 
 function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(
-    {
-      url: guardingPassword(url),
-      dnsTimeout: SMTP_TIMEOUT_MS,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: 2 * SMTP_TIMEOUT_MS,
-    },
-    { from },
-  );
+  const options = {
+    url: guardingPassword(url),
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: 2 * SMTP_TIMEOUT_MS,
+  };
+  const transport = createTransport(options, { from });
   return {
     delivery: 'mail',
-    check: () => transport.verify(),
+    check: to => (to ? tryEnvelope(options, from, to) : transport.verify()),
     send: mail => transport.sendMail(mail),
   };
 }

@@ -155,7 +155,10 @@ test('when a decline and a cancellation race on two processes, one wins and one 
 test('after a transfer the new owner answers and is the one alerted', async () => {
   const { owner, inspector, resident, send, move } = await requestScene();
   const { id } = (await send()).body;
-  await owner.post('/business/transfer', { userId: inspector.id });
+  await owner.post('/business/transfer', {
+    userId: inspector.id,
+    password: owner.password,
+  });
 
   expect((await move(owner, id, 'accepted')).status).toBe(403);
   expect((await move(inspector, id, 'accepted')).status).toBe(200);

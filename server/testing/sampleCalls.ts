@@ -99,15 +99,17 @@ export const SAMPLE_CALLS = {
     currentPassword: PASSWORD,
     newPassword: PASSWORD,
   }),
+  'POST /me/resident': nothing,
   'PUT /me/push-token': body({ token: 'a-device' }),
   'DELETE /me': body({ password: PASSWORD }),
 
   'POST /business': body(BUSINESS),
   'PATCH /business': body(BUSINESS),
   'PUT /business/logo': photo,
+  'DELETE /business/logo': nothing,
   'GET /logos/:id': about(logo),
   'POST /business/transfer': ({ inspector }) => ({
-    body: { userId: inspector.id },
+    body: { userId: inspector.id, password: PASSWORD },
   }),
   'POST /business/close': body({ password: PASSWORD }),
   'POST /invites': () => ({ body: { email: newEmail() } }),
@@ -116,6 +118,9 @@ export const SAMPLE_CALLS = {
   'DELETE /invites/:id': about(invite),
   'POST /invites/redeem': async scene => ({
     body: { code: (await invite(scene, scene.resident.email)).code },
+  }),
+  'POST /team/leave': ({ caller }) => ({
+    body: { businessId: caller.businessId || undefined },
   }),
   'GET /team': query(PAGE),
   'PATCH /team/:userId': ({ inspector }) => ({

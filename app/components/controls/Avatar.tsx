@@ -37,7 +37,12 @@ export default function Avatar({
   dot,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const disc = { width: size, height: size };
+  // A circle would cut the ends off a wide logo.
+  const disc = {
+    width: size,
+    height: size,
+    ...(!!url && { borderRadius: size / 5 }),
+  };
   const ink = color ? colors.page : colors.accent;
   const fontSize = Math.max(12, size * 0.36);
   const mark = icon ? (
@@ -60,7 +65,13 @@ export default function Avatar({
       style={[styles.disc, disc, { backgroundColor: color ?? colors.capsule }]}
     >
       {url ? (
-        <ServerImage url={url} fallback={mark} style={[styles.disc, disc]} />
+        <ServerImage
+          url={url}
+          fallback={mark}
+          resizeMode="contain"
+          backdrop="white"
+          style={[styles.disc, disc]}
+        />
       ) : (
         mark
       )}

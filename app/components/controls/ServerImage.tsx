@@ -20,6 +20,8 @@ interface Props {
   label?: string;
   style?: StyleProp<ViewStyle>;
   resizeMode?: ImageResizeMode;
+  /** Fills what a contained picture leaves free. */
+  backdrop?: string;
   /** Shown until the picture is there, and if it fails. */
   fallback?: ReactNode;
 }
@@ -29,6 +31,7 @@ export default function ServerImage({
   label,
   style,
   resizeMode = 'cover',
+  backdrop,
   fallback,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +59,7 @@ export default function ServerImage({
           aria-hidden
           source={{ uri }}
           resizeMode={resizeMode}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
         />
       ) : (
         (fallback ?? waiting)

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
-import { useSession } from '../../store/session';
+import { accessKey, useSession } from '../../store/session';
 
 interface Prompt {
   id: number;
@@ -39,7 +39,11 @@ export function dismissPrompts(): void {
   usePrompts.getState().waiting.forEach(prompt => prompt.dismiss());
 }
 
-// Open dialogs close when the account changes.
+// Open dialogs close when the account or its business changes.
 useSession.subscribe((now, before) => {
-  if (now.session?.token !== before.session?.token) dismissPrompts();
+  if (
+    now.session?.token !== before.session?.token ||
+    accessKey(now) !== accessKey(before)
+  )
+    dismissPrompts();
 });

@@ -60,5 +60,5 @@ export async function requestScene() {
 /** The moves that the person was alerted to, in alphabetical order. */
 export async function movesHeardBy(person: Person) {
   const { body } = await person.get<AlertPage>('/alerts');
-  return body.items.map(alert => alert.request?.status).sort();
+  return body.items.flatMap(alert => alert.request?.status ?? []).sort();
 }
