@@ -19,7 +19,7 @@ const notApp = border(
   'The app and the server share code only through contract/.',
 );
 const notNative = border(
-  '^(@dr\\.pogodin/react-native-fs|@notifee/|@react-native-documents/|react-native-(pdf|blob-util|date-picker|webview)$)',
+  '^(@dr\\.pogodin/react-native-fs|@notifee/|@react-native-documents/|react-native-(pdf|blob-util|date-picker|share|webview)$)',
   'A native module with no web build is imported only in device/.',
 );
 const notAxios = border('^axios$', 'Only api/ talks to the server.');
@@ -37,7 +37,7 @@ const SERVER_LAYERS = [
   'public',
   'alerts',
   'jobs team requests properties news',
-  'accounts attachments billing moderation ownership',
+  'accounts attachments billing moderation ownership records',
   'cli',
 ];
 const APP_LAYERS = [

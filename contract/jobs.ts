@@ -175,6 +175,7 @@ export const jobConflictReply = errorReply.extend({ job: job.optional() });
 export type JobConflictReply = z.infer<typeof jobConflictReply>;
 
 export const jobListQuery = pageQuery.extend({
+  q: freeText(LIMITS.jobSearchChars).optional(),
   type: catalogueId.optional(),
   status: jobStatus.optional(),
   inspectorId: uuid.optional(),
@@ -182,6 +183,9 @@ export const jobListQuery = pageQuery.extend({
   to: plainDate.optional(),
 });
 export type JobListQuery = z.infer<typeof jobListQuery>;
+
+export const jobExportQuery = jobListQuery.omit({ limit: true, cursor: true });
+export type JobExportQuery = z.infer<typeof jobExportQuery>;
 
 export const jobInspector = z.object({ id: z.string(), name: z.string() });
 export type JobInspector = z.infer<typeof jobInspector>;

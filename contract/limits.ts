@@ -7,6 +7,7 @@ export const LIMITS = {
   licenceChars: 60,
   addressChars: 300,
   notesChars: 2000,
+  jobSearchChars: 150,
   detailChars: 200,
   clientChars: 200,
   treatmentChars: 1000,

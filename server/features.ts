@@ -15,6 +15,7 @@ import { ownershipRoutes } from './ownership/routes';
 import { placeRoutes } from './places/routes';
 import { propertyRoutes } from './properties/routes';
 import { publicRoutes } from './public/routes';
+import { recordRoutes } from './records/routes';
 import { requestRoutes } from './requests/routes';
 import { statsRoutes } from './stats/routes';
 import { teamRoutes } from './team/routes';
@@ -30,6 +31,7 @@ export const FEATURES: Routes[] = [
   catalogueRoutes,
   jobRoutes,
   attachmentRoutes,
+  recordRoutes,
   statsRoutes,
   publicRoutes,
   mapRoutes,

@@ -1,4 +1,5 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
+import { forgetSharedFile } from '../device/shareFile';
 import { accessKey, useSession } from '../store/session';
 import { isScrolled } from './pagedData';
 import { queryPersister } from './queryPersistence';
@@ -40,6 +41,8 @@ cache.subscribe(({ type }) => {
 export function dropCachedAnswers(): void {
   queryClient.clear();
   void queryPersister.removeClient();
+  // If this fails, the next share removes the file.
+  forgetSharedFile().catch(() => undefined);
 }
 
 useSession.subscribe((now, before) => {

@@ -17,6 +17,7 @@ import ArticleEditorScreen from '../screens/main/editor/ArticleEditorScreen';
 import HiddenReportsScreen from '../screens/main/editor/HiddenReportsScreen';
 import AttachmentViewerScreen from '../screens/main/jobs/AttachmentViewerScreen';
 import JobDetailScreen from '../screens/main/jobs/JobDetailScreen';
+import JobHistoryScreen from '../screens/main/jobs/JobHistoryScreen';
 import ArticleScreen from '../screens/main/news/ArticleScreen';
 import NewsFeedScreen from '../screens/main/news/NewsFeedScreen';
 import AlertDetailScreen from '../screens/main/notifications/AlertDetailScreen';
@@ -68,6 +69,7 @@ export const ROUTES: Routes = {
   Onboarding: { screen: OnboardingScreen, path: 'set-up', for: outsider },
   ReportForm: { screen: ReportFormScreen, path: 'report/:jobId?', for: member },
   JobDetail: { screen: JobDetailScreen, path: 'jobs/:jobId', for: member },
+  JobHistory: { screen: JobHistoryScreen, path: 'jobs/:jobId/history', for: member },
   AttachmentViewer: { screen: AttachmentViewerScreen, path: 'jobs/:jobId/files/:attachmentId', for: member },
   Stats: { screen: StatsScreen, path: 'stats', for: member },
   Search: { screen: SearchScreen, path: 'account/search', for: settled },

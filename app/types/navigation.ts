@@ -24,6 +24,7 @@ export type StackParams = {
 
   ReportForm: { jobId?: string } | undefined;
   JobDetail: { jobId: string };
+  JobHistory: { jobId: string };
   AttachmentViewer: { jobId: string; attachmentId: string };
   Stats: undefined;
 

@@ -9,6 +9,7 @@ import { saveUpload } from '../files/saveUpload';
 import type { Member } from '../http/access';
 import { Refusal, refusalOf } from '../http/refusal';
 import { editable, findJob, lockEditable } from '../jobs/jobAccess';
+import { recordHistory } from '../jobs/recordHistory';
 import type { Services } from '../services';
 import { toAttachment } from '../jobs/attachmentView';
 
@@ -89,6 +90,9 @@ export async function attachFile(
       .returningAll()
       .executeTakeFirstOrThrow();
     await changeCount(tx, job, 1);
+    await recordHistory(tx, job.id, member.userId, services.clock(), [
+      { field: 'file', from: null, to: row.name },
+    ]);
     return toAttachment(row);
   });
 }
@@ -118,6 +122,9 @@ export function detachFile(
       .execute();
     if (!stored?.fileKey) return;
     await changeCount(tx, job, -1);
+    await recordHistory(tx, job.id, member.userId, services.clock(), [
+      { field: 'file', from: stored.name, to: null },
+    ]);
     await discardFiles(tx, services, [stored.fileKey]);
   });
 }

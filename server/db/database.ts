@@ -6,6 +6,7 @@ import { postgresDialect } from './postgres';
 import type { AccountTables } from './schema/accounts';
 import type { AddressTables } from './schema/addresses';
 import type { AlertTables } from './schema/alerts';
+import type { HistoryTables } from './schema/history';
 import type { JobTables } from './schema/jobs';
 import type { NewsTables } from './schema/news';
 import type { RequestTables } from './schema/requests';
@@ -16,6 +17,7 @@ export interface Tables
   extends
     AccountTables,
     JobTables,
+    HistoryTables,
     NewsTables,
     RequestTables,
     AlertTables,

@@ -89,6 +89,9 @@ const ACCESS: Record<RouteName, keyof typeof WHO> = {
   'GET /jobs/:id/attachments/:attachmentId': 'ourMembers',
   'GET /jobs/:id/attachments/:attachmentId/thumbnail': 'ourMembers',
   'DELETE /jobs/:id/attachments/:attachmentId': 'filerOrOwner',
+  'GET /jobs/:id/visits': 'ourMembers',
+  'GET /jobs/:id/history': 'ourMembers',
+  'GET /jobs/export.csv': 'owners',
   'GET /stats': 'members',
 
   'GET /public/jobs': 'users',

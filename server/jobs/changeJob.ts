@@ -3,6 +3,7 @@ import type { JobRow } from '../db/schema/jobs';
 import { moveAreaCounts } from '../map/areaCounts';
 import { moveTallies } from '../stats/tallies';
 import { toColumns, withKeys } from './jobColumns';
+import { changesBetween, recordHistory } from './recordHistory';
 
 /**
  * Changes a job's fields or status, and keeps the map's counts and the stats in step. The job must be locked.
@@ -13,6 +14,8 @@ export async function changeJob(
   before: JobRow,
   changes: Partial<JobRow>,
   now: Date,
+  /** The member whom the job's history names for it. */
+  userId?: string,
 ): Promise<JobRow> {
   const after = withKeys({
     ...before,
@@ -22,6 +25,8 @@ export async function changeJob(
   });
   const { id, businessId, inspectorId, ...columns } = toColumns(after);
   await tx.updateTable('jobs').set(columns).where('id', '=', id).execute();
+  if (userId)
+    await recordHistory(tx, id, userId, now, changesBetween(before, after));
   await moveTallies(tx, before, after);
   await moveAreaCounts(tx, before, after);
   return after;

@@ -36,7 +36,8 @@ export function deleteDraft(
         message: 'Only a draft can be deleted.',
       });
     }
-    await removeAttachmentsOf(tx, services, 'id', id);
+    await removeAttachmentsOf(tx, services, [id]);
+    await tx.deleteFrom('jobHistory').where('jobId', '=', id).execute();
     await tx
       .updateTable('jobs')
       .set(toColumns(tombstone))

@@ -18,6 +18,7 @@ const COLUMNS = [
   'createdAt',
   'updatedAt',
   'listDate',
+  'searchWords',
 ] as const;
 
 const insert = compileForSets((db, rows: Insertable<JobTable>[]) =>

@@ -1,3 +1,4 @@
+import { indexedWords } from '@pestwatch/contract';
 import type { JobFields } from '@pestwatch/contract';
 import type { Insertable } from 'kysely';
 import type { JobRow, JobTable } from '../db/schema/jobs';
@@ -61,5 +62,6 @@ export function toColumns(job: JobRow): Insertable<JobTable> {
     details: JSON.stringify(job.details),
     alsoFound: JSON.stringify(job.alsoFound),
     treatmentRecord: JSON.stringify(job.treatmentRecord),
+    searchWords: indexedWords(job),
   };
 }

@@ -50,6 +50,7 @@ export function publishJob(
       job,
       { status: 'published', publishedAt: now.toISOString() },
       now,
+      member.userId,
     );
     return viewJob(tx, published, member);
   });
@@ -68,7 +69,13 @@ export function archiveJob(
     const now = clock();
     requireMove(job, 'archived');
     if (job.status === 'draft') requireComplete(job, 'private', member, now);
-    const archived = await changeJob(tx, job, { status: 'archived' }, now);
+    const archived = await changeJob(
+      tx,
+      job,
+      { status: 'archived' },
+      now,
+      member.userId,
+    );
     return viewJob(tx, archived, member);
   });
 }

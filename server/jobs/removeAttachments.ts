@@ -2,26 +2,21 @@ import type { Tx } from '../db/database';
 import { discardFiles } from '../files/discardFiles';
 import type { Services } from '../services';
 
-/** Removes every file of one job, or of all the jobs of one business. */
+/** Removes every file of these jobs. */
 export async function removeAttachmentsOf(
   tx: Tx,
   services: Services,
-  column: 'id' | 'businessId',
-  value: string,
+  jobIds: string[],
 ): Promise<void> {
   await tx
     .updateTable('jobs')
     .set({ attachmentCount: 0 })
-    .where(column, '=', value)
+    .where('id', 'in', jobIds)
     .where('attachmentCount', '>', 0)
     .execute();
   const removed = await tx
     .deleteFrom('attachments')
-    .where(
-      'jobId',
-      'in',
-      tx.selectFrom('jobs').select('id').where(column, '=', value),
-    )
+    .where('jobId', 'in', jobIds)
     .returning('fileKey')
     .execute();
   await discardFiles(

@@ -77,7 +77,11 @@ function editJob(
     const now = clock();
     requireComplete(fields, requiredCompleteness(stored), member, now);
     const changes = { ...fields, suburb: suburbFor(fields) };
-    return viewJob(tx, await changeJob(tx, stored, changes, now), member);
+    return viewJob(
+      tx,
+      await changeJob(tx, stored, changes, now, member.userId),
+      member,
+    );
   });
 }
 

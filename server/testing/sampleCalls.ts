@@ -138,6 +138,7 @@ export const SAMPLE_CALLS = {
   'GET /jobs': ({ inspector }) => ({
     query: {
       ...PAGE,
+      q: 'lane',
       type: 'termite',
       status: 'draft',
       inspectorId: inspector.id,
@@ -159,6 +160,14 @@ export const SAMPLE_CALLS = {
   'GET /jobs/:id/attachments/:attachmentId': attached,
   'GET /jobs/:id/attachments/:attachmentId/thumbnail': attached,
   'DELETE /jobs/:id/attachments/:attachmentId': attached,
+  'GET /jobs/:id/visits': about(draft, query(PAGE)),
+  'GET /jobs/:id/history': about(draft, query(PAGE)),
+  'GET /jobs/export.csv': query({
+    q: 'lane',
+    type: 'termite',
+    status: 'draft',
+    from: '2027-01-01',
+  }),
   'GET /stats': nothing,
 
   'GET /public/jobs': query({

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { Option, OptionValue } from './option';
 import Pill from './Pill';
 import PillRow from './PillRow';
@@ -10,7 +10,6 @@ interface Props<Value extends OptionValue> {
   value: NoInfer<Value> | null | undefined;
   onChange: (value: Value) => void;
   wrap?: boolean;
-  leading?: ReactNode;
 }
 
 export default function FilterPills<Value extends OptionValue>({
@@ -19,10 +18,9 @@ export default function FilterPills<Value extends OptionValue>({
   value,
   onChange,
   wrap,
-  leading,
 }: Props<Value>): ReactElement {
   return (
-    <PillRow role="radiogroup" label={label} wrap={wrap} leading={leading}>
+    <PillRow role="radiogroup" label={label} wrap={wrap}>
       {options.map(option => (
         <Pill
           key={String(option.value)}

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isUnreachable } from '../../api/errors';
 import { itemsOf, type PagedQuery } from '../../api/paging';
 import { space } from '../../theme';
 import ErrorNotice from './ErrorNotice';
@@ -26,7 +27,7 @@ interface Props<Fetched, Item> {
   renderItem: (item: Item) => ReactElement | null;
   header?: ReactNode;
   empty: ReactNode;
-  /** What to say above the items when there is no connection. */
+  /** For a list whose items the phone can supply: what to say above them when there is no connection. */
   offlineMessage?: string;
 }
 
@@ -65,10 +66,12 @@ export default function PagedList<
   useEffect(() => void list.current?.scrollToTop(), [query.hash]);
   const retry = (): void => void query.refetch();
   const loadMore = (): void => void query.fetchNextPage();
-  const hasContent = data !== undefined || shown.length > 0;
+  const isKnown =
+    data !== undefined || (!!offlineMessage && isUnreachable(error));
+  const hasContent = isKnown || shown.length > 0;
 
   function blank(): ReactNode {
-    if (data !== undefined) return empty;
+    if (isKnown) return empty;
     if (isFetching) return <LoadingState />;
     return error ? (
       <ErrorState error={error} onRetry={retry} />

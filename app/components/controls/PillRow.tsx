@@ -6,8 +6,6 @@ interface Props {
   role: 'radiogroup' | 'group';
   label: string;
   wrap?: boolean;
-  /** A button that scrolls with the pills. */
-  leading?: ReactNode;
   children: ReactNode;
 }
 
@@ -15,7 +13,6 @@ export default function PillRow({
   role,
   label,
   wrap,
-  leading,
   children,
 }: Props): ReactElement {
   const row = (
@@ -36,7 +33,6 @@ export default function PillRow({
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      {leading}
       {row}
     </ScrollView>
   );

@@ -12,7 +12,9 @@ import JobFacts from './JobFacts';
 import JobFiles from './JobFiles';
 import JobMainActions from './JobMainActions';
 import JobPlace from './JobPlace';
+import JobRecordActions from './JobRecordActions';
 import JobStatusNotice from './JobStatusNotice';
+import JobVisits from './JobVisits';
 import JobStatusPill from '../job/JobStatusPill';
 import TextBlock from '../job/TextBlock';
 import TypeAvatar from '../job/TypeAvatar';
@@ -54,10 +56,12 @@ export default function JobDetails({
       <StaleNotice error={error} onRetry={onRefresh} />
       <SyncPanel jobId={job.id} />
       <JobStatusNotice job={job} />
+      <JobRecordActions job={job} />
       <JobFiles job={job} />
       <JobFacts job={job} />
       <TextBlock title={t('field.notes')} text={job.notes} />
       <JobPlace job={job} />
+      <JobVisits job={job} />
       {mayEdit && <JobClosingActions job={job} />}
       <Text variant="caption" tone="muted" center>
         {t('detail.updatedAt', { at: formatInstant(job.updatedAt) })}

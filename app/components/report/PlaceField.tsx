@@ -1,7 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { PickedPlace } from '../place/pickedPlace';
 import PlacePicker from '../place/PlacePicker';
 import { useEditReport, useReport } from './reportContext';
+import { useEarlierPlaces } from './useEarlierPlaces';
 
 export default function PlaceField(): ReactElement {
   const edit = useEditReport();
@@ -17,6 +18,10 @@ export default function PlaceField(): ReactElement {
     [lat, lng],
   );
 
+  // An address that the form opened with is not looked up.
+  const [opened] = useState(address);
+  const earlierPlaces = useEarlierPlaces(address === opened ? '' : address);
+
   function change(place: PickedPlace): void {
     edit({
       address: place.address,
@@ -30,6 +35,7 @@ export default function PlaceField(): ReactElement {
       value={{ address, point }}
       type={type}
       error={error}
+      earlierPlaces={earlierPlaces}
       onChange={change}
     />
   );

@@ -36,6 +36,8 @@ export const memoryFs = {
   readFile: async (path: string) => fromByteArray(bytesAt(path)),
   writeFile: async (path: string, base64: string) =>
     put(path, toByteArray(base64)),
+  appendFile: async (path: string, base64: string) =>
+    put(path, Uint8Array.from([...bytesAt(path), ...toByteArray(base64)])),
   readdir: async (path: string) => namesIn(path),
   readDir: async (path: string) =>
     namesIn(path).map((name, order) => ({
@@ -44,7 +46,8 @@ export const memoryFs = {
       mtime: new Date(order),
     })),
   unlink: async (path: string) => {
-    bytesAt(path);
+    if (!folders.delete(path)) bytesAt(path);
+    for (const name of namesIn(path)) files.delete(`${path}/${name}`);
     files.delete(path);
   },
 };

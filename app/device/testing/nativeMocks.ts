@@ -48,4 +48,5 @@ jest.mock('react-native-geolocation-service', () => ({
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -1,5 +1,5 @@
 import type { JobFields, JobStatus } from '@pestwatch/contract';
-import type { Selectable } from 'kysely';
+import type { ColumnType, Selectable } from 'kysely';
 import type { Json } from '../columns';
 
 /** Each of a job's fields is a column. Lists and records are stored as JSON. */
@@ -29,6 +29,8 @@ export interface JobTable extends FieldColumns {
   cell: number | null;
   eraCell: number | null;
   mapKey: number | null;
+  /** The contract's `indexedWords`, which only SQL reads. */
+  searchWords: ColumnType<never, string, string>;
 }
 export type JobRow = Selectable<JobTable>;
 
