@@ -1,32 +1,56 @@
 import { OPEN_REQUEST_STATUSES } from '@pestwatch/contract';
-import { createRequestAlerts } from '../alerts/personalAlerts';
+import type { RequestStatus } from '@pestwatch/contract';
+import { sql } from 'kysely';
+import { batchIds } from '../alerts/createAlerts';
+import { createRequestAlerts, signalUsers } from '../alerts/personalAlerts';
 import type { Tx } from '../db/database';
+import { onPostgres } from '../db/onPostgres';
 import type { Services } from '../services';
 
-const CANCELLED = {
-  status: 'cancelled',
-  note: '',
-  rescheduled: false,
-} as const;
-
-/** For a business that is closing, and is locked. Each resident is alerted, and their earlier alerts about the request are marked read. */
+/** For a business that is closing, and is locked. Each resident is alerted. */
 export async function cancelOpenRequests(
   tx: Tx,
   services: Services,
   business: { id: string; name: string; timeZone: string },
 ): Promise<void> {
-  const open = tx
-    .selectFrom('inspectionRequests')
-    .select('id')
-    .where('businessId', '=', business.id)
-    .where('status', 'in', OPEN_REQUEST_STATUSES);
+  const requestsThatAre = (statuses: readonly RequestStatus[]) =>
+    tx
+      .selectFrom('inspectionRequests')
+      .where('businessId', '=', business.id)
+      .where('status', 'in', statuses);
+
+  // Only an accepted request has earlier alerts for its resident.
   await tx
     .updateTable('alerts')
     .set({ read: true })
-    .where('requestId', 'in', open)
+    .where('requestId', 'in', requestsThatAre(['accepted']).select('id'))
     .where('read', '=', false)
     .execute();
-  const cancelled = await tx
+
+  // One statement, because rows that are built here take twice as long.
+  const jsonObject = sql.raw(
+    onPostgres(tx) ? 'json_build_object' : 'json_object',
+  );
+  const alerts = requestsThatAre(OPEN_REQUEST_STATUSES).select(eb => [
+    batchIds().as('id'),
+    'residentId',
+    eb.val('request').as('kind'),
+    eb.val(services.clock().toISOString()).as('createdAt'),
+    'id as requestId',
+    sql`${jsonObject}('status', 'cancelled', 'side', 'resident', 'scheduledAt', "scheduledAt",
+      'otherParty', cast(${business.name} as text), 'timeZone', cast(${business.timeZone} as text))`.as(
+      'request',
+    ),
+  ]);
+  const alerted = await tx
+    .insertInto('alerts')
+    .columns(['id', 'userId', 'kind', 'createdAt', 'requestId', 'request'])
+    .expression(alerts)
+    .returning('userId')
+    .execute();
+  signalUsers(tx, services, alerted);
+
+  await tx
     .updateTable('inspectionRequests')
     .set(eb => ({
       status: 'cancelled',
@@ -35,19 +59,7 @@ export async function cancelOpenRequests(
     }))
     .where('businessId', '=', business.id)
     .where('status', 'in', OPEN_REQUEST_STATUSES)
-    .returning(['id as requestId', 'residentId as userId', 'scheduledAt'])
     .execute();
-  await createRequestAlerts(
-    tx,
-    services,
-    cancelled.map(request => ({
-      ...request,
-      ...CANCELLED,
-      side: 'resident',
-      otherParty: business.name,
-      timeZone: business.timeZone,
-    })),
-  );
 }
 
 /**
@@ -85,7 +97,7 @@ export async function withdrawOpenRequests(
       if (!owner) return [];
       return {
         ...owner,
-        ...CANCELLED,
+        status: 'cancelled',
         side: 'business',
         requestId: null,
         otherParty: '',

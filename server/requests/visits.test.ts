@@ -138,3 +138,22 @@ test('a phone number given with a request reaches that company only', async () =
     user: { phone: null },
   });
 });
+
+test('closing a business tells the resident which visit is off, in place of the alert that booked it', async () => {
+  const { owner, resident, id } = await bookedVisit();
+
+  await owner.post('/business/close', { password: owner.password });
+
+  expect(await alertsOf(resident, '?unread=true')).toMatchObject([
+    {
+      requestId: id,
+      request: {
+        status: 'cancelled',
+        side: 'resident',
+        otherParty: 'Sunny Pest Control',
+        scheduledAt: VISIT,
+        timeZone: 'Australia/Brisbane',
+      },
+    },
+  ]);
+});
