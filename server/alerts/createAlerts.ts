@@ -13,7 +13,7 @@ import { matchAlarms } from './matchAlarms';
 const SHARED_ID_CHARS = 14;
 
 /** Ids that share their start land side by side in the primary key, so a batch touches few of its pages. */
-function batchIds(): RawBuilder<string> {
+export function batchIds(): RawBuilder<string> {
   const start = randomUUID().slice(0, SHARED_ID_CHARS);
   return sql`${start} || substr(${randomId}, ${sql.lit(SHARED_ID_CHARS + 1)})`;
 }
