@@ -152,10 +152,18 @@ test("a file's name stays text, and its download is named for what it is", async
   expect(body.name).toBe('Plan "é" <b>x: 1.html');
   expect((await owner.get(body.url)).headers).toMatchObject({
     'content-type': 'application/pdf',
-    'content-disposition':
-      "inline; filename*=UTF-8''Plan%20%22%C3%A9%22%20%3Cb%3Ex%3A%201.html.pdf",
+    'content-disposition': `inline; filename="file.pdf"; filename*=UTF-8''Plan%20%22%C3%A9%22%20%3Cb%3Ex%3A%201.html.pdf`,
     'x-content-type-options': 'nosniff',
     'content-security-policy': "default-src 'none'; sandbox",
     'cache-control': 'no-store',
   });
+});
+
+test('a download that broke off goes on from where it stopped', async () => {
+  const { owner, attach } = await uploadRig();
+  const { url } = (await attach(PDF)).body;
+  const from = (start: number) =>
+    owner.send(url, { headers: { range: `bytes=${start}-` } });
+  expect(await from(9)).toMatchObject({ status: 206, raw: PDF.subarray(9) });
+  expect((await from(PDF.length)).status).toBe(416);
 });

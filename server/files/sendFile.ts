@@ -1,4 +1,6 @@
-import { open } from 'node:fs/promises';
+import { basename, dirname } from 'node:path';
+import send from '@fastify/send';
+import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -14,11 +16,10 @@ interface FileToSend {
 function disposition({ name = 'file', mime }: FileToSend): string {
   const ending = mime === 'image/jpeg' ? 'jpg' : mime.split('/')[1];
   const stem = name.replace(/\.(jpe?g|png|webp|hei[cf]|pdf)$/i, '');
-  const encoded = encodeURIComponent(`${stem}.${ending}`).replace(
-    /['()*]/g,
-    mark => `%${mark.charCodeAt(0).toString(16)}`,
-  );
-  return `inline; filename*=UTF-8''${encoded}`;
+  return contentDisposition(`${stem}.${ending}`, {
+    type: 'inline',
+    fallback: `file.${ending}`,
+  });
 }
 
 /**
@@ -34,28 +35,30 @@ export async function sendFile(
   file: FileToSend,
   secrecy: Secrecy = 'shared',
 ): Promise<FastifyReply> {
-  const caching = {
-    etag: `"${file.key}"`,
-    'cache-control': CACHE_CONTROL[secrecy],
-  };
-  if (reply.request.headers['if-none-match'] === caching.etag)
-    return reply.code(304).headers(caching).send();
-
-  const handle = await open(storedPath(settings.dataDir, file.key)).catch(
-    (error: NodeJS.ErrnoException) => {
-      throw error.code === 'ENOENT' ? new Refusal('not_found') : error;
+  const path = storedPath(settings.dataDir, file.key);
+  const { statusCode, headers, stream } = await send(
+    reply.request.raw,
+    basename(path),
+    {
+      root: dirname(path),
+      cacheControl: false,
+      contentType: false,
+      lastModified: false,
     },
   );
-  const { size } = await handle.stat();
+  if (statusCode === 404) throw new Refusal('not_found');
+  if (statusCode >= 500) throw new Error('A stored file cannot be read.');
+
+  reply.code(statusCode).headers(headers);
+  if (statusCode >= 400) return reply.send(stream);
   return reply
     .headers({
-      ...caching,
+      'cache-control': CACHE_CONTROL[secrecy],
       'content-type': file.mime,
-      'content-length': size,
       'content-disposition': disposition(file),
       'content-security-policy': "default-src 'none'; sandbox",
     })
-    .send(handle.createReadStream());
+    .send(stream);
 }
 
 export function sendThumbnail(
