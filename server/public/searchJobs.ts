@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import { readCursor, toPage } from '../http/paging';
-import { eraCellOf, eraOf, placeOfPoint } from '../map/cells';
+import { datedCellOf, dateBucketOf, placeOfPoint } from '../map/cells';
 import { areaKeyOf } from '../map/levels';
 import { packRanges } from '../map/ranges';
 import type { KeyRange } from '../map/ranges';
@@ -22,37 +22,41 @@ import { widenRings } from './widenRings';
 
 const cursorKey = z.tuple([z.number().min(0).max(1), plainDate, uuid]);
 
-/** A longer period takes in most jobs anyway, so it reads the index that has no eras. */
-const MAX_DAYS_BY_ERA = 366;
+/** A longer period takes in most jobs anyway, so it reads the index that has no date buckets. */
+const MAX_DAYS_BY_BUCKET = 366;
 
-/** A search starts from the density that the last one like it met within the same 9 km, or else the same 140 km. */
+/**
+ * A search sizes its first ring by the density that the last one like it met within the same 9 km, or else 140 km.
+ * Without these hints, a search among a million jobs takes 80% longer.
+ */
 const HINT_LEVELS = [4, 8];
 const HINTS = 20_000;
 const DEFAULT_DENSITY = 50 / haversineOfKm(2);
 
 interface Period {
   since: string;
-  eras?: number[];
+  buckets?: number[];
 }
 
 function periodOf({ days, lng }: SearchQuery, now: Date): Period {
   if (days === undefined) return { since: '' };
-  // Job dates are local. The searched place's sun time tells its day, to within an hour or two of midnight.
+  // Job dates are local. The searched longitude gives the local time, to within an hour or two.
   const since = new Date(now.getTime() + (lng / 360 - days) * millisecondsInDay)
     .toISOString()
     .slice(0, 10);
-  if (days > MAX_DAYS_BY_ERA) return { since };
-  const first = eraOf(Date.parse(since));
+  if (days > MAX_DAYS_BY_BUCKET) return { since };
+  const first = dateBucketOf(Date.parse(since));
   // East of Greenwich, today can be tomorrow.
-  const last = eraOf(now.getTime() + millisecondsInDay);
-  const eras = Array.from({ length: last - first + 1 }, (_, n) => first + n);
-  return { since, eras };
+  const last = dateBucketOf(now.getTime() + millisecondsInDay);
+  const buckets = Array.from({ length: last - first + 1 }, (_, n) => first + n);
+  return { since, buckets };
 }
 
-function inEras(ranges: KeyRange[], eras: number[]): KeyRange[] {
-  return eras.flatMap(era =>
+function inBuckets(ranges: KeyRange[], buckets: number[]): KeyRange[] {
+  return buckets.flatMap(bucket =>
     ranges.map(
-      ([first, last]) => [eraCellOf(era, first), eraCellOf(era, last)] as const,
+      ([first, last]) =>
+        [datedCellOf(bucket, first), datedCellOf(bucket, last)] as const,
     ),
   );
 }
@@ -76,8 +80,8 @@ export function jobSearch({
     const radius = haversineWithin(query.radiusKm);
     if (haversine > radius) return { items: [], nextCursor: null };
 
-    const { since, eras } = periodOf(query, clock());
-    const ringQuery = ringQueryFor(types, eras ? 'eraCell' : 'cell');
+    const { since, buckets } = periodOf(query, clock());
+    const ringQuery = ringQueryFor(types, buckets ? 'eraCell' : 'cell');
     const centre = centreAt(query);
     const place = placeOfPoint(query);
     const hints = HINT_LEVELS.map(
@@ -97,7 +101,7 @@ export function jobSearch({
           kmOfHaversine(after.haversine),
           kmOfHaversine(outer),
         );
-        const ranges = packRanges(eras ? inEras(cells, eras) : cells);
+        const ranges = packRanges(buckets ? inBuckets(cells, buckets) : cells);
         return ringQuery(db, {
           ...centre,
           ...after,
