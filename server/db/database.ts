@@ -35,7 +35,7 @@ export interface Database {
 
 interface DatabaseOptions {
   sqliteFile?: string;
-  /** How long PostgreSQL may take to answer. Left out, it may take as long as it likes. */
+  /** How long PostgreSQL may take to answer. By default there is no limit. */
   queryTimeoutMs?: number;
 }
 

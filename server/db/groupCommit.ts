@@ -14,7 +14,7 @@ interface Writer {
 /**
  * Lets the writes that arrive together share one commit, and so one wait for the disk.
  * Each has a savepoint and fails alone. None is confirmed, or seen by a reader, before that commit.
- * A failure waits for it too, since it may tell of an earlier write in the group, as a stale version does.
+ * A refusal waits for it too, because it may rest on an earlier write in the group, as a 409 for a stale version does.
  */
 export class GroupCommit {
   private waiting: Writer[] = [];

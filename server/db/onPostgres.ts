@@ -1,7 +1,7 @@
 import { PostgresAdapter } from 'kysely';
 import type { Db } from './database';
 
-/** For the few queries that are faster when put in an engine's own words. */
+/** For the few queries that each engine needs in its own SQL. */
 export function onPostgres(db: Db): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }

@@ -28,12 +28,12 @@ function statementName(text: string, values: unknown[]): string | undefined {
 
 function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
   let broken: DatabaseUnavailable | undefined;
-  // What the server did not say itself, the connection did.
+  // An error that PostgreSQL did not send means that the connection broke.
   const rethrow = (error: unknown): never => {
     if (error instanceof pg.DatabaseError) throw error;
     throw (broken = new DatabaseUnavailable(error));
   };
-  // After a time-out, a rollback or the next borrower would queue behind the query that hangs.
+  // After a time-out, a rollback or the next query would queue behind the query that hangs.
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     broken
       ? Promise.reject(broken)
@@ -63,7 +63,7 @@ export function postgresDialect(
     // Compiling a plan to machine code takes longer than any of our queries.
     options: '-c jit=off',
   });
-  // The pool replaces a broken connection, and its query fails. Unheard, the event would end the process.
+  // The pool replaces a broken connection, and its query fails. With no listener, the event would end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
 

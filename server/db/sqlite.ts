@@ -42,9 +42,9 @@ function openStore(file: string): Store {
   };
 }
 
-/** One caller's share of the single connection. A transaction is one long write, from its beginning to its end. */
-class Borrower implements DatabaseConnection {
-  private turn:
+/** What Kysely takes for a connection. All share SQLite's one, and each transaction is one writer in a group commit. */
+class SharedConnection implements DatabaseConnection {
+  private transaction:
     | {
         keep: () => void;
         undo: (cause: unknown) => void;
@@ -63,7 +63,7 @@ class Borrower implements DatabaseConnection {
     const statement = statements.memo(sql);
     const run = (): QueryResult<Row> =>
       statement.run(parameters) as QueryResult<Row>;
-    if (!this.turn)
+    if (!this.transaction)
       return statement.writes ? commits.write(run) : commits.read(run);
 
     // Once SQLite has undone a transaction by itself, each further statement would commit on its own.
@@ -84,7 +84,7 @@ class Borrower implements DatabaseConnection {
       const committed: Promise<void> = this.store.commits.write(
         () =>
           new Promise<void>((keep, undo) => {
-            this.turn = { keep, undo, committed };
+            this.transaction = { keep, undo, committed };
             begun();
           }),
       );
@@ -93,17 +93,17 @@ class Borrower implements DatabaseConnection {
   }
 
   async commit(): Promise<void> {
-    const { turn } = this;
-    this.turn = undefined;
-    turn?.keep();
-    await turn?.committed;
+    const { transaction } = this;
+    this.transaction = undefined;
+    transaction?.keep();
+    await transaction?.committed;
   }
 
   async rollback(): Promise<void> {
-    const { turn, lastFault } = this;
-    this.turn = undefined;
-    turn?.undo(lastFault);
-    await turn?.committed.catch((error: unknown) => {
+    const { transaction, lastFault } = this;
+    this.transaction = undefined;
+    transaction?.undo(lastFault);
+    await transaction?.committed.catch((error: unknown) => {
       // Any other error is the group's, which was not committed.
       if (error !== lastFault) throw error;
     });
@@ -114,17 +114,18 @@ function createDriver(file: string): Driver {
   let store: Store;
   return {
     init: async () => void (store = openStore(file)),
-    acquireConnection: async () => new Borrower(store),
-    beginTransaction: borrower => (borrower as Borrower).begin(),
-    commitTransaction: borrower => (borrower as Borrower).commit(),
-    rollbackTransaction: borrower => (borrower as Borrower).rollback(),
+    acquireConnection: async () => new SharedConnection(store),
+    beginTransaction: connection => (connection as SharedConnection).begin(),
+    commitTransaction: connection => (connection as SharedConnection).commit(),
+    rollbackTransaction: connection =>
+      (connection as SharedConnection).rollback(),
     releaseConnection: async () => {},
     destroy: () => store.commits.close(),
   };
 }
 
 class Compiler extends SqliteQueryCompiler {
-  /** Leaves out `for update` and its kin, since a transaction here already holds the only write lock. */
+  /** Leaves out row locks such as `for update`, since a transaction here already holds the only write lock. */
   protected override visitSelectModifier(node: SelectModifierNode): void {
     if (!node.modifier?.startsWith('For')) super.visitSelectModifier(node);
   }

@@ -36,7 +36,7 @@ function rowMaker(
   };
 }
 
-/** A statement with PostgreSQL's manners: booleans go in, and booleans and parsed JSON come out. */
+/** As on PostgreSQL, the statement takes booleans, and gives booleans and parsed JSON. */
 export function prepare(sqlite: Sqlite.Database, text: string): Statement {
   const statement = sqlite.prepare<unknown[], unknown[]>(text);
   const writes = !statement.readonly;

@@ -38,7 +38,7 @@ export function areaRanges(bounds: MapBounds, level: number): KeyRange[] {
   const first = (west % COLUMNS) >> level;
   const last = (east % COLUMNS) >> level;
   const wraps = Math.floor(east / COLUMNS) > Math.floor(west / COLUMNS);
-  const stretches: KeyRange[] = !wraps
+  const columnRanges: KeyRange[] = !wraps
     ? [[first, last]]
     : last >= first || east - west >= COLUMNS
       ? [[0, lastColumn]]
@@ -51,7 +51,7 @@ export function areaRanges(bounds: MapBounds, level: number): KeyRange[] {
   const north = (cellIndex(bounds.north) + EQUATOR_ROW) >> level;
   const ranges: KeyRange[] = [];
   for (let row = south; row <= north; row++) {
-    for (const [from, to] of stretches)
+    for (const [from, to] of columnRanges)
       ranges.push([row * COLUMNS + from, row * COLUMNS + to]);
   }
   return ranges;

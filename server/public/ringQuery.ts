@@ -51,7 +51,7 @@ function compileRingQuery(types: string[], column: KeyColumn): RingQuery {
       where: sql`status = 'published' and "jobDate" >= ${ring.since}
         and jobs.type in (${sql.join(types.map(type => sql.lit(type)))})`,
     });
-    // The limit that limits nothing stops the haversine from being worked out again at each use.
+    // The inner LIMIT keeps the planner from flattening the subquery, which would compute the haversine at each use.
     const matches = sql`
       select * from (${candidates} limit ${sql.lit(NO_LIMIT)}) as ring
       where haversine <= ${ring.outer} and (haversine > ${ring.haversine}

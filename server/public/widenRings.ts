@@ -5,7 +5,7 @@ import type { RingRow, SearchKey } from './ringQuery';
 // Distances here are haversines. A haversine is proportional to the area of its circle,
 // so a density is a count of jobs divided by a difference of two.
 
-export interface Widening {
+export interface RingSearch {
   after: SearchKey;
   radius: number;
   wanted: number;
@@ -35,7 +35,7 @@ const NARROWEST_KM = 0.25;
 const FIRST_RING = haversineOfKm(NARROWEST_KM);
 
 /** Reads rings outwards until they fill a page, so that the work follows the page and not the jobs within the radius. */
-export async function widenRings(search: Widening): Promise<Found> {
+export async function widenRings(search: RingSearch): Promise<Found> {
   const { radius, wanted } = search;
   const start = Math.max(0, search.after.haversine);
   const rows: RingRow[] = [];
