@@ -3,8 +3,8 @@ import type { JobFields } from '@pestwatch/contract';
 import type { Insertable } from 'kysely';
 import type { JobRow, JobTable } from '../db/schema/jobs';
 import {
-  eraCellOf,
-  eraOf,
+  datedCellOf,
+  dateBucketOf,
   keyOfPlace,
   mapKeyOf,
   placeOfPoint,
@@ -23,7 +23,7 @@ export function withKeys(job: JobRow): JobRow {
     return { ...job, listDate, cell: null, eraCell: null, mapKey: null };
   const place = placeOfPoint({ lat, lng });
   const cell = keyOfPlace(place);
-  const eraCell = eraCellOf(eraOf(Date.parse(listDate)), cell);
+  const eraCell = datedCellOf(dateBucketOf(Date.parse(listDate)), cell);
   return { ...job, listDate, cell, eraCell, mapKey: mapKeyOf(place) };
 }
 
