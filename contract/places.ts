@@ -9,7 +9,7 @@ import {
 import type { Point } from './geo';
 import { LIMITS } from './limits';
 
-/** With `lat` and `lng`, equal matches come nearest first. */
+/** Equal matches come nearest first: to `lat` and `lng`, or else to the caller's business and properties. */
 export const geocodeQuery = pageQuery.extend({
   q: requiredText(LIMITS.addressChars, 'Type an address or suburb.'),
   lat: queryNumber(latitude).optional(),
@@ -53,6 +53,13 @@ export const tileParams = z
   .refine(tile => Math.max(tile.x, tile.y) < 2 ** tile.z, tileMessage);
 export type TileAddress = z.infer<typeof tileParams>;
 
+const box = z.object({
+  west: z.number(),
+  south: z.number(),
+  east: z.number(),
+  north: z.number(),
+});
+
 export const tileInfo = z.object({
   /** Changes when the tiles do, so that a device knows its copies are old. */
   version: z.string(),
@@ -60,27 +67,20 @@ export const tileInfo = z.object({
   maxZoom: z.number(),
   attribution: z.string(),
   /** Where the map has streets. Elsewhere it has coasts and suburb names only. */
-  streets: z
-    .object({
-      west: z.number(),
-      south: z.number(),
-      east: z.number(),
-      north: z.number(),
-    })
-    .nullable(),
+  streetAreas: z.array(box),
+  /** The first of `streetAreas`. */
+  streets: box.nullable(),
 });
 export type TileInfo = z.infer<typeof tileInfo>;
 
 export function hasStreets(
-  { streets }: TileInfo,
+  // An answer that a phone cached before there were regions has only `streets`.
+  { streets, streetAreas = streets ? [streets] : [] }: TileInfo,
   { lat, lng }: Point,
 ): boolean {
-  return (
-    streets !== null &&
-    lat >= streets.south &&
-    lat <= streets.north &&
-    lng >= streets.west &&
-    lng <= streets.east
+  return streetAreas.some(
+    ({ west, south, east, north }) =>
+      lat >= south && lat <= north && lng >= west && lng <= east,
   );
 }
 

@@ -4,13 +4,15 @@ import { fromByteArray } from 'base64-js';
 import { readTile, writeTile } from '../device/tileCache';
 import { api } from './client';
 
-const FRESH_MS = 600_000;
+/** A region that the operator adds reaches an open map within this time. */
+const REFRESH_MS = 60_000;
 
 export function useTileInfo(): UseQueryResult<TileInfo> {
   return useQuery({
     queryKey: ['tiles'],
     queryFn: ({ signal }) => api.get<TileInfo>('/tiles', { signal }),
-    staleTime: FRESH_MS,
+    staleTime: 0,
+    refetchInterval: REFRESH_MS,
     meta: { persist: true },
   });
 }

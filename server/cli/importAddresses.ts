@@ -1,8 +1,8 @@
 import { stat } from 'node:fs/promises';
-import { SingleBar } from 'cli-progress';
 import { OperatorError } from '../operatorError';
 import { SKIP_REASONS } from '../places/import/checkRow';
 import { importFile, type ImportReport } from '../places/import/importFile';
+import { progressBar } from './progressBar';
 import { withDatabase } from './withDatabase';
 
 const rows = (count: number): string =>
@@ -21,21 +21,14 @@ export async function importAddresses(file: string): Promise<void> {
   const found = await stat(file).catch(() => null);
   if (!found?.isFile()) throw new OperatorError(`There is no file ${file}.`);
 
-  const bar = new SingleBar({
-    format: '[{bar}] {percentage}% | {rows} | {eta_formatted} left',
-    // Into a log, it writes a line now and then.
-    noTTYOutput: true,
-    notTTYSchedule: 5000,
-    etaBuffer: 100,
-    barsize: 30,
-  });
+  const bar = progressBar();
   const report = await withDatabase(async database => {
-    bar.start(found.size, 0, { rows: rows(0) });
+    bar.start(found.size, 0, { note: rows(0) });
     try {
       const done = await importFile(database, file, (bytesRead, imported) =>
-        bar.update(bytesRead, { rows: rows(imported) }),
+        bar.update(bytesRead, { note: rows(imported) }),
       );
-      bar.update(found.size, { rows: rows(done.imported) });
+      bar.update(found.size, { note: rows(done.imported) });
       return done;
     } finally {
       bar.stop();

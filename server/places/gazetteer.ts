@@ -119,9 +119,14 @@ class Gazetteer {
     return this.named(postcodeKey(postcode)).map(hit => hit.id);
   }
 
-  nearest({ lat, lng }: Point): Locality {
-    const [id] = around(this.points, lng, lat, 1, Infinity, this.isOfficial);
-    return this.locality(id!);
+  /** The nearest official localities, nearest first. */
+  around({ lat, lng }: Point, count: number): Locality[] {
+    const ids = around(this.points, lng, lat, count, Infinity, this.isOfficial);
+    return ids.map(id => this.locality(id));
+  }
+
+  nearest(point: Point): Locality {
+    return this.around(point, 1)[0]!;
   }
 
   /** Official localities in a box, most populous first. */
@@ -135,7 +140,7 @@ class Gazetteer {
     return [...ids.sort().subarray(0, limit)].map(id => this.locality(id));
   }
 
-  /** An old or local name can be searched for, but never stands for an area unasked. */
+  /** An old or local name can be searched for, but never labels a point or the map. */
   private readonly isOfficial = (id: number): boolean =>
     this.column(id, 'informal') === 0;
 

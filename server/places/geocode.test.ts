@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { distanceKm, type Point } from '@pestwatch/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTestServer } from '../testing/createTestServer';
@@ -79,6 +80,25 @@ test('two suburbs of one name are both offered, the nearer first', async () => {
   expect((await labelsFor('Cambridge', BOSTON))[0]).toBe(
     'Cambridge, MA, United States',
   );
+});
+
+test("with no position given, any of the caller's own places breaks the tie", async () => {
+  const text = '25 Fernberg Rd, Paddington';
+  const person = await server.resident();
+  const firstLabel = async () => (await lookUp(person, text))[0]?.label;
+  expect(await firstLabel()).toBe('Paddington NSW 2021');
+  for (const point of [{ lat: -37.81, lng: 144.96 }, BRISBANE]) {
+    await person.post('/properties', {
+      ...point,
+      id: randomUUID(),
+      label: 'Home',
+      address: '',
+      radiusKm: 2,
+      types: ['termite'],
+      alarmOn: true,
+    });
+  }
+  expect(await firstLabel()).toBe('Paddington QLD 4064');
 });
 
 test('a typo that spells another suburb is offered only when the meant one is near', async () => {

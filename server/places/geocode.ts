@@ -41,11 +41,11 @@ function suburbPlace(text: string, words: Word[], match: SuburbMatch): Place {
   };
 }
 
-/** The places that typed text could mean, best first. */
+/** The places that typed text could mean, best first. `near` breaks ties. */
 export async function geocode(
   db: Db,
   text: string,
-  near?: Point,
+  near: Point[],
 ): Promise<Place[]> {
   const point = parseCoordinates(text);
   if (point) {

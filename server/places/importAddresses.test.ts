@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { testServer, type TestServer } from '../testing/testServer';
 import { importFile } from './import/importFile';
@@ -21,6 +22,10 @@ const FILE = `${HEADER}
 144.962,-37.813,9,PARK STREET,,MELBOURNE,VIC,3000
 145.001,-37.821,8,MARY STREET,,RICHMOND,VIC,3121
 150.751,-33.601,8,MARY STREET,,RICHMOND,NSW,2753
+152.561,-26.901,7,SANDY CREEK ROAD,,KILCOY,QLD,4515
+152.562,-26.902,12,SANDY CREEK ROAD,,KILCOY,QLD,4515
+152.563,-26.913,345,SANDY CREEK ROAD,,KILCOY,QLD,4515
+147.201,-34.815,59,WALLACE STREET,,COOLAMON,NSW,2701
 130.841,-12.461,5,CAVENAGH STREET,,DARWIN,NT,0800
 -73.991,40.744,21,West 27 Street,,,,10010
 -74.002,40.749,451,West 27 Street,,,,10001
@@ -49,7 +54,17 @@ test('addresses resolve to the house, the street or the suburb, however they are
   await load(server, FILE);
 
   const acland = 'Acland Street, St Kilda VIC 3182';
+  const sandyCreek = 'Sandy Creek Road, Kilcoy QLD 4515';
   const expected = {
+    '345 (Lot 7) Sandy Creek Rd Kilcoy': `address 345 ${sandyCreek}`,
+    '345 lot7 Sandy Creek Rd Kilcoy': `address 345 ${sandyCreek}`,
+    'Lot 7 (345) Sandy Creek Rd Kilcoy': `address 345 ${sandyCreek}`,
+    'Lot 7, 345 Sandy Creek Rd Kilcoy': `address 345 ${sandyCreek}`,
+    'RMB 12 Sandy Creek Rd Kilcoy': `street ${sandyCreek}`,
+    'R.M.B. 12, Sandy Creek Rd Kilcoy': `street ${sandyCreek}`,
+    'RSD12 Sandy Creek Rd Kilcoy': `street ${sandyCreek}`,
+    '59 wallace st coolman': 'address 59 Wallace Street, Coolamon NSW 2701',
+    '59 wallace st coolman nsw': 'address 59 Wallace Street, Coolamon NSW 2701',
     '20 Acland St, St Kilda VIC 3182': `address 20 ${acland}`,
     '350 Fifth Ave, New York': 'address 350 5 Avenue, New York NY 10118',
     '350 5th Ave #4 NYC': 'address 350 5 Avenue, New York NY 10118',
@@ -181,6 +196,57 @@ describe('a file from a spreadsheet gives the same result', () => {
     await load(plain, FILE);
     expect((await load(saved, content)).skipped.size).toBe(0);
     expect(await stored(saved)).toEqual(await stored(plain));
+  });
+});
+
+describe('the GeoJSON that OpenAddresses gives out', () => {
+  const geoJson = FILE.trim()
+    .split('\n')
+    .slice(1)
+    .map(row => {
+      const [lon, lat, number, street, unit, city, region, postcode] =
+        row.split(',');
+      return `${JSON.stringify({
+        type: 'Feature',
+        properties: {
+          hash: 'a1',
+          number,
+          street,
+          unit,
+          city,
+          region,
+          postcode,
+        },
+        geometry: { type: 'Point', coordinates: [Number(lon), Number(lat)] },
+      })}\n`;
+    })
+    .join('');
+
+  test.each<[string, string | Buffer]>([
+    ['gzipped', gzipSync(geoJson)],
+    ['unpacked', geoJson],
+    ['saved on Windows', `\uFEFF${geoJson.replaceAll('\n', '\r\n')}\r\n`],
+  ])('%s gives the same result as the CSV', async (_, content) => {
+    const [csv, json] = [await testServer(), await testServer()];
+    await load(csv, FILE);
+    expect((await load(json, content)).skipped.size).toBe(0);
+    expect(await stored(json)).toEqual(await stored(csv));
+  });
+
+  test('has its bad lines counted, and is refused when cut short or laid out otherwise', async () => {
+    const server = await testServer();
+    const noPoint = '{"properties":{"number":1,"street":"A"},"geometry":null}';
+    const { skipped } = await load(server, `${noPoint}\n{"type":\n${geoJson}`);
+    expect(Object.fromEntries(skipped)).toEqual({
+      point: { count: 1, firstRow: 1 },
+      feature: { count: 1, firstRow: 2 },
+    });
+    await expect(
+      load(server, gzipSync(geoJson.repeat(100)).subarray(0, -20)),
+    ).rejects.toThrow('is cut short');
+    await expect(
+      load(server, '{"type":"FeatureCollection","features":[]}'),
+    ).rejects.toThrow('its first line is not one feature');
   });
 });
 

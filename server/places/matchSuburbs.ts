@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from '@pestwatch/contract';
+import type { Point } from '@pestwatch/contract';
 import { gazetteer, type Locality } from './gazetteer';
 import {
   exactMentions,
@@ -6,6 +6,7 @@ import {
   prefixMentions,
   typoMentions,
 } from './mentions';
+import { kmFromNearest } from './ownPlaces';
 import { MIN_FIT, type SuburbMatch, weighMentions } from './weighMentions';
 import type { Word } from './words';
 
@@ -17,21 +18,21 @@ const OFFER_MARGIN = 4;
 const NEARBY_KM = 100;
 
 /** Every locality that the text could mean, in no order. */
-export function matchSuburbs(words: Word[], near?: Point): SuburbMatch[] {
+export function matchSuburbs(words: Word[], near: Point[]): SuburbMatch[] {
   const exact = weighMentions(words, exactMentions(words));
   const isConfirmed = exact.some(({ locality, end }) =>
     words.slice(end).some(word => locality.postcodes.includes(word.spelling)),
   );
   const loose = [
-    ...prefixMentions(words, countryAt(near), near),
+    ...prefixMentions(words, countryAt(near), near[0]),
     ...typoMentions(words),
     ...(isConfirmed ? [] : postcodeMentions(words)),
   ];
   return [...exact, ...weighMentions(words, loose)];
 }
 
-function countryAt(near?: Point): string {
-  return near ? gazetteer().nearest(near).region.country : HOME_COUNTRY;
+function countryAt([first]: Point[]): string {
+  return first ? gazetteer().nearest(first).region.country : HOME_COUNTRY;
 }
 
 function abroadPoints(locality: Locality, country: string): number {
@@ -44,14 +45,14 @@ function abroadPoints(locality: Locality, country: string): number {
 /** The matches worth offering, best first. Equal ones come nearest first, or largest first without `near`. */
 export function rankSuburbs(
   matches: SuburbMatch[],
-  near?: Point,
+  near: Point[],
 ): SuburbMatch[] {
   const country = countryAt(near);
   const ranked = matches
     .map(match => ({
       match,
       score: match.fit + abroadPoints(match.locality, country),
-      km: near ? distanceKm(near, match.locality) : 0,
+      km: kmFromNearest(near, match.locality),
     }))
     .sort(
       (a, b) => b.score - a.score || a.km - b.km || a.match.id - b.match.id,
@@ -61,7 +62,9 @@ export function rankSuburbs(
   // Beside a name that was spelled right, a typo is likely only if it is close by.
   const isSpelledRight = ranked[0]?.match.kind === 'name';
   const isLikely = (match: SuburbMatch, km: number): boolean =>
-    match.kind !== 'typo' || !isSpelledRight || (!!near && km <= NEARBY_KM);
+    match.kind !== 'typo' ||
+    !isSpelledRight ||
+    (near.length > 0 && km <= NEARBY_KM);
   return ranked
     .filter(({ match, score, km }) => score >= lowest && isLikely(match, km))
     .map(({ match }) => match)

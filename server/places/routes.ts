@@ -3,6 +3,7 @@ import { pageWithin } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { gazetteer } from './gazetteer';
 import { geocode } from './geocode';
+import { ownPlaces } from './ownPlaces';
 
 export const placeRoutes: Routes = (app, { db }) => {
   // Loaded now, so that no request waits for it.
@@ -17,9 +18,11 @@ export const placeRoutes: Routes = (app, { db }) => {
         response: { 200: pageOf(place) },
       },
     },
-    async ({ query: { q, lat, lng, ...page } }) => {
+    async ({ caller, query: { q, lat, lng, ...page } }) => {
       const near =
-        lat === undefined || lng === undefined ? undefined : { lat, lng };
+        lat === undefined || lng === undefined
+          ? await ownPlaces(db, caller)
+          : [{ lat, lng }];
       return pageWithin(await geocode(db, q, near), page);
     },
   );

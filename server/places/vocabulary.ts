@@ -80,9 +80,9 @@ const KEY_FORMS = new Map(
 const STREET_TYPE_SPELLINGS = new Set(STREET_TYPES.flat());
 const DIRECTION_SPELLINGS = new Set(DIRECTIONS.flat());
 
-/** Words whose following number is not the house's. */
+/** The number after one of these is a unit's, a lot's or a mailbox's, and not the house's. */
 export const UNIT_WORDS = new Set(
-  'unit u apt apartment flat suite ste shop level lvl floor fl lot box'.split(
+  'unit u apt apartment flat suite ste shop level lvl floor fl lot box bag rmb rsd rms rmd cmb pmb ms'.split(
     ' ',
   ),
 );

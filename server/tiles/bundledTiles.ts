@@ -9,7 +9,7 @@ import { seaIn } from './coast';
 import { boundsOf } from './mercator';
 
 export interface TileSource {
-  info: TileInfo;
+  info(): Promise<TileInfo>;
   /** A gzipped vector tile with the layers of a Protomaps basemap. */
   tile(address: TileAddress): Promise<Buffer>;
 }
@@ -51,12 +51,13 @@ export function bundledTiles(): TileSource {
     ignoreFetchAbort: true,
   });
   return {
-    info: {
+    info: async () => ({
       version: 'bundled-1',
       maxZoom: 12,
       attribution: '© OpenStreetMap, GeoNames',
       streets: null,
-    },
+      streetAreas: [],
+    }),
     tile: address =>
       cache.forceFetch(`${address.z}/${address.x}/${address.y}`, {
         context: address,

@@ -8,13 +8,17 @@ import type { Routes } from '../http/routes';
 import { fileReply } from '../http/schemas';
 import { placeAt } from '../places/placeAt';
 import { bundledTiles } from './bundledTiles';
+import { regionTiles } from './regionTiles';
 import { streetAt } from './streetAt';
 import { streetTiles } from './streetTiles';
 
 export const tileRoutes: Routes = async (app, { db, settings }) => {
-  const source = settings.mapTiles
-    ? await streetTiles(settings.mapTiles, bundledTiles())
-    : bundledTiles();
+  const source = regionTiles(
+    db,
+    settings.mapTiles
+      ? await streetTiles(settings.mapTiles, bundledTiles())
+      : bundledTiles(),
+  );
 
   app.get(
     '/geocode/reverse',
@@ -37,7 +41,7 @@ export const tileRoutes: Routes = async (app, { db, settings }) => {
         response: { 200: tileInfo },
       },
     },
-    async () => source.info,
+    () => source.info(),
   );
 
   app.get(

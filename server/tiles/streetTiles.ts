@@ -42,16 +42,20 @@ export async function streetTiles(
     east: header.maxLon,
     north: header.maxLat,
   };
+  const hasStreets = header.maxZoom >= STREETS_ZOOM;
+  const base = await elsewhere.info();
+  const info = {
+    version: createHash('sha256')
+      .update(JSON.stringify(header) + base.version)
+      .digest('hex')
+      .slice(0, 12),
+    maxZoom: Math.min(header.maxZoom, MAX_TILE_ZOOM),
+    attribution: base.attribution,
+    streets: hasStreets ? streets : null,
+    streetAreas: hasStreets ? [streets] : [],
+  };
   return {
-    info: {
-      version: createHash('sha256')
-        .update(JSON.stringify(header) + elsewhere.info.version)
-        .digest('hex')
-        .slice(0, 12),
-      maxZoom: Math.min(header.maxZoom, MAX_TILE_ZOOM),
-      attribution: elsewhere.info.attribution,
-      streets: header.maxZoom >= STREETS_ZOOM ? streets : null,
-    },
+    info: async () => info,
     async tile(address) {
       const found = await archive.getZxy(address.z, address.x, address.y);
       return found ? promisify(gzip)(found.data) : elsewhere.tile(address);

@@ -5,6 +5,7 @@ import {
 } from '@pestwatch/contract';
 import { useEffect, useState } from 'react';
 import { usePlaces } from '../../api/places';
+import { useProperties } from '../../api/properties';
 import { useNearby } from './useNearby';
 
 const PAUSE_MS = 200;
@@ -36,7 +37,13 @@ export function useSuggestions(typed: string): Suggestions {
   const point = parseCoordinates(typed);
   const text = point || typed.trim().length < MIN_LETTERS ? '' : typed.trim();
   const asked = useDebounced(text);
-  const { data, error, isFetching, refetch } = usePlaces(asked, useNearby());
+  const nearby = useNearby();
+  // Given no point, the server prefers matches near any of the user's properties.
+  const hasProperties = !!useProperties().data?.length;
+  const { data, error, isFetching, refetch } = usePlaces(
+    asked,
+    hasProperties ? undefined : nearby,
+  );
   const busy = asked !== text || isFetching;
   const coordinates: Place | null = point && {
     ...point,

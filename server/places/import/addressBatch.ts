@@ -1,24 +1,8 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { Database } from '../../db/database';
 import type { HouseRow, StreetRow } from '../../db/schema/addresses';
+import { upsertHouses, writeInParts } from '../streets/writeStreets';
 import type { Address } from './checkRow';
 import { districtOf, streetOf } from './streetOf';
-
-const ROWS_PER_STATEMENT = 2048;
-/** SQLite has one writer, and a running server needs its turn. */
-const SQLITE_PAUSE_MS = 10;
-
-/** Sizes are powers of two, so that few differently shaped statements are prepared. */
-function* statementsOf<Row>(rows: Row[]): Generator<Row[]> {
-  for (
-    let start = 0, size = ROWS_PER_STATEMENT;
-    start < rows.length;
-    start += size
-  ) {
-    while (size > rows.length - start) size /= 2;
-    yield rows.slice(start, start + size);
-  }
-}
 
 /** Gathers addresses and writes them in key order, which touches far fewer pages than the file's order would. */
 export class AddressBatch {
@@ -46,45 +30,20 @@ export class AddressBatch {
     });
   }
 
-  /** Each statement commits by itself. Stopping between two loses nothing that importing again does not bring. */
-  async write({ db, engine }: Database): Promise<void> {
-    const giveWay = async (): Promise<void> => {
-      if (engine === 'sqlite') await pause(SQLITE_PAUSE_MS);
-    };
-
+  /** Each statement commits by itself. An import that stops between two is finished by running it again. */
+  async write(database: Database): Promise<void> {
+    const { db } = database;
     const streets = [...this.streets.values()].sort((a, b) => a.id - b.id);
-    for (const rows of statementsOf(streets)) {
-      await db
+    await writeInParts(database, streets, rows =>
+      db
         .insertInto('streets')
         .values(rows)
         .onConflict(conflict => conflict.doNothing())
-        .execute();
-      await giveWay();
-    }
-
+        .execute(),
+    );
     const houses = [...this.houses.values()].sort(
       (a, b) => a.streetId - b.streetId,
     );
-    for (const rows of statementsOf(houses)) {
-      await db
-        .insertInto('houses')
-        .values(rows)
-        .onConflict(conflict =>
-          conflict
-            .columns(['streetId', 'number'])
-            .doUpdateSet(({ ref }) => ({
-              lat: ref('excluded.lat'),
-              lng: ref('excluded.lng'),
-            }))
-            .where(({ eb, or, ref }) =>
-              or([
-                eb('houses.lat', '!=', ref('excluded.lat')),
-                eb('houses.lng', '!=', ref('excluded.lng')),
-              ]),
-            ),
-        )
-        .execute();
-      await giveWay();
-    }
+    await writeInParts(database, houses, rows => upsertHouses(db, rows));
   }
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@pestwatch/contract';
 import { type HouseNumber, parseHouseNumber } from '../streets/houseNumber';
-import type { AddressCells } from './readAddressFile';
+import type { AddressCells } from './addressRow';
 
 export interface Address extends Point {
   house: HouseNumber;
@@ -12,6 +12,7 @@ export interface Address extends Point {
 
 export const SKIP_REASONS = {
   cells: 'more cells than the header has',
+  feature: 'text that is not one GeoJSON feature',
   encoding: 'text that is not UTF-8 (save the file as CSV UTF-8)',
   point: 'no valid LON and LAT',
   street: 'no STREET',
@@ -44,8 +45,7 @@ const unformatted = (cell: string): string =>
     .replace(/^(\d+)[.,]0+$/, '$1');
 
 /** The row as an address, or the reason why it is not one. */
-export function checkRow(cells: AddressCells | null): Address | SkipReason {
-  if (!cells) return 'cells';
+export function checkRow(cells: AddressCells): Address | SkipReason {
   const { STREET: street, CITY: city, REGION: region } = cells;
   const text = street + city + region + cells.POSTCODE + cells.NUMBER;
   if (text.includes('\uFFFD')) return 'encoding';

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { analyzeStreets } from '../streets/writeStreets';
 import { AddressBatch } from './addressBatch';
 import { checkRow, type SkipReason } from './checkRow';
 import { readAddressFile } from './readAddressFile';
@@ -13,7 +13,7 @@ export interface ImportReport {
 const BATCH_HOUSES = 65_536;
 const ROWS_PER_PROGRESS = 4096;
 
-/** Loads an OpenAddresses CSV. An address that is already there keeps one row, at the file's point. */
+/** Loads an OpenAddresses file. An address that is already there keeps one row, at the file's point. */
 export async function importFile(
   database: Database,
   path: string,
@@ -25,7 +25,7 @@ export async function importFile(
   for await (const { rowNumber, cells, bytesRead } of readAddressFile(path)) {
     if (rowNumber % ROWS_PER_PROGRESS === 0)
       onProgress?.(bytesRead, report.imported);
-    const address = checkRow(cells);
+    const address = typeof cells === 'string' ? cells : checkRow(cells);
     if (typeof address === 'string') {
       const skips = report.skipped.get(address) ?? {
         count: 0,
@@ -43,10 +43,6 @@ export async function importFile(
     }
   }
   await batch.write(database);
-
-  // Until its own upkeep comes round, PostgreSQL would plan look-ups for empty tables.
-  if (database.engine === 'postgres') {
-    await sql`vacuum analyze streets, houses`.execute(database.db);
-  }
+  await analyzeStreets(database);
   return report;
 }

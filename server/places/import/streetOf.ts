@@ -1,13 +1,11 @@
-import { hash } from 'node:crypto';
 import type { StreetRow } from '../../db/schema/addresses';
 import { gazetteer } from '../gazetteer';
 import { stemOf } from '../streets/streetName';
+import { streetIdOf } from '../streets/writeStreets';
 import { keyOf, nameKey, titleCase, wordsOf } from '../words';
 import type { Address } from './checkRow';
 
 const POSTCODE_DIGITS: Record<string, number> = { AU: 4, NZ: 4, US: 5 };
-/** As many as a number holds exactly. */
-const ID_HEX_DIGITS = 13;
 
 /** Puts back the leading zeros that a spreadsheet drops. */
 function postcodeOf(address: Address): string {
@@ -30,7 +28,7 @@ export function streetOf(address: Address, district: string): StreetRow {
   const postcode = postcodeOf(address);
   const identity = [keyOf(words), cityKey, postcode, district].join('|');
   return {
-    id: parseInt(hash('sha256', identity).slice(0, ID_HEX_DIGITS), 16),
+    id: streetIdOf(identity),
     stem: stemOf(words),
     name: titleCase(address.street),
     city: titleCase(address.city),

@@ -1,16 +1,25 @@
-import { distanceKm, type Point } from '@pestwatch/contract';
+import type { Point } from '@pestwatch/contract';
 import type { Db } from '../../db/database';
 import type { StreetRow } from '../../db/schema/addresses';
+import { kmFromNearest } from '../ownPlaces';
+import { isStreetType } from '../vocabulary';
 import type { SuburbMatch } from '../weighMentions';
-import { hasDigit, keyOf, nameKey, type Word } from '../words';
+import { hasDigit, keyOf, nameKey, type Word, wordsOf } from '../words';
 import {
   nearestStreets,
   stemBegins,
   stemIn,
   streetsInCities,
+  streetsInCitiesLike,
   streetsSpelledLike,
 } from './queries';
-import { AGREEMENTS, type AreaMatch, citySpans, matchArea } from './streetArea';
+import {
+  AGREEMENTS,
+  type AreaMatch,
+  citySpans,
+  matchArea,
+  mistypedCity,
+} from './streetArea';
 import {
   matchName,
   type NameMatch,
@@ -29,12 +38,15 @@ export interface StreetMatch {
   isDoubtful: boolean;
 }
 
+export const isImported = ({ street }: StreetMatch): boolean =>
+  street.regionId === null;
+
 interface Search {
   words: Word[];
   /** Every reading of the text as a suburb. */
   suburbs: SuburbMatch[];
   bestSuburb: SuburbMatch | undefined;
-  near: Point | undefined;
+  near: Point[];
 }
 
 const MAX_OPENINGS = 4;
@@ -47,22 +59,29 @@ function suburbsAfter(suburbs: SuburbMatch[], from: number): SuburbMatch[] {
   return after.filter(({ fit }) => fit >= bestFit - 1);
 }
 
-function readAs(
+/** Each way of reading the text as this street. */
+function readingsOf(
   street: StreetRow,
-  opening: Opening,
+  openings: Opening[],
   { words, suburbs, bestSuburb }: Search,
 ): StreetMatch[] {
-  const name = matchName(words, opening, street.name, bestSuburb);
-  const area =
-    name && matchArea(words, name.end, street, suburbsAfter(suburbs, name.end));
-  if (!name || !area) return [];
-  const isSuburbsName =
-    bestSuburb !== undefined && bestSuburb.start <= name.start;
-  const isDoubtful =
-    area.agreement === 'neighbouring' ||
-    (!name.house &&
-      (isSuburbsName || (!name.isWhole && area.agreement !== 'named')));
-  return [{ street, name, area, isDoubtful }];
+  const streetWords = wordsOf(street.name);
+  return openings.flatMap(opening => {
+    const name = matchName(words, opening, streetWords, bestSuburb);
+    const area =
+      name &&
+      matchArea(words, name.end, street, suburbsAfter(suburbs, name.end));
+    if (!name || !area) return [];
+    // A street is offered under a suburb that it is only near when the user has typed that suburb.
+    if (street.isNearCity && area.agreement !== 'named') return [];
+    const isSuburbsName =
+      bestSuburb !== undefined && bestSuburb.start <= name.start;
+    const isDoubtful =
+      area.agreement === 'neighbouring' ||
+      (!name.house &&
+        (isSuburbsName || (!name.isWhole && area.agreement !== 'named')));
+    return [{ street, name, area, isDoubtful }];
+  });
 }
 
 /** Ways to find streets, from the quickest and surest down. */
@@ -83,19 +102,28 @@ function lookUps(
   const mainOpening = openings.findLast(({ house }) => house) ?? openings[0]!;
   const namedPlace =
     bestSuburb && bestSuburb.start > mainOpening.start && bestSuburb.locality;
-  const anchor = namedPlace || near || { lat: 0, lng: 0 };
+  const anchor = namedPlace || near[0] || { lat: 0, lng: 0 };
   const unfinished = unfinishedStem(words, mainOpening);
+  const typeAt = words.findIndex(
+    (word, at) => at > mainOpening.start && isStreetType(word.spelling),
+  );
+  const city =
+    typeAt > 0 &&
+    bestSuburb?.kind !== 'name' &&
+    mistypedCity(words, typeAt + 1);
   const mistyped = mistypedStem(words, mainOpening);
 
   return [
     () => streetsInCities(db, stems, [...namedCities, ...typedCities]),
-    () =>
-      nearestStreets(
+    async () => [
+      ...(await nearestStreets(
         db,
         unfinished ? stemBegins(unfinished) : stemIn(stems),
         postcodes,
         anchor,
-      ),
+      )),
+      ...(city ? await streetsInCitiesLike(db, stems, city.key) : []),
+    ],
     async () =>
       unfinished ? nearestStreets(db, stemIn(stems), postcodes, anchor) : [],
     async () =>
@@ -105,7 +133,7 @@ function lookUps(
   ];
 }
 
-/** The imported streets that the text could mean, best first. */
+/** The streets that the text could mean, best first. */
 export async function matchStreets(
   db: Db,
   search: Search,
@@ -115,17 +143,18 @@ export async function matchStreets(
   if (openings.length === 0) return [];
 
   const matches: StreetMatch[] = [];
-  for (const lookUp of lookUps(db, openings, search)) {
+  for (const [turn, lookUp] of lookUps(db, openings, search).entries()) {
     for (const street of await lookUp()) {
-      matches.push(
-        ...openings.flatMap(opening => readAs(street, opening, search)),
-      );
+      matches.push(...readingsOf(street, openings, search));
     }
-    if (matches.some(match => !match.isDoubtful)) break;
+    // An imported street with no city is found only by the second look-up, and wins over a region's.
+    const isFound = matches.some(
+      match => !match.isDoubtful && (turn > 0 || isImported(match)),
+    );
+    if (isFound) break;
   }
 
-  const kmTo = ({ street }: StreetMatch): number =>
-    near ? distanceKm(near, street) : 0;
+  const kmTo = ({ street }: StreetMatch): number => kmFromNearest(near, street);
   return matches.sort(
     (a, b) =>
       Number(a.isDoubtful) - Number(b.isDoubtful) ||
@@ -133,6 +162,7 @@ export async function matchStreets(
         AGREEMENTS.indexOf(b.area.agreement) ||
       Number(b.name.isWhole) - Number(a.name.isWhole) ||
       b.name.end - b.name.start - (a.name.end - a.name.start) ||
+      Number(a.street.isNearCity) - Number(b.street.isNearCity) ||
       kmTo(a) - kmTo(b),
   );
 }

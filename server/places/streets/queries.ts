@@ -24,7 +24,7 @@ export function streetsInCities(
     .selectAll()
     .where('stem', 'in', padded(stems))
     .where('cityKey', 'in', padded(cityKeys))
-    .limit(MOST_STREETS * 4)
+    .limit(MOST_STREETS * 2)
     .execute();
 }
 
@@ -54,6 +54,25 @@ export async function streetsSpelledLike(
     .map(row => row.stem)
     .filter(other => isWithinTypos(stem, other, 1));
   return stems.length > 0 ? streetsInCities(db, stems, cityKeys) : [];
+}
+
+/** The streets of one of these names, in cities whose name begins alike. */
+export function streetsInCitiesLike(
+  db: Db,
+  stems: string[],
+  cityKey: string,
+): Promise<StreetRow[]> {
+  const start = cityKey.slice(0, 2);
+  return db
+    .selectFrom('streets')
+    .selectAll()
+    .where('stem', 'in', padded(stems))
+    .where('cityKey', '>=', start)
+    .where('cityKey', '<', `${start}\uffff`)
+    .where(sql`abs(length("cityKey") - ${cityKey.length})`, '<=', 2)
+    .limit(MOST_STREETS * 4)
+    .execute()
+    .then(rows => rows.filter(row => isWithinTypos(cityKey, row.cityKey, 2)));
 }
 
 export const stemIn = (stems: string[]): Expression<SqlBool> =>

@@ -2,6 +2,7 @@ import { withinKm } from '@pestwatch/contract';
 import type { StreetRow } from '../../db/schema/addresses';
 import { gazetteer, type Locality } from '../gazetteer';
 import { CITY, qualifierPoints, qualifierStarts } from '../qualifiers';
+import { isWithinTypos } from '../typos';
 import { UNIT_WORDS } from '../vocabulary';
 import type { SuburbMatch } from '../weighMentions';
 import {
@@ -14,7 +15,7 @@ import {
   wordsOf,
 } from '../words';
 
-/** How the words after a street's name bear on one street of that name, from the surest down. */
+/** How well the typed suburb, state and postcode agree with a street's own, from the best down. */
 export const AGREEMENTS = ['named', 'possible', 'neighbouring'] as const;
 
 export interface AreaMatch {
@@ -25,8 +26,9 @@ export interface AreaMatch {
 
 const SUBURB_KM = 10;
 const NEIGHBOUR_KM = 5;
-/** More than a neighbouring postcode costs, and less than another state does. */
+/** A neighbouring postcode loses fewer points than this, and another state more. */
 const TOLERATED_POINTS = 3;
+const MIN_MISTYPED_LETTERS = 6;
 const MAX_CITY_WORDS = 4;
 const MAX_CITY_SPANS = 24;
 
@@ -52,6 +54,16 @@ function localityOf(street: StreetRow): Locality {
     postcodes: [street.postcode],
     region: { ...nearest.region, names },
   };
+}
+
+/** The words from `from` up to the state and postcode, when they are long enough to tell two typos from another name. */
+export function mistypedCity(
+  words: Word[],
+  from: number,
+): { key: string; end: number } | null {
+  const end = Math.min(...qualifierStarts(words).filter(start => start > from));
+  const key = keyOf(words.slice(from, end));
+  return key.length >= MIN_MISTYPED_LETTERS ? { key, end } : null;
 }
 
 function citySpan(
@@ -100,6 +112,7 @@ export function matchArea(
   const city = citySpan(words, from, street, suburbs);
   if (city) {
     const points = qualifierPoints(words, city.end, own);
+    // The typed state or postcode fits another town of this name better.
     const isNamesake = suburbs.some(
       ({ end, locality }) =>
         qualifierPoints(words, end, locality) > points + TOLERATED_POINTS,
@@ -126,6 +139,15 @@ export function matchArea(
   if (named.some(holdsStreet)) return { agreement: 'possible', start };
   if (named.some(({ locality }) => withinKm(locality, street, NEIGHBOUR_KM))) {
     return { agreement: 'neighbouring', start };
+  }
+  // The street's name vouches for a suburb that is spelled too badly to be found by itself.
+  const mistyped = named.length === 0 && mistypedCity(words, from);
+  if (
+    mistyped &&
+    isWithinTypos(mistyped.key, street.cityKey, 2) &&
+    qualifierPoints(words, mistyped.end, own) >= 0
+  ) {
+    return { agreement: 'possible', start: from };
   }
   return qualifierPoints(words, from, own) > 0
     ? { agreement: 'possible', start: from }

@@ -6,14 +6,7 @@ import {
   UNIT_WORDS,
 } from '../vocabulary';
 import type { SuburbMatch } from '../weighMentions';
-import {
-  hasDigit,
-  keyOf,
-  type Span,
-  spelledKeyOf,
-  type Word,
-  wordsOf,
-} from '../words';
+import { hasDigit, keyOf, type Span, spelledKeyOf, type Word } from '../words';
 import { type HouseNumber, parseHouseNumber } from './houseNumber';
 
 /** A place in the text where a street's name could begin. */
@@ -42,11 +35,16 @@ function stemLength(name: Word[]): number {
 export const stemOf = (name: Word[]): string =>
   keyOf(name.slice(0, stemLength(name)));
 
+/** The house number before a street's name. It looks past a lot or a unit, as in "345 (Lot 7) Sandy Creek Rd". */
 function houseBefore(words: Word[], start: number): HouseNumber | null {
   const before = words[start - 1];
+  if (!before || !hasDigit(before)) return null;
   const isUnit =
-    !before?.opensPart && UNIT_WORDS.has(words[start - 2]?.spelling ?? '');
-  return before && !isUnit ? parseHouseNumber(before.spelling) : null;
+    !before.opensPart && UNIT_WORDS.has(words[start - 2]?.spelling ?? '');
+  if (isUnit) return houseBefore(words, start - 2);
+  return UNIT_WORDS.has(before.spelling.replace(/\d.*/, ''))
+    ? houseBefore(words, start - 1)
+    : parseHouseNumber(before.spelling);
 }
 
 export function openingsIn(words: Word[], suburb?: SuburbMatch): Opening[] {
@@ -125,10 +123,9 @@ function findStem(
 export function matchName(
   words: Word[],
   opening: Opening,
-  streetName: string,
+  name: Word[],
   suburb?: SuburbMatch,
 ): NameMatch | null {
-  const name = wordsOf(streetName);
   const stem = findStem(words, opening, name);
   if (!stem) return null;
   const ending = name.slice(stemLength(name));

@@ -26,15 +26,18 @@ const SHUFFLE_STEP = 15_485_863;
 
 let suburbs: Locality[] | undefined;
 
-function streetName(turn: number, suburbIndex: number): string {
-  const type = TYPES[(turn + suburbIndex) % TYPES.length]!;
-  const common = COMMON_NAMES[turn];
-  if (common) return `${common} ${type}`;
-  const name = [...(turn * 997 + suburbIndex).toString(SYLLABLES.length)]
-    .slice(-3)
+export function madeUpName(seed: number, syllables = 4): string {
+  const name = [...seed.toString(SYLLABLES.length).padStart(syllables, '0')]
+    .slice(-syllables)
     .map(digit => SYLLABLES[parseInt(digit, SYLLABLES.length)])
     .join('');
-  return `${name.charAt(0).toUpperCase()}${name.slice(1)} ${type}`;
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+function streetName(turn: number, suburbIndex: number): string {
+  const type = TYPES[(turn + suburbIndex) % TYPES.length]!;
+  const name = COMMON_NAMES[turn] ?? madeUpName(turn * 997 + suburbIndex, 3);
+  return `${name} ${type}`;
 }
 
 /** A made-up house in a real suburb. Every suburb has the same few common street names, as real ones do. */
