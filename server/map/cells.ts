@@ -58,5 +58,3 @@ export function dateBucketOf(instant: number): number {
 export function datedCellOf(bucket: number, cell: number): number {
   return bucket * ROWS * COLUMNS + cell;
 }
-
-export { dateBucketOf as eraOf, datedCellOf as eraCellOf };
