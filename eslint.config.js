@@ -34,7 +34,7 @@ const SERVER_LAYERS = [
   'http mail',
   'users files catalogue places',
   'business map stats tiles',
-  'public',
+  'public regions',
   'alerts',
   'jobs team requests properties news',
   'accounts attachments billing moderation ownership records',

@@ -3,6 +3,7 @@ import { program } from 'commander';
 import { version } from '../../package.json';
 import { codeOf } from '../db/faults';
 import { OperatorError } from '../operatorError';
+import type { RegionOptions } from './regions';
 
 // Whatever a command writes may hold a client's address.
 process.umask(0o077);
@@ -36,8 +37,34 @@ program
   );
 
 program
+  .command('add-region')
+  .description("copy an area's streets, for the map and the address box")
+  .argument('[place...]', 'a suburb, a town or coordinates')
+  .requiredOption('--from <file-or-url>', 'a Protomaps basemap (.pmtiles)')
+  .option('--km <km>', 'how far around the place (default: 20)')
+  .option('--bbox <west,south,east,north>', 'an area, in place of a name')
+  .action(async (place: string[], options: RegionOptions) =>
+    (await import('./regions')).add(place.join(' '), options),
+  );
+
+program
+  .command('list-regions')
+  .description('list the areas that add-region has copied')
+  .action(async () => (await import('./regions')).list());
+
+program
+  .command('remove-region')
+  .description("remove a region's map and streets")
+  .argument('<number-or-name...>')
+  .action(async (words: string[]) =>
+    (await import('./regions')).remove(words.join(' ')),
+  );
+
+program
   .command('import-addresses')
-  .description('load an OpenAddresses CSV for street-level geocoding')
+  .description(
+    'load an OpenAddresses file (GeoJSON or CSV, gzipped or not) to find houses',
+  )
   .argument('<file>')
   .action(async (file: string) =>
     (await import('./importAddresses')).importAddresses(file),

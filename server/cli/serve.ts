@@ -4,6 +4,7 @@ import { buildApp } from '../app';
 import { openDatabase } from '../db/database';
 import { codeOf } from '../db/faults';
 import { OperatorError } from '../operatorError';
+import { missingStreetsHint } from '../regions/missingStreetsHint';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { withDatabase } from './withDatabase';
@@ -74,9 +75,11 @@ export async function serve(): Promise<void> {
   const { app, services } = await buildApp({ settings, database });
   const shutDown = prepareShutdown(app);
   try {
+    const hint = await missingStreetsHint(database.db, settings);
     const address = await listen(app, settings);
     const stopped = stopSignal();
     console.log(`PestWatch is ready at ${address}`);
+    if (hint) console.log(hint);
     if (settings.smtpUrl) checkMail(services);
     await stopped;
   } finally {
