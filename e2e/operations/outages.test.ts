@@ -8,6 +8,7 @@ import { text } from 'node:stream/consumers';
 import type { Attachment, Job, SentInvite } from '@pestwatch/contract';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { pdfOfSize } from '../../server/files/testing/sampleFiles';
 import {
   apiOf,
   call,
@@ -50,10 +51,39 @@ test('while PostgreSQL is down writes are refused clearly, and the server recove
   expect(await owner.call('GET', `/jobs/${before.id}`)).toEqual(before);
 });
 
-test('a full disk refuses saves and uploads clearly, loses nothing, and recovers once there is room', async () => {
+async function smallDisk() {
   const disk = await folderForTest();
   execFileSync('mount', ['-t', 'tmpfs', '-o', 'size=16m', 'tmpfs', disk]);
   onTestFinished(() => void execFileSync('umount', [disk]));
+  return disk;
+}
+
+test('uploads stop while the database still has room to write', async () => {
+  const server = await serverForTest({
+    DATA_DIR: join(await smallDisk(), 'data'),
+  });
+  const api = apiOf(server);
+  const owner = await api.owner();
+  const upload = async (bytes: number) =>
+    outcomeOf(
+      owner.call(
+        'PUT',
+        `/jobs/${(await api.draft(owner)).id}/attachments/${randomUUID()}`,
+        fileForm(pdfOfSize(bytes)),
+      ),
+    );
+
+  for (const bytes of [2 ** 21, 2 ** 19, 2 ** 16]) {
+    let outcome = await upload(bytes);
+    while (outcome.status === 200) outcome = await upload(bytes);
+    expect(outcome).toEqual({ status: 507, code: 'storage_full' });
+  }
+  for (let count = 0; count < 5; count++)
+    expect(await api.publish(owner)).toMatchObject({ status: 'published' });
+});
+
+test('a full disk refuses saves and uploads clearly, loses nothing, and recovers once there is room', async () => {
+  const disk = await smallDisk();
   const server = await serverForTest({ DATA_DIR: join(disk, 'data') });
   const api = apiOf(server);
   const owner = await api.owner();

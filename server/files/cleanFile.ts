@@ -1,8 +1,13 @@
-import { endsAsPdf, startsAsPdf } from '@pestwatch/contract';
+import { LIMITS, endsAsPdf, startsAsPdf } from '@pestwatch/contract';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal, refusalOf } from '../http/refusal';
-import type { PictureFormat } from './picture.worker';
-import { redrawPicture } from './pictureWorkers';
+import type {
+  PictureFormat,
+  PictureOutcome,
+  PictureTask,
+} from './picture.worker';
+import { workerPool } from './workers';
+import type { TaskOptions } from './workers';
 
 export type Accept = 'images' | 'imagesAndPdfs';
 
@@ -24,6 +29,8 @@ const FORMAT_BY_MIME: Record<string, PictureFormat> = {
   'image/heif': 'heic',
 };
 
+const redrawPicture = workerPool<PictureTask, PictureOutcome>('picture.worker');
+
 const fileRefusal = (code: Refusal['code'], message: string): Refusal =>
   new Refusal(code, { fields: { file: message } });
 
@@ -34,12 +41,18 @@ function damaged(): never {
 async function cleanPicture(
   bytes: Buffer,
   format: PictureFormat,
+  options: TaskOptions,
 ): Promise<CleanFile> {
-  const outcome = await redrawPicture({
-    bytes,
-    format,
-    maxPixels: MAX_IMAGE_PIXELS,
-  });
+  const outcome = await redrawPicture(
+    {
+      bytes,
+      format,
+      maxPixels: MAX_IMAGE_PIXELS,
+      maxBytes: LIMITS.fileBytes,
+    },
+    // The HEIC decoder keeps every image that it has opened.
+    { ...options, endWorker: format === 'heic' },
+  );
   if (outcome === 'damaged') damaged();
   if (outcome === 'tooManyPixels') {
     throw fileRefusal(
@@ -50,14 +63,15 @@ async function cleanPicture(
   return outcome;
 }
 
-/** What is stored for an upload: a PDF as it came, or a picture upright and bare. */
+/** What is stored for an upload: a PDF as it came, or a picture upright and without metadata. */
 export async function cleanFile(
   bytes: Buffer,
   accept: Accept,
+  options: TaskOptions,
 ): Promise<CleanFile> {
   const { mime = '' } = (await fileTypeFromBuffer(bytes).catch(damaged)) ?? {};
   const format = FORMAT_BY_MIME[mime];
-  if (format) return cleanPicture(bytes, format);
+  if (format) return cleanPicture(bytes, format, options);
   if (accept === 'images')
     throw fileRefusal(
       'unsupported_file',

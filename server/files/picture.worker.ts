@@ -1,12 +1,16 @@
 import sharp from 'sharp';
 import type { Sharp } from 'sharp';
+import { serveTasks } from './workers';
 
 export type PictureFormat = 'jpeg' | 'png' | 'webp' | 'heic';
 
 export interface PictureTask {
   bytes: Buffer;
   format: PictureFormat;
+  /** The most that is decoded. */
   maxPixels: number;
+  /** The most that is stored. */
+  maxBytes: number;
 }
 
 export type PictureOutcome =
@@ -14,8 +18,17 @@ export type PictureOutcome =
   | 'tooManyPixels'
   | 'damaged';
 
+/** A phone's 12-megapixel photo keeps its size. */
+const STORED_PIXELS = 4096 * 3072;
 const THUMBNAIL_PIXELS = 480;
-const QUALITY = 85;
+
+const ENCODINGS = {
+  jpeg: { quality: 85 },
+  // A quality would reduce a PNG to a palette.
+  png: {},
+  // The default effort takes three times as long.
+  webp: { quality: 85, effort: 1 },
+};
 
 // No picture is read twice, and one picture must not take every core.
 sharp.cache(false);
@@ -39,15 +52,30 @@ async function open({
   return width * height > maxPixels ? null : image.autoOrient();
 }
 
+/** Scales the picture to a share of its pixels. */
+async function shrink(image: Sharp, share: number): Promise<Sharp> {
+  if (share >= 1) return image;
+  const { width, height } = (await image.metadata()).autoOrient;
+  const scaled = (side: number): number =>
+    Math.max(1, Math.floor(side * Math.sqrt(share)));
+  return image.resize(scaled(width), scaled(height), { fit: 'fill' });
+}
+
 /** sharp writes no metadata unless it is asked to. A HEIC becomes a JPEG, which every device shows. */
 async function redraw(task: PictureTask): Promise<PictureOutcome> {
   const image = await open(task);
   if (!image) return 'tooManyPixels';
   const format = task.format === 'heic' ? 'jpeg' : task.format;
-  const bytes = await image
-    // A quality would reduce a PNG to a palette.
-    .toFormat(format, format === 'png' ? {} : { quality: QUALITY })
-    .toBuffer();
+  const encode = async (source: Sharp, share: number): Promise<Buffer> =>
+    (await shrink(source, share))
+      .toFormat(format, ENCODINGS[format])
+      .toBuffer();
+
+  const { width, height } = await image.metadata();
+  let bytes = await encode(image, STORED_PIXELS / (width * height));
+  // A small file can hold a pattern that takes far more room once it is written anew.
+  while (bytes.length > task.maxBytes)
+    bytes = await encode(sharp(bytes), (0.9 * task.maxBytes) / bytes.length);
   const thumbnail = await sharp(bytes)
     .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, {
       fit: 'inside',
@@ -59,12 +87,6 @@ async function redraw(task: PictureTask): Promise<PictureOutcome> {
   return { mime: `image/${format}`, bytes, thumbnail };
 }
 
-process.on('message', async (task: PictureTask) => {
-  const outcome = await redraw(task).catch((): PictureOutcome => 'damaged');
-  process.send?.(outcome);
-});
-
-// Ctrl-C and a service manager signal the server's children too, while it still has uploads to finish.
-// This process ends when the server lets go of it, or dies.
-const ignore = (): void => {};
-process.on('SIGINT', ignore).on('SIGTERM', ignore);
+serveTasks((task: PictureTask) =>
+  redraw(task).catch((): PictureOutcome => 'damaged'),
+);

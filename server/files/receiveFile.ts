@@ -43,18 +43,23 @@ async function copyParts(
   return name;
 }
 
+/** How large the request's file can be. One that announces itself as too large is refused. */
+export function mostBytesOf({ headers }: FastifyRequest): number {
+  const bytes = Number(headers['content-length'] ?? LIMITS.fileBytes);
+  if (bytes > LIMITS.fileBytes + ENVELOPE_BYTES) throw tooLarge();
+  return bytes;
+}
+
 /** Streams the multipart field `file` into `target`, and gives its name. */
 export async function receiveFile(
   request: FastifyRequest,
   target: FileHandle,
 ): Promise<string> {
-  const announcedBytes = Number(request.headers['content-length']);
-  if (announcedBytes > LIMITS.fileBytes + ENVELOPE_BYTES) throw tooLarge();
   if (request.raw.destroyed) throw brokenOff();
   try {
     return await copyParts(request, target);
   } catch (error) {
-    // A client that is still sending reads the refusal only once the rest has been taken off it.
+    // A client that is still sending reads the refusal only after the server has read the rest of the body.
     request.raw.unpipe().resume();
     const named =
       error instanceof Refusal ||

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 import type { FastifyRequest } from 'fastify';
-import pLimit from 'p-limit';
 import type { Tx } from '../db/database';
 import { transact } from '../db/transaction';
+import { fairShare } from '../http/turns';
 import type { Services } from '../services';
+import { admitUpload } from './admitUpload';
 import { cleanFile } from './cleanFile';
 import type { Accept, CleanFile } from './cleanFile';
 import { erase, openScratchFile, thumbnailName, writeDurably } from './disk';
 import { abandonNewFile, claimNewFile, listNewFile } from './looseFiles';
 import { receiveFile } from './receiveFile';
+import { countUpload, requireUploadBudget } from './uploadBudget';
 
 export interface StoredFile {
   key: string;
@@ -19,10 +21,10 @@ export interface StoredFile {
 }
 
 /**
- * Decoding takes a core and much memory, and syncing holds one of libuv's four threads.
- * Uploads that wait their turn wait on disk, not in memory.
+ * An upload whose turn it is lies in memory, and syncing it holds one of libuv's four threads. The rest wait on disk.
+ * There is one more slot than there are picture workers, so that two slow pictures hold up no PDF.
  */
-const inTurn = pLimit(2);
+const inTurn = fairShare(3);
 
 /** `readFile` would start at the end, where the writing stopped. */
 async function readAll(file: FileHandle): Promise<Buffer> {
@@ -48,41 +50,65 @@ async function store(
   return key;
 }
 
-async function receiveAndStore(
+/** If the record fails, the file goes too. */
+async function commitFile<Result>(
   services: Services,
-  request: FastifyRequest,
-  accept: Accept,
-): Promise<StoredFile> {
-  const scratch = await openScratchFile(services.settings.dataDir);
-  try {
-    const name = await receiveFile(request, scratch);
-    return await inTurn(async () => {
-      const clean = await cleanFile(await readAll(scratch), accept);
-      const key = await store(services, clean);
-      return { key, name, mime: clean.mime, sizeBytes: clean.bytes.length };
-    });
-  } finally {
-    await scratch.close();
-  }
-}
-
-/** Puts the request's file safely on disk, then runs `record` in a transaction. If that fails, the file goes too. */
-export async function saveUpload<Result>(
-  services: Services,
-  request: FastifyRequest,
-  accept: Accept,
-  record: (tx: Tx, file: StoredFile) => Promise<Result>,
+  key: string,
+  record: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  const file = await receiveAndStore(services, request, accept);
   try {
     return await transact(services.db, async tx => {
-      await claimNewFile(tx, file.key);
-      return record(tx, file);
+      await claimNewFile(tx, key);
+      return record(tx);
     });
   } catch (error) {
-    await abandonNewFile(services, file.key).catch((err: unknown) =>
+    await abandonNewFile(services, key).catch((err: unknown) =>
       services.log.warn({ err }, 'An unused file is left for the next sweep'),
     );
     throw error;
   }
+}
+
+/**
+ * Puts the request's file safely on disk, then runs `record` in a transaction.
+ * `beforeWork` runs when the file's turn comes, after the account's earlier uploads. It can refuse, or give the result.
+ */
+export function saveUpload<Result>(
+  services: Services,
+  request: FastifyRequest,
+  accept: Accept,
+  record: (tx: Tx, file: StoredFile) => Promise<Result>,
+  beforeWork?: () => Promise<Result | undefined>,
+): Promise<Result> {
+  const { userId } = request.caller;
+
+  async function save(
+    scratch: FileHandle,
+    name: string,
+    signal: AbortSignal,
+  ): Promise<Result> {
+    signal.throwIfAborted();
+    const known = await beforeWork?.();
+    if (known !== undefined) return known;
+    await requireUploadBudget(services, userId);
+
+    const sent = await readAll(scratch);
+    const clean = await cleanFile(sent, accept, { accountId: userId, signal });
+    const key = await store(services, clean);
+    const sizeBytes = clean.bytes.length;
+    return commitFile(services, key, async tx => {
+      await countUpload(tx, services, userId, Math.max(sent.length, sizeBytes));
+      return record(tx, { key, name, mime: clean.mime, sizeBytes });
+    });
+  }
+
+  return admitUpload(services, request, async signal => {
+    const scratch = await openScratchFile(services.settings.dataDir);
+    try {
+      const name = await receiveFile(request, scratch);
+      return await inTurn(userId, () => save(scratch, name, signal));
+    } finally {
+      await scratch.close();
+    }
+  });
 }

@@ -1,5 +1,6 @@
 import { ERRORS } from '@pestwatch/contract';
 import type { ErrorCode, ErrorReply, FieldErrors } from '@pestwatch/contract';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ZodError } from 'zod';
 
 interface Particulars {
@@ -43,6 +44,15 @@ export class Refusal extends Error {
 /** A refusal whose own message belongs beside one field. */
 export const refusalOf = (field: string, code: ErrorCode): Refusal =>
   new Refusal(code, { fields: { [field]: ERRORS[code][1] } });
+
+/** A 429 that names the limit, and says when to try again. */
+export function overBudget(limit: string, waitMs: number): Refusal {
+  const wait = formatDistanceStrict(waitMs, 0, { roundingMethod: 'ceil' });
+  return new Refusal('too_many_tries', {
+    message: `${limit} Try again in ${wait}.`,
+    retryAfterSeconds: Math.ceil(waitMs / 1000),
+  });
+}
 
 /** A 422 with the first complaint about each field. */
 export function invalidInput({ issues }: ZodError): Refusal {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Attachment, Job } from '@pestwatch/contract';
 import { saveDraft } from '../../jobs/testing/sampleJobs';
+import type { TestServerOptions } from '../../testing/createTestServer';
 import { testServer } from '../../testing/testServer';
 import { filesOnDisk } from './sampleFiles';
 
 /** A server with one draft to attach files to. */
-export async function uploadRig() {
-  const server = await testServer();
+export async function uploadRig(options?: TestServerOptions) {
+  const server = await testServer(options);
   const owner = await server.owner();
   const jobPath = `/jobs/${(await saveDraft(owner)).id}`;
   const newPath = () => `${jobPath}/attachments/${randomUUID()}`;
