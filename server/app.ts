@@ -8,6 +8,7 @@ import { localSignals } from './db/signals';
 import { FEATURES } from './features';
 import { JSON_BODY_BYTES, acceptBodies } from './http/bodies';
 import { serveBrowserApp } from './http/browserApp';
+import { limitCalls } from './http/callBudget';
 import { compileSerializer, compileValidator } from './http/compilers';
 import { refuseConnection, sendRefusal } from './http/errorHandler';
 import { addApiHeaders, compressReplies } from './http/headers';
@@ -91,6 +92,7 @@ export async function buildApp({
       api.addHook('onRoute', route => void routes.push(route));
       addApiHeaders(api);
       guardRoutes(api, services);
+      if (settings.rateLimits) limitCalls(api, clock);
       for (const addRoutes of FEATURES) {
         await api.register(async scope =>
           addRoutes(scope.withTypeProvider<ZodTypeProvider>(), services),

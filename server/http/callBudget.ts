@@ -1,0 +1,62 @@
+import { setImmediate } from 'node:timers/promises';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from '../services';
+import { networkOf } from './network';
+import { overBudget } from './refusal';
+import { turnsByKey } from './turns';
+
+/** A week's offline work, 60 jobs with ten photos each, takes about 700 calls. */
+export const CALL_BUDGET = { burst: 2000, perSecond: 10 } as const;
+
+/** SQLite answers on the server's one thread, so everyone waits for the calls that run together. */
+const CALLS_AT_ONCE = 2;
+
+const CALL_MS = 1000 / CALL_BUDGET.perSecond;
+const REMEMBERED_ACCOUNTS = 100_000;
+
+/** A token bucket for each account, kept in this process: counting in the database would make every read a write. */
+function callCounter(clock: Clock): (userId: string) => void {
+  const fullAgainAt = new LRUCache<string, number>({
+    max: REMEMBERED_ACCOUNTS,
+  });
+  return userId => {
+    const now = clock().getTime();
+    const fullAt = Math.max(now, fullAgainAt.get(userId) ?? now) + CALL_MS;
+    const overMs = fullAt - now - CALL_BUDGET.burst * CALL_MS;
+    if (overMs > 0)
+      throw overBudget('This account has made too many calls.', overMs);
+    fullAgainAt.set(userId, fullAt);
+  };
+}
+
+/** A socket stays open for hours, and an upload may take minutes to arrive. Each has a limit of its own. */
+const isLongLived = ({ ws, routeOptions }: FastifyRequest): boolean =>
+  ws || routeOptions.schema?.consumes !== undefined;
+
+const closed = ({ raw }: FastifyReply): Promise<unknown> =>
+  new Promise(resolve => raw.once('close', resolve));
+
+/** Keeps one caller from crowding out the rest. Add it after the hook that finds the caller. */
+export function limitCalls(api: FastifyInstance, clock: Clock): void {
+  const countCall = callCounter(clock);
+  const inTurn = turnsByKey(CALLS_AT_ONCE);
+
+  api.addHook('onRequest', (request, reply, proceed) => {
+    const { url, config } = request.routeOptions;
+    const userId = config.access === 'anyone' ? null : request.caller.userId;
+    if (userId) countCall(userId);
+    if (isLongLived(request)) return proceed();
+
+    const caller = userId ?? networkOf(request.ip);
+    void inTurn(`${caller} ${request.method} ${url}`, async () => {
+      // The caller hung up while waiting.
+      if (request.socket.destroyed) return;
+      const done = closed(reply);
+      proceed();
+      await done;
+      // Lets other connections be read before this caller's next call starts.
+      await setImmediate();
+    });
+  });
+}
