@@ -1,12 +1,18 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Business, Me, SignedIn } from '@pestwatch/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { databaseFile } from '../dataDir';
+import { writeDurably } from '../files/disk';
+import { listNewFile } from '../files/looseFiles';
+import { accepted, saveDraft } from '../jobs/testing/sampleJobs';
 import { freshEnv, run, serve } from '../testing/command';
 import { BUSINESS, PASSWORD } from '../testing/people';
 import { geotaggedPhoto } from '../testing/pictures';
+import { RELEASED, releasedServer } from '../testing/releasedServer';
+import { testServer } from '../testing/testServer';
 
 const embedded = async () => ({
   ...(await freshEnv()),
@@ -96,4 +102,42 @@ test('under DATABASE_URL a backup points to pg_dump', async () => {
   expect(await run(env, ['backup', await emptyFolder()])).toMatchObject(
     refused('pg_dump'),
   );
+});
+
+test('a backup holds nothing that was deleted, and still finds what was not', async () => {
+  const { server, owner, resident } = await releasedServer({
+    settings: { databaseUrl: undefined },
+  });
+  const env = { DATA_DIR: server.services.settings.dataDir };
+  const { id } = await saveDraft(owner, {
+    jobDate: null,
+    address: '7 Xylophone Quay',
+  });
+  await saveDraft(owner, { jobDate: null, address: '9 Kept Street' });
+  await accepted(owner.delete(`/jobs/${id}`));
+  await accepted(resident.delete('/me', { password: PASSWORD }));
+  await accepted(owner.upload('/business/logo', await geotaggedPhoto()));
+  const unerased = randomUUID();
+  await listNewFile(server.db, unerased, server.services.clock());
+  await writeDurably(env.DATA_DIR, unerased, Buffer.from('7 Xylophone Quay'));
+
+  const folder = await emptyFolder();
+  await run(env, ['backup', folder]);
+  const entries = await readdir(folder, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  for (const file of entries.filter(entry => entry.isFile())) {
+    const text = await readFile(join(file.parentPath, file.name), 'utf8');
+    expect(
+      /ylophone|Nguyễn|resident@example|Deleted Drive|Finn Former/.exec(
+        text,
+      )?.[0],
+    ).toBeUndefined();
+  }
+
+  const restored = await testServer({ now: RELEASED.now, dataFrom: folder });
+  expect((await restored.as(owner).get('/jobs?q=kept')).body).toMatchObject({
+    items: [{ address: '9 Kept Street' }],
+  });
 });

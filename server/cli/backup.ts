@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { resolve, sep } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -6,6 +7,7 @@ import {
   prepareEmptyFolder,
   requireDatabaseIn,
 } from '../dataDir';
+import { thumbnailName } from '../files/disk';
 import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
 import { mirror, writeWhole } from './mirror';
@@ -20,6 +22,48 @@ function markAsBackup(copy: Sqlite.Database, time: Date): void {
     copy
       .prepare('update restoreState set backedUpAt = ?')
       .run(time.toISOString());
+}
+
+/** Files that no record points to: deleted and not yet erased, or not yet attached. */
+function looseFileNames(snapshot: Sqlite.Database): Set<string> {
+  const keys = snapshot
+    .prepare<[], string>('select key from looseFiles')
+    .pluck()
+    .all();
+  return new Set(keys.flatMap(key => [key, thumbnailName(key)]));
+}
+
+/** A deleted row stays in the file's free space, and its words in the search index, until each is written anew. */
+function writeWithoutDeleted(copy: Sqlite.Database, path: string): void {
+  const searchIndexes = copy
+    .prepare<[], string>(
+      `select name from sqlite_schema where sql like 'create virtual table % using fts5%'`,
+    )
+    .pluck()
+    .all();
+  for (const name of searchIndexes)
+    copy.exec(`insert into "${name}" ("${name}") values ('optimize')`);
+  copy.prepare('vacuum into ?').run(path);
+}
+
+async function writeBackup(
+  snapshot: Sqlite.Database,
+  path: string,
+  time: Date,
+): Promise<void> {
+  // VACUUM cannot run in the snapshot's transaction, so it works on a copy.
+  const draft = `${path}.draft`;
+  try {
+    await snapshot.backup(draft).finally(() => snapshot.close());
+    const copy = new Sqlite(draft);
+    // Without a write-ahead log the backup is one file, and can be read from a read-only disk.
+    copy.pragma('journal_mode = delete');
+    markAsBackup(copy, time);
+    writeWithoutDeleted(copy, path);
+    copy.close();
+  } finally {
+    await rm(draft, { force: true });
+  }
 }
 
 export async function backup(typedFolder: string): Promise<void> {
@@ -45,17 +89,16 @@ export async function backup(typedFolder: string): Promise<void> {
   const snapshot = new Sqlite(source);
   const gate = new Sqlite(source, { timeout: 60_000 });
   gate.exec('begin immediate');
-  snapshot.exec('begin; select count(*) from sqlite_schema');
+  snapshot.exec('begin');
   const time = new Date();
-  const count = await files.update().finally(() => gate.close());
+  const loose = looseFileNames(snapshot);
+  const count = await files
+    .update({ leaveOut: name => loose.has(name) })
+    .finally(() => gate.close());
 
-  await writeWhole(databaseFile(folder), async path => {
-    await snapshot.backup(path).finally(() => snapshot.close());
-    const copy = new Sqlite(path);
-    markAsBackup(copy, time);
-    // Without a write-ahead log the copy is one file, and can be read from a read-only disk.
-    copy.exec('pragma journal_mode = delete').close();
-  });
+  await writeWhole(databaseFile(folder), path =>
+    writeBackup(snapshot, path, time),
+  );
   console.log(
     `Backed up the database and ${count} files from ${dataDir} to ${folder}.`,
   );

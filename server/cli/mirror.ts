@@ -1,5 +1,5 @@
 import { copyFile, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
+import { basename, dirname, join, relative } from 'node:path';
 import pLimit from 'p-limit';
 import { codeOf } from '../db/faults';
 
@@ -41,11 +41,16 @@ async function listFiles(folder: string): Promise<string[]> {
     .map(entry => relative(folder, join(entry.parentPath, entry.name)));
 }
 
+interface Mirror {
+  /** Gives the number of files now in the copy. */
+  update(options?: {
+    leaveOut?: (name: string) => boolean;
+    onProgress?: (copied: number, total: number) => void;
+  }): Promise<number>;
+}
+
 /** A copy of a folder whose files come and go but never change, so that each `update` copies only what is new. */
-export function mirror(
-  source: string,
-  target: string,
-): { update: () => Promise<number> } {
+export function mirror(source: string, target: string): Mirror {
   const copied = new Set<string>();
   const inTurn = pLimit(PARALLEL_COPIES);
 
@@ -58,9 +63,11 @@ export function mirror(
   }
 
   return {
-    /** Gives the number of files now in the copy. */
-    async update() {
-      const present = new Set(await listFiles(source));
+    async update({ leaveOut, onProgress } = {}) {
+      const names = await listFiles(source);
+      const present = new Set(
+        names.filter(name => !leaveOut?.(basename(name))),
+      );
       for (const name of copied) {
         if (present.has(name)) continue;
         await rm(join(target, name));
@@ -68,7 +75,10 @@ export function mirror(
       }
       const added = [...present].filter(name => !copied.has(name));
       await Promise.all(
-        added.map(name => inTurn(copy, name).catch(ignoreMissing)),
+        added.map(async name => {
+          await inTurn(copy, name).catch(ignoreMissing);
+          onProgress?.(copied.size, present.size);
+        }),
       );
       return copied.size;
     },

@@ -80,7 +80,9 @@ program
 
 program
   .command('restore')
-  .description('copy a backup into an empty DATA_DIR')
+  .description(
+    'copy a backup into an empty DATA_DIR and, under DATABASE_URL, an empty PostgreSQL database',
+  )
   .argument('<dir>')
   .action(async (folder: string) =>
     (await import('./restore')).restore(folder),

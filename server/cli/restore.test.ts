@@ -103,7 +103,7 @@ test('after each restore of one backup, old versions get 409 and old sessions 40
 });
 
 test("the last release's backup restores with its files", async () => {
-  const env = { ...(await freshEnv()), DATABASE_URL: undefined };
+  const env = await freshEnv();
   expect(await run(env, ['restore', RELEASED_BACKUP])).toMatchObject({
     status: 0,
     out: expect.stringMatching(/12 files.*as it was at 2027-01-04 00:0/s),

@@ -2,8 +2,11 @@ import { existsSync } from 'node:fs';
 import { chmod, copyFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { SingleBar } from 'cli-progress';
+import { sql } from 'kysely';
 import { databaseFile, filesFolder, prepareEmptyFolder } from '../dataDir';
 import { afterRestore, backupTime } from '../db/afterRestore';
+import { copyToPostgres } from '../db/copyToPostgres';
 import { openDatabase } from '../db/database';
 import type { Engine, Tx } from '../db/database';
 import { applyMigrations } from '../db/migrate';
@@ -13,6 +16,7 @@ import { readSettings } from '../settings';
 import type { Settings } from '../settings';
 import { mirror, writeWhole } from './mirror';
 import { restoreNotice } from './restoreNotice';
+import { explainFailure } from './withDatabase';
 
 function isSound(file: string): boolean {
   const database = new Sqlite(file, { readonly: true });
@@ -47,37 +51,89 @@ async function bringUpToDate(tx: Tx, engine: Engine): Promise<string | null> {
   return time;
 }
 
-function restoreToSqlite(
+async function withProgress<Result>(
+  unit: string,
+  work: (onProgress: (done: number, total: number) => void) => Promise<Result>,
+): Promise<Result> {
+  const bar = new SingleBar({
+    format: `[{bar}] {percentage}% | {value} of {total} ${unit}`,
+    // Into a log, it writes a line now and then.
+    noTTYOutput: true,
+    notTTYSchedule: 5000,
+    barsize: 30,
+    stream: process.stdout,
+  });
+  return work((done, total) => {
+    if (bar.isActive) bar.update(done);
+    else bar.start(total, done);
+  }).finally(() => bar.stop());
+}
+
+type Restore = (
   source: string,
   settings: Settings,
-): Promise<string | null> {
-  return writeWhole(databaseFile(settings.dataDir), async sqliteFile => {
+  copyFiles: () => Promise<void>,
+) => Promise<string | null>;
+
+const restoreToSqlite: Restore = (source, settings, copyFiles) =>
+  writeWhole(databaseFile(settings.dataDir), async sqliteFile => {
     await copyFile(source, sqliteFile);
     // The backup may have been made read-only.
     await chmod(sqliteFile, 0o600);
     const { db, engine } = openDatabase(settings, { sqliteFile });
-    return transact(db, tx => bringUpToDate(tx, engine)).finally(() =>
-      db.destroy(),
+    const time = await transact(db, tx => bringUpToDate(tx, engine)).finally(
+      () => db.destroy(),
     );
+    await copyFiles();
+    return time;
   });
-}
+
+/** One transaction, so that a failure leaves the database empty. */
+const restoreToPostgres: Restore = async (source, settings, copyFiles) => {
+  const { db, engine } = openDatabase(settings);
+  try {
+    return await transact(db, async tx => {
+      const tables =
+        await sql`select from pg_tables where schemaname = current_schema()`.execute(
+          tx,
+        );
+      if (tables.rows.length > 0)
+        throw new OperatorError(
+          'The PostgreSQL database is not empty. Create a new one, and restore before you start a server on it.',
+        );
+      await withProgress('rows', onProgress =>
+        copyToPostgres(source, tx, onProgress),
+      );
+      const time = await bringUpToDate(tx, engine);
+      await sql`analyze`.execute(tx);
+      await copyFiles();
+      return time;
+    });
+  } catch (error) {
+    throw explainFailure(error, settings);
+  } finally {
+    await db.destroy();
+  }
+};
 
 export async function restore(typedFolder: string): Promise<void> {
   const settings = readSettings(process.env);
-  const { dataDir } = settings;
-  if (settings.databaseUrl)
-    throw new OperatorError(
-      `DATABASE_URL is set: use pg_restore for the database, and copy the folder ${filesFolder(dataDir)} yourself.`,
-    );
+  const { dataDir, databaseUrl } = settings;
   const folder = resolve(typedFolder);
   requireBackupIn(folder);
   await prepareEmptyFolder(dataDir, 'Restore only into an empty DATA_DIR.');
 
-  const count = await mirror(
-    filesFolder(folder),
-    filesFolder(dataDir),
-  ).update();
-  const time = await restoreToSqlite(databaseFile(folder), settings);
-  console.log(`Restored the database and ${count} files to ${dataDir}.`);
+  let count = 0;
+  async function copyFiles(): Promise<void> {
+    const files = mirror(filesFolder(folder), filesFolder(dataDir));
+    count = await withProgress('files', onProgress =>
+      files.update({ onProgress }),
+    );
+  }
+  const load = databaseUrl ? restoreToPostgres : restoreToSqlite;
+  const time = await load(databaseFile(folder), settings, copyFiles);
+  console.log(
+    `Restored the database ${databaseUrl ? 'into PostgreSQL, ' : ''}and ${count} files to ${dataDir}.`,
+  );
   console.log(restoreNotice(time));
 }

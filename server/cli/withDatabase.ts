@@ -15,7 +15,10 @@ import { readSettings } from '../settings';
 import type { Settings } from '../settings';
 import { restoreNotice } from './restoreNotice';
 
-function explain(error: unknown, { databaseUrl, dataDir }: Settings): unknown {
+export function explainFailure(
+  error: unknown,
+  { databaseUrl, dataDir }: Settings,
+): unknown {
   if (!(error instanceof DatabaseUnavailable) && !codeOf(error)) return error;
   const { message } = error as Error;
   if (!databaseUrl)
@@ -53,7 +56,7 @@ export async function withDatabase<Result>(
   const database = openDatabase(settings);
   try {
     await prepare(database).catch((error: unknown) => {
-      throw explain(error, settings);
+      throw explainFailure(error, settings);
     });
     return await work({ ...database, settings });
   } finally {

@@ -4,8 +4,10 @@ import type { Tx } from './database';
 import { applyMigrations } from './migrate';
 
 const ROWS_PER_INSERT = 2000;
+/** Map tiles and articles make some rows large. */
+const BYTES_PER_INSERT = 4 * 2 ** 20;
 
-export type CopyProgress = (copied: number, total: number) => void;
+type CopyProgress = (copied: number, total: number) => void;
 
 interface Column {
   name: string;
@@ -39,21 +41,26 @@ async function sharedTables(source: Sqlite.Database, tx: Tx): Promise<Table[]> {
     .filter(table => table.columns.length > 0);
 }
 
-/** With no foreign keys, tables load in any order, and each key is checked in one pass at the end. */
-async function withoutForeignKeys(
+/** With no foreign keys, tables load in any order. Each key and index is then built in one pass. */
+async function withoutKeysAndIndexes(
   tx: Tx,
   load: () => Promise<void>,
 ): Promise<void> {
   const { rows } = await sql<{ drop: string; add: string }>`
-    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+    select 1 as step, format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(
-    tx,
-  );
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace
+    union all
+    select 2, format('drop index %I', indexname), indexdef
+    from pg_indexes where schemaname = current_schema() and indexdef not like 'CREATE UNIQUE%'
+    order by step`.execute(tx);
   for (const { drop } of rows) await sql.raw(drop).execute(tx);
   await load();
-  for (const { add } of rows) await sql.raw(add).execute(tx);
+  for (const { add } of rows.reverse()) await sql.raw(add).execute(tx);
 }
+
+const sizeOf = (cell: unknown): number =>
+  typeof cell === 'string' || Buffer.isBuffer(cell) ? cell.length : 8;
 
 function* readInParts(
   source: Sqlite.Database,
@@ -63,10 +70,14 @@ function* readInParts(
     `select ${columns.map(column => `"${column.name}"`).join()} from "${name}"`,
   );
   let part: unknown[][] = [];
+  let bytes = 0;
   for (const row of select.raw().iterate()) {
-    if (part.push(row) < ROWS_PER_INSERT) continue;
+    part.push(row);
+    for (const cell of row) bytes += sizeOf(cell);
+    if (part.length < ROWS_PER_INSERT && bytes < BYTES_PER_INSERT) continue;
     yield part;
     part = [];
+    bytes = 0;
   }
   if (part.length > 0) yield part;
 }
@@ -98,7 +109,7 @@ export async function copyToPostgres(
     const tables = await sharedTables(source, tx);
     const total = tables.reduce((sum, { name }) => sum + count(name), 0);
     let copied = 0;
-    await withoutForeignKeys(tx, async () => {
+    await withoutKeysAndIndexes(tx, async () => {
       // Migrations leave rows of their own.
       await sql`truncate ${sql.join(tables.map(({ name }) => sql.id(name)))}`.execute(
         tx,
