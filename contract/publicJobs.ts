@@ -81,7 +81,7 @@ export const hideInput = z.object({
   reason: requiredText(LIMITS.reasonChars, 'Tell the business why.'),
 });
 
-/** With the reason that the editor saw, a job that was since hidden for another stays hidden. */
+/** `hiddenReason` is the one that the editor saw. If it has changed since, the job stays hidden. */
 export const showInput = z
   .object({ hiddenReason: freeText(LIMITS.reasonChars).optional() })
   .nullish();

@@ -74,9 +74,9 @@ export const requestChange = z
         error: 'Give a date and time like 2027-03-01T09:00:00+11:00.',
       })
       .nullish(),
-    /** For the other side. */
+    /** Shown to the other side. */
     note: freeText(LIMITS.reasonChars).trim().optional(),
-    /** With it, only the request as its user saw it is moved. */
+    /** The version that the user saw. The move is refused if the request has changed since. */
     baseVersion: recordVersion.optional(),
   })
   .refine(change => change.status !== 'accepted' || change.scheduledAt, {
@@ -97,9 +97,9 @@ export const inspectionRequest = z.object({
   contactConsent: z.boolean(),
   status: requestStatus,
   scheduledAt: timestamp.nullable(),
-  /** The business's, in which the visit's time is shown. */
+  /** The business's zone, in which the visit's time is shown. */
   timeZone: z.string(),
-  /** What came with the latest move. */
+  /** The latest move's note, or empty. */
   note: z.string(),
   version: z.number(),
   resident: z.object({

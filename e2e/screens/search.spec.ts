@@ -73,6 +73,21 @@ test("a company's count says that it goes back further than the search", async (
   await inspect(page, 'company-count');
 });
 
+test("search opens on a property's area, wide enough for every job that its alarm covers", async ({
+  api,
+  phone,
+}) => {
+  await api.publish(await api.owner(), kmNorth(HOME, 1.95));
+  const resident = await api.resident();
+  const { id } = await api.property(resident, { label: 'Cottage' });
+  const page = await phone(resident);
+
+  await page.goto(`/search?propertyId=${id}`);
+
+  await expect(mention(page, 'within 5 km of Cottage')).toBeVisible();
+  await expect(rows(page, 'Sample Pest Control')).toHaveCount(1);
+});
+
 test('a closed company says so and offers no request', async ({
   api,
   phone,

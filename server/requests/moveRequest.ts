@@ -113,7 +113,8 @@ export function moveRequest(
     const moved = { ...stored, ...columns };
     await alertOtherSide(tx, services, moved, {
       mover: side,
-      rescheduled: stored.status === status,
+      rescheduled:
+        stored.status === status && stored.scheduledAt !== scheduledAt,
     });
     return moved;
   });

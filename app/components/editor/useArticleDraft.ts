@@ -6,6 +6,7 @@ import {
 } from '@pestwatch/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { changedFields } from '../../api/changedFields';
 import { newUuid } from '../../device/uuid';
 import { keepArticleDraft, useArticleDrafts } from '../../store/articleDrafts';
 import { accountKey, useSession } from '../../store/session';
@@ -21,18 +22,6 @@ interface DraftForm {
   hasChanges: boolean;
   changesIn: (text: ArticleText) => Partial<ArticleText>;
   discard: () => void;
-}
-
-function differences(
-  base: ArticleText,
-  text: ArticleText,
-): Partial<ArticleText> {
-  const fields = articleText.keyof().options;
-  return Object.fromEntries(
-    fields
-      .filter(field => text[field] !== base[field])
-      .map(field => [field, text[field]]),
-  );
 }
 
 /** The form for a new article or a correction. Its text stays on the device until it is sent or discarded. */
@@ -62,7 +51,7 @@ export function useArticleDraft(article?: Article): DraftForm {
         keepArticleDraft(key, {
           id,
           baseVersion,
-          changes: differences(base, values),
+          changes: changedFields(base, values),
         }),
     });
     return stopKeeping.current;
@@ -74,7 +63,7 @@ export function useArticleDraft(article?: Article): DraftForm {
     baseVersion,
     restored: kept !== undefined,
     hasChanges: useArticleDrafts(drafts => drafts[key] !== undefined),
-    changesIn: text => differences(base, text),
+    changesIn: text => changedFields(base, text),
     discard() {
       stopKeeping.current();
       keepArticleDraft(key);

@@ -24,7 +24,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Generous, since text cannot be measured before it is drawn. */
+/** An overestimate in points, since text cannot be measured before it is drawn. */
 const LETTER_WIDTH = 10;
 const FEWEST_LETTERS = 6;
 /** A longer word, such as a web address, may break. */

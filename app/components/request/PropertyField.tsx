@@ -22,7 +22,7 @@ export default function PropertyField({
   const { navigate } = useNavigation();
   const knownIds = useRef(properties.map(({ id }) => id));
 
-  // A property that was added from here is the one that is meant.
+  // Select a property that was just added from this form.
   useEffect(() => {
     const added = properties.find(({ id }) => !knownIds.current.includes(id));
     knownIds.current = properties.map(({ id }) => id);

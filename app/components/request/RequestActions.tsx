@@ -78,7 +78,7 @@ export default function RequestActions({
         setScheduledAt(null);
         void refreshAlerts();
       },
-      // The request is in view again, and what was typed is kept for the next try.
+      // Close the dialog to show the changed request. The note and time are kept for another try.
       onError(error) {
         if (error instanceof ApiError && error.status === 409)
           setIntent(undefined);

@@ -80,7 +80,7 @@ export default function SearchMap({ query, area }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.inner },
-  // When large text leaves it less, the page scrolls.
+  // With large text the map keeps this height, and the page scrolls.
   map: {
     flexGrow: 1,
     minHeight: 240,

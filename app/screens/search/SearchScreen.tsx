@@ -100,7 +100,7 @@ export default function SearchScreen(): ReactElement {
             ]}
             onChange={next => {
               setView(next);
-              // The map needs the room.
+              // Close the filters, to leave room for the map.
               setFiltering(false);
             }}
           />
