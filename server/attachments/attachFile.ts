@@ -6,6 +6,7 @@ import type { AttachmentTable, JobRow } from '../db/schema/jobs';
 import { transact } from '../db/transaction';
 import { discardFiles } from '../files/discardFiles';
 import { saveUpload } from '../files/saveUpload';
+import type { StoredFile } from '../files/saveUpload';
 import type { Member } from '../http/access';
 import { Refusal, refusalOf } from '../http/refusal';
 import { editable, findJob, lockEditable } from '../jobs/jobAccess';
@@ -58,16 +59,14 @@ export async function attachFile(
   member: Member,
   path: AttachmentPath,
 ): Promise<Attachment> {
-  // The first look spares the work on a repeat or a refusal. Only the second, under the job's lock, is binding.
+  // These looks spare the work on a repeat or a refusal. Only the last, under the job's lock, is binding.
   const { db } = services;
-  const repeat = await admit(
-    db,
-    editable(await findJob(db, path.id), member),
-    path,
-  );
+  const look = async (): Promise<Attachment | undefined> =>
+    admit(db, editable(await findJob(db, path.id), member), path);
+  const repeat = await look();
   if (repeat) return repeat;
 
-  return saveUpload(services, request, 'imagesAndPdfs', async (tx, file) => {
+  async function record(tx: Tx, file: StoredFile): Promise<Attachment> {
     const job = await lockEditable(tx, member, path.id);
     const twin = await admit(tx, job, path);
     if (twin) {
@@ -94,7 +93,8 @@ export async function attachFile(
       { field: 'file', from: null, to: row.name },
     ]);
     return toAttachment(row);
-  });
+  }
+  return saveUpload(services, request, 'imagesAndPdfs', record, look);
 }
 
 /** Leaves an empty row behind, also for a file never seen: its upload may still be on the way. */

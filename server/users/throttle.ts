@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
+import { networkOf } from '../http/network';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { digest } from './secrets';
@@ -27,12 +27,6 @@ export interface Try {
   ip: string;
   /** The email or business that it is about. */
   subject: string;
-}
-
-/** One household or phone holds a whole IPv6 /64. */
-function networkOf(ip: string): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
 // Hashed, so that the table names no person and no address.
