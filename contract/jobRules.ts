@@ -29,6 +29,11 @@ export function requiredCompleteness(
   return job.publishedAt === null ? 'private' : 'public';
 }
 
+/** Filed without ever having been public. */
+export function isPrivate(job: Pick<Job, 'status' | 'publishedAt'>): boolean {
+  return job.status === 'archived' && job.publishedAt === null;
+}
+
 function detailProblem(
   field: DetailField,
   value: boolean | string,

@@ -6,6 +6,7 @@ import {
   longitude,
   pageQuery,
   plainDate,
+  queryNumber,
   requiredText,
   timestamp,
   uuid,
@@ -116,14 +117,35 @@ export const jobInput = z
       .record(freeText(60), treatmentValue.nullable())
       .nullable(),
     baseVersion: version.nullable(),
+    /** The job at `baseVersion`. It is read only when a restore has lost the job, and this save brings it back. */
+    lastKnown: z.object({ inspectorId: uuid.nullable(), status: jobStatus }),
   })
   .partial();
 export type JobInput = z.infer<typeof jobInput>;
 
-/** With `baseVersion`, only the version that was previewed is published. */
-export const publishInput = z
-  .object({ baseVersion: version.optional() })
-  .nullish();
+const attachmentIds = z
+  .array(uuid, 'Give a list of ids.')
+  .max(
+    LIMITS.attachmentsPerJob,
+    `Give at most ${LIMITS.attachmentsPerJob} ids.`,
+  );
+
+/** The job as its user saw it. Publishing, archiving or deleting is refused if the stored job differs. */
+export const seenJob = z
+  .object({ baseVersion: version, attachmentIds })
+  .partial();
+export type SeenJob = z.infer<typeof seenJob>;
+
+/** The same in a query string, with commas between the ids. */
+export const seenJobQuery = z
+  .object({
+    baseVersion: queryNumber(version),
+    attachmentIds: z.preprocess(
+      ids => (typeof ids === 'string' ? ids.split(',').filter(Boolean) : ids),
+      attachmentIds,
+    ),
+  })
+  .partial();
 
 export const attachment = z.object({
   id: z.string(),

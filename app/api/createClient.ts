@@ -28,6 +28,7 @@ export interface ClientOptions {
   credentials: () => Credentials;
   onSignedOut?: (message: string) => void;
   onNotAMember?: () => void;
+  onServerTime?: (epochMs: number) => void;
   adapter?: AxiosAdapter;
   timeoutMs?: number;
 }
@@ -157,6 +158,11 @@ export function createClient(
       response,
       config.responseType === 'arraybuffer',
     );
+    // A cached file has an old date, and a Wi-Fi sign-in page someone else's.
+    const serverTime = Date.parse(response.headers.date);
+    const isFresh = response.headers['cache-control'] === 'no-store';
+    if (serverTime && isFresh && failure?.kind !== 'unreachable')
+      options.onServerTime?.(serverTime);
     if (!failure) return response;
     if (used.token && hasCode(failure, 'not_signed_in'))
       options.onSignedOut?.(failure.message);

@@ -1,5 +1,7 @@
 import { hasStaged, stagedForm } from '../device/stagedFiles';
 import i18n from '../locales';
+import { sessionQueue } from '../store/jobQueue';
+import { useSession } from '../store/session';
 import type { Connection, ServerChange } from '../sync/ports';
 import { api } from './client';
 import { errorMessage } from './errorMessage';
@@ -29,4 +31,10 @@ export function jobConnection(): Connection {
     }),
     onServerChange: updateCache,
   };
+}
+
+/** Sends the signed-in member's queue once, from a background wake. Aborting loses nothing. */
+export async function drainQueue(signal: AbortSignal): Promise<void> {
+  if (useSession.getState().session?.me.business)
+    await sessionQueue().sender.drainOnce(jobConnection(), signal);
 }

@@ -1,4 +1,4 @@
-import { jobConflictReply } from '@pestwatch/contract';
+import { jobConflictReply, type Job, type SeenJob } from '@pestwatch/contract';
 import type { Reply, Transport, UploadedFile } from '../sync/ports';
 import type { ApiClient } from './createClient';
 import { ApiError, hasCode } from './errors';
@@ -10,6 +10,21 @@ interface Helpers {
   fileGoneMessage: string;
 }
 
+/** No job has version 0, so an action on a job that the phone has not seen is always stale. */
+export function asSeen(job: Job | null): Required<SeenJob> {
+  return {
+    baseVersion: job?.version ?? 0,
+    attachmentIds: job?.attachments.map(({ id }) => id) ?? [],
+  };
+}
+
+/** The stored job that comes with a 409. */
+export function storedJobIn(error: unknown): Job | undefined {
+  return error instanceof ApiError
+    ? jobConflictReply.safeParse(error.body).data?.job
+    : undefined;
+}
+
 /** The queue's calls, with each way that they can end sorted by what the queue should do next. */
 export function createJobTransport(
   client: ApiClient,
@@ -18,18 +33,18 @@ export function createJobTransport(
   function failed(error: unknown): Reply<never> {
     const message = describe(error);
     if (!(error instanceof ApiError)) return { outcome: 'unknown', message };
-    const { kind, status, code, fields, body } = error;
+    const { kind, status, code, fields, retryAfterMs } = error;
     if (
       kind === 'superseded' ||
       hasCode(error, 'not_signed_in', 'not_a_member')
     )
       return { outcome: 'unauthorized' };
     if (code === null || status === null || status >= 500 || status === 429)
-      return { outcome: 'unknown', message };
+      return { outcome: 'unknown', message, retryAfterMs };
     return {
       outcome: 'refused',
       refusal: { code, message, fields },
-      job: jobConflictReply.safeParse(body).data?.job,
+      job: storedJobIn(error),
     };
   }
 
@@ -45,16 +60,29 @@ export function createJobTransport(
   };
 
   return {
-    save: (jobId, fields, baseVersion) =>
-      ask(client.put(`/jobs/${jobId}`, { ...fields, baseVersion })),
-    deleteDraft: jobId => ask(client.delete(`/jobs/${jobId}`)),
-    removeAttachment: (jobId, fileId) =>
-      ask(client.delete(filePath(jobId, fileId))),
-    upload: (jobId, file, watch) =>
+    save(jobId, fields, base, call) {
+      const editOf = base && {
+        baseVersion: base.version,
+        lastKnown: { inspectorId: base.inspectorId, status: base.status },
+      };
+      return ask(client.put(`/jobs/${jobId}`, { ...fields, ...editOf }, call));
+    },
+    deleteDraft(jobId, base, { signal }) {
+      const seen = asSeen(base);
+      const params = { ...seen, attachmentIds: seen.attachmentIds.join() };
+      return ask(
+        client.delete(`/jobs/${jobId}`, undefined, { params, signal }),
+      );
+    },
+    filePrivately: (jobId, base, call) =>
+      ask(client.post(`/jobs/${jobId}/archive`, asSeen(base), call)),
+    removeAttachment: (jobId, fileId, call) =>
+      ask(client.delete(filePath(jobId, fileId), undefined, call)),
+    upload: (jobId, file, call) =>
       formOf(file).then(
         form =>
           form
-            ? ask(client.upload(filePath(jobId, file.id), form, watch))
+            ? ask(client.upload(filePath(jobId, file.id), form, call))
             : fileGone,
         failed,
       ),

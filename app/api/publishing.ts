@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from './client';
 import { rememberJob } from './jobCache';
-import { recheckJob } from './jobs';
+import { asSeen } from './jobTransport';
 
 export interface Preview {
   job: Job;
@@ -28,6 +28,7 @@ export function usePreview(
     refetchOnWindowFocus: false,
     queryFn: async ({ signal }) => {
       const job = await api.get<Job>(`/jobs/${jobId}`, { signal });
+      rememberJob(job);
       const shown = await api.get<PublicJob>(`/jobs/${jobId}/preview`, {
         signal,
       });
@@ -36,12 +37,16 @@ export function usePreview(
   });
 }
 
-/** Publishes the version that was previewed. Safe to repeat after a lost reply. */
-export function usePublishJob(): UseMutationResult<Job, Error, Job> {
+/** Publishes or archives a job, if the server still has it as given. Safe to repeat after a lost reply. */
+export function useMoveJob(
+  move: 'publish' | 'archive',
+): UseMutationResult<Job, Error, Job> {
   return useMutation({
-    mutationFn: ({ id, version }: Job) =>
-      api.post<Job>(`/jobs/${id}/publish`, { baseVersion: version }),
+    mutationFn: (seen: Job) =>
+      api.post<Job>(`/jobs/${seen.id}/${move}`, asSeen(seen)),
     onSuccess: job => rememberJob(job),
-    onError: (_error, { id }) => recheckJob(id),
+    // The reply may have been lost, or another device may have moved first.
+    onError: (_error, { id }) =>
+      void api.get<Job>(`/jobs/${id}`).then(rememberJob, () => undefined),
   });
 }

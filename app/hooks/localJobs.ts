@@ -11,6 +11,7 @@ import {
   type SyncStatus,
 } from '../sync/syncStatus';
 import { useJobQueue, useLocalJob } from '../store/jobQueue';
+import { serverNow, useServerClock } from '../store/serverClock';
 import { useMe } from '../store/session';
 
 const NO_JOBS: Job[] = [];
@@ -29,10 +30,14 @@ function useAuthor(): Author {
   );
 }
 
-/** Gives a function, since a form can stay open past midnight. */
+/** The business's date by the server's clock. It gives a function, since a form can stay open past midnight. */
 export function useBusinessToday(): () => string {
   const timeZone = useMe().business?.timeZone ?? 'UTC';
-  return useCallback(() => dayIn(timeZone, new Date()), [timeZone]);
+  const reading = useServerClock();
+  return useCallback(
+    () => dayIn(timeZone, serverNow(reading)),
+    [timeZone, reading],
+  );
 }
 
 /** The server's jobs with this phone's unsent work laid over them. */
@@ -117,9 +122,4 @@ export function useReadyDrafts(drafts: Job[]): Job[] {
         Object.keys(jobProblems(job, 'public', catalogue, today)).length === 0,
     );
   }, [jobs, locals, membership, catalogue, today]);
-}
-
-export function useDeleteDraft(): (job: Job) => void {
-  const queue = useJobQueue();
-  return useCallback(job => queue.deleteDraft(job), [queue]);
 }

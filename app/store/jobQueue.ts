@@ -5,7 +5,7 @@ import type { LocalJob } from '../sync/localJob';
 import type { QueuePorts, QueueScope } from '../sync/ports';
 import { JobQueue } from '../sync/queue';
 import { keyPrefix } from '../sync/storageKeys';
-import { useSession } from './session';
+import { useSession, type Session } from './session';
 import { storage } from './storage';
 
 const ports: QueuePorts = {
@@ -30,14 +30,18 @@ export function queueOf(scope: QueueScope): JobQueue {
 }
 
 /** The queue of the signed-in member. For anyone else it is an empty one that is never sent. */
+export function sessionQueue(
+  session: Session | null = useSession.getState().session,
+): JobQueue {
+  return queueOf({
+    serverUrl: session?.serverUrl ?? '',
+    userId: session?.me.user.id ?? '',
+    businessId: session?.me.business?.id ?? '',
+  });
+}
+
 export function useJobQueue(): JobQueue {
-  return useSession(({ session }) =>
-    queueOf({
-      serverUrl: session?.serverUrl ?? '',
-      userId: session?.me.user.id ?? '',
-      businessId: session?.me.business?.id ?? '',
-    }),
-  );
+  return useSession(({ session }) => sessionQueue(session));
 }
 
 /** Reads part of a job's local record, and renders again only when that part changes, shallowly. */

@@ -6,12 +6,7 @@ import {
   type JobFields,
 } from '@pestwatch/contract';
 import { isOlder } from './jobListing';
-import {
-  noChanges,
-  withServerJob,
-  type LocalJob,
-  type QueuedFile,
-} from './localJob';
+import { type DraftAction, type LocalJob, type QueuedFile } from './localJob';
 import {
   afterUnconfirmedSave,
   afterAcceptedSave,
@@ -19,9 +14,7 @@ import {
   type Edit,
 } from './merge';
 import type { Refusal } from './ports';
-
-export const meansDeleted = ({ code }: Refusal): boolean =>
-  code === 'job_deleted' || code === 'not_found';
+import { withServerJob } from './serverCopy';
 
 function editAfter(
   { server, queued: { edit } }: LocalJob,
@@ -30,26 +23,34 @@ function editAfter(
   accepted: boolean,
 ): Edit {
   const before = fieldsOf(server);
-  // Only this phone knew a new job's id, so if the job exists its first save has landed.
+  // Only this phone knew a new job's id, so if the job exists its first save was accepted.
   if (accepted || server === null) return afterAcceptedSave(edit, before, sent);
-  // The server went back to a backup, so wherever the phone differs, it is the later.
-  if (stored.version < server.version && isOlder(stored, server))
-    return { ...edit, base: fieldsOf(stored) };
   return afterUnconfirmedSave(edit, before, sent, fieldsOf(stored));
 }
 
-/** The server answered a save with its copy: the save's own result, or someone else's. */
+/** The server answered a request with its copy of the job. */
+export function afterAnswer(job: LocalJob, stored: Job): LocalJob {
+  if (!isOlder(stored, job.server)) return withServerJob(job, stored);
+  // The server was restored and nobody has changed the job since, so the phone's values are the later ones.
+  const edit = { ...job.queued.edit, base: fieldsOf(stored) };
+  return withServerJob({ ...job, queued: { ...job.queued, edit } }, stored);
+}
+
+/** The copy is the save's own result, or someone else's. */
 export function afterSave(
   job: LocalJob,
   sent: JobFields,
   stored: Job,
   accepted: boolean,
 ): LocalJob {
-  const queued = {
-    ...job.queued,
-    edit: editAfter(job, sent, stored, accepted),
-  };
-  return withServerJob({ ...job, queued, sent: null }, stored);
+  const edit = editAfter(job, sent, stored, accepted);
+  const queued = { ...job.queued, edit };
+  return { ...afterAnswer({ ...job, queued }, stored), sent: null };
+}
+
+/** A restore has lost the job. Saving it again brings it back. */
+export function afterLoss(job: LocalJob): LocalJob {
+  return { ...job, sent: sendable(job.queued.edit, fieldsOf(job.server)) };
 }
 
 export function afterRefusedSave(
@@ -68,16 +69,12 @@ export function afterRefusedSave(
   };
 }
 
-/** The job was published or filed meanwhile. What its author threw away with the draft must not reach it. */
-export function afterRefusedDelete(job: LocalJob, refusal: Refusal): LocalJob {
-  return {
-    ...job,
-    queued: noChanges(fieldsOf(job.server)),
-    unsaved: null,
-    sent: null,
-    deleting: false,
-    refusal: { ...refusal, of: 'delete' },
-  };
+export function afterRefusedAction(
+  job: LocalJob,
+  action: DraftAction,
+  refusal: Refusal,
+): LocalJob {
+  return { ...job, pending: null, refusal: { ...refusal, of: action } };
 }
 
 export function afterDeletionElsewhere(job: LocalJob): LocalJob {
@@ -104,7 +101,7 @@ export function afterRefusedUpload(
   fileId: string,
   refusal: Refusal,
 ): LocalJob {
-  // It had landed, and someone has since taken it off the job.
+  // It had arrived, and someone has since taken it off the job.
   const removed = refusal.code === 'attachment_deleted';
   const files = job.queued.files.flatMap((file): QueuedFile[] => {
     if (file.id !== fileId) return [file];
@@ -119,7 +116,13 @@ export function afterRemoval(
   refusal: Refusal | null,
 ): LocalJob {
   const removals = job.queued.removals.filter(id => id !== fileId);
-  const next = { ...job, queued: { ...job.queued, removals } };
+  // There is now room for a file that was one too many.
+  const files = job.queued.files.map(file =>
+    file.refusal?.code === 'too_many_attachments'
+      ? { ...file, refusal: null }
+      : file,
+  );
+  const next = { ...job, queued: { ...job.queued, files, removals } };
   return refusal
     ? { ...next, refusal: job.refusal ?? { ...refusal, of: 'removal' } }
     : withAttachments(next, fileId, []);

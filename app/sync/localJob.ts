@@ -3,8 +3,9 @@ import {
   sameJobFields,
   type Job,
   type JobFields,
+  type JobStatus,
 } from '@pestwatch/contract';
-import { rebase, unchanged, type Edit } from './merge';
+import { rebase, type Edit, type Part, unchanged } from './merge';
 import type { Refusal, UploadedFile } from './ports';
 
 export interface QueuedFile extends UploadedFile {
@@ -20,6 +21,18 @@ export interface Changes {
   removals: string[];
 }
 
+/** What can be done to a draft offline and not undone: deleting it, or filing it privately. */
+export type DraftAction = 'delete' | 'file';
+
+/** What another device did to a job. */
+export interface UnseenChanges {
+  /** The new status, if it has moved. */
+  status: JobStatus | null;
+  parts: Part[];
+  filesAdded: number;
+  filesRemoved: number;
+}
+
 /** What is stored for one job. A key added here needs a default in upgrade.ts. */
 export interface StoredJob {
   id: string;
@@ -28,21 +41,24 @@ export interface StoredJob {
   server: Job | null;
   /** Goes out by itself. Its edit is rebased on `server`. */
   queued: Changes;
-  /** Changes to a job that is no longer a draft, which wait for Save. Rebased on `queued`. */
+  /** Changes that wait for Save: any to a job that is not a draft, and a draft's switch of type. Rebased on `queued`. */
   unsaved: Changes | null;
   /** A save whose answer has not come. It is repeated as it was until one does. */
   sent: JobFields | null;
-  /** Save was pressed, and nothing has been typed since. */
-  finished: boolean;
-  deleting: boolean;
+  /** Asked for, and not yet confirmed by the server. */
+  pending: DraftAction | null;
+  /** An action that was dropped because the job had changed. It stays until the user has seen why. */
+  cancelled: (UnseenChanges & { action: DraftAction }) | null;
   deletedElsewhere: boolean;
-  refusal: (Refusal & { of: 'save' | 'removal' | 'delete' }) | null;
+  refusal: (Refusal & { of: 'save' | 'removal' | DraftAction }) | null;
 }
 
 export interface Delay {
   until: number;
   tries: number;
   message: string;
+  /** The server named this time, so opening the app or reconnecting does not cut it short. */
+  fromServer: boolean;
 }
 
 /** Requests are tracked by item: this one for the job itself, and a file's id for that file. */
@@ -85,8 +101,8 @@ export function localJobOf(
     queued: noChanges(fieldsOf(server)),
     unsaved: null,
     sent: null,
-    finished: false,
-    deleting: false,
+    pending: null,
+    cancelled: null,
     deletedElsewhere: false,
     refusal: null,
     activity: IDLE,
@@ -100,8 +116,9 @@ export function withActivity(
   return { ...job, activity: { ...job.activity, ...change } };
 }
 
-export function isDraft({ server }: StoredJob): boolean {
-  return server === null || server.status === 'draft';
+/** The status that the job has once its queued work is sent. */
+export function statusOf({ server, pending }: StoredJob): JobStatus {
+  return pending === 'file' ? 'archived' : (server?.status ?? 'draft');
 }
 
 /** The fields as the form shows them. */
@@ -126,7 +143,8 @@ export function hasWork(job: StoredJob): boolean {
     job.sent !== null ||
     job.unsaved !== null ||
     job.refusal !== null ||
-    job.deleting ||
+    job.pending !== null ||
+    job.cancelled !== null ||
     job.deletedElsewhere ||
     !isEmpty(job.queued, job.server)
   );
@@ -153,17 +171,5 @@ export function rebaseLayers(job: LocalJob): LocalJob {
     ...job,
     queued,
     unsaved: unsaved && !isEmpty(unsaved, queued.edit.fields) ? unsaved : null,
-  };
-}
-
-/** Takes in a newer copy of the job from the server. */
-export function withServerJob(job: LocalJob, server: Job): LocalJob {
-  const next = { ...job, server };
-  if (!isDraft(job) || isDraft(next) || job.finished) return next;
-  // It was published or filed meanwhile, and half-typed words must not reach the public.
-  return {
-    ...next,
-    queued: { ...job.queued, edit: unchanged(fieldsOf(server)) },
-    unsaved: { edit: job.queued.edit, files: [], removals: [] },
   };
 }

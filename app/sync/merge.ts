@@ -83,7 +83,7 @@ function agree(part: Part, one: JobFields, other: JobFields): boolean {
   return one[record][id] === other[record][id];
 }
 
-function take(part: Part, from: JobFields, into: JobFields): JobFields {
+export function take(part: Part, from: JobFields, into: JobFields): JobFields {
   if (!isEntry(part))
     return {
       ...into,
@@ -140,6 +140,13 @@ export function rebase(edit: Edit, theirs: JobFields): Edit {
 export function clashesOf(edit: Edit, theirs: JobFields): Part[] {
   return partsOf(edit.base, edit.fields, theirs).filter(
     part => !agree(part, edit.base, theirs),
+  );
+}
+
+/** The parts in which `fields` differs from every one of the known versions. */
+export function unknownParts(fields: JobFields, known: JobFields[]): Part[] {
+  return partsOf(fields, ...known).filter(
+    part => !known.some(version => agree(part, fields, version)),
   );
 }
 

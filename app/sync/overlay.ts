@@ -7,10 +7,11 @@ import {
 } from './jobListing';
 import {
   rebaseLayers,
-  withServerJob,
+  statusOf,
   type LocalJob,
   type StoredJob,
 } from './localJob';
+import { withServerJob } from './serverCopy';
 
 /** Whose a job is until the server says so. */
 export type Author = Pick<Job, 'businessId' | 'inspectorId' | 'inspectorName'>;
@@ -37,7 +38,6 @@ export function withLocalWork(
     suburb: null,
     gridLat: null,
     gridLng: null,
-    status: 'draft',
     hiddenReason: null,
     version: 0,
     publishedAt: null,
@@ -45,6 +45,7 @@ export function withLocalWork(
     updatedAt: job.createdAt,
     ...job.server,
     ...job.queued.edit.fields,
+    status: statusOf(job),
     attachments: keptAttachments({ ...job, unsaved: null }),
   };
 }
@@ -60,7 +61,7 @@ export function listWithLocalWork(
   const localIds = new Set(locals.map(({ id }) => id));
   const fetchedById = new Map(fetched.map(job => [job.id, job]));
   const changed = locals
-    .filter(local => !local.deleting)
+    .filter(local => local.pending !== 'delete')
     .map(local => withLocalWork(local, fetchedById.get(local.id), author))
     .filter(job => matchesFilter(job, filter));
   return [...changed, ...fetched.filter(({ id }) => !localIds.has(id))].sort(

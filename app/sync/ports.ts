@@ -31,10 +31,10 @@ export interface Refusal {
 
 export type Reply<Value> =
   | { outcome: 'done'; value: Value }
-  /** A definite no. A stale save comes with the job as stored. */
+  /** A definite no. A stale request comes with the job as stored. */
   | { outcome: 'refused'; refusal: Refusal; job?: Job }
   /** No answer, or a passing fault: the request may or may not have taken effect. */
-  | { outcome: 'unknown'; message: string }
+  | { outcome: 'unknown'; message: string; retryAfterMs?: number }
   /** The session or the membership has ended, so nothing else can be sent either. */
   | { outcome: 'unauthorized' };
 
@@ -44,25 +44,39 @@ export interface UploadedFile {
   storedName: string;
 }
 
-export interface UploadWatch {
+export interface Call {
   signal: AbortSignal;
   onProgress(fraction: number): void;
 }
 
-/** No call rejects. Every call is safe to repeat. */
+/** No call rejects, and each is safe to repeat. `base` is the server's job as the phone last saw it. */
 export interface Transport {
   save(
     jobId: string,
     fields: JobFields,
-    baseVersion: number | undefined,
+    base: Job | null,
+    call: Call,
   ): Promise<Reply<Job>>;
-  deleteDraft(jobId: string): Promise<Reply<unknown>>;
+  deleteDraft(
+    jobId: string,
+    base: Job | null,
+    call: Call,
+  ): Promise<Reply<unknown>>;
+  filePrivately(
+    jobId: string,
+    base: Job | null,
+    call: Call,
+  ): Promise<Reply<Job>>;
   upload(
     jobId: string,
     file: UploadedFile,
-    watch: UploadWatch,
+    call: Call,
   ): Promise<Reply<Attachment>>;
-  removeAttachment(jobId: string, fileId: string): Promise<Reply<unknown>>;
+  removeAttachment(
+    jobId: string,
+    fileId: string,
+    call: Call,
+  ): Promise<Reply<unknown>>;
 }
 
 /** A change that the server has confirmed, for the app's cache of jobs. */

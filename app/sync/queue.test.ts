@@ -37,8 +37,13 @@ function setUp() {
     return answers.get(call) ?? ({ outcome: 'done', value } as const);
   };
   const transport: Transport = {
-    save: (id, fields, version = 0) =>
-      answer(`save ${id}`, jobOf(id, { ...fields, version: version + 1 })),
+    save: (id, fields, base) =>
+      answer(
+        `save ${id}`,
+        jobOf(id, { ...fields, version: (base?.version ?? 0) + 1 }),
+      ),
+    filePrivately: (id, base) =>
+      answer(`file ${id}`, jobOf(id, { ...base, status: 'archived' })),
     deleteDraft: id => answer(`delete ${id}`, null),
     upload: (_, { id }) => answer(`upload ${id}`, { id } as Attachment),
     removeAttachment: (_, id) => answer(`remove ${id}`, null),
@@ -171,6 +176,20 @@ test('a refused job waits for the user and blocks no other', async () => {
   });
 });
 
+test('a 429 holds back every request of its sort until the time that the server named', async () => {
+  const { queue, calls, answers, draft, connect, wait } = setUp();
+  answers.set('upload 1', { ...NO_ANSWER, retryAfterMs: 3_600_000 });
+  draft('a', '1', '2');
+  await connect();
+  answers.clear();
+  draft('b');
+  queue.sender.wake();
+  await wait(3_599_000);
+  expect(calls).toEqual(['save a', 'upload 1', 'save b']);
+  await wait(1_000);
+  expect(queue.list()).toEqual([]);
+});
+
 test('nothing is sent while offline, or after the session is refused', async () => {
   const { queue, calls, answers, draft, connect, wait } = setUp();
   answers.set('save a', { outcome: 'unauthorized' });
@@ -213,7 +232,7 @@ test('discarding half-typed edits keeps the ones saved before them', () => {
 test('a draft that never left the phone is deleted without a request', async () => {
   const { queue, calls, removed, draft, connect } = setUp();
   draft('a', '1');
-  queue.deleteDraft(jobOf('a'));
+  queue.perform('delete', queue.snapshot(jobOf('a')));
   await connect();
   expect([calls, removed, queue.list()]).toEqual([[], ['1'], []]);
 });
@@ -257,7 +276,7 @@ test('lists show local work in date order, and leave out a draft being deleted',
   );
   queue.openNew('04', {});
   queue.edit('04', { jobDate: '2027-03-04', type: 'termite' });
-  queue.deleteDraft(fetched[1]!);
+  queue.perform('delete', queue.snapshot(fetched[1]!));
   const ids = (jobs: Job[], filter = {}) =>
     listWithLocalWork(jobs, queue.list(), filter, AUTHOR).map(({ id }) => id);
   expect(ids(fetched)).toEqual(['05', '04', '01']);

@@ -6,17 +6,19 @@ import {
   noChanges,
   rebaseLayers,
   withActivity,
-  withServerJob,
+  type DraftAction,
   type LocalJob,
   type QueuedFile,
 } from './localJob';
 import type { Part } from './merge';
 import type { QueuePorts, QueueScope } from './ports';
 import { Sender } from './sender';
+import { withServerJob } from './serverCopy';
 import {
   copiedAsNew,
   retried,
   saved,
+  withAction,
   withChoice,
   withFields,
   withFile,
@@ -75,12 +77,16 @@ export class JobQueue {
   open(id: string, server: Job | undefined): void {
     this.holdOpen(id);
     if (!server) return;
-    const stored = this.records.get(id);
-    if (!stored) {
-      this.untouched.set(id, this.blank(id, server));
-      this.announce();
-    } else if (!stored.sent && !isOlder(server, stored.server))
-      this.apply(id, job => withServerJob(job, server));
+    if (this.records.get(id)) return this.refresh(server);
+    this.untouched.set(id, this.blank(id, server));
+    this.announce();
+  }
+
+  /** Merges a fetched copy into the job's unsent work, if it has any. */
+  refresh(server: Job): void {
+    const job = this.records.get(server.id);
+    if (job && !job.sent && !isOlder(server, job.server))
+      this.apply(job.id, () => withServerJob(job, server));
   }
 
   close(id: string): void {
@@ -173,13 +179,25 @@ export class JobQueue {
     for (const { id } of this.records.all()) this.records.drop(id);
   }
 
-  deleteDraft(draft: Job): void {
-    const { id } = draft;
-    const job = this.records.get(id) ?? this.blank(id, draft);
-    if (job.deletedElsewhere || (!job.server && !job.sent))
-      this.records.drop(id);
-    else this.records.put({ ...retried(job), deleting: true });
-    this.close(id);
+  /** The job as a screen shows it. Take this when asking the user to confirm an action. */
+  snapshot(shown: Job): LocalJob {
+    return this.records.get(shown.id) ?? this.blank(shown.id, shown);
+  }
+
+  /** Deletes or files a draft, unless it has changed since `seen`. `latest` is the newest fetched copy. */
+  perform(action: DraftAction, seen: LocalJob, latest?: Job): void {
+    const { id } = seen;
+    const job = this.get(id) ?? this.blank(id, latest ?? seen.server);
+    const onlyHere = job.deletedElsewhere || (!job.server && !job.sent);
+    this.untouched.delete(id);
+    if (action === 'delete' && onlyHere) this.records.drop(id);
+    else this.records.put(withAction(job, action, seen));
+    this.sender.prioritize(id);
+  }
+
+  /** The user has seen why an action was cancelled. */
+  dismiss(id: string): void {
+    this.apply(id, job => ({ ...job, cancelled: null }));
   }
 
   /** Gives the new draft's id. */

@@ -29,8 +29,8 @@ function connected(transport: Partial<Transport>) {
 test('a server restored from an older backup gets the phone’s whole draft, with no clash', async () => {
   let stored: Job = { ...DRAFT, severity: 'low', notes: 'Monday' };
   const queue = connected({
-    async save(_id, fields, baseVersion) {
-      if (baseVersion !== stored.version) {
+    async save(_id, fields, base) {
+      if (base?.version !== stored.version) {
         const refusal = { code: 'stale_version', message: '', fields: {} };
         return { outcome: 'refused', refusal, job: stored };
       }
@@ -74,4 +74,33 @@ test('losing the network breaks off an upload, so it starts again as soon as the
   await new Promise(setImmediate);
 
   expect(signals.map(({ aborted }) => aborted)).toEqual([true, false]);
+});
+
+test('a background wake that runs out of time breaks off its call, and keeps the work', async () => {
+  const queue = connected({});
+  queue.sender.connect(null);
+  queue.sender.setOnline(false);
+  queue.open('job', DRAFT);
+  queue.edit('job', { notes: 'In a pocket' });
+  const wake = new AbortController();
+  const save = jest.fn<
+    ReturnType<Transport['save']>,
+    Parameters<Transport['save']>
+  >(
+    (_id, _fields, _base, { signal }) =>
+      new Promise(resolve => {
+        signal.addEventListener('abort', () =>
+          resolve({ outcome: 'unknown', message: 'No answer.' }),
+        );
+        wake.abort();
+      }),
+  );
+  const transport = { save } as Partial<Transport> as Transport;
+  await queue.sender.drainOnce(
+    { transport, onServerChange: () => undefined },
+    wake.signal,
+  );
+
+  expect(save).toHaveBeenCalledTimes(1);
+  expect(queue.list()).toMatchObject([{ sent: { notes: 'In a pocket' } }]);
 });

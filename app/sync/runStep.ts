@@ -1,20 +1,23 @@
+import type { Job } from '@pestwatch/contract';
 import {
+  afterAnswer,
   afterDeletionElsewhere,
-  afterRefusedDelete,
+  afterLoss,
+  afterRefusedAction,
   afterRefusedSave,
   afterRefusedUpload,
   afterRemoval,
   afterSave,
   afterUpload,
-  meansDeleted,
 } from './answers';
 import type { JobRecords } from './jobRecords';
-import type { Connection, Reply, UploadWatch } from './ports';
+import type { DraftAction, LocalJob } from './localJob';
+import type { Call, Connection, Refusal, Reply } from './ports';
 import type { Step } from './steps';
 
 interface Context extends Connection {
   records: JobRecords;
-  watch: UploadWatch;
+  call: Call;
 }
 
 type StepHandler<Kind extends Step['kind']> = (
@@ -22,38 +25,79 @@ type StepHandler<Kind extends Step['kind']> = (
   context: Context,
 ) => Promise<Reply<unknown>>;
 
+const isDeleted = ({ code }: Refusal): boolean => code === 'job_deleted';
+/** The server keeps a trace of a deleted job, so one that it does not know was lost in a restore. */
+const isLost = ({ code }: Refusal): boolean => code === 'not_found';
+
 function forget(jobId: string, { records, onServerChange }: Context): void {
   onServerChange({ kind: 'deleted', jobId });
-  if (records.get(jobId)?.deleting) records.drop(jobId);
+  if (records.get(jobId)?.pending === 'delete') records.drop(jobId);
   else records.update(jobId, afterDeletionElsewhere);
+}
+
+function takeIn(
+  stored: Job,
+  { records, onServerChange }: Context,
+  change: (job: LocalJob, stored: Job) => LocalJob,
+): void {
+  onServerChange({ kind: 'job', job: stored });
+  records.update(stored.id, job => change(job, stored));
 }
 
 const save: StepHandler<'save'> = async (
   { job: { id, server }, fields },
   context,
 ) => {
-  const { records, transport, onServerChange } = context;
+  const { records, transport, call } = context;
   records.update(id, job => ({ ...job, sent: fields }));
-  const reply = await transport.save(id, fields, server?.version);
+  const reply = await transport.save(id, fields, server, call);
   if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
 
   const accepted = reply.outcome === 'done';
   const stored = accepted ? reply.value : reply.job;
-  if (stored) {
-    onServerChange({ kind: 'job', job: stored });
-    records.update(id, job => afterSave(job, fields, stored, accepted));
-  } else if (!accepted && meansDeleted(reply.refusal)) forget(id, context);
-  else if (!accepted)
-    records.update(id, job => afterRefusedSave(job, fields, reply.refusal));
+  if (stored)
+    takeIn(stored, context, job => afterSave(job, fields, stored, accepted));
+  else if (accepted) return reply;
+  else if (isDeleted(reply.refusal) || isLost(reply.refusal))
+    forget(id, context);
+  else records.update(id, job => afterRefusedSave(job, fields, reply.refusal));
   return reply;
 };
 
-const deleteDraft: StepHandler<'delete'> = async ({ job: { id } }, context) => {
-  const reply = await context.transport.deleteDraft(id);
-  if (reply.outcome === 'refused' && !meansDeleted(reply.refusal))
-    context.records.update(id, job => afterRefusedDelete(job, reply.refusal));
-  else if (reply.outcome === 'done' || reply.outcome === 'refused')
-    forget(id, context);
+/** A stale action comes back with the job. It is then cancelled, or tried again if nothing visible changed. */
+function recordRefusedAction(
+  jobId: string,
+  action: DraftAction,
+  { refusal, job: stored }: { refusal: Refusal; job?: Job },
+  context: Context,
+): void {
+  const { records } = context;
+  if (stored) takeIn(stored, context, afterAnswer);
+  else if (isLost(refusal) && action === 'file')
+    records.update(jobId, afterLoss);
+  else if (isLost(refusal) || isDeleted(refusal)) forget(jobId, context);
+  else records.update(jobId, job => afterRefusedAction(job, action, refusal));
+}
+
+const deleteDraft: StepHandler<'delete'> = async (
+  { job: { id, server } },
+  context,
+) => {
+  const reply = await context.transport.deleteDraft(id, server, context.call);
+  if (reply.outcome === 'done') forget(id, context);
+  if (reply.outcome === 'refused')
+    recordRefusedAction(id, 'delete', reply, context);
+  return reply;
+};
+
+const filePrivately: StepHandler<'file'> = async (
+  { job: { id, server } },
+  context,
+) => {
+  const reply = await context.transport.filePrivately(id, server, context.call);
+  if (reply.outcome === 'done') takeIn(reply.value, context, afterAnswer);
+  if (reply.outcome === 'refused')
+    recordRefusedAction(id, 'file', reply, context);
   return reply;
 };
 
@@ -61,11 +105,17 @@ const removeFile: StepHandler<'removal'> = async (
   { job: { id }, item },
   context,
 ) => {
-  const reply = await context.transport.removeAttachment(id, item);
+  const reply = await context.transport.removeAttachment(
+    id,
+    item,
+    context.call,
+  );
   if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
 
   const refusal =
-    reply.outcome === 'refused' && !meansDeleted(reply.refusal)
+    reply.outcome === 'refused' &&
+    !isDeleted(reply.refusal) &&
+    !isLost(reply.refusal)
       ? reply.refusal
       : null;
   if (!refusal)
@@ -78,18 +128,22 @@ const upload: StepHandler<'upload'> = async (
   { job: { id }, file },
   context,
 ) => {
-  const { records, transport, onServerChange, watch } = context;
-  const reply = await transport.upload(id, file, watch);
+  const { records, transport, onServerChange, call } = context;
+  const reply = await transport.upload(id, file, call);
   if (reply.outcome === 'done') {
     onServerChange({ kind: 'attached', jobId: id, attachment: reply.value });
     records.update(id, job => afterUpload(job, reply.value));
-  } else if (reply.outcome === 'refused') {
-    if (meansDeleted(reply.refusal)) forget(id, context);
-    else
-      records.update(id, job =>
-        afterRefusedUpload(job, file.id, reply.refusal),
-      );
   }
+  if (reply.outcome !== 'refused') return reply;
+
+  const { refusal } = reply;
+  if (isDeleted(refusal)) forget(id, context);
+  else
+    records.update(id, job =>
+      isLost(refusal) && job.refusal?.of !== 'save'
+        ? afterLoss(job)
+        : afterRefusedUpload(job, file.id, refusal),
+    );
   return reply;
 };
 
@@ -100,6 +154,8 @@ export function runStep(step: Step, context: Context): Promise<Reply<unknown>> {
       return save(step, context);
     case 'delete':
       return deleteDraft(step, context);
+    case 'file':
+      return filePrivately(step, context);
     case 'removal':
       return removeFile(step, context);
     case 'upload':

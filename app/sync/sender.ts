@@ -11,7 +11,9 @@ const LONGEST_DELAY_MS = 120_000;
 export class Sender {
   private connection: Connection | null = null;
   private online = true;
-  private unauthorized = false;
+  private inBackground = false;
+  /** Set when the session is refused or a background wake ends. Anything that the user does clears it. */
+  private paused = false;
   private priorityId: string | undefined;
   private current: { step: Step; abort: AbortController } | null = null;
   private draining: Promise<void> | null = null;
@@ -35,17 +37,44 @@ export class Sender {
     this.wake();
   }
 
-  /** Tries everything now, whatever it was waiting for. */
+  /** Tries everything now, unless the server has said when to come back. */
   wake(): void {
-    for (const { id } of this.records.all())
-      this.records.setActivity(id, { delays: {}, debounceUntil: 0 });
+    for (const { id, activity } of this.records.all()) {
+      const delays = Object.entries(activity.delays).filter(
+        ([, delay]) => delay?.fromServer,
+      );
+      this.records.setActivity(id, {
+        delays: Object.fromEntries(delays),
+        debounceUntil: 0,
+      });
+    }
     this.prioritize(this.priorityId);
+  }
+
+  /**
+   * For a background wake: sends what can go, with no timers, until `signal` says that time is up.
+   * It tries even when marked offline, since a sleeping app hears of no reconnection.
+   */
+  async drainOnce(connection: Connection, signal: AbortSignal): Promise<void> {
+    if (signal.aborted) return;
+    const stop = (): void => {
+      this.paused = true;
+      this.current?.abort.abort();
+    };
+    signal.addEventListener('abort', stop);
+    this.connection ??= connection;
+    this.inBackground = true;
+    this.wake();
+    await this.idle();
+    this.inBackground = false;
+    signal.removeEventListener('abort', stop);
+    if (this.connection === connection) this.connect(null);
   }
 
   /** Sends this job before the others. */
   prioritize(jobId: string | undefined): void {
     this.priorityId = jobId;
-    this.unauthorized = false;
+    this.paused = false;
     this.schedule();
   }
 
@@ -55,7 +84,7 @@ export class Sender {
     if (step?.kind === 'upload') {
       const job = this.records.get(step.job.id);
       const wanted = job?.queued.files.some(({ id }) => id === step.item);
-      if (!wanted || job?.deleting) this.current?.abort.abort();
+      if (!wanted || job?.pending === 'delete') this.current?.abort.abort();
     }
     this.draining ??= this.drain();
   }
@@ -70,7 +99,11 @@ export class Sender {
     await Promise.resolve();
     try {
       this.cancelTimer?.();
-      while (this.connection && this.online && !this.unauthorized) {
+      while (
+        this.connection &&
+        (this.online || this.inBackground) &&
+        !this.paused
+      ) {
         const steps = pendingSteps(this.records.all(), this.priorityId);
         const now = this.clock.now();
         const due = steps.find(step => dueAt(step) <= now);
@@ -103,21 +136,41 @@ export class Sender {
       // An answer that outlives its session is recorded, but reaches no other account's cache.
       onServerChange: change =>
         this.connection === connection && connection.onServerChange(change),
-      watch: { signal: abort.signal, onProgress },
+      call: { signal: abort.signal, onProgress },
     });
     this.current = null;
 
     if (reply.outcome === 'unauthorized' && this.connection === connection)
-      this.unauthorized = true;
+      this.paused = true;
     records.update(job.id, latest => {
       const { [item]: last, ...delays } = latest.activity.delays;
       if (reply.outcome === 'unknown' && !abort.signal.aborted) {
         const tries = last?.tries ?? 0;
         const wait = Math.min(FIRST_DELAY_MS * 2 ** tries, LONGEST_DELAY_MS);
         const until = this.clock.now() + wait;
-        delays[item] = { until, tries: tries + 1, message: reply.message };
+        delays[item] = {
+          until,
+          tries: tries + 1,
+          message: reply.message,
+          fromServer: false,
+        };
       }
       return withActivity(latest, { sending: null, delays });
     });
+    if (reply.outcome === 'unknown' && reply.retryAfterMs !== undefined)
+      this.holdBack(step, reply.retryAfterMs, reply.message);
+  }
+
+  /** The server's budgets are for the whole account, and uploads have their own. So all requests of that sort wait. */
+  private holdBack(refused: Step, waitMs: number, message: string): void {
+    const until = this.clock.now() + Math.max(waitMs, FIRST_DELAY_MS);
+    const delay = { until, tries: 0, message, fromServer: true };
+    for (const { job, item, kind } of pendingSteps(this.records.all())) {
+      if ((kind === 'upload') !== (refused.kind === 'upload')) continue;
+      const delays = this.records.get(job.id)?.activity.delays;
+      this.records.setActivity(job.id, {
+        delays: { ...delays, [item]: delay },
+      });
+    }
   }
 }

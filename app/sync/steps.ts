@@ -6,6 +6,7 @@ import { sendable } from './merge';
 export type Step = { job: LocalJob; item: string } & (
   | { kind: 'save'; fields: JobFields }
   | { kind: 'delete' }
+  | { kind: 'file' }
   | { kind: 'removal' }
   | { kind: 'upload'; file: QueuedFile }
 );
@@ -17,15 +18,21 @@ function fieldsToSave(job: LocalJob): JobFields | null {
   return job.server && sameJobFields(fields, job.server) ? null : fields;
 }
 
+/** The next request for the job itself. A save whose reply was lost goes first, so that its result is known. */
+function textStep(job: LocalJob): Step[] {
+  const step = { job, item: TEXT };
+  if (job.pending === 'delete' && !job.sent)
+    return [{ ...step, kind: 'delete' }];
+  const fields = fieldsToSave(job);
+  if (fields) return [{ ...step, kind: 'save', fields }];
+  const filing = job.pending === 'file' && job.refusal?.of !== 'save';
+  return filing ? [{ ...step, kind: 'file' }] : [];
+}
+
 function stepsOf(job: LocalJob): Step[] {
   if (job.deletedElsewhere) return [];
-  if (job.deleting) return [{ job, item: TEXT, kind: 'delete' }];
-
-  const fields = fieldsToSave(job);
-  const text: Step[] = fields
-    ? [{ job, item: TEXT, kind: 'save', fields }]
-    : [];
-  if (!job.server) return text;
+  const text = textStep(job);
+  if (!job.server || job.pending === 'delete') return text;
 
   // Removals make room under the limit of files, so uploads wait for them.
   const { removals, files } = job.queued;

@@ -8,7 +8,8 @@ import {
 } from './localJob';
 import { clashesOf, type Part } from './merge';
 
-export type Trouble = 'deleted' | 'clash' | 'refused' | 'file' | 'storageFull';
+export type Trouble =
+  'deleted' | 'cancelled' | 'clash' | 'refused' | 'file' | 'storageFull';
 
 /** How much of a job the server has. The values are plain, so two can be compared shallowly. */
 export type SyncStatus =
@@ -59,12 +60,12 @@ function troubleOf(job: LocalJob): SyncStatus | undefined {
     trouble,
     message,
   });
+  // Whatever else was wrong with it goes with the draft.
+  if (job.pending === 'delete') return undefined;
   if (job.deletedElsewhere) return attention('deleted');
+  if (job.cancelled) return attention('cancelled');
   if (clashes(job).length > 0) return attention('clash');
-  if (job.refusal) {
-    const reasons = Object.values(job.refusal.fields).join(' ');
-    return attention('refused', reasons || job.refusal.message);
-  }
+  if (job.refusal) return attention('refused', job.refusal.message);
   const refused = job.queued.files.find(file => file.refusal);
   if (refused) return attention('file', refused.refusal?.message);
   return job.activity.storageFull ? attention('storageFull') : undefined;
@@ -74,7 +75,7 @@ export function syncStatusOf(job: LocalJob | undefined): SyncStatus {
   if (!job || !hasWork(job)) return { kind: 'synced' };
   const trouble = troubleOf(job);
   if (trouble) return trouble;
-  if (job.unsaved) return { kind: 'unsaved' };
+  if (job.unsaved && job.pending !== 'delete') return { kind: 'unsaved' };
 
   const { sending, delays } = job.activity;
   const { files, removals } = job.queued;

@@ -1,38 +1,56 @@
 import { fieldsOf, LIMITS, type JobFields } from '@pestwatch/contract';
 import { v5 as uuidOfName } from 'uuid';
 import {
-  isDraft,
   localFiles,
   localJobOf,
   noChanges,
   shownFields,
+  statusOf,
   withActivity,
   type Changes,
+  type DraftAction,
   type LocalJob,
   type QueuedFile,
 } from './localJob';
-import { choose, stack, type Part } from './merge';
+import { choose, rebase, stack, take, type Part } from './merge';
+import { cancelledIfChanged } from './serverCopy';
 
 export type Choice = 'mine' | 'theirs' | 'both';
 
-/** A draft's changes are queued as they are made. Any other job's wait for Save. */
-function changed(job: LocalJob, change: (now: Changes) => Changes): LocalJob {
-  if (isDraft(job))
-    return {
-      ...job,
-      queued: change(job.queued),
-      finished: false,
-      refusal: null,
-    };
+function withUnsaved(
+  job: LocalJob,
+  change: (now: Changes) => Changes,
+): LocalJob {
   const unsaved = job.unsaved ?? noChanges(job.queued.edit.fields);
   return { ...job, unsaved: change(unsaved) };
 }
 
+/** A draft's changes are queued as they are made. Any other job's wait for Save. */
+function changed(job: LocalJob, change: (now: Changes) => Changes): LocalJob {
+  return statusOf(job) === 'draft'
+    ? { ...job, queued: change(job.queued), refusal: null }
+    : withUnsaved(job, change);
+}
+
 export function withFields(job: LocalJob, patch: Partial<JobFields>): LocalJob {
-  return changed(job, changes => ({
+  const fields = { ...shownFields(job), ...patch };
+  const edited = withUnsaved(job, changes => ({
     ...changes,
-    edit: { ...changes.edit, fields: { ...changes.edit.fields, ...patch } },
+    edit: { ...changes.edit, fields },
   }));
+  if (statusOf(job) !== 'draft') return edited;
+
+  // Another type would erase the species and details. That waits for Save, or for the new type's species.
+  const { queued } = job;
+  const before = queued.edit.fields;
+  const erases =
+    fields.type !== before.type &&
+    (before.species !== null || Object.keys(before.details).length > 0) &&
+    fields.species === null &&
+    !patch.nothingFound;
+  if (!erases) return allQueued(edited);
+  const edit = { ...queued.edit, fields: take('pest', before, fields) };
+  return { ...edited, queued: { ...queued, edit }, refusal: null };
 }
 
 export function withFile(job: LocalJob, file: QueuedFile): LocalJob {
@@ -54,26 +72,51 @@ export function withoutFile(job: LocalJob, fileId: string): LocalJob {
   if (job.unsaved?.files.some(file => file.id === fileId))
     return { ...job, unsaved: dropped(job.unsaved) };
   if (job.server === null) return { ...job, queued: dropped(job.queued) };
-  // An upload whose reply was lost may have landed, so the server is told either way.
+  // An upload whose reply was lost may have arrived, so the server is told either way.
   if (job.queued.files.some(file => file.id === fileId))
     return { ...job, queued: removed(job.queued) };
   return changed(job, removed);
 }
 
-export function saved(job: LocalJob): LocalJob {
+/** Moves the changes that waited for Save into the queue. */
+function allQueued(job: LocalJob): LocalJob {
   const { queued, unsaved } = job;
+  if (!unsaved) return job;
+  const joined = <Item>(one: Item[], other: Item[]): Item[] =>
+    other.length === 0 ? one : [...one, ...other];
   return {
-    ...retried(job),
-    finished: true,
+    ...job,
     unsaved: null,
-    queued: unsaved
-      ? {
-          edit: stack(queued.edit, unsaved.edit),
-          files: [...queued.files, ...unsaved.files],
-          removals: [...queued.removals, ...unsaved.removals],
-        }
-      : queued,
+    refusal: null,
+    queued: {
+      edit: stack(queued.edit, rebase(unsaved.edit, queued.edit.fields)),
+      files: joined(queued.files, unsaved.files),
+      removals: joined(queued.removals, unsaved.removals),
+    },
   };
+}
+
+const dueNow = (job: LocalJob): LocalJob =>
+  withActivity(job, { delays: {}, debounceUntil: 0 });
+
+/** What the server refused stays refused until it is changed or retried. */
+export function saved(job: LocalJob): LocalJob {
+  return dueNow({ ...allQueued(job), cancelled: null });
+}
+
+/** `seen` is the job as it was on the screen when the user was asked. */
+export function withAction(
+  job: LocalJob,
+  action: DraftAction,
+  seen: LocalJob,
+): LocalJob {
+  const asked = dueNow({
+    ...job,
+    pending: action,
+    cancelled: null,
+    refusal: null,
+  });
+  return job.server ? cancelledIfChanged(asked, seen, job.server) : asked;
 }
 
 /** Lets one file, or else the whole job, be tried again at once. */
@@ -82,11 +125,7 @@ export function retried(job: LocalJob, fileId?: string): LocalJob {
     (fileId ?? file.id) === file.id ? { ...file, refusal: null } : file,
   );
   const next = { ...job, queued: { ...job.queued, files } };
-  if (fileId === undefined)
-    return withActivity(
-      { ...next, refusal: null },
-      { delays: {}, debounceUntil: 0 },
-    );
+  if (fileId === undefined) return dueNow({ ...next, refusal: null });
   return withActivity(next, {
     delays: { ...job.activity.delays, [fileId]: undefined },
   });
@@ -111,15 +150,16 @@ export function withChoice(
   return { ...job, refusal: null, queued: { ...job.queued, edit } };
 }
 
-/** A new draft with the fields and the unsent files of one that was deleted elsewhere. */
+/** A new job with the fields and the unsent files of one that was deleted elsewhere. It is private if that one was to be. */
 export function copiedAsNew(job: LocalJob): LocalJob {
   // Derived from this phone's record, so that keeping it again after a kill doubles nothing.
   const idFrom = (id: string): string =>
     uuidOfName(id + job.createdAt, uuidOfName.URL);
   const copy = localJobOf(idFrom(job.id), job.createdAt, null);
-  return localFiles(job).reduce(
+  const kept = localFiles(job).reduce(
     (draft, file) =>
       withFile(draft, { ...file, id: idFrom(file.id), refusal: null }),
     withFields(copy, shownFields(job)),
   );
+  return { ...kept, pending: statusOf(job) === 'archived' ? 'file' : null };
 }

@@ -74,11 +74,24 @@ test('after midnight an open report keeps its date, and the next starts on the n
   const inspector = await api.inspector(await api.owner());
   const today = dayIn(TIME_ZONE, new Date());
   const midnight = Date.parse(`${today}T00:00:00+10:00`);
+  let serverTime = midnight - 60_000;
   const page = await phone(inspector, {
-    prepare: opened => opened.clock.setFixedTime(midnight - 60_000),
+    serviceWorkers: 'block',
+    async prepare(opened) {
+      await opened.clock.setFixedTime(serverTime);
+      await opened.route('**/api/v1/**', async route => {
+        const response = await route.fetch();
+        const date = new Date(serverTime).toUTCString();
+        await route.fulfill({
+          response,
+          headers: { ...response.headers(), date },
+        });
+      });
+    },
   });
   await beginTermiteReport(page);
-  await page.clock.setFixedTime(midnight + 60_000);
+  serverTime = midnight + 60_000;
+  await page.clock.setFixedTime(serverTime);
   await button(page, 'Save as draft').click();
   await beginTermiteReport(page);
   await button(page, 'Save as draft').click();
@@ -89,6 +102,7 @@ test('after midnight an open report keeps its date, and the next starts on the n
       { jobDate: today },
       { jobDate: dayIn(TIME_ZONE, new Date(midnight - 60_000)) },
     ]);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('signing out leaves no job on the phone for the next account', async ({

@@ -1,8 +1,10 @@
 import {
+  dayIn,
   FREE_PLAN,
   type Page as ListPage,
   type PublicJob,
 } from '@pestwatch/contract';
+import { addDays, format, parseISO } from 'date-fns';
 import { photoFile } from '../support/photos';
 import { seriousViolations } from '../support/axe';
 import { HOME, kmNorth } from '../support/places';
@@ -133,20 +135,22 @@ test('F11: the business’s own calendar says what today is', async ({
   api,
   phone,
 }) => {
-  const owner = await api.owner({ timeZone: 'Australia/Sydney' });
-  const page = await phone(owner, {
-    timezoneId: 'UTC',
-    prepare: fresh => fresh.clock.setFixedTime('2025-03-01T07:00:00+11:00'),
-  });
+  // These two zones are 26 hours apart, so they never share a date.
+  const timeZone = 'Pacific/Kiritimati';
+  const owner = await api.owner({ timeZone });
+  const page = await phone(owner, { timezoneId: 'Etc/GMT+12' });
+  const [today, tomorrow] = [0, 1].map(days =>
+    dayIn(timeZone, addDays(new Date(), days)),
+  );
   await tab(page, 'New report').click();
-  await expect(button(page, 'Job date: 1 Mar 2025')).toBeVisible();
-  await pickJobDate(page, '2025-03-02');
+  await expect(
+    button(page, `Job date: ${format(parseISO(today!), 'd MMM yyyy')}`),
+  ).toBeVisible();
+  await pickJobDate(page, tomorrow!);
   await expect(mention(page, 'cannot be in the future')).toBeVisible();
-  await pickJobDate(page, '2025-03-01');
+  await pickJobDate(page, today!);
   await button(page, 'Save as draft').click();
-  await expect
-    .poll(() => jobsOf(owner))
-    .toMatchObject([{ jobDate: '2025-03-01' }]);
+  await expect.poll(() => jobsOf(owner)).toMatchObject([{ jobDate: today }]);
 });
 
 test('F12: the next report starts clean, and asks for a pin when there is no fresh position', async ({

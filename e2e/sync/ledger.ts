@@ -3,15 +3,31 @@ import { expect } from 'vitest';
 import type { Part } from '../../app/sync/merge';
 
 /** The texts of a job, or of one part of it. Each is typed once in a run, so it can be traced. */
-export function textsOf(fields: JobFields | undefined, part?: Part): string[] {
-  const { notes, address, details } = fields ?? {};
-  const treatment = details?.treatment;
-  const byPart = { notes, place: address, 'details.treatment': treatment };
+export function textsOf(
+  fields: JobFields | null | undefined,
+  part?: Part,
+): string[] {
+  const treatment = fields?.details.treatment;
+  const byPart: Record<string, unknown> = {
+    notes: fields?.notes,
+    place: fields?.address,
+    client: fields?.client,
+    otherSpecies: fields?.otherSpecies,
+    'details.treatment': treatment,
+    'treatmentRecord.product': fields?.treatmentRecord.product,
+    'treatmentRecord.advice': fields?.treatmentRecord.advice,
+  };
   const texts = part
-    ? [{ ...byPart, pest: treatment }[part as string]]
+    ? [part === 'pest' ? treatment : byPart[part]]
     : Object.values(byPart);
   return texts.filter((text): text is string => !!text);
 }
+
+/** A job's texts and the names of its files. */
+export const contentOf = (job: Job | null | undefined) => [
+  ...textsOf(job),
+  ...(job?.attachments.map(file => file.name) ?? []),
+];
 
 export const latitudeOf = (address: string) =>
   -20 - Number(address.replace(/\D/g, '')) / 100;
@@ -20,31 +36,70 @@ export const latitudeOf = (address: string) =>
 export class Ledger {
   /** Texts and file names that the app accepted. */
   readonly entered = new Set<string>();
-  /** Those that a person saw and replaced, chose against, or deleted with their job. */
+  /** Those that a person saw and replaced, chose against or deleted, or that only a restored server had. */
   readonly givenUp = new Set<string>();
+  /** Those that a person had before them when they filed, published or saved a job that was not a draft. */
+  readonly approved = new Set<string>();
   readonly removedFiles = new Set<string>();
-  readonly created = new Set<string>();
+  /** Each job's author. */
+  readonly created = new Map<string, string>();
   readonly deleted = new Set<string>();
   /** The last severity of each job. Only one of the two people sets it. */
   readonly severities = new Map<string, JobFields['severity']>();
-  private readonly reachedServer = new Map<string, Set<string>>();
+  restored = false;
+  private readonly reachedServer = new Set<string>();
+  private onServer: Job[] = [];
 
   giveUp(texts: string[]) {
     for (const text of texts) this.givenUp.add(text);
   }
 
-  noteOnServer(job: Job) {
-    const known = this.reachedServer.get(job.id) ?? [];
-    const names = job.attachments.map(file => file.name);
-    this.reachedServer.set(
-      job.id,
-      new Set([...known, ...textsOf(job), ...names]),
-    );
+  approve(texts: string[]) {
+    for (const text of texts) this.approved.add(text);
+  }
+
+  /** Call after each request. Nothing may be filed, published or put on a published job unseen. */
+  noteOnServer(jobs: Job[]) {
+    for (const job of jobs) {
+      const before = this.onServer.find(({ id }) => id === job.id);
+      const moved = before?.status === 'draft' && job.status !== 'draft';
+      const toApprove = moved
+        ? contentOf(job)
+        : job.status === 'published'
+          ? textsOf(job).filter(text => !this.reachedServer.has(text))
+          : [];
+      expect(
+        toApprove.filter(text => !this.approved.has(text)),
+        'unseen',
+      ).toEqual([]);
+      expect(
+        job.status === 'archived' && job.publishedAt,
+        'a live job archived',
+      ).toBeFalsy();
+      for (const text of [job.id, ...contentOf(job)])
+        this.reachedServer.add(text);
+    }
+    this.onServer = jobs;
+  }
+
+  /** A restore may lose what had reached the server since the backup, and nothing else. */
+  noteRestore(jobs: Job[]) {
+    const kept = jobs.flatMap(job => [job.id, ...contentOf(job)]);
+    const lost = [...this.reachedServer].filter(text => !kept.includes(text));
+    this.giveUp(lost);
+    for (const id of lost) this.deleted.add(id);
+    for (const name of kept) this.removedFiles.delete(name);
+    // A phone files a job again that it had seen as filed.
+    for (const job of this.onServer)
+      if (job.status !== 'draft') this.approve([...this.reachedServer]);
+    this.severities.clear();
+    this.onServer = jobs;
+    this.restored = true;
   }
 
   check(jobs: Job[]) {
     const ids = jobs.map(job => job.id);
-    const missing = [...this.created].filter(id => !ids.includes(id));
+    const missing = [...this.created.keys()].filter(id => !ids.includes(id));
     expect(
       missing.filter(id => !this.deleted.has(id)),
       'lost jobs',
@@ -53,11 +108,9 @@ export class Ledger {
       ids.filter(id => !this.created.has(id)),
       'doubled jobs',
     ).toEqual([]);
-    for (const id of missing)
-      this.giveUp([...(this.reachedServer.get(id) ?? [])]);
 
     const files = jobs.flatMap(job => job.attachments.map(file => file.name));
-    const kept = [...files, ...jobs.flatMap(job => textsOf(job))];
+    const kept = jobs.flatMap(contentOf);
     const lost = [...this.entered].filter(
       text => !kept.includes(text) && !this.givenUp.has(text),
     );
@@ -66,7 +119,8 @@ export class Ledger {
     const back = files.filter(name => this.removedFiles.has(name));
     expect(back, 'removed files').toEqual([]);
 
-    for (const { id, address, lat, severity } of jobs) {
+    for (const { id, address, lat, severity, inspectorId } of jobs) {
+      expect(inspectorId, 'the author').toBe(this.created.get(id));
       expect(lat, 'the pin').toBe(address ? latitudeOf(address) : null);
       if (this.severities.has(id) && !this.deleted.has(id))
         expect(severity, 'the severity').toBe(this.severities.get(id));

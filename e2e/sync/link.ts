@@ -17,7 +17,7 @@ export interface Flight {
 
 async function inject(
   { app }: TestServer,
-  { url = '', method = '', data, headers }: InternalAxiosRequestConfig,
+  { url = '', method = '', data, headers, params }: InternalAxiosRequestConfig,
 ) {
   const encoded = new Response(data);
   const type =
@@ -27,6 +27,7 @@ async function inject(
   const reply = await app.inject({
     method: method as 'put',
     url: new URL(url).pathname,
+    query: params,
     headers: {
       authorization: String(headers.Authorization),
       ...(type && { 'content-type': type }),

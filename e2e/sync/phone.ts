@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Job, JobFields } from '@pestwatch/contract';
 import { createClient } from '../../app/api/createClient';
 import { createJobTransport } from '../../app/api/jobTransport';
-import { shownFields } from '../../app/sync/localJob';
+import { shownFields, type DraftAction } from '../../app/sync/localJob';
 import type { FileStore, ServerChange } from '../../app/sync/ports';
 import { JobQueue } from '../../app/sync/queue';
 import { syncStatusOf } from '../../app/sync/syncStatus';
@@ -58,6 +58,15 @@ export class Phone {
 
   get killed() {
     return this.life.over;
+  }
+
+  get userId() {
+    return this.person.id;
+  }
+
+  /** For calls that the app makes outside the queue. */
+  get client() {
+    return this.server.as({ token: this.token ?? '' });
   }
 
   async signIn(person = this.person) {
@@ -150,8 +159,20 @@ export class Phone {
     return id;
   }
 
+  /** Opens the job's screen, which shows the cached copy, and gives what is on it. */
+  look(id: string) {
+    const fetched = this.seen.get(id);
+    if (fetched) this.queue.refresh(fetched);
+    return fetched ? this.queue.snapshot(fetched) : this.queue.get(id)!;
+  }
+
+  perform(action: DraftAction, id: string, seen = this.look(id)) {
+    this.queue.perform(action, seen, this.seen.get(id));
+  }
+
   async refresh() {
-    const { body } = await this.person.get<{ items: Job[] }>('/jobs');
+    const { status, body } = await this.client.get<{ items: Job[] }>('/jobs');
+    if (status !== 200) return [];
     this.seen.clear();
     for (const job of body.items) this.seen.set(job.id, job);
     return body.items;

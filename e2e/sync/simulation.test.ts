@@ -5,6 +5,8 @@ import {
   createTestServer,
   type TestServer,
 } from '../../server/testing/createTestServer';
+import { openSession } from '../../server/users/sessions';
+import { backUp } from './backup';
 import { Ledger } from './ledger';
 import { rounds } from '../support/rounds';
 import { tick, type Flight } from './link';
@@ -39,14 +41,30 @@ async function simulate(seed: number) {
       pick,
     ),
   ];
-  const stored = async () => (await owner.get<Page<Job>>('/jobs')).body.items;
+  let observer = server.as(owner);
+  const stored = async () =>
+    (await observer.get<Page<Job>>('/jobs')).body.items;
+  let restoreBackup = await backUp(server, owner.businessId);
+  /** Restored rows can name a file that was erased since; a real backup holds the file too. */
+  const erased = new Set<string>();
   /** Requests that their phone gave up on, and that may still arrive. */
   const stragglers: Flight[] = [];
 
   async function arrive(flight: Flight | null | undefined) {
     if (!flight) return;
     await flight.arrive();
-    for (const job of await stored()) ledger.noteOnServer(job);
+    ledger.noteOnServer(await stored());
+  }
+  async function restore() {
+    const fileNames = async () =>
+      (await stored()).flatMap(job => job.attachments.map(file => file.name));
+    const onDisk = await fileNames();
+    await restoreBackup();
+    const { db, clock } = server.services;
+    observer = server.as({ token: await openSession(db, owner.id, clock()) });
+    ledger.noteRestore(await stored());
+    for (const name of await fileNames())
+      if (!onDisk.includes(name)) erased.add(name);
   }
   async function deliver(flight: Flight | null) {
     await arrive(flight);
@@ -61,14 +79,35 @@ async function simulate(seed: number) {
     const onJob = (act: (jobId: string) => unknown) => () =>
       phone.token && (id ? act(id) : user.create());
 
+    const meanwhile = pick([
+      tick,
+      () => deliver(flight),
+      () => phone.refresh(),
+    ]);
+    server.advance({ seconds: 1 });
+
     const acts: [weight: number, act: () => unknown][] = [
-      [1, () => phone.token && user.create()],
+      [2, () => phone.token && user.create()],
       [20, onJob(jobId => user.type(jobId))],
       [4, onJob(jobId => user.attach(jobId))],
       [2, onJob(jobId => user.detach(jobId))],
       [6, onJob(jobId => user.attend(jobId))],
-      [1, onJob(jobId => pick([true, false]) && user.deleteDraft(jobId))],
-      [1, () => id && phone.seen.has(id) && owner.post(`/jobs/${id}/archive`)],
+      [
+        2,
+        onJob(jobId =>
+          user.perform(pick(['delete', 'file']), jobId, meanwhile),
+        ),
+      ],
+      [
+        2,
+        onJob(jobId =>
+          user
+            .publish(jobId)
+            .then(async () => ledger.noteOnServer(await stored())),
+        ),
+      ],
+      [2, async () => (restoreBackup = await backUp(server, owner.businessId))],
+      [1, () => seed % 2 === 0 && restore()],
       [10, () => phone.refresh()],
       [24, () => deliver(flight)],
       [6, () => arrive(flight)],
@@ -80,7 +119,7 @@ async function simulate(seed: number) {
       [2, () => phone.restart()],
       [4, () => (phone.writesLeft = pick([0, 1, 2, 3, 4, 5]))],
       [1, () => phone.expireToken()],
-      [6, () => !phone.token && phone.signIn()],
+      [12, () => !phone.token && phone.signIn()],
     ];
     await pick(acts.flatMap(([weight, act]) => Array(weight).fill(act)))();
     await tick();
@@ -93,6 +132,7 @@ async function simulate(seed: number) {
   for (let round = 0; round < ROUNDS_TO_SETTLE; round++) {
     for (const user of users) {
       const { phone } = user;
+      server.advance({ seconds: 1 });
       if (!phone.token) await phone.signIn();
       for (const { id } of phone.queue.list()) await user.attend(id);
       await phone.sync(deliver);
@@ -103,13 +143,15 @@ async function simulate(seed: number) {
   const jobs = await stored();
   ledger.check(jobs);
   for (const { name, url } of jobs.flatMap(job => job.attachments))
-    expect((await owner.get(url.replace('/api/v1', ''))).raw).toEqual(
-      pdfOf(name),
-    );
+    if (!erased.has(name))
+      expect((await observer.get(url.replace('/api/v1', ''))).raw).toEqual(
+        pdfOf(name),
+      );
 
   for (const { phone } of users) {
     const interrupted = phone.queue.interruptedForm();
     if (interrupted) phone.queue.close(interrupted);
+    await phone.signIn();
     await phone.refresh();
     expect(phone.queue.list(), 'unsent work').toEqual([]);
     expect(await phone.shelf.names(), 'staged files').toEqual([]);

@@ -1,16 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { fieldsOf, SEVERITIES, type JobFields } from '@pestwatch/contract';
 import { expect } from 'vitest';
-import { localFiles } from '../../app/sync/localJob';
-import { keptAttachments, withLocalWork } from '../../app/sync/overlay';
+import { asSeen } from '../../app/api/jobTransport';
+import {
+  localFiles,
+  shownFields,
+  statusOf,
+  type DraftAction,
+} from '../../app/sync/localJob';
+import { keptAttachments } from '../../app/sync/overlay';
 import { clashes } from '../../app/sync/syncStatus';
-import { latitudeOf, textsOf, type Ledger } from './ledger';
+import { contentOf, latitudeOf, textsOf, type Ledger } from './ledger';
 import type { Phone } from './phone';
 
 export type Pick = <Item>(items: readonly Item[]) => Item;
 
 const MOST_FILES = 9;
-const NOBODY = { businessId: '', inspectorId: null, inspectorName: null };
+const TERMITE_DETAILS = {
+  colonyFound: true,
+  damage: 'minor',
+  treatment: 'Baiting',
+};
 
 /** What one person does with their phone. An act counts only if it survives a kill in its midst. */
 export class User {
@@ -30,16 +40,24 @@ export class User {
       job => this.role === 'owner' || job.inspectorId === inspectorId,
     );
     const ids = new Set([...fetched, ...queue.list()].map(({ id }) => id));
-    return [...ids].filter(id => !queue.get(id)?.deleting);
+    return [...ids].filter(id => queue.get(id)?.pending !== 'delete');
   }
 
   async create() {
     const id = randomUUID();
     const notes = this.newText();
-    this.phone.draft({ type: 'termite', jobDate: '2027-03-01', notes }, id);
+    const address = this.newText();
+    this.phone.draft(
+      {
+        ...{ type: 'termite', species: 'other', details: TERMITE_DETAILS },
+        ...{ severity: 'low', jobDate: '2027-03-01', notes },
+        ...{ address, lat: latitudeOf(address), lng: 153 },
+      },
+      id,
+    );
     await this.recover();
     if (!this.phone.queue.get(id)) return;
-    this.ledger.created.add(id);
+    this.ledger.created.set(id, this.phone.userId);
     this.ledger.entered.add(notes);
   }
 
@@ -50,12 +68,22 @@ export class User {
     const patch = this.pick<Partial<JobFields>>([
       { notes: text },
       { notes: text },
+      this.pick([
+        { client: text },
+        { otherSpecies: text, alsoFound: ['other'] },
+      ]),
+      {
+        treatmentRecord: {
+          ...before.treatmentRecord,
+          [this.pick(['product', 'advice'])]: text,
+        },
+      },
       { address: text, lat: latitudeOf(text), lng: 153 },
       before.type === 'termite'
         ? { details: { ...before.details, treatment: text } }
         : { notes: text },
       this.role === 'owner'
-        ? { type: otherType, species: null, details: {} }
+        ? { type: otherType, species: this.pick([null, 'other']), details: {} }
         : { severity: this.pick(SEVERITIES) },
     ]);
     this.phone.edit(id, patch);
@@ -97,33 +125,49 @@ export class User {
     if (!this.ledger.deleted.has(id)) this.ledger.removedFiles.add(file.name);
   }
 
-  async deleteDraft(id: string) {
-    const local = this.phone.queue.get(id);
-    const seen = this.phone.seen.get(id);
-    const job = local ? withLocalWork(local, seen, NOBODY) : seen;
-    if (job?.status !== 'draft') return;
-    this.ledger.deleted.add(id);
-    this.ledger.giveUp([
-      ...textsOf(this.phone.fields(id)),
-      ...this.files(id).map(file => file.name),
-    ]);
-    this.phone.queue.deleteDraft(job);
+  /** Deletes or files a draft from a screen that may be stale. Things go on while the question is open. */
+  async perform(action: DraftAction, id: string, meanwhile: () => unknown) {
+    const seen = this.phone.look(id);
+    if (statusOf(seen) !== 'draft') return;
+    const shown = [
+      ...textsOf(shownFields(seen)),
+      ...textsOf(seen.queued.edit.fields),
+      ...contentOf(seen.server),
+      ...localFiles(seen).map(file => file.name),
+    ];
+    if (action === 'file') this.ledger.approve(shown);
+    else {
+      this.ledger.deleted.add(id);
+      this.ledger.giveUp(shown);
+    }
+    await meanwhile();
+    this.phone.perform(action, id, seen);
+  }
+
+  async publish(id: string) {
+    const job = this.phone.seen.get(id);
+    if (!job || this.phone.syncStatus(id).kind !== 'synced') return;
+    this.ledger.approve(contentOf(job));
+    await this.phone.client.post(`/jobs/${id}/publish`, asSeen(job));
   }
 
   /** Does what a job's sync status asks for. */
   async attend(id: string) {
     const { phone, ledger } = this;
     const job = phone.queue.get(id);
-    if (!job) return;
+    if (!job || job.pending === 'delete') return;
     const [part] = clashes(job);
     if (job.deletedElsewhere) {
+      if (statusOf(job) === 'archived')
+        ledger.approve(textsOf(shownFields(job)));
       const copy = phone.queue.keepAsNew(id);
       await this.recover();
-      ledger.created.add(phone.queue.keepAsNew(id) ?? copy!);
+      ledger.created.set(phone.queue.keepAsNew(id) ?? copy!, phone.userId);
     } else if (part) {
       const mine = textsOf(job.queued.edit.fields, part);
       const theirs = textsOf(fieldsOf(job.server), part);
-      if (part !== 'pest')
+      if (part === 'severity') ledger.severities.delete(id);
+      if (part !== 'pest' && !ledger.restored)
         expect(theirs.join(), 'a clash with one’s own words').not.toContain(
           this.role,
         );
@@ -134,13 +178,24 @@ export class User {
       if (!now || !clashes(now).includes(part))
         ledger.giveUp(side === 'mine' ? theirs : mine);
     } else {
-      if (job.refusal) expect(job.refusal.of).toBe('delete');
+      if (job.refusal) expect(job.refusal.code).toBe('invalid');
+      if (statusOf(job) !== 'draft') this.complete(id);
       phone.queue.save(id);
     }
   }
 
   async recover() {
     if (this.phone.killed) await this.phone.restart();
+  }
+
+  /** The form does not save a published job that lacks anything. */
+  private complete(id: string) {
+    const { type, species, details } = this.phone.fields(id)!;
+    this.phone.edit(id, {
+      species: species ?? 'other',
+      details: type === 'termite' ? { ...TERMITE_DETAILS, ...details } : {},
+    });
+    this.ledger.approve(textsOf(this.phone.fields(id)));
   }
 
   /** Opens the form, which takes in the latest copy, and reads it. */

@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import type { Tx } from '../db/database';
 import type { JobRow } from '../db/schema/jobs';
 import { moveAreaCounts } from '../map/areaCounts';
@@ -21,7 +22,8 @@ export async function changeJob(
     ...before,
     ...changes,
     version: before.version + 1,
-    updatedAt: now.toISOString(),
+    // Phones take a time that goes back for a restore, so a clock that is set back must not show here.
+    updatedAt: max([now, before.updatedAt]).toISOString(),
   });
   const { id, businessId, inspectorId, ...columns } = toColumns(after);
   await tx.updateTable('jobs').set(columns).where('id', '=', id).execute();

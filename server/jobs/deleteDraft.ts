@@ -1,11 +1,12 @@
-import { EMPTY_JOB } from '@pestwatch/contract';
+import { EMPTY_JOB, type SeenJob } from '@pestwatch/contract';
 import { removeAttachmentsOf } from './removeAttachments';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { insertJobs } from './insertJobs';
-import { editable, lockJob } from './jobAccess';
+import { insertJob } from './insertJob';
+import { editable, lockJob, lockMember } from './jobAccess';
+import { requireAsSeen } from './jobChecks';
 import { newDraft, toColumns } from './jobColumns';
 
 /** Leaves an empty row behind, also for an id never seen: its first save may still be on the way. */
@@ -13,6 +14,7 @@ export function deleteDraft(
   services: Services,
   member: Member,
   id: string,
+  seen: SeenJob,
 ): Promise<void> {
   const { businessId } = member;
   const createdAt = services.clock().toISOString();
@@ -26,12 +28,14 @@ export function deleteDraft(
   };
 
   return transact(services.db, async tx => {
-    const [neverSeen] = await insertJobs(tx, [tombstone]);
-    if (neverSeen) return;
+    const current = await lockMember(tx, member);
+    if (await insertJob(tx, member, tombstone)) return;
     const stored = await lockJob(tx, id);
     if (stored?.businessId === businessId && stored.status === 'deleted')
       return;
-    if (editable(stored, member).status !== 'draft') {
+    const job = editable(stored, current);
+    await requireAsSeen(tx, job, member, seen);
+    if (job.status !== 'draft') {
       throw new Refusal('wrong_state', {
         message: 'Only a draft can be deleted.',
       });

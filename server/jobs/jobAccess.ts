@@ -52,15 +52,20 @@ export function editable(job: JobRow | undefined, member: Member): LiveJob {
 }
 
 /**
- * Locks a job for a member to change. Their rights are read again, since an upload can outlast them,
- * and are held, so that a deactivation or a closing comes wholly before or after the change.
+ * The member's rights as they are now, since a request can outlast them. They stay locked,
+ * so that a deactivation or a closing comes wholly before or after the transaction.
  */
+export async function lockMember(tx: Tx, member: Member): Promise<Member> {
+  const [current] = await selectRole(tx, member);
+  if (!current) throw new Refusal('not_a_member');
+  return { ...member, ...current };
+}
+
 export async function lockEditable(
   tx: Tx,
   member: Member,
   id: string,
 ): Promise<LiveJob> {
-  const [current] = await selectRole(tx, member);
-  if (!current) throw new Refusal('not_a_member');
-  return editable(await lockJob(tx, id), { ...member, ...current });
+  const current = await lockMember(tx, member);
+  return editable(await lockJob(tx, id), current);
 }

@@ -1,7 +1,7 @@
-import { indexedWords } from '@pestwatch/contract';
-import type { JobFields } from '@pestwatch/contract';
+import { dayIn, indexedWords, type JobFields } from '@pestwatch/contract';
 import type { Insertable } from 'kysely';
 import type { JobRow, JobTable } from '../db/schema/jobs';
+import type { Member } from '../http/access';
 import {
   datedCellOf,
   dateBucketOf,
@@ -54,6 +54,26 @@ export function newDraft(origin: Origin, fields: JobFields): JobRow {
     eraCell: null,
     mapKey: null,
   };
+}
+
+/** A draft that this member starts now. */
+export function draftBy(
+  member: Member,
+  id: string,
+  fields: JobFields,
+  now: Date,
+): JobRow {
+  return newDraft(
+    {
+      id,
+      businessId: member.businessId,
+      inspectorId: member.userId,
+      suburb: suburbFor(fields),
+      createdAt: now.toISOString(),
+      today: dayIn(member.timeZone, now),
+    },
+    fields,
+  );
 }
 
 export function toColumns(job: JobRow): Insertable<JobTable> {

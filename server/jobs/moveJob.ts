@@ -1,5 +1,5 @@
 import { businessCanMove } from '@pestwatch/contract';
-import type { Job, JobStatus, Point } from '@pestwatch/contract';
+import type { Job, JobStatus, Point, SeenJob } from '@pestwatch/contract';
 import { createInfestationAlerts } from '../alerts/createAlerts';
 import { lockBusiness } from '../business/lock';
 import { transact } from '../db/transaction';
@@ -10,7 +10,7 @@ import { requireAllowance } from './allowance';
 import { changeJob } from './changeJob';
 import { lockEditable } from './jobAccess';
 import type { LiveJob } from './jobAccess';
-import { requireComplete, staleVersion } from './jobChecks';
+import { requireAsSeen, requireComplete } from './jobChecks';
 import { viewJob } from './jobView';
 
 /** A job that passed the checks for publishing. */
@@ -30,7 +30,7 @@ export function publishJob(
   services: Services,
   member: Member,
   id: string,
-  baseVersion: number | undefined,
+  seen: SeenJob,
 ): Promise<Job> {
   return transact(services.db, async tx => {
     const now = services.clock();
@@ -39,8 +39,7 @@ export function publishJob(
     if (job.status === 'published') return viewJob(tx, job, member);
 
     requireMove(job, 'published');
-    if (baseVersion !== undefined && baseVersion !== job.version)
-      throw await staleVersion(tx, job, member);
+    await requireAsSeen(tx, job, member, seen);
     requireComplete(job, 'public', member, now);
     await requireAllowance(tx, business, member, now);
 
@@ -61,12 +60,14 @@ export function archiveJob(
   { db, clock }: Services,
   member: Member,
   id: string,
+  seen: SeenJob,
 ): Promise<Job> {
   return transact(db, async tx => {
     const job = await lockEditable(tx, member, id);
     if (job.status === 'archived') return viewJob(tx, job, member);
 
     const now = clock();
+    await requireAsSeen(tx, job, member, seen);
     requireMove(job, 'archived');
     if (job.status === 'draft') requireComplete(job, 'private', member, now);
     const archived = await changeJob(

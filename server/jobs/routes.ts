@@ -8,7 +8,8 @@ import {
   pageOf,
   pageQuery,
   publicJob,
-  publishInput,
+  seenJob,
+  seenJobQuery,
 } from '@pestwatch/contract';
 import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import { memberOf } from '../http/access';
@@ -21,11 +22,10 @@ import { viewJob } from './jobView';
 import { listJobs } from './listJobs';
 import { archiveJob, publishJob } from './moveJob';
 import { previewJob } from './previewJob';
-import { jobSaver } from './saveJob';
+import { saveJob } from './saveJob';
 
 export const jobRoutes: Routes = (app, services) => {
   const { db } = services;
-  const saveJob = jobSaver(services);
   const config = { access: 'member' } as const;
 
   app.put(
@@ -39,7 +39,8 @@ export const jobRoutes: Routes = (app, services) => {
         response: { 200: job, 409: jobConflictReply },
       },
     },
-    request => saveJob(memberOf(request), request.params.id, request.body),
+    request =>
+      saveJob(services, memberOf(request), request.params.id, request.body),
   );
 
   app.get(
@@ -105,11 +106,17 @@ export const jobRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Delete a draft',
         params: idParams,
-        response: { 204: noContent },
+        querystring: seenJobQuery,
+        response: { 204: noContent, 409: jobConflictReply },
       },
     },
     async (request, reply) => {
-      await deleteDraft(services, memberOf(request), request.params.id);
+      await deleteDraft(
+        services,
+        memberOf(request),
+        request.params.id,
+        request.query,
+      );
       return reply.code(204).send();
     },
   );
@@ -134,7 +141,7 @@ export const jobRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Publish a draft, and alert the neighbours',
         params: idParams,
-        body: publishInput,
+        body: seenJob.nullish(),
         response: { 200: job, 409: jobConflictReply },
       },
     },
@@ -143,7 +150,7 @@ export const jobRoutes: Routes = (app, services) => {
         services,
         memberOf(request),
         request.params.id,
-        request.body?.baseVersion,
+        request.body ?? {},
       ),
   );
 
@@ -154,9 +161,16 @@ export const jobRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Archive a published job, or file a draft privately',
         params: idParams,
-        response: { 200: job },
+        body: seenJob.nullish(),
+        response: { 200: job, 409: jobConflictReply },
       },
     },
-    request => archiveJob(services, memberOf(request), request.params.id),
+    request =>
+      archiveJob(
+        services,
+        memberOf(request),
+        request.params.id,
+        request.body ?? {},
+      ),
   );
 };

@@ -4,95 +4,81 @@ import {
   applyJobInput,
   dayIn,
   jobProblems,
-  sameJobFields,
   requiredCompleteness,
+  sameJobFields,
 } from '@pestwatch/contract';
 import type { Job, JobInput } from '@pestwatch/contract';
-import { batched } from '../db/batched';
+import type { Tx } from '../db/database';
 import type { JobRow } from '../db/schema/jobs';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
-import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { changeJob } from './changeJob';
-import { insertJobs } from './insertJobs';
-import { findJob, lockEditable } from './jobAccess';
+import { insertJob } from './insertJob';
+import { editable, lockJob, lockMember, type LiveJob } from './jobAccess';
 import { requireComplete, staleVersion } from './jobChecks';
-import { newDraft, suburbFor } from './jobColumns';
+import { draftBy, suburbFor } from './jobColumns';
 import { toJob, viewJob } from './jobView';
+import { recreateJob } from './recreateJob';
 
 const NO_VERSION =
   'This job exists. To change it, send its version as baseVersion.';
 
-type InsertDraft = (draft: JobRow) => Promise<boolean>;
-
-/** One statement and no transaction. Gives nothing when the job exists already. */
+/** The usual first save, in one statement. Gives nothing if the job is invalid or was not inserted. */
 async function createDraft(
   { db, clock }: Services,
-  insertDraft: InsertDraft,
   member: Member,
   id: string,
   input: JobInput,
 ): Promise<Job | undefined> {
   const now = clock();
-  const today = dayIn(member.timeZone, now);
   const fields = applyJobInput(EMPTY_JOB, input);
-  const problems = jobProblems(fields, 'draft', CATALOGUE, today);
-  if (Object.keys(problems).length > 0) {
-    // Input that is invalid as a new job may be a valid edit of a stored one.
-    if (await findJob(db, id)) return undefined;
-    throw new Refusal('invalid', { fields: problems });
-  }
-
-  const { businessId, userId: inspectorId } = member;
-  const suburb = suburbFor(fields);
-  const createdAt = now.toISOString();
-  const draft = newDraft(
-    { id, businessId, inspectorId, suburb, createdAt, today },
-    fields,
-  );
-  return (await insertDraft(draft))
-    ? toJob(draft, businessId, member.name)
-    : undefined;
+  const today = dayIn(member.timeZone, now);
+  if (Object.keys(jobProblems(fields, 'draft', CATALOGUE, today)).length > 0)
+    return undefined;
+  const draft = await insertJob(db, member, draftBy(member, id, fields, now));
+  return draft && toJob(draft, member.businessId, member.name);
 }
 
-function editJob(
-  { db, clock }: Services,
+async function editJob(
+  tx: Tx,
   member: Member,
+  stored: LiveJob,
+  input: JobInput,
+  now: Date,
+): Promise<JobRow> {
+  const fields = applyJobInput(stored, input);
+  if (sameJobFields(stored, fields)) return stored;
+  if (input.baseVersion !== stored.version)
+    throw await staleVersion(
+      tx,
+      stored,
+      member,
+      input.baseVersion ? undefined : NO_VERSION,
+    );
+  requireComplete(fields, requiredCompleteness(stored), member, now);
+  const changes = { ...fields, suburb: suburbFor(fields) };
+  return changeJob(tx, stored, changes, now, member.userId);
+}
+
+export async function saveJob(
+  services: Services,
+  caller: Member,
   id: string,
   input: JobInput,
 ): Promise<Job> {
-  return transact(db, async tx => {
-    const stored = await lockEditable(tx, member, id);
-    const fields = applyJobInput(stored, input);
-    if (sameJobFields(stored, fields)) return viewJob(tx, stored, member);
-    if (input.baseVersion !== stored.version)
-      throw await staleVersion(
-        tx,
-        stored,
-        member,
-        input.baseVersion ? undefined : NO_VERSION,
-      );
+  const created =
+    !input.baseVersion && (await createDraft(services, caller, id, input));
+  if (created) return created;
 
-    const now = clock();
-    requireComplete(fields, requiredCompleteness(stored), member, now);
-    const changes = { ...fields, suburb: suburbFor(fields) };
-    return viewJob(
-      tx,
-      await changeJob(tx, stored, changes, now, member.userId),
-      member,
-    );
+  return transact(services.db, async tx => {
+    const now = services.clock();
+    const member = await lockMember(tx, caller);
+    const stored = await lockJob(tx, id);
+    const recreated =
+      !stored && (await recreateJob(tx, member, id, input, now));
+    if (recreated) return viewJob(tx, recreated, member);
+    const job = editable(stored ?? (await lockJob(tx, id)), member);
+    return viewJob(tx, await editJob(tx, member, job, input, now), member);
   });
-}
-
-/** An edit of a job that the server lacks, as after a restore from a backup, creates it: the phone may hold the only copy. */
-export function jobSaver(
-  services: Services,
-): (member: Member, id: string, input: JobInput) => Promise<Job> {
-  const insertDraft = batched((drafts: JobRow[]) =>
-    insertJobs(services.db, drafts),
-  );
-  return async (member, id, input) =>
-    (await createDraft(services, insertDraft, member, id, input)) ??
-    editJob(services, member, id, input);
 }

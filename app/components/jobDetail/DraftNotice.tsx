@@ -2,20 +2,19 @@ import type { Job } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
-import { sentence } from '../../locales';
 import { useBusinessToday } from '../../hooks/localJobs';
 import { Notice } from '../controls';
 import { formProblems } from '../report/formProblems';
+import { usePartWords } from '../report/usePartWords';
 
 /** Whether a draft can be published, and if not, what it lacks. */
 export default function DraftNotice({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('jobs');
   const { catalogue } = useCatalogue();
   const today = useBusinessToday();
-  const problems = Object.values(
-    formProblems(job, 'public', catalogue, today()),
-  );
-  return problems.length === 0 ? (
+  const { describeProblems } = usePartWords();
+  const problems = formProblems(job, 'public', catalogue, today());
+  return Object.keys(problems).length === 0 ? (
     <Notice
       tone="accent"
       title={t('home.ready')}
@@ -26,7 +25,7 @@ export default function DraftNotice({ job }: { job: Job }): ReactElement {
       tone="warning"
       icon="pen"
       title={t('detail.unfinished')}
-      message={problems.map(problem => sentence(problem)).join('\n')}
+      message={describeProblems(problems, job)}
     />
   );
 }

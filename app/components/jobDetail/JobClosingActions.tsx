@@ -1,80 +1,112 @@
-import { businessCanMove, type Job } from '@pestwatch/contract';
+import type { Job } from '@pestwatch/contract';
+import { onlineManager } from '@tanstack/react-query';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useArchiveJob } from '../../api/jobs';
-import { useDeleteDraft } from '../../hooks/localJobs';
+import { useCatalogue } from '../../api/catalogue';
+import { hasCode } from '../../api/errors';
+import { useMoveJob } from '../../api/publishing';
+import { useBusinessToday } from '../../hooks/localJobs';
+import { useJobQueue } from '../../store/jobQueue';
+import { syncStatusOf } from '../../sync/syncStatus';
 import { space } from '../../theme';
 import { Button, confirm, ErrorNotice, toast } from '../controls';
-import FilePrivatelyDialog from '../report/FilePrivatelyDialog';
+import { askToPerform } from '../report/askToPerform';
+import ChangedNotice from '../report/ChangedNotice';
+import { formProblems } from '../report/formProblems';
+import { usePartWords } from '../report/usePartWords';
 
 interface Props {
   job: Job;
 }
 
-/** The moves that cannot be undone, kept at the foot of the page and away from the thumb's usual targets. */
+/** The actions that cannot be undone, kept at the foot of the page and away from the thumb's usual targets. */
 export default function JobClosingActions({ job }: Props): ReactElement | null {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation(['jobs', 'report']);
   const navigation = useNavigation();
-  const archive = useArchiveJob(job.id);
-  const deleteDraft = useDeleteDraft();
-  const [filing, setFiling] = useState(false);
+  const queue = useJobQueue();
+  const { catalogue } = useCatalogue();
+  const today = useBusinessToday();
+  const { describeProblems } = usePartWords();
+  const archive = useMoveJob('archive');
 
-  const confirmed = (action: 'archive' | 'delete'): Promise<boolean> =>
-    confirm({
-      title: t(`${action}.title`),
-      message: t(`${action}.message`),
-      confirmLabel: t(`${action}.confirm`),
+  const sendArchive = (seen: Job): void =>
+    archive.mutate(seen, { onSuccess: () => toast(t('archive.done')) });
+
+  async function askToArchive(): Promise<void> {
+    const seen = queue.snapshot(job).server ?? job;
+    const sure = await confirm({
+      title: t('archive.title'),
+      message: t('archive.message'),
+      confirmLabel: t('archive.confirm'),
       danger: true,
     });
-  const sendArchive = (): void =>
-    archive.mutate(undefined, { onSuccess: () => toast(t('archive.done')) });
+    if (sure) sendArchive(seen);
+  }
 
-  const askToArchive = async (): Promise<void> => {
-    if (await confirmed('archive')) sendArchive();
-  };
-  const askToDelete = async (): Promise<void> => {
-    if (!(await confirmed('delete'))) return;
-    navigation.goBack();
-    deleteDraft(job);
-    toast(t('delete.done'));
-  };
+  async function askToFile(): Promise<void> {
+    const problems = formProblems(job, 'private', catalogue, today());
+    if (Object.keys(problems).length === 0)
+      return void askToPerform(queue, 'file', queue.snapshot(job));
+    const edit = await confirm({
+      title: t('report:publish.incomplete'),
+      message: describeProblems(problems, job),
+      confirmLabel: t('report:sync.edit'),
+    });
+    if (edit) navigation.navigate('ReportForm', { jobId: job.id });
+  }
 
-  if (!businessCanMove(job.status, 'archived') && !filing) return null;
+  /** Waits for the first try, so that a draft that has changed stays on the screen with the reason. */
+  async function askToDelete(): Promise<void> {
+    if (!(await askToPerform(queue, 'delete', queue.snapshot(job)))) return;
+    const leaveOnceTried = (): void => {
+      const sync = syncStatusOf(queue.get(job.id));
+      const underWay = 'waitingFor' in sync && !sync.waitingFor;
+      if (underWay && onlineManager.isOnline()) return;
+      stop();
+      if (sync.kind !== 'attention' && navigation.isFocused())
+        navigation.goBack();
+    };
+    const stop = queue.subscribe(leaveOnceTried);
+    leaveOnceTried();
+  }
+
+  if (job.status === 'draft')
+    return (
+      <View style={styles.actions}>
+        <Button
+          variant="outline"
+          icon="lock"
+          label={t('action.filePrivately')}
+          onPress={askToFile}
+        />
+        <Button
+          variant="danger"
+          icon="trash-can"
+          label={t('action.delete')}
+          onPress={askToDelete}
+        />
+      </View>
+    );
+  if (job.status !== 'published') return null;
   return (
     <View style={styles.actions}>
-      {job.status === 'published' && (
-        <>
-          <ErrorNotice error={archive.error} onRetry={sendArchive} />
-          <Button
-            variant="outline"
-            icon="box-archive"
-            label={t('action.archive')}
-            busy={archive.isPending}
-            onPress={askToArchive}
-          />
-        </>
+      {hasCode(archive.error, 'stale_version') ? (
+        <ChangedNotice title={t('archive.changed')} move={archive} />
+      ) : (
+        <ErrorNotice
+          error={archive.error}
+          onRetry={() => sendArchive(archive.variables ?? job)}
+        />
       )}
-      {job.status === 'draft' && (
-        <>
-          <Button
-            variant="outline"
-            icon="lock"
-            label={t('action.filePrivately')}
-            onPress={() => setFiling(true)}
-          />
-          <Button
-            variant="danger"
-            icon="trash-can"
-            label={t('action.delete')}
-            onPress={askToDelete}
-          />
-        </>
-      )}
-      {filing && (
-        <FilePrivatelyDialog jobId={job.id} onClose={() => setFiling(false)} />
-      )}
+      <Button
+        variant="outline"
+        icon="box-archive"
+        label={t('action.archive')}
+        busy={archive.isPending}
+        onPress={askToArchive}
+      />
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { canEditJob, type Job } from '@pestwatch/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSyncStatus } from '../../hooks/localJobs';
+import { useLocalJob } from '../../store/jobQueue';
 import { formatInstant } from '../../locales/dates';
 import { useMe } from '../../store/session';
 import { Screen, StaleNotice, Text } from '../controls';
@@ -24,25 +26,36 @@ interface Props {
   job: Job;
   /** Why this may not be the latest version. */
   error: Error | null;
+  /** The server no longer has the job. */
+  gone: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
 export default function JobDetails({
   job,
   error,
+  gone,
   onRefresh,
 }: Props): ReactElement {
   const { t } = useTranslation('jobs');
   const { membership } = useMe();
   const words = useJobWords(job);
   const [publishing, setPublishing] = useState(false);
+  const pending = useLocalJob(job.id, local => local?.pending);
+  const { kind } = useSyncStatus(job.id);
   const mayEdit = membership !== null && canEditJob(membership, job);
+  const hasActions = mayEdit && pending !== 'delete';
+  // Until these are settled, nothing can be said of publishing or privacy.
+  const inDoubt =
+    gone ||
+    !!pending ||
+    (job.status === 'draft' && (kind === 'attention' || kind === 'unsaved'));
 
   return (
     <Screen
       onRefresh={onRefresh}
       footer={
-        mayEdit && (
+        hasActions && (
           <JobMainActions job={job} onPublish={() => setPublishing(true)} />
         )
       }
@@ -55,14 +68,14 @@ export default function JobDetails({
       />
       <StaleNotice error={error} onRetry={onRefresh} />
       <SyncPanel jobId={job.id} />
-      <JobStatusNotice job={job} />
+      {!inDoubt && <JobStatusNotice job={job} />}
       <JobRecordActions job={job} />
       <JobFiles job={job} />
       <JobFacts job={job} />
       <TextBlock title={t('field.notes')} text={job.notes} />
       <JobPlace job={job} />
       <JobVisits job={job} />
-      {mayEdit && <JobClosingActions job={job} />}
+      {hasActions && <JobClosingActions job={job} />}
       <Text variant="caption" tone="muted" center>
         {t('detail.updatedAt', { at: formatInstant(job.updatedAt) })}
         {!mayEdit && `\n${t('detail.readOnly')}`}

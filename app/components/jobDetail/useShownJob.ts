@@ -1,5 +1,7 @@
 import type { Job } from '@pestwatch/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useJobQueue } from '../../store/jobQueue';
 import { hasCode } from '../../api/errors';
 import { useJob } from '../../api/jobs';
 import { useIsOnlyOnPhone, useJobWithLocalWork } from '../../hooks/localJobs';
@@ -17,5 +19,10 @@ export function useShownJob(jobId: string): ShownJob {
   const query = useJob(jobId, { enabled: !onlyOnPhone });
   const gone = hasCode(query.error, 'not_found');
   const job = useJobWithLocalWork(jobId, gone ? undefined : query.data);
+  const queue = useJobQueue();
+  // The queue merges what the screen shows, so a clash appears at once and an action applies to this copy.
+  useEffect(() => {
+    if (query.data) queue.refresh(query.data);
+  }, [queue, query.data]);
   return { job, gone, query };
 }

@@ -30,6 +30,8 @@ export default function FileButtons({
   const queue = useJobQueue();
   const adding = useIsAddingFiles(jobId);
   const used = useLocalJob(jobId, fileCount);
+  // Two devices can each add files up to the limit.
+  const excess = used - LIMITS.attachmentsPerJob;
   const [refusals, setRefusals] = useState<string[]>([]);
 
   function refuse(reason: string): void {
@@ -38,10 +40,9 @@ export default function FileButtons({
   }
 
   async function add(pick: Picker): Promise<void> {
-    const room = LIMITS.attachmentsPerJob - used;
-    if (room <= 0) return setRefusals([noMoreFilesReason()]);
+    if (excess >= 0) return setRefusals([noMoreFilesReason()]);
     setRefusals([]);
-    const result = await pick(room);
+    const result = await pick(-excess);
     if (result.outcome === 'cancelled') return;
     if (result.outcome !== 'picked')
       return refuse(t(`files.${result.outcome}`));
@@ -82,8 +83,9 @@ export default function FileButtons({
         <Notice tone="danger" message={refusals.join('\n')} />
       )}
       <Text variant="caption" tone="muted">
-        {t('files.hint', {
+        {t(excess > 0 ? 'files.tooMany' : 'files.hint', {
           used,
+          excess,
           most: LIMITS.attachmentsPerJob,
           megabytes: LIMITS.fileBytes / 2 ** 20,
         })}

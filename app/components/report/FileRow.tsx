@@ -7,6 +7,7 @@ import type { StagedAttachment } from '../../sync/syncStatus';
 import { radius, space, useTheme, type Tone } from '../../theme';
 import {
   confirm,
+  FieldError,
   Icon,
   IconButton,
   ProgressBar,
@@ -16,12 +17,11 @@ import {
 
 type State = StagedAttachment['state'] | 'sent';
 
-const TONES: Record<State, Tone> = {
+const TONES: Record<Exclude<State, 'refused'>, Tone> = {
   sent: 'accent',
   waiting: 'muted',
   sending: 'muted',
   failed: 'warning',
-  refused: 'danger',
 };
 
 interface Props {
@@ -80,9 +80,13 @@ export default function FileRow({
         <Text numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
-        <Text variant="caption" tone={TONES[state]}>
-          {t(`files.state.${state}`, { message })}
-        </Text>
+        {state === 'refused' ? (
+          <FieldError message={t('files.state.refused', { message })} />
+        ) : (
+          <Text variant="caption" tone={TONES[state]}>
+            {t(`files.state.${state}`)}
+          </Text>
+        )}
         {state === 'sending' && <ProgressBar value={progress} label={name} />}
       </View>
       {(state === 'failed' || state === 'refused') && (

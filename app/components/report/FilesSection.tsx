@@ -18,6 +18,7 @@ export default function FilesSection({
 
   return (
     <Section title={t('section.files')}>
+      <FileButtons jobId={jobId} />
       {sent.map(file => (
         <FileRow
           key={file.id}
@@ -35,7 +36,6 @@ export default function FilesSection({
         />
       ))}
       <StagedFileTiles jobId={jobId} />
-      <FileButtons jobId={jobId} />
     </Section>
   );
 }

@@ -13,18 +13,20 @@ interface Props {
   jobId: string;
   main: Action;
   other: Action;
+  onShowTrouble(): void;
 }
 
 export default function FormFooter({
   jobId,
   main,
   other,
+  onShowTrouble,
 }: Props): ReactElement {
   const compact = useIsLargeText();
   return (
     <View style={styles.footer}>
       <View style={styles.status}>
-        <FormStatus jobId={jobId} />
+        <FormStatus jobId={jobId} onShowTrouble={onShowTrouble} />
       </View>
       <View style={styles.buttons}>
         <Button

@@ -8,7 +8,11 @@ import { useEditReport, useReport } from './reportContext';
 import SpeciesField from './SpeciesField';
 import TypeField from './TypeField';
 
-export default function PestSection(): ReactElement {
+export default function PestSection({
+  jobId,
+}: {
+  jobId: string;
+}): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const { catalogue } = useCatalogue();
   const edit = useEditReport();
@@ -19,7 +23,7 @@ export default function PestSection(): ReactElement {
 
   return (
     <FormSection title={t('section.pest')}>
-      <TypeField />
+      <TypeField jobId={jobId} />
       {type === null ? (
         <Field label={t('field.species')}>
           <Text variant="caption" tone="muted">

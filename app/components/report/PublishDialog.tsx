@@ -1,21 +1,23 @@
-import type { Job } from '@pestwatch/contract';
+import { fieldsOf, sameJobFields, type Job } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage } from '../../api/errorMessage';
-import { hasCode, isUnreachable } from '../../api/errors';
-import { usePreview, usePublishJob } from '../../api/publishing';
+import { ApiError, hasCode, isUnreachable } from '../../api/errors';
+import { rememberJob } from '../../api/jobCache';
+import { useJob } from '../../api/jobs';
+import { useMoveJob, usePreview } from '../../api/publishing';
 import { promptUpgrade } from '../billing/upgradePrompt';
 import { Dialog, ErrorNotice, LoadingState, Notice, toast } from '../controls';
 import PublicPreview from './PublicPreview';
 import SendingFirst from './SendingFirst';
-import { useConfirmedLate } from './useConfirmedLate';
+import ChangedNotice from './ChangedNotice';
+import { usePartWords } from './usePartWords';
 import { useSentFirst } from './useSentFirst';
 
-export interface MoveDialogProps {
+interface Props {
   jobId: string;
   onClose(): void;
-  onDone?(job: Job): void;
+  onDone?(): void;
 }
 
 /** Publishing is never queued: it takes a tap on a preview that the server has just given. */
@@ -23,22 +25,37 @@ export default function PublishDialog({
   jobId,
   onClose,
   onDone,
-}: MoveDialogProps): ReactElement {
+}: Props): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const navigation = useNavigation();
   const sent = useSentFirst(jobId);
   const preview = usePreview(jobId, sent);
-  const publish = usePublishJob();
+  const publish = useMoveJob('publish');
+  const { describeProblems } = usePartWords();
+  const { data: latest } = useJob(jobId, { enabled: publish.isError });
   const [upgrading, setUpgrading] = useState(false);
-  const shown =
+  const fresh =
     sent && preview.isSuccess && !preview.isFetching && preview.data;
+  const moved = fresh && fresh.job.status !== 'draft' && fresh.job.status;
+  const shown = !moved && fresh;
 
-  function finish(published: Job): void {
-    toast(t('publish.done'));
+  function finish(published: Job, previewed: Job | undefined): void {
+    const asPreviewed = previewed && sameJobFields(published, previewed);
+    toast(t(asPreviewed ? 'publish.done' : 'publish.doneElsewhere'));
     onClose();
-    onDone?.(published);
+    onDone?.();
   }
-  useConfirmedLate({ jobId, to: 'published', failed: publish.isError }, finish);
+
+  // A publish whose reply was lost may have happened all the same.
+  const publishedAnyway = publish.isError && latest?.status === 'published';
+  const finishLate = useEffectEvent((): void => {
+    if (!latest) return;
+    rememberJob(latest);
+    finish(latest, publish.variables);
+  });
+  useEffect(() => {
+    if (publishedAnyway) finishLate();
+  }, [publishedAnyway]);
 
   function send(job: Job): void {
     publish.mutate(job, {
@@ -61,25 +78,27 @@ export default function PublishDialog({
 
   function failure(): ReactElement {
     if (hasCode(publish.error, 'stale_version'))
-      return <Notice tone="warning" message={t('publish.changed')} />;
+      return <ChangedNotice title={t('publish.changed')} move={publish} />;
     if (isUnreachable(publish.error))
       return <Notice tone="warning" message={t('publish.unsure')} />;
     return <ErrorNotice error={publish.error} />;
   }
 
   function body(): ReactElement {
-    if (!sent)
-      return (
-        <SendingFirst jobId={jobId} offlineMessage={t('publish.offline')} />
-      );
+    if (!sent) return <SendingFirst jobId={jobId} />;
     if (shown) return <PublicPreview job={shown.shown} />;
+    if (moved)
+      return <Notice tone="warning" message={t(`changed.status.${moved}`)} />;
     if (preview.isFetching || !preview.isError) return <LoadingState />;
-    if (hasCode(preview.error, 'invalid'))
+    if (preview.error instanceof ApiError && hasCode(preview.error, 'invalid'))
       return (
         <Notice
           tone="warning"
           title={t('publish.incomplete')}
-          message={errorMessage(preview.error)}
+          message={describeProblems(
+            preview.error.fields,
+            fieldsOf(latest ?? null),
+          )}
           action={{ label: t('sync.edit'), onPress: edit }}
         />
       );

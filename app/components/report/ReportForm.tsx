@@ -1,15 +1,18 @@
+import type { Completeness } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
+import { statusOf } from '../../sync/localJob';
+import { syncStatusOf } from '../../sync/syncStatus';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { Button, Screen, Text, toast } from '../controls';
+import { announce } from './announce';
+import { askToPerform } from './askToPerform';
 import { confirmDiscard } from './confirmDiscard';
 import DetailsSection from './DetailsSection';
-import FilePrivatelyDialog from './FilePrivatelyDialog';
 import FilesSection from './FilesSection';
 import FormFooter from './FormFooter';
 import FormNotices from './FormNotices';
@@ -22,34 +25,38 @@ import PublishDialog from './PublishDialog';
 import { ReportContext } from './reportContext';
 import { useReportChecks } from './useReportChecks';
 
-type Move = 'public' | 'private';
-
 function ReportForm({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation('report');
   const navigation = useNavigation<ScreenProps<'ReportForm'>['navigation']>();
   const queue = useJobQueue();
   const { report, check } = useReportChecks(jobId);
   const [attempt, setAttempt] = useState(0);
-  const status = useLocalJob(jobId, job => job?.server?.status ?? 'draft');
+  const status = useLocalJob(jobId, job => (job ? statusOf(job) : 'draft'));
   const isDraft = status === 'draft';
-  const [move, setMove] = useState<Move | null>(null);
-  const MoveDialog = move === 'public' ? PublishDialog : FilePrivatelyDialog;
+  const [publishing, setPublishing] = useState(false);
+  const showTrouble = (): void => setAttempt(attempt + 1);
+  const openJob = (): void => navigation.popTo('JobDetail', { jobId });
 
-  function meets(level?: Move): boolean {
-    setAttempt(attempt + 1);
-    return Object.keys(check(level)).length === 0;
+  /** Saves, and tells whether the form can be left. A known problem keeps it open, and is shown. */
+  function saveAs(level?: Completeness): boolean {
+    Keyboard.dismiss();
+    showTrouble();
+    if (Object.keys(check(level)).length > 0) return false;
+    queue.save(jobId);
+    return syncStatusOf(queue.get(jobId)).kind !== 'attention';
   }
 
   function save(): void {
-    if (!meets()) return;
     if (queue.isBlank(jobId) && !queue.isAddingFiles(jobId))
       toast(t('form.nothingToSave'));
-    else {
-      queue.save(jobId);
-      const saved = isDraft ? 'form.draftSaved' : 'form.changesSaved';
-      toast(t(onlineManager.isOnline() ? saved : 'form.savedOffline'));
-    }
+    else if (saveAs()) announce(queue, jobId, isDraft ? 'draft' : 'changes');
+    else return;
     navigation.goBack();
+  }
+
+  async function filePrivately(): Promise<void> {
+    const seen = saveAs('private') && queue.get(jobId);
+    if (seen && (await askToPerform(queue, 'file', seen))) openJob();
   }
 
   async function discard(): Promise<void> {
@@ -58,22 +65,20 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
     navigation.goBack();
   }
 
-  function begin(next: Move): void {
-    Keyboard.dismiss();
-    if (!meets(next)) return;
-    queue.save(jobId);
-    setMove(next);
-  }
-
   const footer = isDraft ? (
     <FormFooter
       jobId={jobId}
-      main={{ label: t('form.publish'), onPress: () => begin('public') }}
+      onShowTrouble={showTrouble}
+      main={{
+        label: t('form.publish'),
+        onPress: () => setPublishing(saveAs('public')),
+      }}
       other={{ label: t('form.saveDraft'), onPress: save }}
     />
   ) : (
     <FormFooter
       jobId={jobId}
+      onShowTrouble={showTrouble}
       main={{ label: t('form.saveChanges'), onPress: save }}
       other={{ label: t('form.discardChanges'), onPress: discard }}
     />
@@ -82,8 +87,8 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   return (
     <ReportContext value={report}>
       <Screen footer={footer} attempt={attempt}>
-        <FormNotices jobId={jobId} status={status} />
-        <PestSection />
+        <FormNotices jobId={jobId} status={status} attempt={attempt} />
+        <PestSection jobId={jobId} />
         <DetailsSection />
         <FormSection title={t('section.job')}>
           <JobDateField />
@@ -97,7 +102,7 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
               variant="outline"
               icon="lock"
               label={t('form.filePrivately')}
-              onPress={() => begin('private')}
+              onPress={filePrivately}
             />
             <Text variant="caption" tone="muted" center>
               {t('form.filePrivatelyHint')}
@@ -105,11 +110,11 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
           </View>
         )}
       </Screen>
-      {move !== null && (
-        <MoveDialog
+      {publishing && (
+        <PublishDialog
           jobId={jobId}
-          onClose={() => setMove(null)}
-          onDone={() => navigation.popTo('JobDetail', { jobId })}
+          onClose={() => setPublishing(false)}
+          onDone={openJob}
         />
       )}
     </ReportContext>

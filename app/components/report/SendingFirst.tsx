@@ -5,36 +5,34 @@ import { useJobQueue } from '../../store/jobQueue';
 import { useSyncStatus } from '../../hooks/localJobs';
 import { Notice, Text } from '../controls';
 import StagedFileTiles from './StagedFileTiles';
+import { useTroubleWords } from './useTroubleWords';
 import SyncPill from '../job/SyncPill';
 
-interface Props {
-  jobId: string;
-  offlineMessage: string;
-}
-
-/** What a dialog shows until the server has all of a job. */
+/** What the publish dialog shows until the server has all of a job. */
 export default function SendingFirst({
   jobId,
-  offlineMessage,
-}: Props): ReactElement {
+}: {
+  jobId: string;
+}): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const queue = useJobQueue();
   const online = useOnline();
   const sync = useSyncStatus(jobId);
+  const trouble = useTroubleWords(jobId);
 
   if (!online)
-    return <Notice tone="warning" icon="wifi" message={offlineMessage} />;
+    return <Notice tone="warning" icon="wifi" message={t('publish.offline')} />;
   if (sync.kind === 'unsaved')
     return <Notice tone="warning" message={t('wait.unsaved')} />;
 
   const reason = 'waitingFor' in sync && sync.waitingFor;
   return (
     <>
-      {sync.kind === 'attention' ? (
+      {trouble ? (
         <Notice
           tone="danger"
           title={t('wait.attention')}
-          message={t(`sync.trouble.${sync.trouble}`, { ...sync })}
+          message={trouble.message}
         />
       ) : (
         <>

@@ -1,21 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../api/online';
-import { useJobQueue } from '../../store/jobQueue';
+import { useJobQueue, useLocalJob } from '../../store/jobQueue';
 import { useSyncStatus } from '../../hooks/localJobs';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { Button, Notice, ProgressBar } from '../controls';
 import ClashChoices from './ClashChoices';
 import { confirmDiscard } from './confirmDiscard';
+import { useTroubleWords } from './useTroubleWords';
 import { SYNC_LOOKS } from '../job/SyncPill';
 
 interface Props {
   jobId: string;
   /** The form is already open, so there is no button to it. */
   inForm?: boolean;
+  reveal?: boolean;
 }
 
 interface Action {
@@ -27,12 +29,15 @@ interface Action {
 export default function SyncPanel({
   jobId,
   inForm,
+  reveal,
 }: Props): ReactElement | null {
   const { t } = useTranslation(['report', 'common']);
   const navigation = useNavigation<ScreenProps<'JobDetail'>['navigation']>();
   const queue = useJobQueue();
   const online = useOnline();
   const sync = useSyncStatus(jobId);
+  const words = useTroubleWords(jobId);
+  const pending = useLocalJob(jobId, job => job?.pending);
   if (sync.kind === 'synced') return null;
 
   const retry = { label: t('common:retry'), onPress: () => queue.retry(jobId) };
@@ -47,7 +52,17 @@ export default function SyncPanel({
         ];
   const keepAsNew = {
     label: t('sync.keepAsNew'),
-    onPress: () => navigation.setParams({ jobId: queue.keepAsNew(jobId) }),
+    onPress() {
+      const setJob = CommonActions.setParams({ jobId: queue.keepAsNew(jobId) });
+      // The screens behind this one follow, or going back would show the deleted job.
+      for (const { key, params } of navigation.getState().routes)
+        if (params && 'jobId' in params && params.jobId === jobId)
+          navigation.dispatch({ ...setJob, source: key });
+    },
+  };
+  const dismiss = {
+    label: t('sync.dismiss'),
+    onPress: () => queue.dismiss(jobId),
   };
   const discard = {
     label: t('sync.discard'),
@@ -69,9 +84,10 @@ export default function SyncPanel({
         ];
       case 'attention':
         return [
-          t(`sync.trouble.${sync.trouble}`, { ...sync }),
+          words?.message ?? '',
           {
             deleted: [keepAsNew, discard],
+            cancelled: [dismiss],
             clash: [],
             refused: [...toForm(t('sync.edit')), retry, discard],
             file: [retry, ...toForm(t('sync.edit'))],
@@ -92,7 +108,13 @@ export default function SyncPanel({
   return (
     <View style={styles.panel}>
       <Notice
-        title={t(`sync.${sync.kind}`, { ...sync })}
+        title={
+          words?.title ??
+          (pending
+            ? t(`sync.pending.${pending}`)
+            : t(`sync.${sync.kind}`, { ...sync }))
+        }
+        reveal={reveal}
         message={message}
         {...SYNC_LOOKS[sync.kind]}
       />

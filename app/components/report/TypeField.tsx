@@ -2,19 +2,21 @@ import { findReportType, type JobFields } from '@pestwatch/contract';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
+import { useJobQueue } from '../../store/jobQueue';
 import { Field, FilterPills } from '../controls';
 import { useEditReport, useReport } from './reportContext';
 
 type OfType = Pick<JobFields, 'species' | 'details'>;
 
-export default function TypeField(): ReactElement {
+export default function TypeField({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation('report');
   const { catalogue, typeName, typeIcon } = useCatalogue();
+  const queue = useJobQueue();
   const edit = useEditReport();
   const [type, error] = useReport(
     (fields, problems) => [fields.type, problems.type] as const,
   );
-  // A slip of the thumb onto another type loses nothing: coming back restores its answers.
+  // Switching back to a type restores its answers.
   const setAside = useRef(new Map<string | null, OfType>()).current;
 
   const unknown = [...new Set([type, ...setAside.keys()])].filter(
@@ -27,7 +29,14 @@ export default function TypeField(): ReactElement {
   const change = (next: string | null): void =>
     edit(({ type: last, species, details }) => {
       setAside.set(last, { species, details });
-      return { type: next, species: null, details: {}, ...setAside.get(next) };
+      const saved = queue.get(jobId)?.queued.edit.fields;
+      const answers =
+        setAside.get(next) ?? (saved?.type === next ? saved : null);
+      return {
+        type: next,
+        species: answers?.species ?? null,
+        details: answers?.details ?? {},
+      };
     });
 
   return (

@@ -1,8 +1,10 @@
-import type { JobFields } from '@pestwatch/contract';
+import type { FieldErrors, JobFields } from '@pestwatch/contract';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
+import { sentence } from '../../locales';
+import type { UnseenChanges } from '../../sync/localJob';
 import { formatDay } from '../../locales/dates';
-import { isEntry, splitEntry, type Part } from '../../sync/merge';
+import { isEntry, partAt, splitEntry, type Part } from '../../sync/merge';
 import { pointLabel } from '../job/pointLabel';
 import { detailField } from './detailFields';
 
@@ -10,6 +12,9 @@ interface PartWords {
   labelOf(part: Part, fields: JobFields): string;
   /** Empty when the part is. */
   valueOf(part: Part, fields: JobFields): string;
+  /** One line a problem, for showing away from the fields. Each names its field. */
+  describeProblems(problems: FieldErrors, fields: JobFields): string;
+  describeChanges(changes: UnseenChanges, fields: JobFields): string;
 }
 
 const joined = (lines: (string | null)[]): string =>
@@ -78,5 +83,28 @@ export function usePartWords(): PartWords {
     }
   }
 
-  return { labelOf, valueOf };
+  const describeProblems = (problems: FieldErrors, fields: JobFields): string =>
+    joined(
+      Object.entries(problems).map(([path, problem]) =>
+        t('form.problem', {
+          field: labelOf(partAt(path), fields),
+          problem: sentence(problem),
+        }),
+      ),
+    );
+
+  function describeChanges(changes: UnseenChanges, fields: JobFields): string {
+    const { status, parts, filesAdded, filesRemoved } = changes;
+    const list = [
+      ...parts.map(part => labelOf(part, fields)),
+      filesAdded > 0 && t('changed.filesAdded', { count: filesAdded }),
+      filesRemoved > 0 && t('changed.filesRemoved', { count: filesRemoved }),
+    ].filter(Boolean);
+    return joined([
+      status && t(`changed.status.${status}`),
+      list.length > 0 ? t('changed.list', { list: list.join(', ') }) : null,
+    ]);
+  }
+
+  return { labelOf, valueOf, describeProblems, describeChanges };
 }

@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { useCatalogue } from '../../api/catalogue';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
 import { useBusinessToday } from '../../hooks/localJobs';
-import { shownFields } from '../../sync/localJob';
+import { shownFields, statusOf } from '../../sync/localJob';
 import { formProblems } from './formProblems';
 import type { Report } from './reportContext';
 
@@ -23,7 +23,12 @@ export function useReportChecks(jobId: string): ReportChecks {
   const { catalogue } = useCatalogue();
   const today = useBusinessToday();
   const least = useLocalJob(jobId, job =>
-    job?.server ? requiredCompleteness(job.server) : 'draft',
+    job
+      ? requiredCompleteness({
+          status: statusOf(job),
+          publishedAt: job.server?.publishedAt ?? null,
+        })
+      : 'draft',
   );
   const [asked, setAsked] = useState<Completeness>('draft');
   const shown = least === 'draft' ? asked : least;

@@ -3,7 +3,7 @@ import { useOnline } from '../../api/online';
 import { useJobQueue } from '../../store/jobQueue';
 import { useIsAddingFiles, useSyncStatus } from '../../hooks/localJobs';
 
-/** Hurries a job's unsent work along, and tells when the server has all of it. */
+/** Sends a job's unsent work first, and tells when the server has all of it. */
 export function useSentFirst(jobId: string): boolean {
   const queue = useJobQueue();
   const online = useOnline();

@@ -20,6 +20,7 @@ import JobsBlock from '../../../components/home/JobsBlock';
 import MonthFigures from '../../../components/home/MonthFigures';
 import JobRow from '../../../components/job/JobRow';
 import JobStatusPill from '../../../components/job/JobStatusPill';
+import ClockNotice from '../../../components/report/ClockNotice';
 import PublishDialog from '../../../components/report/PublishDialog';
 import SyncPill from '../../../components/job/SyncPill';
 import {
@@ -61,6 +62,7 @@ export default function BusinessHomeScreen(): ReactElement {
     <Screen onRefresh={refresh}>
       <BusinessIdentity />
       <Problem error={error} onRetry={refresh} />
+      <ClockNotice />
       <JobsBlock
         title={t('home.unsent', { count: unsent.length })}
         jobs={unsent}

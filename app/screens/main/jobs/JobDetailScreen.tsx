@@ -22,6 +22,7 @@ export default function JobDetailScreen({
       <JobDetails
         job={job}
         error={gone ? null : query.error}
+        gone={gone}
         onRefresh={query.refetch}
       />
     );
