@@ -1,4 +1,5 @@
 import type { ErrorCode, Me } from '@pestwatch/contract';
+import { noteServerTime } from '../store/serverClock';
 import { endSession, updateMe, useSession } from '../store/session';
 import { useSettings } from '../store/settings';
 import { createClient } from './createClient';
@@ -26,6 +27,7 @@ export const api = createClient({
     };
   },
   onSignedOut: endSession,
+  onServerTime: noteServerTime,
   // If this fails too, the next refusal or return to the app tries again.
   onNotAMember: () => void refreshMe().catch(() => undefined),
 });

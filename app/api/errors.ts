@@ -14,6 +14,7 @@ interface FailureDetails {
   code?: string;
   fields?: FieldErrors;
   body?: unknown;
+  retryAfterMs?: number;
 }
 
 export class ApiError extends Error {
@@ -23,6 +24,8 @@ export class ApiError extends Error {
   readonly code: string | null;
   readonly fields: FieldErrors;
   readonly body: unknown;
+  /** How long the server asked the app to wait. */
+  readonly retryAfterMs: number | undefined;
 
   constructor(kind: FailureKind, details: FailureDetails = {}) {
     super(details.message ?? kind);
@@ -33,6 +36,7 @@ export class ApiError extends Error {
     this.code = details.code ?? null;
     this.fields = details.fields ?? {};
     this.body = details.body;
+    this.retryAfterMs = details.retryAfterMs;
   }
 }
 

@@ -1,21 +1,10 @@
 import type { Job } from '@pestwatch/contract';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { JobFilter } from '../sync/jobListing';
 import { api } from './client';
 import { hasCode } from './errors';
-import {
-  dropFromLists,
-  findCachedJob,
-  jobKeys,
-  putInLists,
-  rememberJob,
-} from './jobCache';
+import { dropFromLists, findCachedJob, jobKeys, putInLists } from './jobCache';
 import { isScrolled } from './pagedData';
 import { fetchAll, usePagedQuery, type PagedQuery } from './paging';
 import { queryClient } from './queryClient';
@@ -90,19 +79,6 @@ export function useJobInspectors(): UseQueryResult<Inspector[]> {
     queryKey: jobKeys.inspectors,
     queryFn: ({ signal }) => fetchAll<Inspector>('/jobs/inspectors', signal),
     meta: { persist: true },
-  });
-}
-
-/** After a move that failed: its reply may have been lost, or another device may have moved first. */
-export function recheckJob(id: string): void {
-  api.get<Job>(`/jobs/${id}`).then(rememberJob, () => undefined);
-}
-
-export function useArchiveJob(id: string): UseMutationResult<Job, Error, void> {
-  return useMutation({
-    mutationFn: () => api.post<Job>(`/jobs/${id}/archive`),
-    onSuccess: rememberJob,
-    onError: () => recheckJob(id),
   });
 }
 

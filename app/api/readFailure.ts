@@ -19,7 +19,7 @@ function jsonIn(bytes: ArrayBuffer): unknown {
 
 /** What went wrong with a reply, or null when it is a success. */
 export function readFailure(
-  { status, data }: AxiosResponse,
+  { status, data, headers }: AxiosResponse,
   binary: boolean,
 ): ApiError | null {
   if (status >= 200 && status < 300) {
@@ -31,7 +31,13 @@ export function readFailure(
   const body: unknown = binary ? jsonIn(data) : data;
   const refusal = errorReply.safeParse(body);
   if (refusal.success) {
-    return new ApiError('refused', { ...refusal.data.error, status, body });
+    const retryAfterMs = Number(headers['retry-after']) * 1000 || undefined;
+    return new ApiError('refused', {
+      ...refusal.data.error,
+      status,
+      body,
+      retryAfterMs,
+    });
   }
   // Anything else came from a proxy on the way, of which only "too large" is final.
   return status === ERRORS.too_large[0]
