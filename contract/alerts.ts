@@ -15,6 +15,12 @@ export const alertKind = z.enum([
 ]);
 export type AlertKind = z.infer<typeof alertKind>;
 
+export const mailedKind = alertKind.exclude(
+  ['news'],
+  'This kind of alert is not mailed.',
+);
+export type MailedKind = z.infer<typeof mailedKind>;
+
 /** A request as one move left it. Alerts from the first release lack the optional fields. */
 const requestMove = z.object({
   status: requestStatus,
@@ -73,6 +79,8 @@ export const alertReply = z.object({
   propertyLabel: z.string().nullable(),
   /** From the property to the job's grid point, roughly. Null once either has been moved out of any alarm's reach. */
   distanceKm: z.number().nullable(),
+  /** The job has been edited to another pest or cell since the alarm rang. */
+  corrected: z.boolean().optional(),
 
   requestId: z.string().nullable(),
   request: requestMove.nullable(),
@@ -86,7 +94,7 @@ export const alertReply = z.object({
 export type AlertReply = z.infer<typeof alertReply>;
 
 interface AlertSubjects {
-  infestation: Pick<AlertReply, 'job' | 'distanceKm'> & {
+  infestation: Pick<AlertReply, 'job' | 'distanceKm' | 'corrected'> & {
     jobId: string;
     propertyId: string;
     propertyLabel: string;
@@ -130,13 +138,17 @@ export const LIVE_SESSION_ENDED = 4401;
 
 const setting = z.boolean('A notification setting is true or false.');
 
-/** Which kinds of alert raise a banner. The notifications centre always gets them. */
+/** Which kinds of alert raise a banner, and which are mailed. The notifications centre always gets them. */
 export const notificationSettings = z.object({
   infestation: setting,
   request: setting,
   membership: setting,
   moderation: setting,
   news: setting,
+  infestationMail: setting,
+  requestMail: setting,
+  membershipMail: setting,
+  moderationMail: setting,
 });
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 
@@ -149,8 +161,21 @@ export const withDefaultSettings = (
   membership: true,
   moderation: true,
   news: true,
+  infestationMail: true,
+  requestMail: true,
+  membershipMail: true,
+  moderationMail: true,
   ...stored,
 });
+
+export const mailSetting = (kind: MailedKind): keyof NotificationSettings =>
+  `${kind}Mail`;
+
+/** `off`: the server sends no alert mail. `unconfirmed` and `refused` are about the caller's address. */
+export const mailStatus = z.object({
+  status: z.enum(['on', 'off', 'unconfirmed', 'refused']),
+});
+export type MailStatus = z.infer<typeof mailStatus>;
 
 /** An alert's headline. "Not identified" and "Other" mean nothing alone, so there the type names the pest. */
 export function pestName(

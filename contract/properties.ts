@@ -35,3 +35,9 @@ export const property = z.object({
   alarmOn: z.boolean(),
 });
 export type Property = z.infer<typeof property>;
+
+/** What "Recent nearby activity" covers. */
+export const NEARBY = { jobs: 5, days: 90, leastRadiusKm: 2 } as const;
+
+export const nearbyRadiusKm = ({ radiusKm }: { radiusKm: number }): number =>
+  Math.max(radiusKm, NEARBY.leastRadiusKm);

@@ -6,13 +6,16 @@ import {
 } from '@pestwatch/contract';
 import { haversine } from '../map/haversine';
 
-/** One contiguous stretch of the index on (radius, latitude band, longitude). */
+/** One range of the index on (radius, latitude band, longitude). */
 export interface AlarmWindow {
   radiusKm: number;
   latBand: number;
   west: number;
   east: number;
 }
+
+/** The farthest that a point of a cell lies from its grid point, which is at the equator. */
+export const CELL_REACH_KM = 0.3932;
 
 /** A metre, so that rounding never cuts off an alarm that the exact test would accept. */
 const PADDING_KM = 0.001;

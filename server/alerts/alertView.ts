@@ -22,6 +22,7 @@ export const withSubjects = (
         .on('jobs.status', '=', sql.lit('published')),
     )
     .leftJoin('businesses', 'businesses.id', 'jobs.businessId')
+    .leftJoin('alertedJobs', 'alertedJobs.jobId', 'jobs.id')
     .leftJoin('inspectionRequests', 'inspectionRequests.id', 'alerts.requestId')
     .leftJoin('users', 'users.id', 'alerts.memberId')
     .leftJoin('articles', 'articles.id', 'alerts.articleId')
@@ -42,6 +43,9 @@ export const withSubjects = (
       'properties.label as propertyLabel',
       'properties.lat as propertyLat',
       'properties.lng as propertyLng',
+      'alertedJobs.type as alertedType',
+      'alertedJobs.species as alertedSpecies',
+      'alertedJobs.cell as alertedCell',
       'inspectionRequests.status as currentStatus',
       'users.name as memberName',
       'articles.title as articleTitle',
@@ -63,6 +67,13 @@ function distanceTo(job: PublicJob, row: AlertRow): number | null {
   return km <= FARTHEST_ALERT_KM ? km : null;
 }
 
+/** A move within the cell is not public, so it is no correction. */
+const wasCorrected = (row: AlertRow): boolean =>
+  row.alertedCell !== null &&
+  (row.alertedCell !== row.cell ||
+    row.alertedType !== row.type ||
+    row.alertedSpecies !== row.species);
+
 /** Each kind is stored with its own columns filled, which is why they are asserted here. */
 export function toAlert(row: AlertRow): Alert {
   const { alertId: id, userId, kind, read, createdAt } = row;
@@ -79,6 +90,7 @@ export function toAlert(row: AlertRow): Alert {
         propertyId: row.propertyId!,
         propertyLabel: row.propertyLabel!,
         distanceKm: job && distanceTo(job, row),
+        corrected: wasCorrected(row),
       };
     }
     case 'request': {

@@ -46,6 +46,7 @@ describe('publishing a job', () => {
         propertyId: home.id,
         propertyLabel: 'Home',
         distanceKm: 1,
+        corrected: false,
         requestId: null,
         request: null,
         articleId: null,

@@ -8,6 +8,8 @@ import { holdRecipients } from '../db/recipientsLock';
 import { afterCommit } from '../db/transaction';
 import { signalUsers } from './personalAlerts';
 import type { AlertServices } from './personalAlerts';
+import { keyOfPlace, placeOfPoint } from '../map/cells';
+import { mailDueAt } from './mail/mailDue';
 import { matchAlarms } from './matchAlarms';
 
 const SHARED_ID_CHARS = 14;
@@ -21,6 +23,7 @@ export function batchIds(): RawBuilder<string> {
 export interface PublishedJob extends Point {
   id: string;
   type: string;
+  species: string | null;
   businessId: string;
   inspectorId: string | null;
 }
@@ -49,6 +52,7 @@ export async function createInfestationAlerts(
       eb.val(clock().toISOString()).as('createdAt'),
       eb.val(job.id).as('jobId'),
       'properties.id as propertyId',
+      eb.val(mailDueAt(services)).as('mailDueAt'),
     ])
     // In this order, each page of the index of users' alerts is visited once.
     .orderBy('properties.userId');
@@ -56,9 +60,22 @@ export async function createInfestationAlerts(
   await holdRecipients(tx, engine);
   const alerted = await tx
     .insertInto('alerts')
-    .columns(['id', 'userId', 'kind', 'createdAt', 'jobId', 'propertyId'])
+    .columns([
+      'id',
+      'userId',
+      'kind',
+      'createdAt',
+      'jobId',
+      'propertyId',
+      'mailDueAt',
+    ])
     .expression(matches)
     .returning('userId')
+    .execute();
+  const { id: jobId, type, species } = job;
+  await tx
+    .insertInto('alertedJobs')
+    .values({ jobId, type, species, cell: keyOfPlace(placeOfPoint(job)) })
     .execute();
   signalUsers(tx, services, alerted);
 }

@@ -9,6 +9,7 @@ import type { Tx } from '../db/database';
 import type { AlertTable } from '../db/schema/alerts';
 import { afterCommit } from '../db/transaction';
 import type { Services } from '../services';
+import { mailDueAt } from './mail/mailDue';
 
 export type AlertServices = Pick<
   Services,
@@ -36,11 +37,14 @@ async function insertAlerts(
   services: AlertServices,
   alerts: NewAlert[],
 ): Promise<void> {
-  const createdAt = services.clock().toISOString();
+  const times = {
+    createdAt: services.clock().toISOString(),
+    mailDueAt: mailDueAt(services),
+  };
   for (let start = 0; start < alerts.length; start += ROWS_PER_INSERT) {
     const rows = alerts
       .slice(start, start + ROWS_PER_INSERT)
-      .map(alert => ({ ...alert, id: randomUUID(), createdAt }));
+      .map(alert => ({ ...alert, ...times, id: randomUUID() }));
     await tx.insertInto('alerts').values(rows).execute();
   }
   signalUsers(tx, services, alerts);

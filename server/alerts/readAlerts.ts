@@ -92,6 +92,32 @@ export async function listAlerts(
   return { ...page, items: page.items.map(toAlert), unreadCount };
 }
 
+const URGENT_SHOWN = 3;
+
+/** High severity first, then what is about the reader's own requests and work, then lesser reports, and last news and withdrawn reports. */
+const URGENCY = sql`case when alerts.kind = 'news' then 4 when alerts.kind != 'infestation' then 1
+  when jobs.severity = 'high' then 0 when jobs.severity = 'medium' then 2 when jobs.severity = 'low' then 3 else 4 end`;
+
+/** The few unread alerts that matter most. */
+export async function listUrgentAlerts(
+  db: Db,
+  userId: string,
+): Promise<AlertPage<Alert>> {
+  const unread = alertsOf(db, userId).where('read', '=', false);
+  const rows = await withSubjects(db, unread.as('alerts'))
+    .select(unreadOf(db, userId).as('unreadCount'))
+    .orderBy(URGENCY)
+    .orderBy('alerts.createdAt', 'desc')
+    .orderBy('alerts.id', 'desc')
+    .limit(URGENT_SHOWN)
+    .execute();
+  return {
+    items: rows.map(toAlert),
+    nextCursor: null,
+    unreadCount: rows[0]?.unreadCount ?? 0,
+  };
+}
+
 export async function findAlert(
   db: Db,
   userId: string,

@@ -5,12 +5,23 @@ import {
   idParams,
   markReadInput,
 } from '@pestwatch/contract';
+import type { Alert, AlertPage } from '@pestwatch/contract';
 import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
 import { toReply } from './alertView';
 import { liveSockets } from './liveSockets';
-import { findAlert, listAlerts, markRead } from './readAlerts';
+import {
+  findAlert,
+  listAlerts,
+  listUrgentAlerts,
+  markRead,
+} from './readAlerts';
+
+const toPageReply = (page: AlertPage<Alert>): AlertPage => ({
+  ...page,
+  items: page.items.map(toReply),
+});
 
 export const alertRoutes: Routes = (app, services) => {
   const { db } = services;
@@ -26,10 +37,19 @@ export const alertRoutes: Routes = (app, services) => {
         response: { 200: alertPage },
       },
     },
-    async ({ caller, query }) => {
-      const page = await listAlerts(db, caller.userId, query);
-      return { ...page, items: page.items.map(toReply) };
+    ({ caller, query }) =>
+      listAlerts(db, caller.userId, query).then(toPageReply),
+  );
+
+  app.get(
+    '/alerts/urgent',
+    {
+      schema: {
+        summary: 'List the three unread alerts that matter most',
+        response: { 200: alertPage },
+      },
     },
+    ({ caller }) => listUrgentAlerts(db, caller.userId).then(toPageReply),
   );
 
   app.get(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
+import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import type { Settings } from '../settings';
 import { tryEnvelope } from './tryEnvelope';
 
@@ -32,14 +33,16 @@ function guardingPassword(smtpUrl: string): string {
   return url.href;
 }
 
+export const smtpOptions = (url: string): SMTPConnection.Options & { url: string } => ({
+  url: guardingPassword(url),
+  dnsTimeout: SMTP_TIMEOUT_MS,
+  connectionTimeout: SMTP_TIMEOUT_MS,
+  greetingTimeout: SMTP_TIMEOUT_MS,
+  socketTimeout: 2 * SMTP_TIMEOUT_MS,
+});
+
 function smtpMailer(url: string, from: string): Mailer {
-  const options = {
-    url: guardingPassword(url),
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: 2 * SMTP_TIMEOUT_MS,
-  };
+  const options = smtpOptions(url);
   const transport = createTransport(options, { from });
   return {
     delivery: 'mail',

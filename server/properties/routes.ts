@@ -5,9 +5,11 @@ import {
   property,
   propertyFields,
   propertyInput,
+  publicJob,
 } from '@pestwatch/contract';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
+import { listNearbyActivity } from './nearbyActivity';
 import {
   addProperty,
   changeProperty,
@@ -40,6 +42,21 @@ export const propertyRoutes: Routes = (app, services) => {
       },
     },
     ({ caller, query }) => listProperties(db, caller.userId, query),
+  );
+
+  app.get(
+    '/properties/:id/activity',
+    {
+      schema: {
+        summary: 'List the latest public jobs near a property',
+        params: idParams,
+        response: { 200: pageOf(publicJob) },
+      },
+    },
+    async ({ caller, params }) => ({
+      items: await listNearbyActivity(services, caller.userId, params.id),
+      nextCursor: null,
+    }),
   );
 
   app.patch(

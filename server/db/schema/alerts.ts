@@ -42,9 +42,35 @@ export interface AlertTable {
   memberId: string | null;
   moderation: Snapshot<ModerationChange>;
   articleId: string | null;
+  /** When to mail it. Null once no mail is owed. */
+  mailDueAt: string | null;
+}
+
+/** A job as it was when it set off alarms, to tell later whether it was corrected. */
+export interface AlertedJobTable {
+  jobId: string;
+  type: string | null;
+  species: string | null;
+  cell: number | null;
+}
+
+/** The state of one person's alert mail. */
+export interface MailboxTable {
+  userId: string;
+  unsubscribeToken: string;
+  /** Until then, one process alone may mail this person. */
+  leasedUntil: string | null;
+  /** When infestation alerts were last mailed. */
+  lastDigestAt: string | null;
+  /** Temporary refusals in a row. */
+  deferrals: Generated<number>;
+  /** The address that refused mail for good. It stops mattering when the person changes theirs. */
+  refusedEmail: string | null;
 }
 
 export interface AlertTables {
   properties: PropertyTable;
   alerts: AlertTable;
+  alertedJobs: AlertedJobTable;
+  mailboxes: MailboxTable;
 }
