@@ -58,8 +58,7 @@ export type MembershipChange = z.infer<typeof membershipChange>;
 const moderationChange = publicJob
   .pick({ type: true, species: true, suburb: true, jobDate: true })
   .extend({
-    /** Null when the report is shown again. */
-    hiddenReason: z.string().nullable(),
+    hiddenReason: z.string(),
   });
 export type ModerationChange = z.infer<typeof moderationChange>;
 

@@ -33,8 +33,9 @@ function describeInfestation(
       body: t('withdrawn.body'),
     };
   }
+  const title = t('infestation.title', { pest: pestName(job), property });
   return {
-    title: t('infestation.title', { pest: pestName(job), property }),
+    title: alert.corrected ? t('corrected.prefix', { text: title }) : title,
     body: t('infestation.body', {
       severity: t(`common:severity.${job.severity}`),
       ...distanceWords(alert),
@@ -85,13 +86,9 @@ export function describeAlert(alert: Alert, pestName: PestName): AlertWords {
     case 'moderation': {
       const { hiddenReason: reason, suburb, jobDate } = alert.moderation;
       const pest = pestName(alert.moderation);
-      const parts = [
-        t('moderation.body', { pest, suburb, date: formatDay(jobDate) }),
-        reason && t('moderation.reason', { reason }),
-      ];
       return {
-        title: t(reason ? 'moderation.hidden' : 'moderation.shown'),
-        body: joined(parts, ' '),
+        title: t('moderation.title'),
+        body: t('moderation.body', { pest, suburb, date: formatDay(jobDate), reason }),
       };
     }
     case 'news':

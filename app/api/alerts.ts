@@ -12,7 +12,7 @@ import { queryClient } from './queryClient';
 import { requestKeys } from './requests';
 import { publicKey } from './search';
 
-const UNREAD_PREVIEW = 3;
+const FOLLOW_EVERY_MS = 5000;
 
 const alertKeys = {
   all: ['alerts'],
@@ -31,15 +31,12 @@ export function useAlertList(): PagedQuery<Alert> {
   });
 }
 
-/** The newest few, with the count of them all. */
+/** The few that matter most, with the count of them all. */
 export function useUnreadAlerts(): UseQueryResult<AlertPage<Alert>> {
   return useQuery({
     queryKey: alertKeys.unread,
     queryFn: ({ signal }) =>
-      api.get<AlertPage<Alert>>('/alerts', {
-        params: { unread: true, limit: UNREAD_PREVIEW },
-        signal,
-      }),
+      api.get<AlertPage<Alert>>('/alerts/urgent', { signal }),
     meta: { persist: true },
   });
 }
@@ -56,13 +53,18 @@ function findCachedAlert(id: string): Alert | undefined {
   return pages.flatMap(page => page?.items ?? []).find(item => item.id === id);
 }
 
-/** Starts from a list's copy, but always asks again: the job may have been withdrawn since. */
-export function useAlert(id: string): UseQueryResult<Alert> {
+/** Starts from a list's copy and asks again. With `follow` it keeps asking, since the job may be withdrawn or corrected. */
+export function useAlert(
+  id: string,
+  { follow }: { follow: boolean },
+): UseQueryResult<Alert> {
   return useQuery({
     queryKey: alertKeys.detail(id),
     queryFn: ({ signal }) => api.get<Alert>(`/alerts/${id}`, { signal }),
     initialData: () => findCachedAlert(id),
     refetchOnMount: 'always',
+    refetchInterval: ({ state }) =>
+      follow && state.data?.kind === 'infestation' && FOLLOW_EVERY_MS,
   });
 }
 
@@ -92,15 +94,11 @@ export function refreshAlerts(): Promise<void> {
 
 /** Lets the bell and the lists follow a poll of unread alerts. */
 export async function followPoll(page: AlertPage<Alert>): Promise<void> {
-  if (page.items.length < Math.min(page.unreadCount, UNREAD_PREVIEW)) {
-    return refreshAlerts();
-  }
+  // Only the server can say which of several matter most.
+  if (page.unreadCount > Math.min(page.items.length, 1)) return refreshAlerts();
   // A whole neighbourhood polls at once, so what the poll already holds is not asked for again.
   await queryClient.cancelQueries({ queryKey: alertKeys.unread });
-  queryClient.setQueryData<AlertPage<Alert>>(alertKeys.unread, {
-    ...page,
-    items: page.items.slice(0, UNREAD_PREVIEW),
-  });
+  queryClient.setQueryData<AlertPage<Alert>>(alertKeys.unread, page);
   await queryClient.invalidateQueries({ queryKey: alertKeys.list });
 }
 

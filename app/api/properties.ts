@@ -2,6 +2,8 @@ import type {
   Property,
   PropertyFields,
   PropertyInput,
+  Page,
+  PublicJob,
 } from '@pestwatch/contract';
 import {
   useMutation,
@@ -14,6 +16,7 @@ import { api } from './client';
 import { hasCode } from './errors';
 import { fetchAll } from './paging';
 import { queryClient } from './queryClient';
+import { publicKey } from './search';
 
 const PROPERTIES_KEY = ['properties'];
 
@@ -22,6 +25,19 @@ export function useProperties(): UseQueryResult<Property[]> {
     queryKey: PROPERTIES_KEY,
     queryFn: ({ signal }) => fetchAll<Property>('/properties', signal),
     meta: { persist: true },
+  });
+}
+
+export function useNearbyActivity({
+  id,
+  lat,
+  lng,
+  radiusKm,
+}: Property): UseQueryResult<Page<PublicJob>> {
+  return useQuery({
+    queryKey: [...publicKey, 'nearby', id, lat, lng, radiusKm],
+    queryFn: ({ signal }) =>
+      api.get<Page<PublicJob>>(`/properties/${id}/activity`, { signal }),
   });
 }
 

@@ -1,4 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { StackParams } from '../types/navigation';
 import { ROUTES } from './routes';
@@ -12,6 +15,19 @@ const TAB_PATHS = {
   AccountTab: 'account',
 };
 const parse = { lat: Number, lng: Number, radiusKm: Number };
+
+/** A mail's link that was opened before signing in. The navigator starts afresh after sign-in, and then goes there. */
+let mailLink: string | undefined;
+
+function pathToOpen(path: string, canOpenAlerts: boolean): string {
+  if (!canOpenAlerts) {
+    if (path.startsWith(`/${ROUTES.Notifications.path}`)) mailLink = path;
+    return path;
+  }
+  const wanted = mailLink ?? path;
+  mailLink = undefined;
+  return wanted;
+}
 
 /** Gives each screen an address in a browser, so that Back and reload work. */
 export function linkingFor(
@@ -28,6 +44,8 @@ export function linkingFor(
   return {
     enabled: Platform.OS === 'web',
     prefixes: [],
+    getStateFromPath: (path, config) =>
+      getStateFromPath(pathToOpen(path, names.includes('AlertDetail')), config),
     config: { initialRouteName: names[0], screens },
   };
 }

@@ -101,7 +101,7 @@ export interface ModeratedJob extends ModerationChange {
   inspectorId: string | null;
 }
 
-/** Tells the owner, and the job's inspector while they are a member, that it was hidden or shown again. */
+/** Tells the owner, and the job's inspector while they are a member, that it was hidden. */
 export async function createModerationAlerts(
   tx: Tx,
   services: AlertServices,

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
 import { sharedRead } from '../db/sharedRead';
+import { transact } from '../db/transaction';
 import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { toAlert, withSubjects } from './alertView';
@@ -138,10 +139,12 @@ export async function markRead(
   ids?: string[],
 ): Promise<void> {
   if (ids?.length === 0) return;
-  const unread = db
+  await transact(db, async tx => {
+  const unread = tx
     .updateTable('alerts')
     .set({ read: true })
     .where('userId', '=', userId)
     .where('read', '=', false);
   await (ids ? unread.where('id', 'in', ids) : unread).execute();
+  });
 }

@@ -9,7 +9,8 @@ export const STATUS_TONES: Record<JobStatus, Tone> = {
 };
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {
-  low: 'accent',
+  // Green would read as good news.
+  low: 'info',
   medium: 'warning',
   high: 'danger',
 };

@@ -1,80 +1,81 @@
-import type { Property } from '@pestwatch/contract';
+import { NEARBY, nearbyRadiusKm, type Property } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { itemsOf } from '../../api/paging';
-import { useProperties } from '../../api/properties';
-import { usePublicJobs } from '../../api/search';
+import { useUnreadAlerts } from '../../api/alerts';
+import { useNearbyActivity } from '../../api/properties';
 import { FilterPills, Notice, QueryView, Section, Text } from '../controls';
 import PublicJobRow from '../job/PublicJobRow';
 
-const RECENT_DAYS = 90;
-const SHOWN = 5;
-/** Search goes by cells, so the smallest alarms would miss jobs that they were alerted to. */
-const MIN_RADIUS_KM = 2;
+interface Props {
+  properties: [Property, ...Property[]];
+}
 
-const searchAround = ({ lat, lng, radiusKm }: Property) => ({
-  lat,
-  lng,
-  radiusKm: Math.max(radiusKm, MIN_RADIUS_KM),
-  days: RECENT_DAYS,
-});
-
-export default function NearbyActivity(): ReactElement | null {
+/** The latest public jobs around one property: at first, the one that the top alert is about. */
+export default function NearbyActivity({ properties }: Props): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
-  const properties = useProperties().data ?? [];
-  const [chosenId, choose] = useState<string>();
+  const alerted = useUnreadAlerts().data?.items.find(
+    alert => alert.kind === 'infestation',
+  );
+  const [chosenId = alerted?.propertyId, choose] = useState<string>();
   const property =
     properties.find(({ id }) => id === chosenId) ?? properties[0];
-  const search = property ? searchAround(property) : null;
-  const query = usePublicJobs(search, SHOWN);
-  if (!property || !search) return null;
+  const { id: propertyId, label } = property;
+  const query = useNearbyActivity(property);
 
   return (
     <Section
       title={t('home.nearby')}
       action={{
         label: t('home.search'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'SearchTab' }),
+        onPress: () =>
+          navigation.navigate('Tabs', {
+            screen: 'SearchTab',
+            params: { propertyId },
+          }),
       }}
     >
       {properties.length > 1 && (
         <FilterPills
           label={t('home.nearbyOf')}
-          options={properties.map(({ id, label }) => ({ value: id, label }))}
-          value={property.id}
+          options={properties.map(each => ({
+            value: each.id,
+            label: each.label,
+          }))}
+          value={propertyId}
           onChange={choose}
         />
       )}
       <Text variant="caption" tone="muted">
         {t('home.nearbyScope', {
-          radius: search.radiusKm,
-          property: property.label,
-          days: RECENT_DAYS,
+          radius: nearbyRadiusKm(property),
+          property: label,
+          days: NEARBY.days,
         })}
       </Text>
       <QueryView
         query={query}
-        isEmpty={pages => itemsOf(pages).length === 0}
+        isEmpty={({ items }) => items.length === 0}
         empty={
+          // The alert above may be about an older, withdrawn or moved job.
           <Notice
-            title={t('home.noReportsTitle')}
+            title={t(
+              alerted ? 'home.noOtherReportsTitle' : 'home.noReportsTitle',
+              { property: label },
+            )}
             message={t('home.noReports')}
           />
         }
       >
-        {pages =>
-          itemsOf(pages).map(job => (
+        {({ items }) =>
+          items.map(job => (
             <PublicJobRow
               key={job.id}
               job={job}
               from={property}
               onPress={() =>
-                navigation.navigate('PublicJob', {
-                  jobId: job.id,
-                  propertyId: property.id,
-                })
+                navigation.navigate('PublicJob', { jobId: job.id, propertyId })
               }
             />
           ))

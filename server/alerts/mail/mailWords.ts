@@ -88,12 +88,10 @@ export function mailWords(alert: Alert<MailedKind>): MailWords {
     case 'moderation': {
       const { hiddenReason, suburb, jobDate } = alert.moderation;
       return {
-        title: hiddenReason
-          ? 'An editor hid your report'
-          : 'Your report is public again',
+        title: 'An editor hid your report',
         body: sentences(
           `${pestName(CATALOGUE, alert.moderation)} in ${suburb}, job date ${formatDay(jobDate)}.`,
-          hiddenReason && `Reason: ${hiddenReason}`,
+          `Reason: ${hiddenReason}`,
         ),
       };
     }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProperties } from '../../../api/properties';
+import MailNotice from '../../../components/alerts/MailNotice';
 import PermissionBanner from '../../../components/alerts/PermissionBanner';
 import UnreadAlerts from '../../../components/alerts/UnreadAlerts';
 import { Screen } from '../../../components/controls';
@@ -12,15 +13,18 @@ import LockedDrafts from '../../../components/report/LockedDrafts';
 export default function ResidentHomeScreen(): ReactElement {
   const { t } = useTranslation('alerts');
   const queryClient = useQueryClient();
-  const hasAlarm = useProperties().data?.some(({ alarmOn }) => alarmOn);
+  const properties = useProperties().data ?? [];
+  const [first, ...others] = properties;
+  const hasAlarm = properties.some(({ alarmOn }) => alarmOn);
 
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <LockedDrafts />
+      <MailNotice />
       <UnreadAlerts />
       <PropertyRows title={t('home.properties')} />
       {hasAlarm && <PermissionBanner />}
-      <NearbyActivity />
+      {first && <NearbyActivity properties={[first, ...others]} />}
     </Screen>
   );
 }

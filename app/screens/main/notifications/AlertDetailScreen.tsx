@@ -1,16 +1,10 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeAlert } from '../../../alerts/describeAlert';
-import { useAlert } from '../../../api/alerts';
+import { markAlertsRead, useAlert } from '../../../api/alerts';
 import InfestationDetail from '../../../components/alerts/InfestationDetail';
-import { kindIcon } from '../../../components/alerts/kindIcon';
-import usePestName from '../../../components/alerts/usePestName';
-import {
-  Button,
-  EmptyState,
-  QueryView,
-  Screen,
-} from '../../../components/controls';
+import PlainAlert from '../../../components/alerts/PlainAlert';
+import { Button, QueryView, Screen } from '../../../components/controls';
 import type { ScreenProps } from '../../../types/navigation';
 
 export default function AlertDetailScreen({
@@ -18,10 +12,16 @@ export default function AlertDetailScreen({
   route,
 }: ScreenProps<'AlertDetail'>): ReactElement {
   const { t } = useTranslation('alerts');
-  const pestName = usePestName();
-  const query = useAlert(route.params.alertId);
+  const { alertId } = route.params;
+  const query = useAlert(alertId, { follow: useIsFocused() });
   const infestation = query.data?.kind === 'infestation' ? query.data : null;
   const company = infestation?.job?.company;
+
+  // A mail's link comes straight here. Offline, the alert simply stays unread.
+  const isUnread = query.data?.read === false;
+  useEffect(() => {
+    if (isUnread) markAlertsRead([alertId]).catch(() => undefined);
+  }, [isUnread, alertId]);
 
   const requestButton = company && !company.closed && (
     <Button
@@ -34,30 +34,17 @@ export default function AlertDetailScreen({
       }
     />
   );
-  const search = infestation && {
-    label: t('detail.search'),
-    onPress: () =>
-      navigation.navigate('Search', { propertyId: infestation.propertyId }),
-  };
 
   return (
     <Screen footer={requestButton} onRefresh={query.refetch}>
       <QueryView query={query}>
-        {alert => {
-          if (infestation?.job)
-            return (
-              <InfestationDetail alert={infestation} job={infestation.job} />
-            );
-          const { title, body } = describeAlert(alert, pestName);
-          return (
-            <EmptyState
-              icon={alert.withdrawn ? 'ban' : kindIcon(alert.kind)}
-              title={title}
-              message={body}
-              action={search ?? undefined}
-            />
-          );
-        }}
+        {alert =>
+          infestation?.job ? (
+            <InfestationDetail alert={infestation} job={infestation.job} />
+          ) : (
+            <PlainAlert alert={alert} />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -8,6 +8,8 @@ import {
   useUnreadCount,
 } from '../../../api/alerts';
 import AlertRow from '../../../components/alerts/AlertRow';
+import DeliveryNote from '../../../components/alerts/DeliveryNote';
+import MailNotice from '../../../components/alerts/MailNotice';
 import PermissionBanner from '../../../components/alerts/PermissionBanner';
 import {
   Button,
@@ -31,9 +33,8 @@ export default function NotificationsScreen({
   const header = (
     <View style={styles.header}>
       <PermissionBanner />
-      <Text variant="caption" tone="muted">
-        {t('whileOpen')}
-      </Text>
+      <MailNotice />
+      <DeliveryNote />
       {unreadCount > 0 && (
         <View style={styles.unread}>
           <Text variant="title">
