@@ -88,7 +88,12 @@ export function describeAlert(alert: Alert, pestName: PestName): AlertWords {
       const pest = pestName(alert.moderation);
       return {
         title: t('moderation.title'),
-        body: t('moderation.body', { pest, suburb, date: formatDay(jobDate), reason }),
+        body: t('moderation.body', {
+          pest,
+          suburb,
+          date: formatDay(jobDate),
+          reason,
+        }),
       };
     }
     case 'news':

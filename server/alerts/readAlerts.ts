@@ -140,11 +140,11 @@ export async function markRead(
 ): Promise<void> {
   if (ids?.length === 0) return;
   await transact(db, async tx => {
-  const unread = tx
-    .updateTable('alerts')
-    .set({ read: true })
-    .where('userId', '=', userId)
-    .where('read', '=', false);
-  await (ids ? unread.where('id', 'in', ids) : unread).execute();
+    const unread = tx
+      .updateTable('alerts')
+      .set({ read: true })
+      .where('userId', '=', userId)
+      .where('read', '=', false);
+    await (ids ? unread.where('id', 'in', ids) : unread).execute();
   });
 }

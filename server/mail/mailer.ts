@@ -33,7 +33,9 @@ function guardingPassword(smtpUrl: string): string {
   return url.href;
 }
 
-export const smtpOptions = (url: string): SMTPConnection.Options & { url: string } => ({
+export const smtpOptions = (
+  url: string,
+): SMTPConnection.Options & { url: string } => ({
   url: guardingPassword(url),
   dnsTimeout: SMTP_TIMEOUT_MS,
   connectionTimeout: SMTP_TIMEOUT_MS,

@@ -313,10 +313,7 @@ test('two senders at once send each mail once, over a few connections', async ()
     await addAlarm(neighbour, HOME);
     emails.push(neighbour.email);
   }
-  await server.db
-    .updateTable('users')
-    .set({ emailConfirmed: true })
-    .execute();
+  await server.db.updateTable('users').set({ emailConfirmed: true }).execute();
   const second = createMailSender((await server.twin()).services)!;
   onTestFinished(second.close);
   await publishJob(inspector);
