@@ -15,8 +15,6 @@ interface Props {
 /** Room around the job for the rest of its cell, and for the rounding of its distance. */
 const MARGIN_KM = 0.6;
 
-const stayPut = (): void => {};
-
 /** The job's cell, with the property and its alarm while the two are near each other. */
 export default function AlertMap({ alert, job }: Props): ReactElement {
   const { t } = useTranslation('alerts');
@@ -24,10 +22,6 @@ export default function AlertMap({ alert, job }: Props): ReactElement {
   const { type, gridLat: lat, gridLng: lng } = job;
   const property = useProperties().data?.find(
     ({ id }) => id === propertyId && distanceKm !== null,
-  );
-  const home = useMemo(
-    () => (property ? { lat: property.lat, lng: property.lng } : null),
-    [property],
   );
   const pins = useMemo(
     () => [{ id: 'job', lat, lng, type, cell: true }],
@@ -39,13 +33,10 @@ export default function AlertMap({ alert, job }: Props): ReactElement {
       <MapCanvas
         still
         label={t('detail.map')}
-        centre={home ?? { lat, lng }}
-        spanKm={2 * ((home ? (distanceKm ?? 0) : 0) + MARGIN_KM)}
+        centre={property ?? { lat, lng }}
+        spanKm={2 * ((property ? (distanceKm ?? 0) : 0) + MARGIN_KM)}
         circleKm={property?.radiusKm}
         pins={pins}
-        // Unlike the pins, this one never joins a cluster.
-        draggable={home}
-        onDrag={stayPut}
         style={styles.map}
       />
       <Text variant="caption" tone="muted">
@@ -58,5 +49,5 @@ export default function AlertMap({ alert, job }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 240, borderRadius: radius.row, overflow: 'hidden' },
+  map: { height: 300, borderRadius: radius.row, overflow: 'hidden' },
 });

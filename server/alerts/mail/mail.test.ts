@@ -135,6 +135,27 @@ test('a request and each answer are mailed with no daily wait, and news never is
   }
 });
 
+test('closing a business mails its members and the residents who were waiting', async () => {
+  const { owner, inspector, colleague, resident, home, mailAfter } =
+    await mailedStreet();
+  await resident.post('/requests', {
+    businessId: owner.businessId,
+    propertyId: home.id,
+    preferredDates: ['2027-03-20'],
+    contactConsent: true,
+  });
+  await owner.post('/business/close', { password: owner.password });
+
+  const mails = await mailAfter(MINUTE);
+  const subjectsFor = ({ email }: { email: string }) =>
+    mails.filter(mail => mail.to === email).map(mail => mail.subject);
+  expect([inspector, colleague, resident].map(subjectsFor)).toEqual([
+    ['Sunny Pest Control has closed'],
+    ['Sunny Pest Control has closed'],
+    ['Inspection cancelled'],
+  ]);
+});
+
 test("users' text stays text in the subject, the text and the HTML", async () => {
   const { owner, resident, home, mailAfter } = await mailedStreet();
   const label = 'Zoë’s\r\nBcc: spy@example.com\r\n\r\n<b>flat</b>';
