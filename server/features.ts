@@ -1,5 +1,6 @@
 import { authRoutes } from './accounts/authRoutes';
 import { accountRoutes } from './accounts/routes';
+import { alertMailRoutes } from './alerts/mail/routes';
 import { alertRoutes } from './alerts/routes';
 import { attachmentRoutes } from './attachments/routes';
 import { billingRoutes } from './billing/routes';
@@ -39,6 +40,7 @@ export const FEATURES: Routes[] = [
   tileRoutes,
   propertyRoutes,
   alertRoutes,
+  alertMailRoutes,
   requestRoutes,
   newsRoutes,
   moderationRoutes,

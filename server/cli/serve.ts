@@ -1,5 +1,6 @@
 import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { missingMailSettings } from '../alerts/mail/mailDue';
 import { buildApp } from '../app';
 import { openDatabase } from '../db/database';
 import { codeOf } from '../db/faults';
@@ -81,6 +82,8 @@ export async function serve(): Promise<void> {
     console.log(`PestWatch is ready at ${address}`);
     if (hint) console.log(hint);
     if (settings.smtpUrl) checkMail(services);
+    const missing = missingMailSettings(settings);
+    if (missing) console.log(`Alert mail is off. Set ${missing} to send it.`);
     await stopped;
   } finally {
     await shutDown();

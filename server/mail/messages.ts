@@ -2,7 +2,8 @@ import { LIMITS } from '@pestwatch/contract';
 import type { Mail } from './mailer';
 
 /** A typed name must not start a header or a paragraph of its own. */
-const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ');
+export const oneLine = (text: string): string =>
+  text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 export const resetMail = (to: string, code: string): Mail => ({
   to,

@@ -2,6 +2,7 @@ import { OPEN_REQUEST_STATUSES } from '@pestwatch/contract';
 import type { RequestStatus } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import { batchIds } from '../alerts/createAlerts';
+import { mailDueAt } from '../alerts/mail/mailDue';
 import { createRequestAlerts, signalUsers } from '../alerts/personalAlerts';
 import type { Tx } from '../db/database';
 import { onPostgres } from '../db/onPostgres';
@@ -36,6 +37,7 @@ export async function cancelOpenRequests(
     'residentId',
     eb.val('request').as('kind'),
     eb.val(services.clock().toISOString()).as('createdAt'),
+    eb.val(mailDueAt(services)).as('mailDueAt'),
     'id as requestId',
     sql`${jsonObject}('status', 'cancelled', 'side', 'resident', 'scheduledAt', "scheduledAt",
       'otherParty', cast(${business.name} as text), 'timeZone', cast(${business.timeZone} as text))`.as(
@@ -44,7 +46,15 @@ export async function cancelOpenRequests(
   ]);
   const alerted = await tx
     .insertInto('alerts')
-    .columns(['id', 'userId', 'kind', 'createdAt', 'requestId', 'request'])
+    .columns([
+      'id',
+      'userId',
+      'kind',
+      'createdAt',
+      'mailDueAt',
+      'requestId',
+      'request',
+    ])
     .expression(alerts)
     .returning('userId')
     .execute();

@@ -191,6 +191,12 @@ export const SAMPLE_CALLS = {
   'GET /properties': nothing,
   'PATCH /properties/:id': about(home, body(PROPERTY)),
   'DELETE /properties/:id': about(home),
+  'GET /properties/:id/activity': about(home),
+  'GET /alerts/urgent': nothing,
+  'GET /alerts/mail': nothing,
+  'POST /alerts/mail/resume': nothing,
+  'GET /alerts/unsubscribe': query({ kind: 'request', token: 'unknown' }),
+  'POST /alerts/unsubscribe': query({ kind: 'request', token: 'unknown' }),
   'GET /alerts': query({
     ...PAGE,
     since: '2027-03-01T00:00:00Z',

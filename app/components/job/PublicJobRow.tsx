@@ -1,4 +1,5 @@
 import {
+  pestName,
   roughDistanceKm,
   type Point,
   type PublicJob,
@@ -6,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
+import { sentence } from '../../locales';
 import { formatDay } from '../../locales/dates';
 import { StatRow, StatusPill } from '../controls';
 import { SEVERITY_TONES } from './jobTones';
@@ -23,7 +25,7 @@ export default function PublicJobRow({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation(['search', 'common']);
-  const { speciesName, typeColor } = useCatalogue();
+  const { catalogue, typeColor } = useCatalogue();
   const place = from
     ? t('result.placeAway', {
         suburb: job.suburb,
@@ -34,7 +36,7 @@ export default function PublicJobRow({
     <StatRow
       color={typeColor(job.type)}
       caption={place}
-      value={speciesName(job.type, job.species)}
+      value={sentence(pestName(catalogue, job))}
       detail={`${formatDay(job.jobDate)} · ${job.company.name}`}
       trailing={
         <StatusPill

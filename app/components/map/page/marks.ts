@@ -1,5 +1,6 @@
 import {
   circle,
+  circleMarker,
   type LatLng,
   layerGroup,
   type LeafletKeyboardEvent,
@@ -27,6 +28,15 @@ export function addCircle(map: LeafletMap): void {
       weight: 1.5,
       fillOpacity: 0.08,
       interactive: false,
+    }).addTo(drawn);
+    circleMarker(centre, {
+      radius: 5,
+      color: '#ffffff',
+      weight: 2,
+      fillColor: colour,
+      fillOpacity: 1,
+      interactive: false,
+      className: 'centre',
     }).addTo(drawn);
   });
 }
