@@ -1,12 +1,7 @@
 import { LIMITS, OPEN_REQUEST_STATUSES } from '@pestwatch/contract';
-import {
-  addHours,
-  differenceInSeconds,
-  formatDistanceStrict,
-  subHours,
-} from 'date-fns';
+import { addHours, subHours } from 'date-fns';
 import type { Tx } from '../db/database';
-import { Refusal } from '../http/refusal';
+import { overBudget, Refusal } from '../http/refusal';
 
 interface OpenRequest {
   id: string;
@@ -51,9 +46,8 @@ export async function requireRoomForRequest(
   if (!firstToExpire) return;
 
   const retryAt = addHours(firstToExpire.createdAt, 24);
-  const roundUp = { roundingMethod: 'ceil' } as const;
-  throw new Refusal('too_many_tries', {
-    message: `An account can send ${LIMITS.requestsPerDay} inspection requests a day. Try again in ${formatDistanceStrict(retryAt, now, roundUp)}.`,
-    retryAfterSeconds: differenceInSeconds(retryAt, now, roundUp),
-  });
+  throw overBudget(
+    `An account can send ${LIMITS.requestsPerDay} inspection requests a day.`,
+    retryAt.getTime() - now.getTime(),
+  );
 }

@@ -1,8 +1,9 @@
 import { LIMITS } from '@pestwatch/contract';
-import { addDays, format, parseISO, startOfToday } from 'date-fns';
+import { addDays, format, parseISO, startOfDay } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../locales/dates';
+import { serverNow } from '../../store/serverClock';
 import { Button, DateDialog, Field, IconButton, StatRow } from '../controls';
 
 interface Props {
@@ -18,6 +19,7 @@ export default function PreferredDatesField({
 }: Props): ReactElement {
   const { t } = useTranslation('requests');
   const [picking, setPicking] = useState(false);
+  const today = startOfDay(serverNow());
   const last = dates[dates.length - 1];
 
   return (
@@ -52,8 +54,8 @@ export default function PreferredDatesField({
         <DateDialog
           title={t('form.dateTitle')}
           mode="date"
-          initial={addDays(last ? parseISO(last) : startOfToday(), 1)}
-          min={startOfToday()}
+          initial={addDays(last ? parseISO(last) : today, 1)}
+          min={today}
           onPick={date => {
             setPicking(false);
             onChange(

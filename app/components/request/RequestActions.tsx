@@ -6,7 +6,7 @@ import {
   type RequestSide,
   type RequestStatus,
 } from '@pestwatch/contract';
-import { isFuture } from 'date-fns';
+import { isAfter } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import { refreshAlerts } from '../../api/alerts';
 import { ApiError } from '../../api/errors';
 import { useMoveRequest } from '../../api/requests';
 import { formatVisit } from '../../locales/dates';
+import { serverNow } from '../../store/serverClock';
 import { space } from '../../theme';
 import {
   Button,
@@ -169,11 +170,13 @@ export default function RequestActions({
             },
           ]}
         >
-          {ending === 'completed' && !!booked && isFuture(booked) && (
-            <Text center tone="warning">
-              {t('move.early', { when: formatVisit(booked, timeZone) })}
-            </Text>
-          )}
+          {ending === 'completed' &&
+            !!booked &&
+            isAfter(booked, serverNow()) && (
+              <Text center tone="warning">
+                {t('move.early', { when: formatVisit(booked, timeZone) })}
+              </Text>
+            )}
           <Text center tone="muted">
             {t(`move.${wordsOf(ending)}.message`)}
           </Text>

@@ -8,6 +8,7 @@ import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceTimeZone, visitZone } from '../../locales/dates';
+import { serverNow } from '../../store/serverClock';
 import { DateTimeField } from '../controls';
 import { suggestedVisit } from './suggestedVisit';
 
@@ -32,7 +33,7 @@ export default function VisitTimeField({
   const toPicker = (instant: Date): Date => parseISO(wallTimeIn(zone, instant));
   const fromPicker = (picked: string): Date =>
     instantAt(zone, format(parseISO(picked), "yyyy-MM-dd'T'HH:mm"));
-  const now = toPicker(new Date());
+  const now = toPicker(serverNow());
 
   return (
     <DateTimeField
