@@ -48,6 +48,15 @@ export type ResetInput = z.infer<typeof resetInput>;
 
 export const passwordChangeInput = z.object({ currentPassword, newPassword });
 export const passwordConfirmation = z.object({ password: currentPassword });
+
+/** The password may be left out to ask for another code, for the present address or the one that is being confirmed. */
+export const emailChangeInput = z.object({
+  email,
+  password: currentPassword.optional(),
+});
+export type EmailChangeInput = z.infer<typeof emailChangeInput>;
+export const emailCodeInput = z.object({ code: typedCode });
+
 export const pushTokenInput = z.object({
   token: requiredText(300, 'Give the device token.'),
 });
@@ -93,5 +102,9 @@ export const me = z.object({
   membership: membership.nullable(),
   /** Who owns the membership's business. Null once it has closed. */
   ownerId: z.string().nullable(),
+  /** Whether the email has to be confirmed first, or may be. Null once it is, and on a server that sends no mail. */
+  emailStep: z.enum(['required', 'offered']).nullable(),
+  /** The address that a confirmation code was mailed to, for as long as the code works. */
+  codeSentTo: z.string().nullable(),
 });
 export type Me = z.infer<typeof me>;

@@ -80,3 +80,7 @@ export function useRole(): Role {
 export function currentBusinessName(): string | undefined {
   return useSession.getState().session?.me.business?.name;
 }
+
+export function mustConfirmEmail(me: Me): boolean {
+  return me.emailStep === 'required';
+}

@@ -44,7 +44,10 @@ export const authRoutes: Routes = (app, services) => {
 
   app.post(
     '/auth/sign-out',
-    { schema: { summary: 'End this session', response: { 204: noContent } } },
+    {
+      config: { access: 'unconfirmed' },
+      schema: { summary: 'End this session', response: { 204: noContent } },
+    },
     async ({ caller }, reply) => {
       await transact(services.db, tx =>
         endSessions(tx, services, {

@@ -1,8 +1,4 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { SMTPServer } from 'smtp-server';
-import type { SMTPServerOptions } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { mailServer } from '../testing/mail';
 import { outcome, tally } from '../testing/replies';
 import { testServer } from '../testing/testServer';
@@ -12,26 +8,23 @@ import { THROTTLES } from '../users/throttle';
 const ask = (server: TestServer, email: string) =>
   server.stranger.post('/auth/password-reset', { email });
 
-test.each(['onMailFrom', 'onRcptTo'] satisfies (keyof SMTPServerOptions)[])(
-  'a sender refused at %s refuses a reset, alike for known and unknown emails',
-  async step => {
-    const smtp = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ['STARTTLS'],
-      disableReverseLookup: true,
-      closeTimeout: 100,
-      [step]: (
-        _address: unknown,
-        _session: unknown,
-        done: (error: Error) => void,
-      ) => done(new Error('Sender address rejected')),
-    });
-    const listener = smtp.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    onTestFinished(() => new Promise<void>(closed => smtp.close(closed)));
-    const { port } = listener.address() as AddressInfo;
+test.each([
+  ['at once', (address: string) => address === 'pests@example.org'],
+  [
+    'once it hears the recipient',
+    (address: string) => address !== 'pests@example.org',
+  ],
+])(
+  'a mail server that refuses the sender %s refuses a reset, alike for known and unknown emails',
+  async (_, refuses) => {
+    const smtp = await mailServer();
+    smtp.rules.refuse = address =>
+      refuses(address) ? '553 Sender address rejected' : undefined;
     const server = await testServer({
-      settings: { smtpUrl: `smtp://127.0.0.1:${port}` },
+      settings: {
+        smtpUrl: smtp.url,
+        mailFrom: 'PestWatch <pests@example.org>',
+      },
     });
     const { email } = await server.resident();
     expect(

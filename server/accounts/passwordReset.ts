@@ -7,12 +7,11 @@ import { Refusal, refusalOf } from '../http/refusal';
 import { resetMail } from '../mail/messages';
 import type { Services } from '../services';
 import { hashPassword } from '../users/passwords';
-import { digest, randomCode } from '../users/secrets';
+import { MAILED_CODE_CHARS, digest, randomCode } from '../users/secrets';
 import { endSessions } from '../users/sessions';
 import { forgetTries, limitGuesses, limitSuccesses } from '../users/throttle';
-import { findUserByEmail, lockUser } from '../users/users';
-
-const RESET_CODE_CHARS = 8;
+import { createUser, findUserByEmail, lockUser } from '../users/users';
+import { releaseAddress } from './unconfirmed';
 
 /** Earlier codes stay good, so that a stranger's request cannot spoil the one that is being typed. */
 export async function requestReset(
@@ -37,7 +36,7 @@ export async function requestReset(
 
   const user = await findUserByEmail(db, email);
   if (user) {
-    const code = randomCode(RESET_CODE_CHARS);
+    const code = randomCode(MAILED_CODE_CHARS);
     const expiresAt = addMinutes(clock(), LIMITS.resetMinutes).toISOString();
     await db
       .insertInto('passwordResets')
@@ -50,7 +49,7 @@ export async function requestReset(
   return { delivery: mailer.delivery };
 }
 
-/** Also voids every reset code, and ends every session but `except`. */
+/** Also voids every mailed code, and ends every session but `except`. */
 export async function replacePassword(
   tx: Tx,
   services: Services,
@@ -65,7 +64,8 @@ export async function replacePassword(
     .set({ passwordHash })
     .where('id', '=', userId)
     .execute();
-  await tx.deleteFrom('passwordResets').where('userId', '=', userId).execute();
+  for (const codes of ['passwordResets', 'emailCodes'] as const)
+    await tx.deleteFrom(codes).where('userId', '=', userId).execute();
   await endSessions(tx, services, { userId, except });
 }
 
@@ -95,9 +95,23 @@ export async function confirmReset(
   const passwordHash = await hashPassword(password);
 
   await transact(services.db, async tx => {
-    await lockUser(tx, reset.userId);
+    const user = await lockUser(tx, reset.userId);
     if (!(await findReset(tx))) throw refusalOf('code', 'reset_invalid');
-    await replacePassword(tx, services, { userId: reset.userId, passwordHash });
+    if (user.mustConfirmEmail) {
+      // A stranger may have made that account, so not even its name is kept.
+      await releaseAddress(tx, services, email);
+      const name = email.slice(
+        0,
+        Math.min(email.indexOf('@'), LIMITS.nameChars),
+      );
+      await createUser(
+        tx,
+        { name, email, role: 'resident', passwordHash, emailConfirmed: true },
+        services.clock(),
+      );
+    } else {
+      await replacePassword(tx, services, { userId: user.id, passwordHash });
+    }
     await forgetTries(tx, { action: 'password', ip, subject: email });
   });
 }

@@ -2,8 +2,10 @@ import type { Me } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import { toBusiness } from '../business/view';
 import { compileOnce } from '../db/compileOnce';
-import type { Db } from '../db/database';
+import type { Caller } from '../http/access';
+import type { Services } from '../services';
 import { readUser } from '../users/users';
+import { codeSentTo } from './email';
 
 // 'active' sorts before 'deactivated'.
 const currentMembership = compileOnce((db, args: { userId: string }) =>
@@ -29,15 +31,28 @@ const currentMembership = compileOnce((db, args: { userId: string }) =>
     .limit(1),
 );
 
-export async function readMe(db: Db, userId: string, now: Date): Promise<Me> {
-  const [user, [row]] = await Promise.all([
+export async function readMe(
+  { db, clock, mailer }: Services,
+  { userId, mustConfirmEmail }: Caller,
+): Promise<Me> {
+  const now = clock();
+  const sendsMail = mailer.delivery === 'mail';
+  const [user, [row], sentTo] = await Promise.all([
     readUser(db, userId),
     currentMembership(db, { userId }),
+    sendsMail ? codeSentTo(db, userId, now) : null,
   ]);
-  if (!row) return { user, business: null, membership: null, ownerId: null };
+  const offer = sendsMail && !user.emailConfirmed ? 'offered' : null;
+  const account = {
+    user,
+    emailStep: mustConfirmEmail ? 'required' : offer,
+    codeSentTo: sentTo,
+  } as const;
+  if (!row)
+    return { ...account, business: null, membership: null, ownerId: null };
   const { membershipId, role, status, ownerId, ...business } = row;
   return {
-    user,
+    ...account,
     ownerId,
     business: status === 'active' ? toBusiness(business, now) : null,
     membership: {

@@ -18,7 +18,8 @@ import { confirmPassword } from '../users/checkPassword';
 import { readMe } from './readMe';
 
 export const accountRoutes: Routes = (app, services) => {
-  const { db, clock, log } = services;
+  const { db, log } = services;
+  const evenUnconfirmed = { access: 'unconfirmed' } as const;
 
   const expiry = setInterval(
     () =>
@@ -32,12 +33,13 @@ export const accountRoutes: Routes = (app, services) => {
   app.get(
     '/me',
     {
+      config: evenUnconfirmed,
       schema: {
         summary: 'The account, its business and its membership',
         response: { 200: me },
       },
     },
-    ({ caller }) => readMe(db, caller.userId, clock()),
+    ({ caller }) => readMe(services, caller),
   );
 
   app.patch(
@@ -114,6 +116,7 @@ export const accountRoutes: Routes = (app, services) => {
   app.delete(
     '/me',
     {
+      config: evenUnconfirmed,
       schema: {
         summary: 'Delete the account',
         body: passwordConfirmation,

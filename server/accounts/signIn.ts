@@ -9,6 +9,8 @@ import { hashPassword } from '../users/passwords';
 import { openSession } from '../users/sessions';
 import { countTry } from '../users/throttle';
 import { createUser, lockUser, readUser } from '../users/users';
+import { mailCode } from './email';
+import { releaseAddress } from './unconfirmed';
 
 const signedIn = async (
   tx: Tx,
@@ -33,15 +35,24 @@ export async function signUp(
   const passwordHash = await hashPassword(input.password);
 
   const now = services.clock();
-  return transact(services.db, async tx => {
+  const mustConfirmEmail = services.mailer.delivery === 'mail';
+  const session = await transact(services.db, async tx => {
+    await releaseAddress(tx, services, email);
     const { id } = await createUser(
       tx,
-      { name, email, role, passwordHash },
+      { name, email, role, passwordHash, mustConfirmEmail },
       now,
     );
     if (claim) await acceptInvite(tx, claim, id, now);
     return signedIn(tx, id, now);
   });
+  if (mustConfirmEmail) {
+    await mailCode(services, session.user.id, email).catch((error: unknown) => {
+      // The account stands. `GET /me` shows that no code went out, and asking for one gives the reason.
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
+  return session;
 }
 
 export async function signIn(

@@ -26,6 +26,13 @@ export function transferBusiness(
         fields: { userId: 'Choose an active inspector of this business.' },
       });
     }
+    if (heir.mustConfirmEmail) {
+      throw new Refusal('invalid', {
+        fields: {
+          userId: `${heir.name} must first confirm their email address.`,
+        },
+      });
+    }
     for (const [id, role, change] of [
       [userId, 'owner', 'madeOwner'],
       [owner.userId, 'inspector', 'noLongerOwner'],

@@ -81,7 +81,7 @@ export async function sendInvite(
   email: string,
   ip: string,
 ): Promise<SentInvite> {
-  const { mailer, log, clock } = services;
+  const { mailer, log, clock, settings } = services;
   await countTry(services, {
     action: 'inviteMail',
     ip,
@@ -89,7 +89,9 @@ export async function sendInvite(
   });
   const invite = await issueInvite(services, owner, email);
   const delivery = await mailer
-    .send(inviteMail(email, invite.code, owner.businessName))
+    .send(
+      inviteMail(email, invite.code, owner.businessName, settings.publicUrl),
+    )
     .then(
       () => mailer.delivery,
       (err: unknown) => {

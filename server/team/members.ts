@@ -52,8 +52,9 @@ export const lockTeamMember = (
   tx: Tx,
   businessId: string,
   userId: string,
-): Promise<TeamMember | undefined> =>
+): Promise<(TeamMember & { mustConfirmEmail: boolean }) | undefined> =>
   teamOf(tx, businessId)
+    .select('users.mustConfirmEmail')
     .where('userId', '=', userId)
     .forNoKeyUpdate('users')
     .executeTakeFirst();

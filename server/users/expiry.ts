@@ -1,7 +1,7 @@
 import type { Services } from '../services';
 import { SESSION_IDLE_MS } from './sessions';
 
-/** Removes the sessions, reset codes and throttle counts that no longer count for anything. */
+/** Removes the sessions, mailed codes and throttle counts that no longer count for anything. */
 export async function removeExpired({
   db,
   clock,
@@ -13,10 +13,11 @@ export async function removeExpired({
     .deleteFrom('throttles')
     .where('endsAt', '<=', now.toISOString())
     .execute();
-  await db
-    .deleteFrom('passwordResets')
-    .where('expiresAt', '<=', now.toISOString())
-    .execute();
+  for (const codes of ['passwordResets', 'emailCodes'] as const)
+    await db
+      .deleteFrom(codes)
+      .where('expiresAt', '<=', now.toISOString())
+      .execute();
   const ended = await db
     .deleteFrom('sessions')
     .where('lastUsedAt', '<=', idleSince)

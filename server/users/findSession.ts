@@ -19,6 +19,7 @@ export const findSession = sharedRead(
         'sessions.lastUsedAt',
         'users.name',
         'users.role',
+        'users.mustConfirmEmail',
         'memberships.role as memberRole',
         'memberships.businessId',
         'businesses.name as businessName',

@@ -20,6 +20,8 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
     if (!caller) throw new Refusal('not_signed_in');
     request.caller = caller;
 
+    if (caller.mustConfirmEmail && access !== 'unconfirmed')
+      throw new Refusal('email_unconfirmed');
     if (access === 'member') memberOf(request);
     if (access === 'owner' && memberOf(request).role !== 'owner')
       throw new Refusal('owner_only');

@@ -14,7 +14,7 @@ const TOUCH_AFTER_MS = millisecondsInHour;
 
 /** Who holds this token, and their rights at this moment, in one query. */
 export async function authenticate(
-  { db, clock, log }: Services,
+  { db, clock, log, mailer }: Services,
   token: string,
 ): Promise<Caller | null> {
   const sessionId = digest(token);
@@ -36,6 +36,16 @@ export async function authenticate(
       );
   }
 
+  const mustConfirmEmail = row.mustConfirmEmail && mailer.delivery === 'mail';
+  if (row.mustConfirmEmail && !mustConfirmEmail) {
+    // The server has stopped sending mail. The account is about to hold data, so it must never be replaced.
+    await db
+      .updateTable('users')
+      .set({ mustConfirmEmail })
+      .where('id', '=', row.userId)
+      .execute();
+  }
+
   const { userId, name, role, memberRole, businessId, businessName, timeZone } =
     row;
   const member =
@@ -49,7 +59,7 @@ export async function authenticate(
           timeZone,
         }
       : null;
-  return { sessionId, userId, role, member };
+  return { sessionId, userId, role, mustConfirmEmail, member };
 }
 
 /** Returns the new session's token. */

@@ -19,13 +19,15 @@ export const THROTTLES = {
   inviteCode: { pair: 10, network: 100, subject: 100 },
   resetMail: { pair: 3, network: 30, subject: 10 },
   inviteMail: { pair: 50, network: 100, subject: 50 },
+  emailCode: { pair: 10, network: 100, subject: 100 },
+  emailChange: { pair: 10, network: 100, subject: 10 },
   signUp: { pair: 10, network: 30, subject: 100 },
 } as const;
 
 export interface Try {
   action: keyof typeof THROTTLES;
   ip: string;
-  /** The email or business that it is about. */
+  /** The email or account that it is about. */
   subject: string;
 }
 

@@ -11,7 +11,8 @@ export type UserRow = Selectable<UserTable>;
 
 export async function createUser(
   db: Db,
-  details: Pick<UserRow, 'name' | 'email' | 'role' | 'passwordHash'>,
+  details: Pick<UserRow, 'name' | 'email' | 'role' | 'passwordHash'> &
+    Partial<Pick<UserRow, 'emailConfirmed' | 'mustConfirmEmail'>>,
   now: Date,
 ): Promise<UserRow> {
   const user = await db
@@ -89,7 +90,7 @@ const userWithDevices = compileOnce((db, args: { userId: string }) =>
 export async function readUser(db: Db, userId: string): Promise<User> {
   const rows = await userWithDevices(db, { userId });
   if (!rows[0]) throw new Refusal('not_signed_in');
-  const { passwordHash, pushToken, ...user } = rows[0];
+  const { passwordHash, pushToken, mustConfirmEmail, ...user } = rows[0];
   return {
     ...user,
     notificationSettings: withDefaultSettings(user.notificationSettings),

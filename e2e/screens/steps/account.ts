@@ -41,3 +41,8 @@ export async function askForResetCode(
   await mention(page, 'Ask its operator for the code').waitFor();
   return (await server.mails()).at(-1)!.match(/reset code: (\w+)/)![1]!;
 }
+
+export async function enterConfirmationCode(page: Page, code: string) {
+  await field(page, 'Confirmation code').fill(code);
+  await button(page, 'Confirm').click();
+}

@@ -2,6 +2,9 @@ import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
 import type { ColumnTypes } from '../columns';
 
 type Column = ColumnDefinitionBuilder;
+const required = (column: Column): Column => column.notNull();
+const ofUser = (column: Column): Column =>
+  column.notNull().references('users.id').onDelete('cascade');
 const flag = (column: Column): Column => column.notNull().defaultTo(false);
 
 export async function up(
@@ -12,6 +15,15 @@ export async function up(
   const statements = [
     users.addColumn('licenceNo', types.text),
     users.addColumn('emailConfirmed', types.boolean, flag),
+    users.addColumn('mustConfirmEmail', types.boolean, flag),
+    db.schema
+      .createTable('emailCodes')
+      .addColumn('userId', types.key, ofUser)
+      .addColumn('codeHash', types.key, required)
+      .addColumn('email', types.key, required)
+      .addColumn('expiresAt', types.instant, required)
+      .addPrimaryKeyConstraint('emailCodesKey', ['userId', 'codeHash']),
+
     db.schema
       .alterTable('memberships')
       .addColumn('hasLeft', types.boolean, flag),

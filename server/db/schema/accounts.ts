@@ -14,6 +14,8 @@ export interface UserTable {
   name: string;
   email: string;
   emailConfirmed: Generated<boolean>;
+  /** Signed up on a server that sends mail, and has not entered the code. Such an account holds nothing of its own. */
+  mustConfirmEmail: Generated<boolean>;
   phone: string | null;
   licenceNo: string | null;
   passwordHash: string;
@@ -33,6 +35,11 @@ export interface PasswordResetTable {
   codeHash: string;
   userId: string;
   expiresAt: string;
+}
+
+export interface EmailCodeTable extends PasswordResetTable {
+  /** The address that the code was mailed to, and that it confirms. */
+  email: string;
 }
 
 export interface ThrottleTable {
@@ -78,6 +85,7 @@ export interface AccountTables {
   users: UserTable;
   sessions: SessionTable;
   passwordResets: PasswordResetTable;
+  emailCodes: EmailCodeTable;
   throttles: ThrottleTable;
   businesses: BusinessTable;
   memberships: MembershipTable;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { refreshMe } from '../../../api/account';
+import ConfirmEmailOffer from '../../../components/account/ConfirmEmailOffer';
 import ProfileCard from '../../../components/account/ProfileCard';
 import SignOutButton from '../../../components/account/SignOutButton';
 import {
@@ -41,6 +42,7 @@ export default function AccountScreen(): ReactElement {
   return (
     <Screen onRefresh={refreshMe}>
       <ProfileCard onEdit={() => navigation.navigate('Profile')} />
+      <ConfirmEmailOffer />
       <LockedDrafts />
 
       {business && (
@@ -76,6 +78,7 @@ export default function AccountScreen(): ReactElement {
 
       <Section title={t('sections.settings')}>
         <LinkRow icon="user" {...to('Profile')} />
+        <LinkRow icon="envelope" {...to('Email')} />
         <LinkRow icon="lock" {...to('ChangePassword')} />
         <LinkRow icon="bell" {...to('NotificationSettings')} />
         <View style={styles.theme}>

@@ -11,7 +11,6 @@ import { FIELD_KINDS } from '../../../components/auth/fieldKinds';
 import { licenceMask } from '../../../components/auth/masks';
 import {
   FormTextField,
-  StatRow,
   toast,
   useLeaveGuard,
   useSubmit,
@@ -81,11 +80,6 @@ export default function ProfileScreen(): ReactElement {
           autoCorrect={false}
         />
       )}
-      <StatRow
-        caption={t('profile.email')}
-        value={user.email}
-        icon="envelope"
-      />
     </FormScreen>
   );
 }
