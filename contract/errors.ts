@@ -7,6 +7,10 @@ export const ERRORS = {
   wrong_credentials: [401, 'The email or password is not right.'],
 
   forbidden: [403, 'Your account is not allowed to do that.'],
+  email_unconfirmed: [
+    403,
+    'Confirm your email address first, with the code that was mailed to it.',
+  ],
   not_a_member: [403, 'You are not an active member of a business.'],
   owner_only: [403, 'Only the owner of the business can do that.'],
   editor_only: [403, 'Only an editor can do that.'],
@@ -53,6 +57,10 @@ export const ERRORS = {
   ],
   invite_used: [422, 'This invite has already been used.'],
   reset_invalid: [422, 'That code is wrong or has expired. Ask for a new one.'],
+  confirmation_invalid: [
+    422,
+    'That code is wrong or has expired. Ask for a new one.',
+  ],
   too_many_attachments: [
     422,
     `A job can have at most ${LIMITS.attachmentsPerJob} files.`,

@@ -31,6 +31,7 @@ export const LIMITS = {
   inviteCodeChars: 6,
   inviteDays: 7,
   resetMinutes: 30,
+  confirmationHours: 24,
   sessionIdleDays: 90,
 } as const;
 

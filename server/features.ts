@@ -1,4 +1,5 @@
 import { authRoutes } from './accounts/authRoutes';
+import { emailRoutes } from './accounts/emailRoutes';
 import { accountRoutes } from './accounts/routes';
 import { alertMailRoutes } from './alerts/mail/routes';
 import { alertRoutes } from './alerts/routes';
@@ -25,6 +26,7 @@ import { tileRoutes } from './tiles/routes';
 export const FEATURES: Routes[] = [
   authRoutes,
   accountRoutes,
+  emailRoutes,
   businessRoutes,
   ownershipRoutes,
   teamRoutes,

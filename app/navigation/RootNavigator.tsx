@@ -4,7 +4,7 @@ import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refetchStale } from '../api/queryClient';
 import PushedHeader from '../components/header/PushedHeader';
-import { useSession } from '../store/session';
+import { mustConfirmEmail, useSession } from '../store/session';
 import { useTheme } from '../theme';
 import { navigationTheme } from '../theme/libraryThemes';
 import type { StackParams } from '../types/navigation';
@@ -55,7 +55,7 @@ export default function RootNavigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      {me && <Background />}
+      {me && !mustConfirmEmail(me) && <Background />}
     </NavigationContainer>
   );
 }

@@ -35,11 +35,12 @@ export function accountOf(role: Role): Me {
     notificationSettings: withDefaultSettings(),
     createdAt,
   };
+  const account = { user, emailStep: null, codeSentTo: null };
   if (role === 'resident' || role === 'editor') {
-    return { user, business: null, membership: null, ownerId: null };
+    return { ...account, business: null, membership: null, ownerId: null };
   }
   return {
-    user,
+    ...account,
     ownerId: 'owner-id',
     business: {
       id: 'business-id',

@@ -19,6 +19,7 @@ export type StackParams = {
   SignUp: undefined;
   PasswordReset: undefined;
   ServerAddress: undefined;
+  ConfirmEmail: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
@@ -59,6 +60,7 @@ export type StackParams = {
   LeaveBusiness: undefined;
   RedeemInvite: undefined;
   Profile: undefined;
+  Email: undefined;
   ChangePassword: undefined;
   NotificationSettings: undefined;
   DeleteAccount: undefined;

@@ -1,12 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import type { Attachment, Job, SentInvite } from '@pestwatch/contract';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { pdfOfSize } from '../../server/files/testing/sampleFiles';
 import {
@@ -19,6 +15,7 @@ import {
   outcomeOf,
 } from '../support/api';
 import { folderForTest, serverForTest } from '../support/cleanUp';
+import { openInbox } from '../support/inbox';
 import { photoFile } from '../support/photos';
 import { engineSettings, pgCtl } from '../support/postgres';
 
@@ -118,30 +115,12 @@ test('a full disk refuses saves and uploads clearly, loses nothing, and recovers
   expect(await everyPage(server.url, owner.token, '/jobs')).toHaveLength(2);
 });
 
-async function mailServer(port: number) {
-  const received: string[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (message, _session, done) =>
-      void text(message).then(mail => {
-        received.push(mail);
-        done();
-      }),
-  });
-  await once(smtp.listen(port, '127.0.0.1'), 'listening');
-  return {
-    received,
-    port: (smtp.server.address() as AddressInfo).port,
-    close: () => new Promise<void>(closed => smtp.close(closed)),
-  };
-}
-
 test('while the mail server is down an invite is kept and a reset is refused, and mail flows again later', async () => {
-  const { port, close } = await mailServer(0);
-  await close();
-  const server = await serverForTest({ SMTP_URL: `smtp://127.0.0.1:${port}` });
-  const owner = await apiOf(server).owner();
+  const mail = await openInbox();
+  onTestFinished(mail.stop);
+  const server = await serverForTest({ SMTP_URL: mail.url });
+  const owner = await apiOf(server, mail).owner();
+  await mail.stop();
   const reset = (email: string) =>
     outcomeOf(
       call(server.url, null, 'POST', '/auth/password-reset', { email }),
@@ -158,14 +137,15 @@ test('while the mail server is down an invite is kept and a reset is refused, an
     });
   }
 
-  const mail = await mailServer(port);
-  onTestFinished(mail.close);
+  await mail.start();
   const resent = await owner.call<SentInvite>(
     'POST',
     `/invites/${invite.id}/resend`,
   );
   expect(resent.delivery).toBe('mail');
-  expect(mail.received[0]).toContain(resent.code);
+  expect(mail.codeFor(invite.email)).toBe(resent.code);
   expect(await reset(owner.email)).toEqual({ status: 200 });
-  await expect.poll(() => mail.received, eventually).toHaveLength(2);
+  await expect
+    .poll(() => mail.mailsTo(owner.email), eventually)
+    .toHaveLength(2);
 });

@@ -12,6 +12,7 @@ import {
   type PropertyInput,
   type SignedIn,
 } from '@pestwatch/contract';
+import type { Inbox } from './inbox';
 import { HOME } from './places';
 import type { RunningServer } from './server';
 
@@ -105,8 +106,11 @@ export function completeJob(fields: JobInput = {}): JobInput {
 
 export type Api = ReturnType<typeof apiOf>;
 
-/** Sets up accounts and records through the real routes. */
-export function apiOf(server: Pick<RunningServer, 'url' | 'cli'>) {
+/** Sets up accounts and records through the real routes. A server that sends mail needs its `inbox`, to confirm each sign-up. */
+export function apiOf(
+  server: Pick<RunningServer, 'url' | 'cli'>,
+  inbox?: Pick<Inbox, 'codeFor'>,
+) {
   const made = new Map<string, number>();
   const nextEmail = (role: string) => {
     made.set(role, (made.get(role) ?? 0) + 1);
@@ -124,6 +128,10 @@ export function apiOf(server: Pick<RunningServer, 'url' | 'cli'>) {
       `/auth/${route}`,
       { ...body, password: PASSWORD },
     );
+    if (inbox && route === 'sign-up')
+      await call(server.url, token, 'POST', '/me/email/confirm', {
+        code: inbox.codeFor(user.email),
+      });
     return {
       id: user.id,
       name: user.name,

@@ -67,7 +67,7 @@ export function liveSockets(services: Services): LiveSockets {
       return socket.close(POLICY_VIOLATION, 'Send {token} first');
     }
     const caller = await authenticate(services, token);
-    if (!caller) return endSession(socket);
+    if (!caller || caller.mustConfirmEmail) return endSession(socket);
     if (socket.readyState !== socket.OPEN) return;
 
     byUser.keep(caller.userId, socket);

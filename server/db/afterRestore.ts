@@ -30,6 +30,7 @@ export async function afterRestore(tx: Tx, now = new Date()): Promise<void> {
 
   await tx.deleteFrom('sessions').execute();
   await tx.deleteFrom('passwordResets').execute();
+  await tx.deleteFrom('emailCodes').execute();
   await tx
     .updateTable('invites')
     .set({ expiresAt: sql`"createdAt"` })

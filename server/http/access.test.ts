@@ -53,6 +53,8 @@ const ACCESS: Record<RouteName, keyof typeof WHO> = {
   'GET /me': 'users',
   'PATCH /me': 'users',
   'POST /me/password': 'users',
+  'POST /me/email': 'users',
+  'POST /me/email/confirm': 'users',
   'POST /me/resident': 'nonMembers',
   'PUT /me/push-token': 'users',
   'DELETE /me': 'nonOwners',

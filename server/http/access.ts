@@ -2,7 +2,9 @@ import type { Membership, User } from '@pestwatch/contract';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from './refusal';
 
-export type Access = 'anyone' | 'user' | 'member' | 'owner' | 'editor';
+/** `unconfirmed` is any signed-in user, also one who must still confirm their email. */
+export type Access =
+  'anyone' | 'unconfirmed' | 'user' | 'member' | 'owner' | 'editor';
 
 /** A person as an active member of their business. */
 export interface Member {
@@ -18,6 +20,7 @@ export interface Caller {
   sessionId: string;
   userId: string;
   role: User['role'];
+  mustConfirmEmail: boolean;
   member: Member | null;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Attachment } from '@pestwatch/contract';
+import { mailCode } from '../accounts/email';
 import { TERMITE_JOB, accepted } from '../jobs/testing/sampleJobs';
 import { HOME as PROPERTY, VISIT } from '../requests/testing/requestScene';
 import { codeIn } from './mail';
@@ -99,6 +100,14 @@ export const SAMPLE_CALLS = {
     currentPassword: PASSWORD,
     newPassword: PASSWORD,
   }),
+  'POST /me/email': () => ({ body: { email: newEmail(), password: PASSWORD } }),
+  async 'POST /me/email/confirm'({ server, caller }) {
+    await mailCode(server.services, caller.id, caller.email);
+    const code = codeIn(
+      server.mails().find(mail => mail.to === caller.email)?.text,
+    );
+    return { body: { code } };
+  },
   'POST /me/resident': nothing,
   'PUT /me/push-token': body({ token: 'a-device' }),
   'DELETE /me': body({ password: PASSWORD }),

@@ -13,6 +13,7 @@ import {
   Screen,
   StaleNotice,
 } from '../../../components/controls';
+import ConfirmEmailOffer from '../../../components/account/ConfirmEmailOffer';
 import BusinessIdentity from '../../../components/home/BusinessIdentity';
 import BusinessShortcuts from '../../../components/home/BusinessShortcuts';
 import FirstSteps from '../../../components/home/FirstSteps';
@@ -76,6 +77,7 @@ export default function BusinessHomeScreen(): ReactElement {
       />
       <MonthFigures stats={stats.data} openRequests={openRequests.data} />
       <BusinessShortcuts />
+      <ConfirmEmailOffer />
       <JobsBlock
         title={t('home.ready')}
         status="draft"

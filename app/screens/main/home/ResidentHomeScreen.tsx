@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProperties } from '../../../api/properties';
+import ConfirmEmailOffer from '../../../components/account/ConfirmEmailOffer';
 import MailNotice from '../../../components/alerts/MailNotice';
 import PermissionBanner from '../../../components/alerts/PermissionBanner';
 import UnreadAlerts from '../../../components/alerts/UnreadAlerts';
@@ -20,6 +21,7 @@ export default function ResidentHomeScreen(): ReactElement {
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <LockedDrafts />
+      {hasAlarm && <ConfirmEmailOffer />}
       <MailNotice />
       <UnreadAlerts />
       <PropertyRows title={t('home.properties')} />
