@@ -1,4 +1,8 @@
-import type { HistoryEntry } from '@pestwatch/contract';
+import {
+  reportFileName,
+  type HistoryEntry,
+  type Job,
+} from '@pestwatch/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { shareFile } from '../device/shareFile';
 import type { JobFilter } from '../sync/jobListing';
@@ -26,6 +30,14 @@ function useSharedDownload(
       await shareFile({ name, mime, bytes });
     },
   });
+}
+
+export function useShareReport(job: Job): Sharing {
+  return useSharedDownload(
+    reportFileName(job),
+    'application/pdf',
+    `/jobs/${job.id}/report.pdf`,
+  );
 }
 
 export function useShareExport(filter: JobFilter, today: string): Sharing {

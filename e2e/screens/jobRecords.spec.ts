@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Job } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
+import { extractText } from 'unpdf';
 import { everyPage } from '../support/api';
 import { HOME } from '../support/places';
 import { SMALL_PHONE, expect, test } from '../support/test';
@@ -77,7 +78,7 @@ test('the search box finds jobs together with the filters, the owner exports the
   await expect(mention(page, 'The server cannot be reached')).toBeVisible();
 });
 
-test('a job leads to its other visits and its history, and its place is offered to the next report', async ({
+test('a job leads to its other visits, its history and its PDF, and its place is offered to the next report', async ({
   api,
   phone,
   server,
@@ -131,6 +132,16 @@ test('a job leads to its other visits and its history, and its place is offered 
   ]);
   await inspect(page, 'job-history');
 
+  await button(page, 'Back').click();
+  const report = await downloadBy(page, "Client's report");
+  expect(report.name).toBe(
+    `report-${daysAgo(90)}-12-smith-street-paddington.pdf`,
+  );
+  const { text } = await extractText(new Uint8Array(report.bytes), {
+    mergePages: true,
+  });
+  expect(text).toContain('Client or site Mrs Ng');
+
   await page.goto('/report');
   await choose(page, 'Termite');
   await page.getByLabel('Address', { exact: true }).fill('12 smi');
@@ -147,4 +158,24 @@ test('a job leads to its other visits and its history, and its place is offered 
       address: '12 Smith St',
       ...pin,
     });
+});
+
+test("the client's report is not made without the changes that wait on the phone", async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  await api.draft(owner, { address: '12 Smith St' });
+  const page = await phone(owner, { viewport: SMALL_PHONE });
+  await rows(page, '12 Smith St').first().click();
+  await page.route('**/api/v1/jobs/*', route =>
+    route.request().method() === 'PUT' ? route.abort() : route.continue(),
+  );
+  await button(page, 'Edit').click();
+  await choose(page, 'Low');
+  await button(page, 'Back').click();
+
+  await button(page, "Client's report").click();
+  await expect(mention(page, 'once your changes have been sent')).toBeVisible();
+  await inspect(page, 'job-report-unsent');
 });

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { holdsEvery } from '@pestwatch/contract';
 import type { SearchTerm } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
@@ -8,63 +9,51 @@ import { LIST_ORDER, firstPassing, isFiltered, within } from './listRange';
 import type { ListFilter, ListKey, ListRange } from './listRange';
 
 // These bound the work of one statement, whatever is typed.
-const JOBS_PER_SCAN = 1000;
-const MOST_INDEX_HITS = 2500;
+const JOBS_PER_SCAN = 600;
+const MOST_INDEX_HITS = 3000;
 const MOST_INDEX_TERMS = 4;
 const MOST_INDEX_WORDS_PER_TERM = 3;
 
-type Candidate = ListKey & { wanted: SqlBool | null };
+/** Words in fewer of the scanned jobs than this are found sooner through the index. */
+const RARE = 0.012;
 
-const allOf = (conditions: RawBuilder<unknown>[]): RawBuilder<SqlBool> =>
-  sql`(${sql.join(conditions, sql` and `)})`;
+type Candidate = ListKey & { words: string };
 
-/** The contract's `holdsEvery`, in SQL. A word has no character that is special to LIKE. */
-function holding(terms: SearchTerm[]): RawBuilder<SqlBool> {
-  const hasAll = (starts: string[]): RawBuilder<SqlBool> =>
-    allOf(starts.map(start => sql`jobs."searchWords" like ${`% ${start}%`}`));
-  return allOf(
-    terms.map(ways => sql`(${sql.join(ways.map(hasAll), sql` or `)})`),
-  );
-}
-
-const longest = <Item>(items: Item[], count: number): Item[] =>
-  items
-    .toSorted((one, other) => String(other).length - String(one).length)
-    .slice(0, count);
-
-/** The jobs that the engine's full-text index has for the longest words. The migration `9-jobLookup` defines it. */
+/** The jobs that the engine's full-text index has for the terms. The migration `9-jobLookup` defines it. */
 function indexHits(
   db: Db,
   businessId: string,
   terms: SearchTerm[],
 ): RawBuilder<unknown> {
   const tag = businessId.slice(0, 8);
+  // A word is only letters, digits and "@", so it cannot leave its quotes.
   const expression = (
     and: string,
     or: string,
     prefix: (word: string) => string,
   ): string => {
     const hasAll = (starts: string[]): string =>
-      longest(starts, MOST_INDEX_WORDS_PER_TERM)
+      starts
+        .toSorted((one, other) => other.length - one.length)
+        .slice(0, MOST_INDEX_WORDS_PER_TERM)
         .map(start => prefix(tag + start))
         .join(and);
-    return longest(terms, MOST_INDEX_TERMS)
-      .map(ways => `(${ways.map(hasAll).join(or)})`)
-      .join(and);
+    return terms.map(ways => `(${ways.map(hasAll).join(or)})`).join(and);
   };
-  return onPostgres(db)
-    ? // Planned apart from the limit, which would tempt PostgreSQL to read the whole table.
-      sql`(with hits as materialized (
-          select id, "businessId", "listDate", "createdAt", "jobDate", status, type, "inspectorId", "searchWords" from jobs
-          where array_to_tsvector(string_to_array(ltrim(replace("searchWords", ' ', ' ' || substr("businessId", 1, 8))), ' '))
-            @@ cast(${expression(' & ', ' | ', word => `'${word}':*`)} as tsquery))
-        select * from hits) as jobs`
-    : sql`"jobSearch"(${expression(' AND ', ' OR ', word => `"${word}"*`)}) as hits
-        cross join jobs on jobs.rowid = hits.rowid`;
+  if (!onPostgres(db)) {
+    const match = expression(' AND ', ' OR ', word => `"${word}"*`);
+    return sql`"jobSearch"(${match}) as hits cross join jobs on jobs.rowid = hits.rowid`;
+  }
+  // "Materialized" hides the caller's limit, which would tempt PostgreSQL to read the whole table.
+  return sql`(with hits as materialized (
+      select id, "businessId", "listDate", "createdAt", "jobDate", status, type, "inspectorId", "searchWords" from jobs
+      where array_to_tsvector(string_to_array(ltrim(replace("searchWords", ' ', ' ' || substr("businessId", 1, 8))), ' '))
+        @@ cast(${expression(' & ', ' | ', word => `'${word}':*`)} as tsquery))
+    select * from hits) as jobs`;
 }
 
-/** In list order. Null when the words are too common for all their jobs to be sorted. */
-async function findInIndex(
+/** In list order, and with no words for a job outside the filter or the range. Null when there are too many to sort. */
+async function lookUp(
   db: Db,
   { status, type, inspectorId }: ListFilter,
   range: ListRange,
@@ -72,25 +61,58 @@ async function findInIndex(
 ): Promise<Candidate[] | null> {
   const filters = Object.entries({ status, type, inspectorId })
     .filter(([, value]) => value)
-    .map(([column, value]) => sql`jobs.${sql.id(column)} = ${value}`);
-  const wanted = allOf([within(range), ...filters, holding(terms)]);
+    .map(([column, value]) => sql<SqlBool>`jobs.${sql.id(column)} = ${value}`);
+  const listed = sql.join([within(range), ...filters], sql` and `);
   const { rows } = await sql<Candidate>`
     select * from (
-      select jobs.id, jobs."listDate", jobs."createdAt", ${wanted} as wanted
+      select jobs.id, jobs."listDate", jobs."createdAt", case when ${listed} then jobs."searchWords" else '' end as words
       from ${indexHits(db, range.businessId, terms)} limit ${sql.lit(MOST_INDEX_HITS + 1)}
     ) as jobs order by ${LIST_ORDER}`.execute(db);
   return rows.length > MOST_INDEX_HITS ? null : rows;
 }
 
-function scan(
+/** The index reads every entry of each word, so it is asked for the rarest term alone when that is rare enough. */
+async function findInIndex(
   db: Db,
   filter: ListFilter,
   range: ListRange,
   terms: SearchTerm[],
+  sample: Candidate[],
+): Promise<Candidate[] | null> {
+  const byRarity = terms
+    .map(term => ({
+      term,
+      share: holding(sample, [term]).length / sample.length,
+    }))
+    .sort((one, other) => one.share - other.share);
+  const rarest = (count: number): Promise<Candidate[] | null> =>
+    lookUp(
+      db,
+      filter,
+      range,
+      byRarity.slice(0, count).map(({ term }) => term),
+    );
+  const oneWillDo =
+    terms.length > 1 && byRarity.some(({ share }) => share < RARE);
+  return (oneWillDo && (await rarest(1))) || rarest(MOST_INDEX_TERMS);
+}
+
+const holding = (jobs: Candidate[], terms: SearchTerm[]): Candidate[] =>
+  jobs.filter(({ words }) => holdsEvery(words, terms));
+
+function scan(
+  db: Db,
+  filter: ListFilter,
+  range: ListRange,
 ): Promise<Candidate[]> {
   return db
     .selectFrom('jobs')
-    .select(['id', 'listDate', 'createdAt', holding(terms).as('wanted')])
+    .select([
+      'id',
+      'listDate',
+      'createdAt',
+      sql<string>`"searchWords"`.as('words'),
+    ])
     .where(isFiltered(filter) ? firstPassing(db, filter, range) : within(range))
     .orderBy(LIST_ORDER)
     .limit(range.limit)
@@ -109,18 +131,22 @@ export async function findByWords(
 ): Promise<string[]> {
   const ids = new Set<string>();
   let rest = { ...range, limit: JOBS_PER_SCAN };
-  for (let scans = 1; ; scans++) {
-    const scanned = await scan(db, filter, rest, terms);
-    for (const { id, wanted } of scanned) if (wanted) ids.add(id);
+  let indexTried = false;
+  for (;;) {
+    const scanned = await scan(db, filter, rest);
+    const found = holding(scanned, terms);
+    for (const { id } of found) ids.add(id);
     const last = scanned[JOBS_PER_SCAN - 1];
     if (!last || ids.size >= range.limit) break;
     rest = { ...rest, ...last };
 
     // SQLite answers without leaving the event loop, so other calls get their turn here.
     await setImmediate();
-    const hits = scans === 1 && (await findInIndex(db, filter, rest, terms));
+    if (indexTried || found.length >= RARE * JOBS_PER_SCAN) continue;
+    indexTried = true;
+    const hits = await findInIndex(db, filter, rest, terms, scanned);
     if (!hits) continue;
-    for (const { id, wanted } of hits) if (wanted) ids.add(id);
+    for (const { id } of holding(hits, terms)) ids.add(id);
     break;
   }
   return [...ids].slice(0, range.limit);

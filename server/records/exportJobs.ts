@@ -13,7 +13,8 @@ import {
   typeName,
 } from './jobWords';
 
-const JOBS_PER_READ = 250;
+/** Few enough to read and write in under 10 ms. */
+const JOBS_PER_READ = 150;
 
 type Column = [heading: string, cell: (job: Job) => string | number | null];
 

@@ -16,6 +16,7 @@ import { findJob, readable } from '../jobs/jobAccess';
 import { listVisits } from '../jobs/listJobs';
 import { exportJobs } from './exportJobs';
 import { readHistory } from './readHistory';
+import { sendReport } from './sendReport';
 
 export const recordRoutes: Routes = (app, services) => {
   const { db } = services;
@@ -60,6 +61,20 @@ export const recordRoutes: Routes = (app, services) => {
       );
       return readHistory(db, row, request.query);
     },
+  );
+
+  app.get(
+    '/jobs/:id/report.pdf',
+    {
+      config,
+      schema: {
+        summary: "Download the client's report of a job",
+        params: idParams,
+        response: { 200: fileReply },
+      },
+    },
+    (request, reply) =>
+      sendReport(services, reply, memberOf(request), request.params.id),
   );
 
   app.get(

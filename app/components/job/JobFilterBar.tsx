@@ -100,7 +100,11 @@ export default function JobFilterBar({
           { value: null, label: t('common:all') },
           ...JOB_STATUSES.map(value => ({
             value,
-            label: t(`common:jobStatus.${value}`),
+            label: t(
+              value === 'archived'
+                ? 'records:list.archived'
+                : `common:jobStatus.${value}`,
+            ),
           })),
         ]}
         onChange={value => change({ status: value ?? undefined })}
