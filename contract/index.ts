@@ -21,5 +21,6 @@ export * from './pdf';
 export * from './places';
 export * from './properties';
 export * from './publicJobs';
+export * from './reportName';
 export * from './requests';
 export * from './stats';

@@ -1,3 +1,5 @@
+import { copyFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { globSync } from 'tinyglobby';
 import { build } from 'esbuild';
 
@@ -17,3 +19,9 @@ await build({
   packages: 'external',
   alias: { '@pestwatch/contract': './contract/index.ts' },
 });
+
+// The font of the client's report, with its licence.
+const NOTO_SANS = 'node_modules/@expo-google-fonts/noto-sans';
+for (const file of globSync(`${NOTO_SANS}/{400Regular,600SemiBold}/*.ttf`))
+  await copyFile(file, `dist/${basename(file)}`);
+await copyFile(`${NOTO_SANS}/LICENSE_FONT`, 'dist/NotoSans-OFL.txt');

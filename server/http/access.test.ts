@@ -93,6 +93,7 @@ const ACCESS: Record<RouteName, keyof typeof WHO> = {
   'DELETE /jobs/:id/attachments/:attachmentId': 'filerOrOwner',
   'GET /jobs/:id/visits': 'ourMembers',
   'GET /jobs/:id/history': 'ourMembers',
+  'GET /jobs/:id/report.pdf': 'ourMembers',
   'GET /jobs/export.csv': 'owners',
   'GET /stats': 'members',
 

@@ -120,3 +120,36 @@ test.each(ANCHORS)(
     );
   },
 );
+
+test("a job's record, in search, visits, history, report and export, reaches its own business alone", async () => {
+  const { owner, rival, resident, editor, deactivated } = await (
+    await testServer()
+  ).cast();
+  const { id, version } = await publishNew(owner, { client: 'Secret client' });
+  await accepted(
+    owner.put(`/jobs/${id}`, { notes: 'Secret notes', baseVersion: version }),
+  );
+  const neighbour = await saveDraft(owner);
+  const rivals = await saveDraft(rival, { followUpOf: id });
+  const ownPaths = [
+    '/jobs?q=secret',
+    '/jobs/export.csv',
+    `/jobs/${id}/history`,
+    `/jobs/${neighbour.id}/visits`,
+  ];
+  for (const path of ownPaths)
+    expect((await owner.get(path)).raw.toString(), path).toContain('Secret');
+
+  const otherPaths = [
+    `/jobs/${rivals.id}/visits`,
+    `/public/jobs/${id}`,
+    `/public/jobs?${queryString(HOME)}`,
+  ];
+  for (const outsider of [rival, resident, editor, deactivated]) {
+    for (const path of [...ownPaths, ...otherPaths])
+      expect((await outsider.get(path)).raw.toString(), path).not.toContain(
+        'Secret',
+      );
+    expect((await outsider.get(`/jobs/${id}/report.pdf`)).error).toBeDefined();
+  }
+});

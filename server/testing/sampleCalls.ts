@@ -171,6 +171,7 @@ export const SAMPLE_CALLS = {
   'DELETE /jobs/:id/attachments/:attachmentId': attached,
   'GET /jobs/:id/visits': about(draft, query(PAGE)),
   'GET /jobs/:id/history': about(draft, query(PAGE)),
+  'GET /jobs/:id/report.pdf': about(draft),
   'GET /jobs/export.csv': query({
     q: 'lane',
     type: 'termite',
