@@ -2,7 +2,19 @@ import { z } from 'zod';
 
 const count = z.number();
 
-/** Published and archived jobs, by job date. The breakdowns cover the twelve months, largest first. */
+/** What `bySpecies` has in place of a species. */
+export const NO_SPECIES = {
+  nothingFound: 'nothing-found',
+  notRecorded: 'not-recorded',
+} as const;
+
+/** What `topSuburbs` ends with, for the jobs that its ten suburbs do not cover. */
+export const NO_TOP_SUBURB = {
+  others: 'Other suburbs',
+  notRecorded: 'Not recorded',
+} as const;
+
+/** Published and archived jobs, by job date. Each breakdown adds up to the twelve months, largest first. */
 export const stats = z.object({
   thisMonth: count,
   lastMonth: count,

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { dayIn } from '@pestwatch/contract';
 import { format, parseISO, subMonths } from 'date-fns';
 import { TIME_ZONE } from '../support/api';
 import { shot } from '../support/shots';
-import { expect, test } from '../support/test';
+import { SMALL_PHONE, expect, test } from '../support/test';
 
 test('Check 10: 3 jobs last month and 6 this month chart as growth of +100%', async ({
   api,
@@ -37,7 +38,7 @@ test('Check 10: 3 jobs last month and 6 this month chart as growth of +100%', as
       .getByText(label, { exact: true })
       .filter({ visible: true })
       .locator('..');
-  await expect(row('Growth on last month')).toContainText('+100%');
+  await expect(row('Growth on last month')).toContainText('+100% so far');
   await expect(row('Average severity')).toContainText('2.3 of 3');
   await expect(row('Termite')).toContainText('6 jobs');
   await expect(row('Sample Owner')).toContainText('3 jobs');
@@ -45,6 +46,62 @@ test('Check 10: 3 jobs last month and 6 this month chart as growth of +100%', as
   await shot(page, 'stats');
   await page.getByText('Top suburbs').scrollIntoViewIfNeeded();
   await shot(page, 'stats-breakdowns');
+});
+
+test('a running month is "so far", every row has its own name, and the line crosses no label', async ({
+  api,
+  phone,
+}) => {
+  const today = parseISO(dayIn(TIME_ZONE, new Date()));
+  const owner = await api.owner();
+  const monthsAgo = (months: number) =>
+    format(subMonths(today, months), 'yyyy-MM-dd');
+  for (const months of [4, 3, 3, 2, 1, 1, 1, 1, 1, 1, 1])
+    await api.publish(owner, { species: 'other', jobDate: monthsAgo(months) });
+  await api.publish(owner, { type: 'general', species: 'other' });
+  for (const fields of [
+    { type: 'general' },
+    { type: 'termite' },
+    { type: 'termite', nothingFound: true },
+  ]) {
+    const path = `/jobs/${randomUUID()}`;
+    await owner.call('PUT', path, { ...fields, jobDate: monthsAgo(0) });
+    await owner.call('POST', `${path}/archive`);
+  }
+  const page = await phone(owner, { viewport: SMALL_PHONE });
+
+  const growth = page.getByRole('group', {
+    name: 'Since last month, so far: −43%',
+  });
+  await expect(growth.getByText('−43%')).toHaveCSS('color', 'rgb(0, 0, 0)');
+  await shot(page, 'home-so-far');
+  await page.getByRole('button', { name: 'Stats' }).click();
+  await expect(page.getByText('−43% so far')).toBeVisible();
+
+  const chart = page.getByRole('img', { name: /^Jobs per month/ });
+  await expect(chart.locator('text').filter({ hasText: /^7$/ })).toBeVisible();
+  const crossed = await chart.evaluate(svg => {
+    const lines = [...svg.querySelectorAll('polyline')].map(line =>
+      line.getBBox(),
+    );
+    return [...svg.querySelectorAll('text')].filter(label => {
+      const { x, y, width } = label.getBBox();
+      return lines.some(line => x + width > line.x && y < line.y + line.height);
+    }).length;
+  });
+  expect(crossed).toBe(0);
+  await shot(page, 'stats-running-month');
+
+  const section = (name: string) =>
+    page.getByRole('heading', { name }).locator('../..');
+  await expect(section('By species')).toHaveText(
+    /Other \(Termite\)11 jobsNot recorded2 jobsOther \(General pest\)1 jobNothing found1 job$/,
+  );
+  await expect(section('Top suburbs')).toHaveText(
+    /Paddington12 jobs.*Not recorded3 jobs$/,
+  );
+  await page.getByText('Top suburbs').scrollIntoViewIfNeeded();
+  await shot(page, 'stats-not-recorded');
 });
 
 test('a business without jobs is led from Stats to its first report', async ({

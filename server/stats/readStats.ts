@@ -1,4 +1,6 @@
 import {
+  NO_SPECIES,
+  NO_TOP_SUBURB,
   SEVERITIES,
   dayIn,
   growthPercent,
@@ -29,7 +31,7 @@ function totals(
 
 const kindOf = (value: string): { type: string; species: string } => {
   const [type = '', species = ''] = value.split('/');
-  return { type, species };
+  return { type, species: species || NO_SPECIES.notRecorded };
 };
 
 /** Every deleted account counts as one former member. */
@@ -54,6 +56,21 @@ function averageSeverity(tallies: Tally[]): number | null {
   return jobs === 0 ? null : points / jobs;
 }
 
+const sumOf = (rows: { count: number }[]): number =>
+  rows.reduce((sum, { count }) => sum + count, 0);
+
+function withRemainder(
+  top: { suburb: string; count: number; inAnySuburb: number }[],
+  total: number,
+): Stats['topSuburbs'] {
+  const inAnySuburb = top[0]?.inAnySuburb ?? 0;
+  return [
+    ...top,
+    { suburb: NO_TOP_SUBURB.others, count: inAnySuburb - sumOf(top) },
+    { suburb: NO_TOP_SUBURB.notRecorded, count: total - inAnySuburb },
+  ].filter(({ count }) => count > 0);
+}
+
 export async function readStats(
   db: Db,
   { businessId, timeZone }: Member,
@@ -71,8 +88,9 @@ export async function readStats(
     .where('facet', 'in', ['kind', 'severity', 'inspector'])
     .execute();
   const jobCount = sql<number>`sum(count)`;
-  const topSuburbs = await ofYear
+  const suburbs = await ofYear
     .select(['value as suburb', jobCount.as('count')])
+    .select(sql<number>`sum(${jobCount}) over ()`.as('inAnySuburb'))
     .where('facet', '=', 'suburb')
     .groupBy('value')
     .having(jobCount, '>', 0)
@@ -97,11 +115,12 @@ export async function readStats(
     byType: totals(kinds, tally => kindOf(tally.value).type).map(
       ([type, count]) => ({ type, count }),
     ),
-    bySpecies: totals(kinds, tally => tally.value)
-      .map(([value, count]) => ({ ...kindOf(value), count }))
-      .filter(({ species }) => species !== ''),
+    bySpecies: totals(kinds, tally => tally.value).map(([value, count]) => ({
+      ...kindOf(value),
+      count,
+    })),
     byInspector: byInspector(of('inspector')),
     averageSeverity: averageSeverity(of('severity')),
-    topSuburbs,
+    topSuburbs: withRemainder(suburbs, sumOf(months)),
   };
 }

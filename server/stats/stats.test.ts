@@ -60,7 +60,7 @@ test('F11: at 07:00 on 1 March in Sydney, 1 March saves and counts in March, and
   expect(tomorrow.error?.fields).toHaveProperty('jobDate');
 });
 
-test('a job filed privately counts, but not towards what it lacks', async () => {
+test('every breakdown adds up to the chart, with rows for nothing found and for what was not recorded', async () => {
   const owner = await (await testServer()).owner();
   await publishNew(owner, { severity: 'low' });
   await publishNew(owner, { severity: 'medium' });
@@ -71,13 +71,31 @@ test('a job filed privately counts, but not towards what it lacks', async () => 
     lng: null,
   });
   await owner.post(`/jobs/${bare.id}/archive`);
-  expect(await statsOf(owner)).toMatchObject({
-    thisMonth: 3,
-    averageSeverity: 1.5,
-    byType: [{ type: 'termite', count: 3 }],
-    bySpecies: [{ count: 2 }],
-    topSuburbs: [{ count: 2 }],
+  const clean = await saveDraft(owner, {
+    species: null,
+    severity: null,
+    nothingFound: true,
   });
+  await owner.post(`/jobs/${clean.id}/archive`);
+  expect(await statsOf(owner)).toMatchObject({
+    thisMonth: 4,
+    averageSeverity: 1.5,
+    byType: [{ type: 'termite', count: 4 }],
+    bySpecies: [
+      { species: 'not-identified', count: 2 },
+      { species: 'not-recorded', count: 1 },
+      { species: 'nothing-found', count: 1 },
+    ],
+    topSuburbs: [{ count: 3 }, { suburb: 'Not recorded', count: 1 }],
+  });
+});
+
+test('the suburbs after the top ten share one row', async () => {
+  const owner = await (await testServer()).owner();
+  for (let step = 0; step < 12; step++)
+    await publishNew(owner, { lat: -27.5 - step / 2, lng: 150 });
+  const { topSuburbs } = await statsOf(owner);
+  expect(topSuburbs.slice(10)).toEqual([{ suburb: 'Other suburbs', count: 2 }]);
 });
 
 test('the jobs of deleted accounts stay, as those of one former member', async () => {

@@ -1,3 +1,4 @@
+import { NO_SPECIES } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { Tx } from '../db/database';
 import type { JobRow, JobTallyTable } from '../db/schema/jobs';
@@ -5,8 +6,9 @@ import { netChanges } from '../db/netChanges';
 
 function talliesOf(job: JobRow, count: 1 | -1): JobTallyTable[] {
   if (job.status !== 'published' && job.status !== 'archived') return [];
+  const species = job.nothingFound ? NO_SPECIES.nothingFound : job.species;
   const values: [JobTallyTable['facet'], string | null][] = [
-    ['kind', `${job.type}/${job.species ?? ''}`],
+    ['kind', `${job.type}/${species ?? ''}`],
     ['inspector', job.inspectorId ?? ''],
     ['severity', job.severity],
     ['suburb', job.suburb],

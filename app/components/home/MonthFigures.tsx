@@ -24,16 +24,21 @@ export default function MonthFigures({
   stats,
   openRequests,
 }: Props): ReactElement {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation(['jobs', 'stats']);
   const { colors } = useTheme();
   // Large text wraps the figures onto more rows, where it would break their words.
   const flexBasis = FIGURE_WIDTH * useFontScale();
   const figures: Figure[] = [
     { label: t('home.thisMonth'), value: stats?.thisMonth },
     {
-      label: t('home.growth'),
+      label: t(
+        typeof stats?.growthPercent === 'number'
+          ? 'stats:growthSoFar'
+          : 'home.growth',
+      ),
       value: stats && growthLabel(stats.growthPercent),
-      tone: (stats?.growthPercent ?? 0) < 0 ? 'danger' : 'accent',
+      // A month that is still running has not fallen yet, so it is never red.
+      tone: (stats?.growthPercent ?? 0) < 0 ? 'text' : 'accent',
     },
     {
       label: t('home.openRequests'),

@@ -2,13 +2,16 @@ import { severity, type Stats } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
+import { sentence } from '../../locales';
 import { Section, StatRow, Text } from '../controls';
 import Breakdown from './Breakdown';
+import { useSpeciesShares } from './useSpeciesShares';
 
 export default function Analytics({ stats }: { stats: Stats }): ReactElement {
   const { t } = useTranslation(['stats', 'common']);
-  const { typeName, typeColor, speciesName } = useCatalogue();
-  const { byType, bySpecies, byInspector, averageSeverity, topSuburbs } = stats;
+  const { typeName, typeColor } = useCatalogue();
+  const speciesShares = useSpeciesShares(stats.bySpecies);
+  const { byType, byInspector, averageSeverity, topSuburbs } = stats;
   const level =
     averageSeverity !== null &&
     severity.options[Math.round(averageSeverity) - 1];
@@ -35,15 +38,7 @@ export default function Analytics({ stats }: { stats: Stats }): ReactElement {
           count,
         }))}
       />
-      <Breakdown
-        title={t('bySpecies')}
-        shares={bySpecies.map(({ type, species, count }) => ({
-          key: `${type}/${species}`,
-          label: speciesName(type, species),
-          color: typeColor(type),
-          count,
-        }))}
-      />
+      <Breakdown title={t('bySpecies')} shares={speciesShares} />
       <Breakdown
         title={t('byInspector')}
         shares={byInspector.map(({ inspectorId, name, count }) => ({
@@ -57,7 +52,7 @@ export default function Analytics({ stats }: { stats: Stats }): ReactElement {
           {topSuburbs.map(({ suburb, count }) => (
             <StatRow
               key={suburb}
-              value={suburb}
+              value={sentence(suburb)}
               leadingIcon="location-dot"
               trailing={
                 <Text variant="caption" tone="muted">

@@ -5,10 +5,17 @@ import Svg, { Rect } from 'react-native-svg';
 import { radius, space, useTheme } from '../../theme';
 import { Button, Section, Text } from '../controls';
 
+export interface Share {
+  key: string;
+  label: string;
+  count: number;
+  color?: string;
+}
+
 interface Props {
   title: string;
   /** Largest first. */
-  shares: { key: string; label: string; count: number; color?: string }[];
+  shares: Share[];
 }
 
 const SHOWN_AT_FIRST = 5;

@@ -16,12 +16,16 @@ import { formatMonth } from '../../locales/dates';
 import { fonts, useTheme } from '../../theme';
 import { BANDS, bandStep } from './chartScale';
 
-const HEIGHT = 208;
-const TOP = 26;
-const FLOOR = HEIGHT - 28;
-const ABOVE_DOT = 10;
-const BELOW_DOT = 18;
+const HEIGHT = 216;
+const TOP = 12;
+/** The counts and the months are in two rows below this, where the line cannot cross them. */
+const FLOOR = HEIGHT - 48;
 const DIGIT_WIDTH = 8;
+const LINE = {
+  fill: 'none',
+  strokeWidth: 1.5,
+  strokeLinejoin: 'round',
+} as const;
 const LABEL = { fontFamily: fonts.regular, fontSize: 12 };
 
 export default function MonthlyChart({
@@ -44,13 +48,7 @@ export default function MonthlyChart({
     x: left + column * (index + 0.5),
     y: yOf(month.count),
   }));
-  const line = dots.map(({ x, y }) => `${x},${y}`).join(' ');
-  // In a dip, the line would run through a count set above its dot.
-  const countY = (y: number, index: number): number => {
-    const neighbours = [dots[index - 1], dots[index + 1]];
-    const inDip = neighbours.every(dot => !dot || dot.y < y);
-    return inDip && y + BELOW_DOT < FLOOR ? y + BELOW_DOT : y - ABOVE_DOT;
-  };
+  const points = dots.map(({ x, y }) => `${x},${y}`);
   const spoken = months
     .map(({ month, count }) =>
       t('common:labelled', {
@@ -100,17 +98,22 @@ export default function MonthlyChart({
             ),
           )}
           <Polygon
-            points={`${left + column / 2},${FLOOR} ${line} ${width - column / 2},${FLOOR}`}
+            points={`${left + column / 2},${FLOOR} ${points.join(' ')} ${width - column / 2},${FLOOR}`}
             fill={`url(#${fade})`}
           />
           <Polyline
-            points={line}
-            fill="none"
+            {...LINE}
+            points={points.slice(0, -1).join(' ')}
             stroke={colors.accent}
-            strokeWidth={1.5}
-            strokeLinejoin="round"
           />
-          {dots.map(({ month, count, x, y }, index) => (
+          {/* The last month is still running. */}
+          <Polyline
+            {...LINE}
+            points={points.slice(-2).join(' ')}
+            stroke={colors.accent}
+            strokeDasharray="3 4"
+          />
+          {dots.map(({ month, count, x, y }) => (
             <Fragment key={month}>
               <Circle
                 cx={x}
@@ -120,13 +123,13 @@ export default function MonthlyChart({
                 stroke={colors.accent}
                 strokeWidth={2}
               />
-              {count > 0 && labelWidth <= column && (
+              {labelWidth <= column && (
                 <SvgText
                   {...LABEL}
                   x={x}
-                  y={countY(y, index)}
+                  y={HEIGHT - 24}
                   textAnchor="middle"
-                  fill={colors.text}
+                  fill={count > 0 ? colors.text : colors.muted}
                 >
                   {String(count)}
                 </SvgText>

@@ -12,7 +12,9 @@ export default function Trend({ stats }: { stats: Stats }): ReactElement {
   const { t } = useTranslation('stats');
   const { months, thisMonth, lastMonth, growthPercent } = stats;
   const names = months.map(({ month }) => formatMonth(month));
-  const fell = thisMonth < lastMonth;
+  // A month that is still running has not fallen yet.
+  const behind = thisMonth < lastMonth;
+  const growth = growthLabel(growthPercent);
 
   return (
     <Section title={t('perMonth')}>
@@ -37,9 +39,9 @@ export default function Trend({ stats }: { stats: Stats }): ReactElement {
       </View>
       <StatRow
         caption={t('growth')}
-        value={growthLabel(growthPercent)}
-        tone={fell ? 'danger' : 'accent'}
-        icon={fell ? 'arrow-trend-down' : 'arrow-trend-up'}
+        value={growthPercent === null ? growth : t('soFar', { growth })}
+        tone={behind ? 'muted' : 'accent'}
+        icon={behind ? 'hourglass-half' : 'arrow-trend-up'}
       />
     </Section>
   );
