@@ -48,7 +48,7 @@ test('a ready draft is published from home, and the figures follow', async ({
   await api.draft(owner, { address: '3 Unfinished Rd', severity: null });
   const page = await phone(owner);
 
-  await expect(figure(page, 'Since last month: 0%')).toBeVisible();
+  await expect(figure(page, 'Since last month, so far: 0%')).toBeVisible();
   await expect(button(page, 'Publish')).toHaveCount(1);
   await inspect(page, 'home');
   await rows(page, 'Latrobe').scrollIntoViewIfNeeded();
@@ -57,7 +57,7 @@ test('a ready draft is published from home, and the figures follow', async ({
   await button(page, 'Publish now').click();
 
   await expect(figure(page, 'Jobs this month: 2')).toBeVisible();
-  await expect(figure(page, 'Since last month: +100%')).toBeVisible();
+  await expect(figure(page, 'Since last month, so far: +100%')).toBeVisible();
   await expect(mention(page, '3 of 20')).toBeVisible();
   await expect(rows(page, '9 Ready St')).toContainText('Published');
   await expect(mention(page, 'Ready to publish')).toBeHidden();

@@ -1,4 +1,4 @@
-import type { MapArea, Page } from '@pestwatch/contract';
+import type { MapArea, Page, Stats } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import { PASSWORD } from '../testing/people';
 import {
@@ -19,6 +19,16 @@ test('all that the last release answered is still answered from its data', async
       (body as Page<MapArea>).items.sort((one, other) =>
         one.jobId! < other.jobId! ? -1 : 1,
       );
+    // That release had no rows for a job without a species or suburb.
+    if (path === '/stats' && status === 200) {
+      const stats = reply.body as Stats;
+      stats.bySpecies = stats.bySpecies.filter(
+        row => row.species !== 'not-recorded',
+      );
+      stats.topSuburbs = stats.topSuburbs.filter(
+        row => row.suburb !== 'Not recorded',
+      );
+    }
     expect
       .soft(
         { status: reply.status, body: reply.body ?? checksum(reply.raw) },

@@ -28,7 +28,7 @@ async function rebuildAreaCounts(tx: Tx): Promise<void> {
 
 async function rebuildTallies(tx: Tx): Promise<void> {
   const facets = {
-    kind: sql`type || '/' || coalesce(species, '')`,
+    kind: sql`type || '/' || case when "nothingFound" then 'nothing-found' else coalesce(species, '') end`,
     inspector: sql`coalesce("inspectorId", '')`,
     severity: sql`severity`,
     suburb: sql`suburb`,
