@@ -43,7 +43,7 @@ export async function codeSentTo(
 }
 
 /** Earlier codes for the same address stay good, since mail can arrive late. Those for another address end. */
-export async function mailCode(
+async function sendCode(
   { db, clock, mailer, log }: Services,
   userId: string,
   email: string,
@@ -73,6 +73,17 @@ export async function mailCode(
   }
   await codes.where('email', '!=', email).execute();
 }
+
+export const mailCode = (
+  services: Services,
+  { caller, ip }: Call,
+  email: string,
+): Promise<void> =>
+  limitSuccesses(
+    services,
+    { action: 'codeRecipient', ip, subject: email },
+    () => sendCode(services, caller.userId, email),
+  );
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -169,7 +180,7 @@ export async function requestEmailChange(
     { action: 'emailChange', ip, subject: userId },
     () =>
       mailer.delivery === 'mail'
-        ? mailCode(services, userId, email)
+        ? mailCode(services, call, email)
         : changeWithoutCode(services, userId, email),
   );
 }

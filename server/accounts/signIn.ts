@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { acceptInvite, findInvite } from '../team/redeem';
 import { userWithPassword } from '../users/checkPassword';
 import { hashPassword } from '../users/passwords';
-import { openSession } from '../users/sessions';
+import { makeRoomForSession, openSession } from '../users/sessions';
 import { countTry } from '../users/throttle';
 import { createUser, lockUser, readUser } from '../users/users';
 import { mailCode } from './email';
@@ -47,7 +47,11 @@ export async function signUp(
     return signedIn(tx, id, now);
   });
   if (mustConfirmEmail) {
-    await mailCode(services, session.user.id, email).catch((error: unknown) => {
+    await mailCode(
+      services,
+      { caller: { userId: session.user.id }, ip },
+      email,
+    ).catch((error: unknown) => {
       // The account stands. `GET /me` shows that no code went out, and asking for one gives the reason.
       if (!(error instanceof Refusal)) throw error;
     });
@@ -67,6 +71,7 @@ export async function signIn(
     const { passwordHash } = await lockUser(tx, user.id);
     if (passwordHash !== user.passwordHash)
       throw new Refusal('wrong_credentials');
+    await makeRoomForSession(tx, services, user.id);
     return signedIn(tx, user.id, services.clock());
   });
 }

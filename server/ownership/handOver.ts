@@ -3,6 +3,7 @@ import { lockAsOwner } from '../business/lock';
 import { transact } from '../db/transaction';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
+import { carryAllowanceUse } from '../jobs/allowance';
 import { removeClosedBusinessJobs } from '../jobs/closeBusinessJobs';
 import { cancelOpenRequests } from '../requests/cancelOpenRequests';
 import type { Services } from '../services';
@@ -19,7 +20,8 @@ export function transferBusiness(
   const now = services.clock();
   const { businessId } = owner;
   return transact(services.db, async tx => {
-    const { name: businessName } = await lockAsOwner(tx, owner, now);
+    const business = await lockAsOwner(tx, owner, now);
+    const businessName = business.name;
     const heir = await lockTeamMember(tx, businessId, userId);
     if (heir?.role !== 'inspector' || heir.status !== 'active') {
       throw new Refusal('invalid', {
@@ -33,6 +35,7 @@ export function transferBusiness(
         },
       });
     }
+    await carryAllowanceUse(tx, business, [owner.userId, userId], now);
     for (const [id, role, change] of [
       [userId, 'owner', 'madeOwner'],
       [owner.userId, 'inspector', 'noLongerOwner'],
@@ -61,6 +64,7 @@ export function closeBusiness(
   const { businessId } = owner;
   return transact(services.db, async tx => {
     const business = await lockAsOwner(tx, owner, now);
+    await carryAllowanceUse(tx, business, [owner.userId], now);
     await tx
       .updateTable('businesses')
       .set({ closedAt: now.toISOString() })

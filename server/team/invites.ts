@@ -3,7 +3,7 @@ import { LIMITS } from '@pestwatch/contract';
 import type { Invite, Page, PageQuery, SentInvite } from '@pestwatch/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { randomCode } from '../users/secrets';
-import { countTry } from '../users/throttle';
+import { countTry, limitSuccesses, refundTry } from '../users/throttle';
 import { lockAsOwner } from '../business/lock';
 import type { Db } from '../db/database';
 import type { InviteTable } from '../db/schema/accounts';
@@ -82,23 +82,25 @@ export async function sendInvite(
   ip: string,
 ): Promise<SentInvite> {
   const { mailer, log, clock, settings } = services;
-  await countTry(services, {
-    action: 'inviteMail',
-    ip,
-    subject: owner.businessId,
-  });
-  const invite = await issueInvite(services, owner, email);
-  const delivery = await mailer
-    .send(
+  // By owner rather than business, so that closing it and opening another resets nothing.
+  const sender = { action: 'inviteMail', ip, subject: owner.userId } as const;
+  const recipient = { action: 'inviteRecipient', ip, subject: email } as const;
+  await countTry(services, sender);
+  const invite = await limitSuccesses(services, recipient, () =>
+    issueInvite(services, owner, email),
+  );
+
+  let delivery: SentInvite['delivery'] = mailer.delivery;
+  try {
+    await mailer.send(
       inviteMail(email, invite.code, owner.businessName, settings.publicUrl),
-    )
-    .then(
-      () => mailer.delivery,
-      (err: unknown) => {
-        log.warn({ err }, 'An invite was not mailed');
-        return 'failed' as const;
-      },
     );
+  } catch (err) {
+    log.warn({ err }, 'An invite was not mailed');
+    delivery = 'failed';
+    for (const attempt of [sender, recipient])
+      await refundTry(services, attempt);
+  }
   return { ...toInvite(invite, clock()), delivery };
 }
 

@@ -93,3 +93,30 @@ export async function endSessions(
     ),
   );
 }
+
+/** At the limit, the session that was used longest ago ends, so that signing in is never refused. */
+export async function makeRoomForSession(
+  tx: Tx,
+  { signals }: Services,
+  userId: string,
+): Promise<void> {
+  const kept = tx
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(LIMITS.sessionsPerUser - 1);
+  const ended = await tx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'not in', kept)
+    .returning('id')
+    .execute();
+  if (ended.length > 0)
+    afterCommit(tx, () =>
+      signals.send(
+        'sessionsEnded',
+        ended.map(session => session.id),
+      ),
+    );
+}

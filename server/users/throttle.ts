@@ -1,18 +1,33 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { minutesInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
 import { networkOf } from '../http/network';
-import { Refusal } from '../http/refusal';
+import { overBudget } from '../http/refusal';
 import type { Services } from '../services';
 import { digest } from './secrets';
 
 export const THROTTLE_MINUTES = 15;
 
-/**
- * Tries allowed in a window: from one network about one subject, from one network, and about one subject.
- * The last is several times the first, so that one attacker cannot shut the real person out.
- */
+interface Throttle {
+  /** Tries from one network about one subject. */
+  pair: number;
+  network: number;
+  /** More than `pair`, so that one attacker cannot shut the real person out. */
+  subject: number;
+  /** The window, where it is not THROTTLE_MINUTES. */
+  minutes?: number;
+  message?: string;
+}
+
+const MAILS_TO_ONE_ADDRESS = {
+  pair: 10,
+  network: 1000,
+  subject: 20,
+  minutes: minutesInDay,
+};
+
 export const THROTTLES = {
   password: { pair: 10, network: 100, subject: 100 },
   resetCode: { pair: 10, network: 100, subject: 100 },
@@ -22,7 +37,15 @@ export const THROTTLES = {
   emailCode: { pair: 10, network: 100, subject: 100 },
   emailChange: { pair: 10, network: 100, subject: 10 },
   signUp: { pair: 10, network: 30, subject: 100 },
-} as const;
+  inviteRecipient: {
+    ...MAILS_TO_ONE_ADDRESS,
+    message: 'Too many invites were mailed to this address.',
+  },
+  codeRecipient: {
+    ...MAILS_TO_ONE_ADDRESS,
+    message: 'Too many codes were mailed to this address.',
+  },
+} satisfies Record<string, Throttle>;
 
 export interface Try {
   action: keyof typeof THROTTLES;
@@ -54,7 +77,12 @@ export async function countTry(
 ): Promise<void> {
   if (!settings.rateLimits) return;
   const now = clock();
-  const endsAt = addMinutes(now, THROTTLE_MINUTES).toISOString();
+  const {
+    minutes = THROTTLE_MINUTES,
+    message = 'Too many tries.',
+    ...allowed
+  }: Throttle = THROTTLES[attempt.action];
+  const endsAt = addMinutes(now, minutes).toISOString();
   const counters = countersOf(attempt);
   const over = sql`throttles."endsAt" <= ${now.toISOString()}`;
 
@@ -71,17 +99,13 @@ export async function countTry(
         )
         .returning(['tries', 'endsAt'])
         .executeTakeFirstOrThrow();
-      if (counter.tries > THROTTLES[attempt.action][scope]) {
-        const retryAfterSeconds = Math.ceil(
-          (Date.parse(counter.endsAt) - now.getTime()) / 1000,
-        );
-        throw new Refusal('too_many_tries', { retryAfterSeconds });
-      }
+      if (counter.tries > allowed[scope])
+        throw overBudget(message, Date.parse(counter.endsAt) - now.getTime());
     }
   });
 }
 
-async function refundTry(
+export async function refundTry(
   { db, settings }: Services,
   attempt: Try,
 ): Promise<void> {

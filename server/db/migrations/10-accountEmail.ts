@@ -27,6 +27,18 @@ export async function up(
     db.schema
       .alterTable('memberships')
       .addColumn('hasLeft', types.boolean, flag),
+
+    db.schema
+      .createTable('allowanceUse')
+      .addColumn('userId', types.key, ofUser)
+      .addColumn('month', types.key, required)
+      .addColumn('businessId', types.key, required)
+      .addColumn('published', types.integer, required)
+      .addPrimaryKeyConstraint('allowanceUseKey', [
+        'userId',
+        'month',
+        'businessId',
+      ]),
   ];
   for (const statement of statements) await statement.execute();
 }

@@ -81,6 +81,15 @@ export interface InviteTable {
   createdAt: string;
 }
 
+/** How many jobs a business had published in a month, when its owner closed it or handed it over. */
+export interface AllowanceUseTable {
+  userId: string;
+  /** `YYYY-MM`, in that business's time zone. */
+  month: string;
+  businessId: string;
+  published: number;
+}
+
 export interface AccountTables {
   users: UserTable;
   sessions: SessionTable;
@@ -90,4 +99,5 @@ export interface AccountTables {
   businesses: BusinessTable;
   memberships: MembershipTable;
   invites: InviteTable;
+  allowanceUse: AllowanceUseTable;
 }
