@@ -33,6 +33,7 @@ export const LIMITS = {
   resetMinutes: 30,
   confirmationHours: 24,
   sessionIdleDays: 90,
+  sessionsPerUser: 100,
 } as const;
 
 export const FREE_PLAN = { inspectors: 2, publishedPerMonth: 20 } as const;

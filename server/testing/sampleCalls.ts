@@ -102,7 +102,11 @@ export const SAMPLE_CALLS = {
   }),
   'POST /me/email': () => ({ body: { email: newEmail(), password: PASSWORD } }),
   async 'POST /me/email/confirm'({ server, caller }) {
-    await mailCode(server.services, caller.id, caller.email);
+    await mailCode(
+      server.services,
+      { caller: { userId: caller.id }, ip: '' },
+      caller.email,
+    );
     const code = codeIn(
       server.mails().find(mail => mail.to === caller.email)?.text,
     );
