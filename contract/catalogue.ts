@@ -28,7 +28,11 @@ const reportType = z.object({
 });
 export type ReportType = z.infer<typeof reportType>;
 
-const treatmentField = z.object({ id: z.string(), label: z.string() });
+const treatmentField = z.object({
+  id: z.string(),
+  label: z.string(),
+  multiline: z.boolean().optional(),
+});
 export type TreatmentField = z.infer<typeof treatmentField>;
 
 export const catalogue = z.object({
@@ -91,7 +95,7 @@ export const CATALOGUE: Catalogue = {
     { id: 'product', label: 'Product' },
     { id: 'amount', label: 'Strength or amount' },
     { id: 'areas', label: 'Areas treated' },
-    { id: 'advice', label: 'Advice to the client' },
+    { id: 'advice', label: 'Advice to the client', multiline: true },
   ],
 };
 

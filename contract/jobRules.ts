@@ -34,6 +34,13 @@ export function isPrivate(job: Pick<Job, 'status' | 'publishedAt'>): boolean {
   return job.status === 'archived' && job.publishedAt === null;
 }
 
+/** A draft whose main action is File privately. It is never offered as ready to publish. */
+export function isMeantPrivate(
+  job: Pick<JobFields, 'nothingFound' | 'followUpOf'>,
+): boolean {
+  return job.nothingFound || job.followUpOf !== null;
+}
+
 function detailProblem(
   field: DetailField,
   value: boolean | string,

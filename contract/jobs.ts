@@ -147,6 +147,19 @@ export const seenJobQuery = z
   })
   .partial();
 
+export const previewQuery = z.object({
+  warnings: z.stringbool('Give true or false.').optional(),
+});
+
+/** What the publisher should know first. It is not public. */
+export const publishWarnings = z.object({
+  /** The cell is outside any town, so it may hold one house. */
+  rural: z.boolean(),
+  /** For a follow-up, when an earlier visit was last published. */
+  alertedAt: timestamp.nullable(),
+});
+export type PublishWarnings = z.infer<typeof publishWarnings>;
+
 export const attachment = z.object({
   id: z.string(),
   jobId: z.string(),

@@ -1,4 +1,4 @@
-import type { Job, PublicJob } from '@pestwatch/contract';
+import type { Job, PublicJob, PublishWarnings } from '@pestwatch/contract';
 import {
   useMutation,
   useQuery,
@@ -11,7 +11,7 @@ import { asSeen } from './jobTransport';
 
 export interface Preview {
   job: Job;
-  shown: PublicJob;
+  shown: PublicJob & { warnings?: PublishWarnings };
 }
 
 /** The job is read first, so that a change after it makes the publish stale. */
@@ -29,7 +29,8 @@ export function usePreview(
     queryFn: async ({ signal }) => {
       const job = await api.get<Job>(`/jobs/${jobId}`, { signal });
       rememberJob(job);
-      const shown = await api.get<PublicJob>(`/jobs/${jobId}/preview`, {
+      const shown = await api.get<Preview['shown']>(`/jobs/${jobId}/preview`, {
+        params: { warnings: true },
         signal,
       });
       return { job, shown };

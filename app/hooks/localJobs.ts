@@ -1,4 +1,10 @@
-import { canEditJob, dayIn, jobProblems, type Job } from '@pestwatch/contract';
+import {
+  canEditJob,
+  dayIn,
+  isMeantPrivate,
+  jobProblems,
+  type Job,
+} from '@pestwatch/contract';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useCatalogue } from '../api/catalogue';
 import type { JobFilter } from '../sync/jobListing';
@@ -118,6 +124,7 @@ export function useReadyDrafts(drafts: Job[]): Job[] {
       job =>
         membership !== null &&
         canEditJob(membership, job) &&
+        !isMeantPrivate(job) &&
         !troubled.includes(job.id) &&
         Object.keys(jobProblems(job, 'public', catalogue, today)).length === 0,
     );

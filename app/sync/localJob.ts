@@ -41,7 +41,7 @@ export interface StoredJob {
   server: Job | null;
   /** Goes out by itself. Its edit is rebased on `server`. */
   queued: Changes;
-  /** Changes that wait for Save: any to a job that is not a draft, and a draft's switch of type. Rebased on `queued`. */
+  /** Changes that wait for Save: any to a job that is not a draft, and one that erases a draft's species and details. Rebased on `queued`. */
   unsaved: Changes | null;
   /** A save whose answer has not come. It is repeated as it was until one does. */
   sent: JobFields | null;

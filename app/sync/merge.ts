@@ -83,7 +83,7 @@ function agree(part: Part, one: JobFields, other: JobFields): boolean {
   return one[record][id] === other[record][id];
 }
 
-export function take(part: Part, from: JobFields, into: JobFields): JobFields {
+function take(part: Part, from: JobFields, into: JobFields): JobFields {
   if (!isEntry(part))
     return {
       ...into,
@@ -98,8 +98,11 @@ export function take(part: Part, from: JobFields, into: JobFields): JobFields {
   };
 }
 
-const takeAll = (parts: Part[], from: JobFields, into: JobFields): JobFields =>
-  parts.reduce((fields, part) => take(part, from, fields), into);
+export const takeAll = (
+  parts: Part[],
+  from: JobFields,
+  into: JobFields,
+): JobFields => parts.reduce((fields, part) => take(part, from, fields), into);
 
 export function unchanged(fields: JobFields): Edit {
   return { base: fields, fields };

@@ -1,10 +1,17 @@
-import { fieldsOf, type Job, type JobFields } from '@pestwatch/contract';
+import {
+  EMPTY_JOB,
+  fieldsOf,
+  sameJobFields,
+  type Job,
+  type JobFields,
+} from '@pestwatch/contract';
 import { isOlder } from './jobListing';
 import { JobRecords } from './jobRecords';
 import {
   localJobOf,
   noChanges,
   rebaseLayers,
+  shownFields,
   withActivity,
   type DraftAction,
   type LocalJob,
@@ -28,12 +35,18 @@ import {
 
 const TYPING_PAUSE_MS = 1_500;
 
+/** A stray tap on a type is no reason to make a draft. */
+const changesOnlyType = (
+  fields: JobFields,
+  patch: Partial<JobFields>,
+): boolean => sameJobFields(fields, { ...fields, ...patch, type: fields.type });
+
 /** One account's unsent work in one business. Every change is stored before its call returns. */
 export class JobQueue {
   readonly sender: Sender;
   private readonly records: JobRecords;
   private readonly listeners = new Set<() => void>();
-  /** Open forms that nobody has changed. They are neither stored nor sent. */
+  /** Open forms that nobody has changed, beyond a new report's type. They are neither stored nor sent. */
   private readonly untouched = new Map<string, LocalJob>();
   /** Jobs whose picked files are still on their way in, and whether their form was left meanwhile. */
   private readonly adding = new Map<string, { left: boolean }>();
@@ -57,9 +70,16 @@ export class JobQueue {
     return this.records.get(id) ?? this.untouched.get(id);
   }
 
-  /** A new report in which nothing has been entered. */
-  isBlank(id: string): boolean {
+  /** A new report that is not a draft yet. Leaving its form leaves nothing. */
+  isUnstarted(id: string): boolean {
     return this.untouched.get(id)?.server === null;
+  }
+
+  /** An unstarted report with nothing in it but its date. */
+  isBlank(id: string): boolean {
+    const job = this.untouched.get(id);
+    if (job?.server !== null) return false;
+    return sameJobFields({ ...shownFields(job), jobDate: null }, EMPTY_JOB);
   }
 
   interruptedForm(): string | undefined {
@@ -97,6 +117,15 @@ export class JobQueue {
   }
 
   edit(id: string, patch: Partial<JobFields>): void {
+    const job = this.untouched.get(id);
+    if (
+      job &&
+      this.isUnstarted(id) &&
+      changesOnlyType(shownFields(job), patch)
+    ) {
+      this.untouched.set(id, withFields(job, patch));
+      return this.announce();
+    }
     const debounceUntil = this.ports.clock.now() + TYPING_PAUSE_MS;
     this.applyInForm(
       id,

@@ -12,7 +12,7 @@ import {
   type LocalJob,
   type QueuedFile,
 } from './localJob';
-import { choose, rebase, stack, take, type Part } from './merge';
+import { choose, rebase, stack, takeAll, type Part } from './merge';
 import { cancelledIfChanged } from './serverCopy';
 
 export type Choice = 'mine' | 'theirs' | 'both';
@@ -32,6 +32,15 @@ function changed(job: LocalJob, change: (now: Changes) => Changes): LocalJob {
     : withUnsaved(job, change);
 }
 
+/** Another type, or "Nothing found", empties the species and details. */
+function erasesAnswers(before: JobFields, after: JobFields): boolean {
+  const hadAnswers =
+    before.species !== null || Object.keys(before.details).length > 0;
+  const switched =
+    after.type !== before.type || (after.nothingFound && !before.nothingFound);
+  return hadAnswers && switched && after.species === null;
+}
+
 export function withFields(job: LocalJob, patch: Partial<JobFields>): LocalJob {
   const fields = { ...shownFields(job), ...patch };
   const edited = withUnsaved(job, changes => ({
@@ -40,16 +49,12 @@ export function withFields(job: LocalJob, patch: Partial<JobFields>): LocalJob {
   }));
   if (statusOf(job) !== 'draft') return edited;
 
-  // Another type would erase the species and details. That waits for Save, or for the new type's species.
   const { queued } = job;
   const before = queued.edit.fields;
-  const erases =
-    fields.type !== before.type &&
-    (before.species !== null || Object.keys(before.details).length > 0) &&
-    fields.species === null &&
-    !patch.nothingFound;
-  if (!erases) return allQueued(edited);
-  const edit = { ...queued.edit, fields: take('pest', before, fields) };
+  if (!erasesAnswers(before, fields)) return allQueued(edited);
+  // The tap may be a slip, so it waits for Save or for a species. Other edits go out as usual.
+  const held: Part[] = fields.nothingFound ? ['pest', 'severity'] : ['pest'];
+  const edit = { ...queued.edit, fields: takeAll(held, before, fields) };
   return { ...edited, queued: { ...queued, edit }, refusal: null };
 }
 

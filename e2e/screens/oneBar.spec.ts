@@ -3,7 +3,7 @@ import { photoFile } from '../support/photos';
 import { HOME } from '../support/places';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
-import { button, mention, pill, tab } from './steps/controls';
+import { button, mention, tab } from './steps/controls';
 import {
   attach,
   beginTermiteReport,
@@ -150,7 +150,7 @@ test('every press of Publish shows what is missing, and a double tap keeps the p
   const page = await phone(inspector, { geolocation: HOME });
   await beginTermiteReport(page);
   for (let press = 0; press < 2; press++) {
-    await pill(page, 'Termite').scrollIntoViewIfNeeded();
+    await notes(page).scrollIntoViewIfNeeded();
     await expect(mention(page, 'Confirm the pin')).not.toBeInViewport();
     await button(page, 'Publish').click();
     await expect(mention(page, 'Confirm the pin')).toBeInViewport({ ratio: 1 });

@@ -20,7 +20,7 @@ import {
 } from './steps/report';
 import { loseSignal } from './steps/signal';
 
-test('species are found by a nickname, and the last one is a tap away next time', async ({
+test('species are found by a nickname, and a filed one is a tap away next time', async ({
   api,
   phone,
 }) => {
@@ -40,6 +40,16 @@ test('species are found by a nickname, and the last one is a tap away next time'
   await pill(page, 'Termite').click();
   await expect(pill(page, 'Giant northern termite')).toBeChecked();
   await button(page, 'Save as draft').click();
+
+  await tab(page, 'New report').click();
+  await pill(page, 'Termite').click();
+  await expect(pill(page, 'Milk termite')).toBeVisible();
+  await expect(pill(page, 'Giant northern termite')).toBeHidden();
+  await button(page, 'Back').click();
+  await editJob(page, 'Giant northern termite');
+  await button(page, 'File privately').click();
+  await button(page, 'File it').click();
+  await button(page, 'Back').click();
 
   await tab(page, 'New report').click();
   await pill(page, 'Termite').click();
@@ -70,13 +80,14 @@ test('the notice that addresses need a connection comes into view above the foot
   await shot(page, 'report-address-offline');
 });
 
-test('an untouched form makes no draft, and a clean inspection is filed privately', async ({
+test('a stray tap on a type makes no draft, and a clean inspection is filed privately', async ({
   api,
   phone,
 }) => {
   const owner = await api.owner();
   const page = await phone(owner);
   await tab(page, 'New report').click();
+  await pill(page, 'General pest').click();
   await button(page, 'Back').click();
   await tab(page, 'New report').click();
   await pill(page, 'Termite').click();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Job } from '@pestwatch/contract';
+import type { Job, JobInput, PublishWarnings } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import { testServer } from '../testing/testServer';
 import { publishNew, saveDraft, TERMITE_JOB } from './testing/sampleJobs';
@@ -60,4 +60,32 @@ test.each([
     ...fields,
   });
   expect(Object.keys(reply.error?.fields ?? {})).toEqual([path]);
+});
+
+test('the preview warns of a rural cell, and of an earlier visit that alerted the neighbours', async () => {
+  const owner = await (await testServer()).owner();
+  const warningsOf = async (fields: JobInput) => {
+    const { id } = await saveDraft(owner, fields);
+    const path = `/jobs/${id}/preview?warnings=true`;
+    return (await owner.get<{ warnings: PublishWarnings }>(path)).body.warnings;
+  };
+  const ruralAt = async ([lat, lng]: number[]) =>
+    (await warningsOf({ lat, lng })).rural;
+  // Brisbane, North Lakes, Kilcoy, Dubbo, Houston and Phoenix; then farmland and outback.
+  // prettier-ignore
+  const towns = [[-27.46, 153], [-27.22, 153.01], [-26.943, 152.565], [-32.25, 148.62], [29.68, -95.5], [33.55, -112.12]];
+  // prettier-ignore
+  const country = [[-26.87, 152.62], [-34.75, 147.3], [-27.6, 151.8], [-37.68, 145.42], [38.9, -98.3], [-25, 140]];
+  for (const point of towns)
+    expect(await ruralAt(point), `${point}`).toBe(false);
+  for (const point of country)
+    expect(await ruralAt(point), `${point}`).toBe(true);
+
+  const check = await saveDraft(owner);
+  await owner.post(`/jobs/${check.id}/archive`);
+  expect((await warningsOf({ followUpOf: check.id })).alertedAt).toBeNull();
+  const { publishedAt } = await publishNew(owner);
+  expect((await warningsOf({ followUpOf: check.id })).alertedAt).toBe(
+    publishedAt,
+  );
 });

@@ -7,7 +7,9 @@ import {
   jobListQuery,
   pageOf,
   pageQuery,
+  previewQuery,
   publicJob,
+  publishWarnings,
   seenJob,
   seenJobQuery,
 } from '@pestwatch/contract';
@@ -128,10 +130,19 @@ export const jobRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Show what publishing a job would make public',
         params: idParams,
-        response: { 200: publicJob },
+        querystring: previewQuery,
+        response: {
+          200: publicJob.extend({ warnings: publishWarnings.optional() }),
+        },
       },
     },
-    request => previewJob(services, memberOf(request), request.params.id),
+    request =>
+      previewJob(
+        services,
+        memberOf(request),
+        request.params.id,
+        request.query.warnings,
+      ),
   );
 
   app.post(

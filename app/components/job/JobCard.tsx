@@ -22,9 +22,9 @@ function JobCard({ job }: Props): ReactElement {
   return (
     <EntityCard
       title={words.title}
-      subtitle={words.place}
+      subtitle={words.clientAndPlace}
       leading={<TypeAvatar type={job.type} />}
-      trailing={<JobStatusPill status={job.status} synced={synced} />}
+      trailing={<JobStatusPill job={job} synced={synced} />}
       tiles={[
         job.jobDate && { value: words.date },
         job.severity && {

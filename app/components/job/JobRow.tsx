@@ -21,7 +21,7 @@ export default function JobRow({ job, ...extras }: Props): ReactElement {
       color={typeColor(job.type)}
       caption={job.jobDate ? words.date : undefined}
       value={words.title}
-      detail={words.place}
+      detail={words.clientAndPlace}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
       {...extras}
     />

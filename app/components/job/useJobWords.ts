@@ -1,4 +1,4 @@
-import type { Job } from '@pestwatch/contract';
+import { pestName, type Job } from '@pestwatch/contract';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
 import { formatDay } from '../../locales/dates';
@@ -6,6 +6,8 @@ import { formatDay } from '../../locales/dates';
 interface JobWords {
   title: string;
   place: string;
+  clientAndPlace: string;
+  alsoFound: string;
   date: string;
   severity: string;
   inspector: string;
@@ -14,16 +16,29 @@ interface JobWords {
 /** How a job reads wherever it is listed, with words for whatever a draft still lacks. */
 export function useJobWords(job: Job): JobWords {
   const { t } = useTranslation(['jobs', 'common']);
-  const { typeName, speciesName } = useCatalogue();
-  const pest =
-    job.type &&
-    (job.species ? speciesName(job.type, job.species) : typeName(job.type));
+  const { catalogue, typeName, speciesName } = useCatalogue();
+  const otherName = job.otherSpecies.trim();
+  const nameOf = (id: string): string =>
+    (id === 'other' && otherName) || speciesName(job.type, id);
+  const place =
+    job.address.trim() ||
+    job.suburb ||
+    t(job.lat === null ? 'noPlace' : 'pinOnly');
+
+  function title(): string {
+    if (job.type === null) return t('untitled');
+    if (job.species === 'other' && otherName) return otherName;
+    if (job.species)
+      return pestName(catalogue, { type: job.type, species: job.species });
+    const type = typeName(job.type);
+    return job.nothingFound ? t('nothingFoundOf', { type }) : type;
+  }
+
   return {
-    title: pest ?? t('untitled'),
-    place:
-      job.address.trim() ||
-      job.suburb ||
-      t(job.lat === null ? 'noPlace' : 'pinOnly'),
+    title: title(),
+    place,
+    clientAndPlace: [job.client.trim(), place].filter(Boolean).join('\n'),
+    alsoFound: job.alsoFound.map(nameOf).join(', '),
     date: job.jobDate ? formatDay(job.jobDate) : t('notSet'),
     severity: job.severity ? t(`common:severity.${job.severity}`) : t('notSet'),
     inspector: job.inspectorName ?? t('formerMember'),

@@ -1,21 +1,18 @@
-import type { Job } from '@pestwatch/contract';
+import { isMeantPrivate, type Job } from '@pestwatch/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCatalogue } from '../../api/catalogue';
 import { hasCode } from '../../api/errors';
 import { useMoveJob } from '../../api/publishing';
-import { useBusinessToday } from '../../hooks/localJobs';
 import { useJobQueue } from '../../store/jobQueue';
 import { syncStatusOf } from '../../sync/syncStatus';
 import { space } from '../../theme';
 import { Button, confirm, ErrorNotice, toast } from '../controls';
 import { askToPerform } from '../report/askToPerform';
 import ChangedNotice from '../report/ChangedNotice';
-import { formProblems } from '../report/formProblems';
-import { usePartWords } from '../report/usePartWords';
+import { useFilePrivately } from './useFilePrivately';
 
 interface Props {
   job: Job;
@@ -23,12 +20,10 @@ interface Props {
 
 /** The actions that cannot be undone, kept at the foot of the page and away from the thumb's usual targets. */
 export default function JobClosingActions({ job }: Props): ReactElement | null {
-  const { t } = useTranslation(['jobs', 'report']);
+  const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const queue = useJobQueue();
-  const { catalogue } = useCatalogue();
-  const today = useBusinessToday();
-  const { describeProblems } = usePartWords();
+  const askToFile = useFilePrivately(job);
   const archive = useMoveJob('archive');
 
   const sendArchive = (seen: Job): void =>
@@ -43,18 +38,6 @@ export default function JobClosingActions({ job }: Props): ReactElement | null {
       danger: true,
     });
     if (sure) sendArchive(seen);
-  }
-
-  async function askToFile(): Promise<void> {
-    const problems = formProblems(job, 'private', catalogue, today());
-    if (Object.keys(problems).length === 0)
-      return void askToPerform(queue, 'file', queue.snapshot(job));
-    const edit = await confirm({
-      title: t('report:publish.incomplete'),
-      message: describeProblems(problems, job),
-      confirmLabel: t('report:sync.edit'),
-    });
-    if (edit) navigation.navigate('ReportForm', { jobId: job.id });
   }
 
   /** Waits for the first try, so that a draft that has changed stays on the screen with the reason. */
@@ -75,12 +58,14 @@ export default function JobClosingActions({ job }: Props): ReactElement | null {
   if (job.status === 'draft')
     return (
       <View style={styles.actions}>
-        <Button
-          variant="outline"
-          icon="lock"
-          label={t('action.filePrivately')}
-          onPress={askToFile}
-        />
+        {!isMeantPrivate(job) && (
+          <Button
+            variant="outline"
+            icon="lock"
+            label={t('action.filePrivately')}
+            onPress={askToFile}
+          />
+        )}
         <Button
           variant="danger"
           icon="trash-can"

@@ -7,6 +7,7 @@ import { formatInstant } from '../../locales/dates';
 import { useMe } from '../../store/session';
 import { Screen, StaleNotice, Text } from '../controls';
 import DetailHeader from '../header/DetailHeader';
+import FireAntNotice from '../report/FireAntNotice';
 import PublishDialog from '../report/PublishDialog';
 import SyncPanel from '../report/SyncPanel';
 import JobClosingActions from './JobClosingActions';
@@ -45,7 +46,7 @@ export default function JobDetails({
   const { kind } = useSyncStatus(job.id);
   const mayEdit = membership !== null && canEditJob(membership, job);
   const hasActions = mayEdit && pending !== 'delete';
-  // Until these are settled, nothing can be said of publishing or privacy.
+  // In these states it would be wrong to say that the job is ready to publish, or filed.
   const inDoubt =
     gone ||
     !!pending ||
@@ -55,8 +56,12 @@ export default function JobDetails({
     <Screen
       onRefresh={onRefresh}
       footer={
-        hasActions && (
-          <JobMainActions job={job} onPublish={() => setPublishing(true)} />
+        (hasActions || job.status !== 'draft') && (
+          <JobMainActions
+            job={job}
+            mayEdit={mayEdit}
+            onPublish={() => setPublishing(true)}
+          />
         )
       }
     >
@@ -64,11 +69,12 @@ export default function JobDetails({
         title={words.title}
         subtitle={words.place}
         avatar={<TypeAvatar type={job.type} />}
-        status={<JobStatusPill status={job.status} />}
+        status={<JobStatusPill job={job} />}
       />
       <StaleNotice error={error} onRetry={onRefresh} />
       <SyncPanel jobId={job.id} />
       {!inDoubt && <JobStatusNotice job={job} />}
+      <FireAntNotice species={job.species} alsoFound={job.alsoFound} />
       <JobRecordActions job={job} />
       <JobFiles job={job} />
       <JobFacts job={job} />

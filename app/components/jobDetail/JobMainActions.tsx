@@ -1,45 +1,71 @@
-import type { Job } from '@pestwatch/contract';
+import { isMeantPrivate, type Job, type JobFields } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStartReport } from '../../hooks/useStartReport';
 import { space } from '../../theme';
 import { Button } from '../controls';
+import type { ButtonProps } from '../controls/Button';
+import { useFilePrivately } from './useFilePrivately';
 
 interface Props {
   job: Job;
+  mayEdit: boolean;
   onPublish: () => void;
+}
+
+/** The same client, place and pest. Notes, treatment and further finds belong to one visit. */
+function followUpOf(job: Job): Partial<JobFields> {
+  const { client, address, lat, lng, type, species, severity, details } = job;
+  const otherSpecies = species === 'other' ? job.otherSpecies : '';
+  const pest = { type, species, otherSpecies, severity, details };
+  return { client, address, lat, lng, ...pest, followUpOf: job.id };
 }
 
 export default function JobMainActions({
   job,
+  mayEdit,
   onPublish,
 }: Props): ReactElement {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation(['jobs', 'report']);
   const navigation = useNavigation();
-  const isDraft = job.status === 'draft';
+  const startReport = useStartReport();
+  const filePrivately = useFilePrivately(job);
+
+  function mainAction(): ButtonProps {
+    if (job.status !== 'draft')
+      return {
+        icon: 'calendar-plus',
+        label: t('report:field.followUpOf'),
+        onPress: () => startReport(followUpOf(job)),
+      };
+    return isMeantPrivate(job)
+      ? {
+          icon: 'lock',
+          label: t('action.filePrivately'),
+          onPress: filePrivately,
+        }
+      : { icon: 'paper-plane', label: t('action.publish'), onPress: onPublish };
+  }
+
   return (
     <View style={styles.row}>
-      <Button
-        icon="pen"
-        label={t('action.edit')}
-        variant={isDraft ? 'outline' : 'primary'}
-        style={styles.button}
-        onPress={() => navigation.navigate('ReportForm', { jobId: job.id })}
-      />
-      {isDraft && (
+      {mayEdit && (
         <Button
-          icon="paper-plane"
-          label={t('action.publish')}
+          icon="pen"
+          label={t('action.edit')}
+          variant="outline"
           style={styles.button}
-          onPress={onPublish}
+          onPress={() => navigation.navigate('ReportForm', { jobId: job.id })}
         />
       )}
+      <Button style={styles.button} {...mainAction()} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1 },
 });

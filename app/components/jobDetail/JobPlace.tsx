@@ -10,22 +10,26 @@ interface Props {
   job: Job;
 }
 
-export default function JobPlace({ job }: Props): ReactElement {
+export default function JobPlace({ job }: Props): ReactElement | null {
   const { t } = useTranslation('jobs');
   const { place } = useJobWords(job);
   const point =
     job.lat === null || job.lng === null
       ? null
       : { lat: job.lat, lng: job.lng };
+  const needsPin = !point && job.status === 'draft' && !job.nothingFound;
+  if (!point && !needsPin && !job.address.trim()) return null;
   return (
     <Section title={t('detail.location')}>
       {point && <SmallMap {...point} type={job.type} label={t('detail.map')} />}
       <StatRow
         icon="location-dot"
-        tone={point ? 'accent' : 'warning'}
+        tone={needsPin ? 'warning' : 'accent'}
         caption={t('field.address')}
         value={place}
-        detail={point ? pointLabel(point) : t('detail.noPin')}
+        detail={
+          needsPin ? t('detail.noPin') : point ? pointLabel(point) : undefined
+        }
       />
       {job.status === 'published' && !!job.suburb && (
         <StatRow

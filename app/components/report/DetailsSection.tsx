@@ -10,9 +10,10 @@ export default function DetailsSection(): ReactElement | null {
   const { t } = useTranslation('report');
   const { catalogue, typeName } = useCatalogue();
   const type = useReport(fields => fields.type);
-  const ids = useReport(({ details }) => [
+  const asked = findReportType(catalogue, type)?.fields ?? [];
+  const ids = useReport(({ details, nothingFound }) => [
     ...new Set([
-      ...(findReportType(catalogue, type)?.fields ?? []).map(({ id }) => id),
+      ...(nothingFound ? [] : asked).map(({ id }) => id),
       ...Object.keys(details).sort(),
     ]),
   ]);

@@ -1,41 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, useIsLargeText } from '../../theme';
+import { space } from '../../theme';
 import { Button } from '../controls';
+import type { ButtonProps } from '../controls/Button';
 import FormStatus from './FormStatus';
-
-interface Action {
-  label: string;
-  onPress(): void;
-}
 
 interface Props {
   jobId: string;
-  main: Action;
-  other: Action;
+  /** The last is the main one. */
+  actions: ButtonProps[];
   onShowTrouble(): void;
 }
 
 export default function FormFooter({
   jobId,
-  main,
-  other,
+  actions,
   onShowTrouble,
 }: Props): ReactElement {
-  const compact = useIsLargeText();
   return (
     <View style={styles.footer}>
       <View style={styles.status}>
         <FormStatus jobId={jobId} onShowTrouble={onShowTrouble} />
       </View>
       <View style={styles.buttons}>
-        <Button
-          compact={compact}
-          variant="outline"
-          style={styles.button}
-          {...other}
-        />
-        <Button compact={compact} style={styles.button} {...main} />
+        {actions.map((action, index) => (
+          <Button
+            key={action.label}
+            compact
+            variant={index === actions.length - 1 ? 'primary' : 'outline'}
+            style={styles.button}
+            {...action}
+          />
+        ))}
       </View>
     </View>
   );
@@ -45,5 +41,5 @@ const styles = StyleSheet.create({
   footer: { gap: space.inner },
   status: { minHeight: 26, justifyContent: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inner },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -22,7 +22,7 @@ export default function FormStatus({
   const { t } = useTranslation('report');
   const queue = useJobQueue();
   const { labelOf } = usePartWords();
-  const blank = useLocalJob(jobId, () => queue.isBlank(jobId));
+  const unstarted = useLocalJob(jobId, () => queue.isUnstarted(jobId));
   const trouble = useTroubleWords(jobId);
   const labels = useReport((fields, problems) => [
     ...new Set(
@@ -47,7 +47,7 @@ export default function FormStatus({
         />
       </View>
     );
-  if (blank)
+  if (unstarted)
     return (
       <Text variant="caption" tone="muted">
         {t('form.autosave')}

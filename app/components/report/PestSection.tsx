@@ -1,10 +1,13 @@
-import { findReportType, SEVERITIES } from '@pestwatch/contract';
+import { SEVERITIES } from '@pestwatch/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalogue } from '../../api/catalogue';
 import { Field, FilterPills, Text } from '../controls';
+import AlsoFoundField from './AlsoFoundField';
+import FireAntNotice from './FireAntNotice';
+import Folded from './Folded';
 import FormSection from './FormSection';
 import { useEditReport, useReport } from './reportContext';
+import ReportText from './ReportText';
 import SpeciesField from './SpeciesField';
 import TypeField from './TypeField';
 
@@ -14,12 +17,17 @@ export default function PestSection({
   jobId: string;
 }): ReactElement {
   const { t } = useTranslation(['report', 'common']);
-  const { catalogue } = useCatalogue();
   const edit = useEditReport();
-  const [type, severity, severityError] = useReport(
-    (fields, problems) =>
-      [fields.type, fields.severity, problems.severity] as const,
-  );
+  const { type, species, nothingFound, alsoFound, severity, severityError } =
+    useReport((fields, problems) => ({
+      type: fields.type,
+      species: fields.species,
+      nothingFound: fields.nothingFound,
+      alsoFound: fields.alsoFound,
+      severity: fields.severity,
+      severityError: problems.severity,
+    }));
+  const otherIsInvalid = useReport((_, problems) => !!problems.otherSpecies);
 
   return (
     <FormSection title={t('section.pest')}>
@@ -31,24 +39,31 @@ export default function PestSection({
           </Text>
         </Field>
       ) : (
-        <SpeciesField
-          key={type}
-          type={type}
-          list={findReportType(catalogue, type)?.species ?? []}
-        />
+        <SpeciesField key={type} type={type} jobId={jobId} />
       )}
-      <Field label={t('field.severity')} error={severityError}>
-        <FilterPills
-          wrap
-          label={t('field.severity')}
-          options={SEVERITIES.map(value => ({
-            value,
-            label: t(`common:severity.${value}`),
-          }))}
-          value={severity}
-          onChange={next => edit({ severity: next })}
-        />
-      </Field>
+      {!nothingFound && (
+        <Field label={t('field.severity')} error={severityError}>
+          <FilterPills
+            wrap
+            label={t('field.severity')}
+            options={SEVERITIES.map(value => ({
+              value,
+              label: t(`common:severity.${value}`),
+            }))}
+            value={severity}
+            onChange={next => edit({ severity: next })}
+          />
+        </Field>
+      )}
+      {(type !== null || alsoFound.length > 0) && (
+        <Folded label={t('field.alsoFound')} filled={alsoFound.length > 0}>
+          <AlsoFoundField />
+        </Folded>
+      )}
+      {([species, ...alsoFound].includes('other') || otherIsInvalid) && (
+        <ReportText name="otherSpecies" />
+      )}
+      <FireAntNotice species={species} alsoFound={alsoFound} />
     </FormSection>
   );
 }

@@ -1,7 +1,9 @@
-import { OLD_JOB_DAYS, type PublicJob } from '@pestwatch/contract';
+import { OLD_JOB_DAYS } from '@pestwatch/contract';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Preview } from '../../api/publishing';
+import { formatInstant } from '../../locales/dates';
 import { useBusinessToday } from '../../hooks/localJobs';
 import { Notice, Text } from '../controls';
 import PublicJobRow from '../job/PublicJobRow';
@@ -11,7 +13,7 @@ import SmallMap from '../job/SmallMap';
 export default function PublicPreview({
   job,
 }: {
-  job: PublicJob;
+  job: Preview['shown'];
 }): ReactElement {
   const { t } = useTranslation('report');
   const today = useBusinessToday()();
@@ -24,6 +26,17 @@ export default function PublicPreview({
           tone="warning"
           message={t('publish.old', { days: OLD_JOB_DAYS })}
         />
+      )}
+      {!!job.warnings?.alertedAt && (
+        <Notice
+          tone="warning"
+          message={t('publish.alreadyTold', {
+            at: formatInstant(job.warnings.alertedAt),
+          })}
+        />
+      )}
+      {!!job.warnings?.rural && (
+        <Notice tone="warning" message={t('publish.rural')} />
       )}
       <Text>{t('publish.intro')}</Text>
       <PublicJobRow job={job} />

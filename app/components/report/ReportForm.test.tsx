@@ -27,6 +27,7 @@ test('typing notes stores each keystroke, and redraws neither the map nor the ot
   queue.openNew('job', {});
   renderWithApp(<ReportForm jobId="job" />);
   fireEvent.press(await screen.findByRole('radio', { name: 'Termite' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'High' }));
   expect(pickerDraws).toHaveBeenCalled();
 
   pickerDraws.mockClear();

@@ -1,14 +1,18 @@
-import type { Completeness } from '@pestwatch/contract';
+import {
+  EMPTY_JOB,
+  isMeantPrivate,
+  type Completeness,
+} from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useJobQueue, useLocalJob } from '../../store/jobQueue';
-import { statusOf } from '../../sync/localJob';
+import { shownFields, statusOf } from '../../sync/localJob';
 import { syncStatusOf } from '../../sync/syncStatus';
-import { space } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { Button, Screen, Text, toast } from '../controls';
+import { Screen, toast } from '../controls';
+import type { ButtonProps } from '../controls/Button';
 import { announce } from './announce';
 import { askToPerform } from './askToPerform';
 import { confirmDiscard } from './confirmDiscard';
@@ -20,9 +24,10 @@ import FormSection from './FormSection';
 import JobDateField from './JobDateField';
 import NotesField from './NotesField';
 import PestSection from './PestSection';
-import PlaceField from './PlaceField';
+import PlaceSection from './PlaceSection';
 import PublishDialog from './PublishDialog';
 import { ReportContext } from './reportContext';
+import TreatmentSection from './TreatmentSection';
 import { useReportChecks } from './useReportChecks';
 
 function ReportForm({ jobId }: { jobId: string }): ReactElement {
@@ -31,7 +36,14 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   const queue = useJobQueue();
   const { report, check } = useReportChecks(jobId);
   const [attempt, setAttempt] = useState(0);
-  const status = useLocalJob(jobId, job => (job ? statusOf(job) : 'draft'));
+  const { status, nothingFound, meantPrivate } = useLocalJob(jobId, job => {
+    const fields = job ? shownFields(job) : EMPTY_JOB;
+    return {
+      status: job ? statusOf(job) : 'draft',
+      nothingFound: fields.nothingFound,
+      meantPrivate: isMeantPrivate(fields),
+    };
+  });
   const isDraft = status === 'draft';
   const [publishing, setPublishing] = useState(false);
   const showTrouble = (): void => setAttempt(attempt + 1);
@@ -42,7 +54,7 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
     Keyboard.dismiss();
     showTrouble();
     if (Object.keys(check(level)).length > 0) return false;
-    queue.save(jobId);
+    if (level !== 'private' || !queue.isUnstarted(jobId)) queue.save(jobId);
     return syncStatusOf(queue.get(jobId)).kind !== 'attention';
   }
 
@@ -65,50 +77,38 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
     navigation.goBack();
   }
 
-  const footer = isDraft ? (
-    <FormFooter
-      jobId={jobId}
-      onShowTrouble={showTrouble}
-      main={{
-        label: t('form.publish'),
-        onPress: () => setPublishing(saveAs('public')),
-      }}
-      other={{ label: t('form.saveDraft'), onPress: save }}
-    />
-  ) : (
-    <FormFooter
-      jobId={jobId}
-      onShowTrouble={showTrouble}
-      main={{ label: t('form.saveChanges'), onPress: save }}
-      other={{ label: t('form.discardChanges'), onPress: discard }}
-    />
+  function actions(): ButtonProps[] {
+    if (!isDraft)
+      return [
+        { label: t('form.discardChanges'), onPress: discard },
+        { label: t('form.saveChanges'), onPress: save },
+      ];
+    const keep = { label: t('form.saveDraft'), onPress: save };
+    const file = { label: t('form.filePrivately'), onPress: filePrivately };
+    const publish = {
+      label: t('form.publish'),
+      onPress: () => setPublishing(saveAs('public')),
+    };
+    if (nothingFound) return [keep, file];
+    return meantPrivate ? [keep, publish, file] : [keep, file, publish];
+  }
+  const footer = (
+    <FormFooter jobId={jobId} actions={actions()} onShowTrouble={showTrouble} />
   );
 
   return (
     <ReportContext value={report}>
       <Screen footer={footer} attempt={attempt}>
         <FormNotices jobId={jobId} status={status} attempt={attempt} />
+        <PlaceSection />
+        <FilesSection jobId={jobId} />
         <PestSection jobId={jobId} />
         <DetailsSection />
-        <FormSection title={t('section.job')}>
+        <TreatmentSection />
+        <FormSection title={t('section.notes')}>
           <JobDateField />
-          <PlaceField />
+          <NotesField />
         </FormSection>
-        <FilesSection jobId={jobId} />
-        <NotesField />
-        {isDraft && (
-          <View style={styles.private}>
-            <Button
-              variant="outline"
-              icon="lock"
-              label={t('form.filePrivately')}
-              onPress={filePrivately}
-            />
-            <Text variant="caption" tone="muted" center>
-              {t('form.filePrivatelyHint')}
-            </Text>
-          </View>
-        )}
       </Screen>
       {publishing && (
         <PublishDialog
@@ -122,7 +122,3 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
 }
 
 export default memo(ReportForm);
-
-const styles = StyleSheet.create({
-  private: { gap: space.inner },
-});

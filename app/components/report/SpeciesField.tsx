@@ -1,103 +1,85 @@
-import { searchSpecies, type Species } from '@pestwatch/contract';
-import { useState, type ReactElement } from 'react';
+import { findReportType, type JobFields } from '@pestwatch/contract';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useCatalogue } from '../../api/catalogue';
-import { rememberSpecies, useRecentSpecies } from '../../store/recentSpecies';
-import { useMe } from '../../store/session';
-import {
-  Button,
-  Field,
-  FilterPills,
-  RevealTogether,
-  SearchBox,
-  Text,
-} from '../controls';
+import { useJobQueue, useLocalJob } from '../../store/jobQueue';
+import { Field, FilterPills } from '../controls';
 import { useEditReport, useReport } from './reportContext';
-import SpeciesRow from './SpeciesRow';
+import SpeciesSearch from './SpeciesSearch';
+import { useRecentValues } from './useRecentValues';
 
 const SHORTCUTS = 3;
+/** No species has an empty id. */
+const NOTHING_FOUND = '';
 
 interface Props {
+  jobId: string;
   type: string;
-  list: Species[];
 }
 
-export default function SpeciesField({ type, list }: Props): ReactElement {
+export default function SpeciesField({ jobId, type }: Props): ReactElement {
   const { t } = useTranslation('report');
-  const { speciesName } = useCatalogue();
+  const { catalogue, speciesName } = useCatalogue();
+  const queue = useJobQueue();
   const edit = useEditReport();
-  const [species, error] = useReport(
-    (fields, problems) => [fields.species, problems.species] as const,
+  const setAside = useRef<JobFields>(null);
+  const wasPublic = useLocalJob(jobId, job => !!job?.server?.publishedAt);
+  const { species, nothingFound, error } = useReport((fields, problems) => ({
+    species: fields.species,
+    nothingFound: fields.nothingFound,
+    error: problems.species ?? problems.nothingFound,
+  }));
+  const recent = useRecentValues(job =>
+    job.type === type ? [job.species] : [],
   );
-  const listKey = `${useMe().user.id}/${type}`;
-  // Read once, so that the shortcuts do not move under the finger.
-  const [recent] = useState(
-    () => useRecentSpecies.getState().chosen[listKey] ?? [],
-  );
-  const [typed, setTyped] = useState('');
-  const [browsing, setBrowsing] = useState(false);
 
+  const list = findReportType(catalogue, type)?.species ?? [];
   const ids = list.map(({ id }) => id);
   const likely = [...recent.filter(id => ids.includes(id)), ...ids];
   const shortcuts = new Set([...new Set(likely)].slice(0, SHORTCUTS));
   if (species !== null) shortcuts.add(species);
-  const searching = typed.trim() !== '';
-  const found = searching || browsing ? searchSpecies(list, typed) : [];
+  const options = [...shortcuts].map(id => ({
+    value: id,
+    label: speciesName(type, id),
+  }));
+  if (!wasPublic)
+    options.push({ value: NOTHING_FOUND, label: t('field.nothingFound') });
 
-  const pick = (id: string | null): void => {
-    edit({ species: id });
-    if (id) rememberSpecies(listKey, id);
-    setTyped('');
-    setBrowsing(false);
-    Keyboard.dismiss();
-  };
+  const pick = (id: string): void =>
+    edit(now => {
+      if (id === NOTHING_FOUND) {
+        if (!now.nothingFound) setAside.current = now;
+        return {
+          species: null,
+          nothingFound: true,
+          severity: null,
+          details: {},
+        };
+      }
+      // Coming back from "Nothing found" restores the answers.
+      const earlier = setAside.current ?? queue.get(jobId)?.queued.edit.fields;
+      const { severity, details } =
+        now.nothingFound && earlier?.type === type ? earlier : now;
+      const alsoFound = now.alsoFound.filter(other => other !== id);
+      return { species: id, nothingFound: false, severity, details, alsoFound };
+    });
 
   return (
     <Field label={t('field.species')} error={error}>
       <FilterPills
         wrap
         label={t('field.species')}
-        options={[...shortcuts].map(id => ({
-          value: id,
-          label: speciesName(type, id),
-        }))}
-        value={species}
+        options={options}
+        value={nothingFound ? NOTHING_FOUND : species}
         onChange={pick}
       />
-      <RevealTogether offer={searching && `${found.length}`} gap={4}>
-        <SearchBox
-          label={t('species.search')}
-          placeholder={t('species.search')}
-          value={typed}
-          onChangeText={setTyped}
-        />
-        {found.map(entry => (
-          <SpeciesRow
-            key={entry.id}
-            species={entry}
-            chosen={entry.id === species}
-            onPress={() => pick(entry.id)}
-          />
-        ))}
-        {searching && found.length === 0 && (
-          <Text variant="caption" tone="muted">
-            {t('species.none')}
-          </Text>
-        )}
-      </RevealTogether>
-      {!searching && list.length > SHORTCUTS && (
-        <Button
-          variant="link"
-          compact
-          label={
-            browsing
-              ? t('species.fewer')
-              : t('species.all', { count: list.length })
-          }
-          onPress={() => setBrowsing(!browsing)}
-        />
-      )}
+      <SpeciesSearch
+        label={t('species.search')}
+        list={list}
+        chosen={[species]}
+        browsable={list.length > SHORTCUTS}
+        onPick={pick}
+      />
     </Field>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '@pestwatch/contract';
 
 /**
- * The server's own rules, by field path. A type, species or detail that this phone's catalogue
+ * The server's own rules, by field path. A type, species or field that this phone's catalogue
  * lacks came from a newer one, so the server judges it.
  */
 export function formProblems(
@@ -22,8 +22,10 @@ export function formProblems(
   const isLeftToServer = (path: string): boolean =>
     path === 'type' || path === 'species'
       ? fields[path] !== null
-      : path.startsWith('details.') &&
-        !known.some(({ id }) => path === `details.${id}`);
+      : path === 'alsoFound' ||
+        path.startsWith('treatmentRecord.') ||
+        (path.startsWith('details.') &&
+          !known.some(({ id }) => path === `details.${id}`));
 
   const rules = Object.entries(jobProblems(fields, level, catalogue, today));
   const issues = jobFields.safeParse(fields).error?.issues ?? [];

@@ -103,7 +103,7 @@ export default function BusinessHomeScreen(): ReactElement {
           <JobRow
             key={job.id}
             job={job}
-            trailing={<JobStatusPill status={job.status} />}
+            trailing={<JobStatusPill job={job} />}
           />
         )}
       />

@@ -20,6 +20,7 @@ export default function JobDetailScreen({
   if (job) {
     return (
       <JobDetails
+        key={job.id}
         job={job}
         error={gone ? null : query.error}
         gone={gone}

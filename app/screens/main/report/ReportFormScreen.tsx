@@ -5,6 +5,7 @@ import { ErrorState, LoadingState, Screen } from '../../../components/controls';
 import ReportForm from '../../../components/report/ReportForm';
 import { newUuid } from '../../../device/uuid';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { prefilledFields } from '../../../hooks/useStartReport';
 import { useJobQueue, useLocalJob } from '../../../store/jobQueue';
 import { useBusinessToday, useIsOnlyOnPhone } from '../../../hooks/localJobs';
 import { useSession } from '../../../store/session';
@@ -19,15 +20,17 @@ export default function ReportFormScreen({
   const [newId] = useState(newUuid);
   const jobId = route.params?.jobId ?? newId;
   const isNew = jobId === newId;
+  const [prefilled] = useState(() => prefilledFields(route.params?.prefill));
   const onlyOnPhone = useIsOnlyOnPhone(jobId);
   const query = useJob(jobId, { enabled: !isNew && !onlyOnPhone });
   const opened = useLocalJob(jobId, job => job !== undefined);
-  useScreenTitle(t(isNew ? 'title.new' : 'title.edit'));
+  const newTitle = prefilled.followUpOf ? 'field.followUpOf' : 'title.new';
+  useScreenTitle(t(isNew ? newTitle : 'title.edit'));
 
   useLayoutEffect(() => {
-    if (isNew) queue.openNew(jobId, { jobDate: today() });
+    if (isNew) queue.openNew(jobId, { ...prefilled, jobDate: today() });
     else queue.open(jobId, query.data);
-  }, [queue, jobId, isNew, query.data, today]);
+  }, [queue, jobId, isNew, prefilled, query.data, today]);
 
   useEffect(
     () => () => {
