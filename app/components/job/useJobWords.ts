@@ -1,10 +1,11 @@
-import { pestName, type Job } from '@pestwatch/contract';
+import { findSpecies, type Job } from '@pestwatch/contract';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/catalogue';
 import { formatDay } from '../../locales/dates';
 
 interface JobWords {
   title: string;
+  species: string;
   place: string;
   clientAndPlace: string;
   alsoFound: string;
@@ -27,15 +28,19 @@ export function useJobWords(job: Job): JobWords {
 
   function title(): string {
     if (job.type === null) return t('untitled');
-    if (job.species === 'other' && otherName) return otherName;
-    if (job.species)
-      return pestName(catalogue, { type: job.type, species: job.species });
     const type = typeName(job.type);
-    return job.nothingFound ? t('nothingFoundOf', { type }) : type;
+    if (job.nothingFound) return t('nothingFoundOf', { type });
+    if (job.species === null) return type;
+    const species = nameOf(job.species);
+    // "Other" and "Not identified" say nothing without their type.
+    const isVague =
+      findSpecies(catalogue, job.type, job.species)?.scientificName === null;
+    return isVague ? t('speciesOf', { species, type }) : species;
   }
 
   return {
     title: title(),
+    species: job.species ? nameOf(job.species) : '',
     place,
     clientAndPlace: [job.client.trim(), place].filter(Boolean).join('\n'),
     alsoFound: job.alsoFound.map(nameOf).join(', '),

@@ -28,7 +28,7 @@ export default function JobFacts({ job }: Props): ReactElement {
 
   function finding(): string {
     if (job.nothingFound) return t('report:field.nothingFound');
-    if (job.species) return words.title;
+    if (job.species) return words.species;
     return t(showsGaps ? 'detail.noSpecies' : 'detail.speciesNotRecorded');
   }
 
