@@ -23,7 +23,7 @@ export type StackParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  ReportForm: { jobId?: string } | undefined;
+  ReportForm: { jobId?: string; prefill?: string } | undefined;
   JobDetail: { jobId: string };
   JobHistory: { jobId: string };
   AttachmentViewer: { jobId: string; attachmentId: string };

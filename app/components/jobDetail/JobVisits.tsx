@@ -20,7 +20,7 @@ function Visit({ job }: { job: Job }): ReactElement {
       caption={job.jobDate ? words.date : undefined}
       value={words.title}
       detail={words.inspector}
-      trailing={<JobStatusPill status={job.status} />}
+      trailing={<JobStatusPill job={job} />}
       onPress={() =>
         navigation.dispatch(StackActions.push('JobDetail', { jobId: job.id }))
       }
