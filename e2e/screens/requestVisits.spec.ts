@@ -1,8 +1,10 @@
 import type { InspectionRequest } from '@pestwatch/contract';
 import type { Account, Api, Member } from '../support/api';
+import { HOME } from '../support/places';
 import { expect, SMALL_PHONE, test } from '../support/test';
 import {
   button,
+  choose,
   confirmWith,
   field,
   inspect,
@@ -11,7 +13,8 @@ import {
   rows,
   WHOLLY,
 } from './steps/controls';
-import { daysAgo } from './steps/report';
+import { setTextScale, textFaults } from './steps/largeText';
+import { daysAgo, jobsOf } from './steps/report';
 
 const DAY = daysAgo(-3);
 const ADDRESS = '40 Given Tce, Paddington';
@@ -61,6 +64,8 @@ test('a visit is booked, moved and cancelled by the business’s clock, from pho
 
   await button(page, 'Cancel visit').click();
   await field(page, 'Note (optional)').fill('We are flooded in.');
+  await setTextScale(page, 2);
+  expect(await textFaults(page)).toEqual([]);
   await inspect(page, 'visit-cancel');
   await confirmWith(page, 'Cancel visit');
   await expect(mention(resident, /^Cancelled$/)).toBeVisible();
@@ -139,4 +144,33 @@ test('a report’s property is kept through its company, and a second request le
   await expect(mention(page, 'This company has closed')).toBeVisible();
   await expect(button(page, 'Request inspection')).toBeHidden();
   await inspect(page, 'report-closed');
+});
+
+test('an accepted request starts a report with its place and client', async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner();
+  const resident = await api.resident('Ana First');
+  await resident.call('PATCH', '/me', { phone: '0412 345 678' });
+  const { id } = await ask(api, resident, owner);
+  await owner.call('PATCH', `/requests/${id}`, {
+    status: 'accepted',
+    scheduledAt: `${DAY}T08:00:00+10:00`,
+  });
+  const page = await phone(await api.inspector(owner));
+  await page.goto(`/request/${id}`);
+  await expect(button(page, 'Start report')).toBeInViewport(WHOLLY);
+  await inspect(page, 'visit-start-report');
+
+  await button(page, 'Start report').click();
+  await choose(page, 'Termite');
+  await choose(page, 'Subterranean termite');
+  await button(page, 'Save as draft').click();
+
+  await expect
+    .poll(() => jobsOf(owner))
+    .toMatchObject([
+      { client: 'Ana First, 0412 345 678', address: ADDRESS, ...HOME },
+    ]);
 });

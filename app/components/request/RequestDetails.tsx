@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatInstantDay, formatVisit } from '../../locales/dates';
+import { useStartReport } from '../../hooks/useStartReport';
 import { useMe } from '../../store/session';
-import { Avatar, LinkRow, Notice, Section, StatRow } from '../controls';
+import { Avatar, Button, LinkRow, Notice, Section, StatRow } from '../controls';
 import DetailHeader from '../header/DetailHeader';
 import { pointLabel } from '../job/pointLabel';
 import SmallMap from '../job/SmallMap';
@@ -24,13 +25,17 @@ export default function RequestDetails({ request }: Props): ReactElement {
   const { businessId, property, resident, status, scheduledAt } = request;
   // An owner can ask their own business, and is then on both sides.
   const asked = request.residentId === user.id;
-  const answers = business?.id === businessId && membership?.role === 'owner';
+  const received = business?.id === businessId;
+  const answers = received && membership?.role === 'owner';
   const answerMoves = requestMoves('business', status);
   const moves = [
     ...(answers ? answerMoves : []),
     ...(asked ? requestMoves('resident', status) : []),
   ];
   const otherParty = asked ? request.businessName : resident.name;
+  const startReport = useStartReport();
+  const { address, lat, lng } = property;
+  const client = [resident.name, resident.phone].filter(Boolean).join(', ');
 
   return (
     <>
@@ -52,15 +57,18 @@ export default function RequestDetails({ request }: Props): ReactElement {
         <StatRow
           icon="location-dot"
           caption={property.label}
-          value={property.address || property.suburb}
+          value={address || property.suburb}
           detail={pointLabel(property)}
         />
-        <SmallMap
-          lat={property.lat}
-          lng={property.lng}
-          label={t('detail.map')}
-        />
+        <SmallMap lat={lat} lng={lng} label={t('detail.map')} />
       </Section>
+      {received && (status === 'accepted' || status === 'completed') && (
+        <Button
+          icon="plus"
+          label={t('detail.startReport')}
+          onPress={() => startReport({ client, address, lat, lng })}
+        />
+      )}
       <Section title={t('detail.when')}>
         {!!scheduledAt && (
           <StatRow
