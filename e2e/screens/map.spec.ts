@@ -67,11 +67,61 @@ test('a member sees exact pins that cluster, filter and open their jobs', async 
     page.getByRole('button', { name: /German cockroach/ }),
   ).toBeVisible();
   await shot(page, 'map-spot');
+  const cockroaches = page.getByRole('button', { name: /German cockroach/ });
+  await page.getByRole('radio', { name: 'Termite' }).click();
+  await expect(cockroaches).toBeHidden();
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(cockroaches).toBeVisible();
 
   await page.getByRole('radio', { name: 'Public view' }).click();
   await expect(
     map.getByRole('button', { name: /in this square/ }).first(),
   ).toBeVisible();
+});
+
+test("the map opens on the whole service area, or on the town that holds all the jobs, and names are in the app's font and clear of the pins", async ({
+  api,
+  phone,
+}) => {
+  const owner = await api.owner({ serviceRadiusKm: 20 });
+  for (const km of [-2, 0, 2]) await api.publish(owner, kmNorth(HOME, km));
+  const page = await phone(owner);
+  let map = await openMap(page);
+  const pins = map.getByRole('button', { name: '1 Termite job' });
+  await expect(pins).toHaveCount(3);
+
+  const labels = () =>
+    map
+      .locator('.leaflet-labels-pane canvas')
+      .evaluate((canvas: HTMLCanvasElement) => {
+        const isDrawnIn = ({ x, y, width, height }: DOMRect) =>
+          canvas
+            .getContext('2d')!
+            .getImageData(x, y, width, height)
+            .data.some(Boolean);
+        return {
+          drawn: isDrawnIn(canvas.getBoundingClientRect()),
+          underPins: [...document.querySelectorAll('.drop')].some(pin =>
+            isDrawnIn(pin.getBoundingClientRect()),
+          ),
+          font: [...document.fonts].map(font => font.family + font.status),
+        };
+      });
+  await expect
+    .poll(labels)
+    .toEqual({ drawn: true, underPins: false, font: ['Poppinsloaded'] });
+  await shot(page, 'map-town');
+  await page.getByRole('button', { name: /whole service area/ }).click();
+  await expect(map.getByRole('button')).toHaveText(['3']);
+
+  await api.publish(owner, kmNorth(HOME, -19));
+  await page.reload();
+  map = await openMap(page);
+  await expect(pins).toBeInViewport();
+  await expect(
+    map.getByRole('button', { name: /Group of 3/ }),
+  ).toBeInViewport();
+  await shot(page, 'map-area');
 });
 
 test('the public sees a pin at the grid point over its cell, and reaches the company', async ({

@@ -1,12 +1,19 @@
 import { hasStreets, type Point } from '@pestwatch/contract';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useOnline } from '../../api/online';
 import { useTileInfo } from '../../api/tiles';
 import HtmlView from '../../device/HtmlView';
 import { radius, space, useTheme } from '../../theme';
 import { Text } from '../controls';
+import { useScrollLock } from '../controls/scrollLock';
 import MapButton from './MapButton';
 import { MAP_PAGE } from './mapPage.generated';
 import type { CoveredPoint, MapPin, MapView } from './mapTypes';
@@ -62,6 +69,8 @@ export default function MapCanvas({
   const { colors, dark } = useTheme();
   const online = useOnline();
   const { data: tiles, isError } = useTileInfo();
+  const scrollLock = useScrollLock();
+  const [buttonsBox, setButtonsBox] = useState<LayoutRectangle>();
   const drawnPins = useDrawnPins(pins);
   const { view, receive, send, tileMissing, redraws } = useMapPage(
     tiles,
@@ -88,6 +97,10 @@ export default function MapCanvas({
     if (covered) send({ kind: 'uncover', covered });
   }, [send, covered]);
 
+  useEffect(() => {
+    if (buttonsBox) send({ kind: 'buttons', ...buttonsBox });
+  }, [send, buttonsBox]);
+
   // This also draws the map afresh, which fills the gaps when the connection returns.
   useEffect(() => {
     send({ kind: 'look', dark, still, maxTileZoom: tiles?.maxZoom ?? null });
@@ -111,6 +124,7 @@ export default function MapCanvas({
   const unavailable = tileMissing || (isError && !tiles);
   return (
     <View
+      {...scrollLock}
       style={[
         styles.frame,
         { backgroundColor: colors.card },
@@ -120,7 +134,10 @@ export default function MapCanvas({
     >
       <HtmlView ref={view} html={MAP_PAGE} label={label} onMessage={receive} />
       {!still && (
-        <View style={styles.buttons}>
+        <View
+          style={styles.buttons}
+          onLayout={event => setButtonsBox(event.nativeEvent.layout)}
+        >
           {buttons}
           <MapButton
             icon="plus"

@@ -14,6 +14,7 @@ export interface DrawnPin extends Point {
 export type ToPage =
   | { kind: 'look'; dark: boolean; still: boolean; maxTileZoom: number | null }
   | { kind: 'frame'; centre: Point; spanKm: number }
+  | { kind: 'buttons'; x: number; y: number; width: number; height: number }
   | { kind: 'zoom'; by: number }
   | { kind: 'uncover'; covered: CoveredPoint }
   | { kind: 'pins'; pins: DrawnPin[]; clusterLabel: string }
@@ -21,7 +22,10 @@ export type ToPage =
   | { kind: 'draggable'; point: Point | null; colour: string; label: string }
   | { kind: 'tile'; request: number; base64: string | null };
 
-export type Told<Kind extends ToPage['kind']> = Extract<ToPage, { kind: Kind }>;
+export type MessageOf<Kind extends ToPage['kind']> = Extract<
+  ToPage,
+  { kind: Kind }
+>;
 
 export type FromPage =
   | { kind: 'ready' }

@@ -18,15 +18,15 @@ type PageEvent = Exclude<FromPage, { kind: 'ready' | 'tileWanted' }>;
 interface MapPage {
   view: RefObject<HtmlViewHandle | null>;
   receive: (data: string) => void;
-  /** Changes each time the page starts, so that effects that depend on it tell a new page everything. */
+  /** A new function each time the page loads, so that the effects that use it run again for the new page. */
   send: (message: ToPage) => void;
   /** The last tile could be had neither from the server nor from this device. */
   tileMissing: boolean;
-  /** Changes when the map has gaps that are worth another try. */
+  /** Counts up a few seconds after a tile has failed, to have the map drawn again. */
   redraws: number;
 }
 
-/** The app's end of the line to the map page. It answers the page's requests for tiles itself. */
+/** Exchanges messages with the map page, and answers its requests for tiles. */
 export function useMapPage(
   tiles: TileInfo | undefined,
   onEvent: (event: PageEvent) => void,

@@ -64,9 +64,10 @@ export default function PlacePicker({
   const { suggestions, typing, source, unconfirmed, pinStayed, far } = picking;
   const { places, noMatch, error: failure } = suggestions;
   const { address, point } = value;
-  // With a pin in place, neither a vague address nor a failed look-up is a problem.
-  const suggesting = typing && (!point || places.length > 0);
   const earlier = typing ? earlierPlaces : [];
+  // With a pin set or on offer, neither a vague address nor a failed look-up is a problem.
+  const suggesting =
+    typing && (places.length > 0 || (!point && earlier.length === 0));
   // A late answer must not scroll the form away from another field.
   const offer =
     focused &&

@@ -3,12 +3,11 @@ import {
   parseCoordinates,
   type Place,
 } from '@pestwatch/contract';
-import { useEffect, useState } from 'react';
 import { usePlaces } from '../../api/places';
 import { useProperties } from '../../api/properties';
+import { useAfterPause } from '../../hooks/useAfterPause';
 import { useNearby } from './useNearby';
 
-const PAUSE_MS = 200;
 const MIN_LETTERS = 2;
 
 export interface Suggestions {
@@ -24,19 +23,10 @@ export interface Suggestions {
   retry: () => void;
 }
 
-function useDebounced(text: string): string {
-  const [debounced, setDebounced] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebounced(text), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text && debounced;
-}
-
 export function useSuggestions(typed: string): Suggestions {
   const point = parseCoordinates(typed);
   const text = point || typed.trim().length < MIN_LETTERS ? '' : typed.trim();
-  const asked = useDebounced(text);
+  const asked = useAfterPause(text);
   const nearby = useNearby();
   // Given no point, the server prefers matches near any of the user's properties.
   const hasProperties = !!useProperties().data?.length;

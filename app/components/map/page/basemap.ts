@@ -1,7 +1,12 @@
 import { toByteArray } from 'base64-js';
 import type { Layer, Map as LeafletMap } from 'leaflet';
-import { leafletLayer, type LeafletLayerOptions } from 'protomaps-leaflet';
-import { tell, whenTold } from './bridge';
+import {
+  leafletLayer,
+  type LeafletLayerOptions,
+  type View,
+} from 'protomaps-leaflet';
+import { post, onMessage } from './bridge';
+import { addLabels, type LabelSource } from './labels';
 import { DARK, labelRules, LIGHT, paintRules } from './style';
 
 const waiting = new Map<number, (base64: string | null) => void>();
@@ -12,7 +17,7 @@ const tilesFromApp = {
   async getZxy(z: number, x: number, y: number) {
     const base64 = await new Promise<string | null>(resolve => {
       waiting.set(++requestCount, resolve);
-      tell({ kind: 'tileWanted', request: requestCount, tile: { z, x, y } });
+      post({ kind: 'tileWanted', request: requestCount, tile: { z, x, y } });
     });
     // An aborted tile is left blank and is asked for again when it next comes into view.
     if (base64 === null) throw new DOMException('No tile', 'AbortError');
@@ -21,28 +26,31 @@ const tilesFromApp = {
 };
 
 export function addBasemap(map: LeafletMap): void {
-  let layer: Layer | undefined;
+  let layer: (Layer & { views: Map<string, View> }) | undefined;
+  let labelSource: LabelSource | undefined;
+  const redrawLabels = addLabels(map, () => labelSource);
 
-  whenTold('tile', ({ request, base64 }) => {
+  onMessage('tile', ({ request, base64 }) => {
     waiting.get(request)?.(base64);
     waiting.delete(request);
   });
 
-  whenTold('look', ({ dark, still, maxTileZoom }) => {
+  onMessage('look', ({ dark, still, maxTileZoom }) => {
     const colours = dark ? DARK : LIGHT;
     for (const name of ['land', 'ink', 'paper'] as const) {
       document.body.style.setProperty(`--${name}`, colours[name]);
     }
     document.body.inert = still;
     layer?.remove();
+    labelSource = undefined;
     if (maxTileZoom === null) return;
     layer = leafletLayer({
       url: tilesFromApp as unknown as LeafletLayerOptions['url'],
       maxDataZoom: maxTileZoom,
       backgroundColor: colours.land,
       paintRules: paintRules(colours),
-      labelRules: labelRules(colours),
-    }) as unknown as Layer;
-    layer.addTo(map);
+    }) as unknown as NonNullable<typeof layer>;
+    labelSource = { view: layer.views.get('')!, rules: labelRules(colours) };
+    layer.on('tileload', redrawLabels).addTo(map);
   });
 }

@@ -1,16 +1,16 @@
-import type { FromPage, Told, ToPage } from '../messages';
+import type { FromPage, MessageOf, ToPage } from '../messages';
 
 declare const ReactNativeWebView: { postMessage(data: string): void };
 
-export function tell(message: FromPage): void {
+export function post(message: FromPage): void {
   ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
 const handlers: { [Kind in ToPage['kind']]?: (message: never) => void } = {};
 
-export function whenTold<Kind extends ToPage['kind']>(
+export function onMessage<Kind extends ToPage['kind']>(
   kind: Kind,
-  handle: (message: Told<Kind>) => void,
+  handle: (message: MessageOf<Kind>) => void,
 ): void {
   handlers[kind] = handle;
 }

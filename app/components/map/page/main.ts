@@ -1,6 +1,6 @@
 import { control, map as leafletMap } from 'leaflet';
 import { addBasemap } from './basemap';
-import { tell } from './bridge';
+import { post } from './bridge';
 import { addCircle, addDraggablePin } from './marks';
 import { addPins } from './pins';
 import { followView } from './view';
@@ -22,4 +22,4 @@ addBasemap(map);
 addCircle(map);
 addPins(map);
 addDraggablePin(map);
-tell({ kind: 'ready' });
+post({ kind: 'ready' });

@@ -7,7 +7,7 @@ import {
   type Map as LeafletMap,
   marker,
 } from 'leaflet';
-import { tell, whenTold } from './bridge';
+import { post, onMessage } from './bridge';
 import { dropIcon } from './icons';
 
 const NUDGES: Record<string, [number, number]> = {
@@ -19,7 +19,7 @@ const NUDGES: Record<string, [number, number]> = {
 
 export function addCircle(map: LeafletMap): void {
   const drawn = layerGroup().addTo(map);
-  whenTold('circle', ({ centre, km, colour }) => {
+  onMessage('circle', ({ centre, km, colour }) => {
     drawn.clearLayers();
     if (km === null) return;
     circle(centre, {
@@ -54,7 +54,7 @@ export function addDraggablePin(map: LeafletMap): void {
     if (!look) return;
     const { lat, lng } = to.wrap();
     const rounded = (degrees: number): number => Number(degrees.toFixed(6));
-    tell({ kind: 'dragged', point: { lat: rounded(lat), lng: rounded(lng) } });
+    post({ kind: 'dragged', point: { lat: rounded(lat), lng: rounded(lng) } });
   }
 
   function nudge({ originalEvent: event }: LeafletKeyboardEvent): void {
@@ -64,9 +64,10 @@ export function addDraggablePin(map: LeafletMap): void {
   }
 
   map.on('click', event => moveTo(event.latlng));
+  pin.on('move', () => map.fire('pinmove'));
   pin.on('dragend', () => moveTo(pin.getLatLng())).on('keydown', nudge);
 
-  whenTold('draggable', ({ point, colour, label }) => {
+  onMessage('draggable', ({ point, colour, label }) => {
     // A new icon would take the keyboard's focus away.
     if (look !== colour + label) {
       look = colour + label;

@@ -10,12 +10,19 @@ body,
 #map {
   background: var(--land);
   font:
-    600 13px/1 system-ui,
+    13px/1 Poppins,
+    system-ui,
     sans-serif;
   /* Keeps a double tap or a pinch from enlarging the page itself. */
   touch-action: none;
   user-select: none;
   -webkit-touch-callout: none;
+}
+
+/* Over the circles and cells, and under the pins. */
+#map .leaflet-labels-pane {
+  z-index: 450;
+  pointer-events: none;
 }
 
 /* Only the round button takes taps, so that its corners do not cover a neighbour. */
@@ -94,6 +101,5 @@ body,
   background: var(--land);
   color: var(--ink);
   font-size: 12px;
-  font-weight: 400;
   text-shadow: none;
 }

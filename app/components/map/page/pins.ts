@@ -10,12 +10,13 @@ import {
 } from 'leaflet';
 import Supercluster, { type ClusterFeature } from 'supercluster';
 import { COUNT_MARK, type DrawnPin } from '../messages';
-import { tell, whenTold } from './bridge';
+import { post, onMessage } from './bridge';
 import { countIcon, dropIcon, totalOf } from './icons';
 
 type Sums = Pick<DrawnPin, 'counts'>;
 
-const CLUSTER_PX = 52;
+/** Any closer, and one pin would cover another's middle. */
+const CLUSTER_PX = 42;
 const HALF_CELL = 0.5 / CELLS_PER_DEGREE;
 const ZOOM_STEP = 2;
 
@@ -75,7 +76,7 @@ export function addPins(map: LeafletMap): void {
     marker(at, { icon, keyboard: false })
       .on('click', () => {
         if (pin.zoomsIn) map.setView(at, map.getZoom() + ZOOM_STEP);
-        else tell({ kind: 'pinsPressed', ids: [pin.id] });
+        else post({ kind: 'pinsPressed', ids: [pin.id] });
       })
       .addTo(drawn);
   }
@@ -93,7 +94,7 @@ export function addPins(map: LeafletMap): void {
           return;
         }
         const leaves = clusters.getLeaves(id, Infinity);
-        tell({
+        post({
           kind: 'pinsPressed',
           ids: leaves.map(leaf => leaf.properties.id),
         });
@@ -119,7 +120,7 @@ export function addPins(map: LeafletMap): void {
   }
 
   map.on('moveend', draw);
-  whenTold('pins', message => {
+  onMessage('pins', message => {
     clusters = clustersOf(message.pins, map.getMaxZoom());
     clusterLabel = message.clusterLabel;
     draw();

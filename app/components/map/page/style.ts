@@ -113,6 +113,8 @@ export const paintRules = (colours: MapColours): PaintRule[] => [
   ...roadRules(colours.road, 0),
 ];
 
+const fontOf = (px: number): string => `${px}px Poppins, system-ui, sans-serif`;
+
 const PLACE_GAP_PX = 9;
 const CITY_POPULATION = 100_000;
 
@@ -123,7 +125,7 @@ export function labelRules(colours: MapColours): LabelRule[] {
     fill: colours.label,
     stroke: colours.land,
     width: 2,
-    font: '400 12px system-ui, sans-serif',
+    font: fontOf(12),
   };
   const roadName = new LineLabelSymbolizer({
     ...text,
@@ -141,8 +143,8 @@ export function labelRules(colours: MapColours): LabelRule[] {
           lineHeight: 1.2,
           font: (_zoom, feature) =>
             Number(feature?.props.population) >= CITY_POPULATION
-              ? '600 14px system-ui, sans-serif'
-              : '500 12px system-ui, sans-serif',
+              ? fontOf(15)
+              : fontOf(12),
         }),
       ),
     },

@@ -1,9 +1,9 @@
 import { latLng, type Map as LeafletMap, Util } from 'leaflet';
 import type { MapView } from '../mapTypes';
-import type { Told } from '../messages';
-import { tell, whenTold } from './bridge';
+import type { MessageOf } from '../messages';
+import { post, onMessage } from './bridge';
 
-/** Below the middle of what a panel leaves in sight, since notes lie over the top. */
+/** Where a covered point is moved to, as a share of the height above the panel. The legend takes the top. */
 const UNCOVERED_DEPTH = 0.6;
 
 const hasSize = (map: LeafletMap): boolean =>
@@ -27,7 +27,7 @@ function viewOf(map: LeafletMap): MapView {
 /** Moves the view as the app asks, and tells the app what is in view. */
 export function followView(map: LeafletMap): void {
   // A frame that comes while the page has no size waits until it has one.
-  let pending: Told<'frame'> | undefined;
+  let pending: MessageOf<'frame'> | undefined;
   let framed = false;
 
   function applyFrame(): void {
@@ -41,18 +41,18 @@ export function followView(map: LeafletMap): void {
 
   map.on('resize', applyFrame).on('moveend', () => {
     if (framed && hasSize(map)) {
-      tell({ kind: 'viewChanged', view: viewOf(map) });
+      post({ kind: 'viewChanged', view: viewOf(map) });
     }
   });
-  whenTold('frame', frame => {
+  onMessage('frame', frame => {
     pending = frame;
     map.invalidateSize();
     applyFrame();
   });
-  whenTold('uncover', ({ covered: { point, share } }) => {
+  onMessage('uncover', ({ covered: { point, share } }) => {
     const wantedY = map.getSize().y * (1 - share) * UNCOVERED_DEPTH;
     const below = map.latLngToContainerPoint(point).y - wantedY;
     if (below > 0) map.panBy([0, below]);
   });
-  whenTold('zoom', ({ by }) => map.setZoom(map.getZoom() + by));
+  onMessage('zoom', ({ by }) => map.setZoom(map.getZoom() + by));
 }

@@ -1,4 +1,4 @@
-import type { Point } from '@pestwatch/contract';
+import { withinKm } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,29 @@ import { usePositionRequest } from '../../../components/place/usePositionRequest
 import { useMe } from '../../../store/session';
 import { space } from '../../../theme';
 import CellJobs from './CellJobs';
+import { NEIGHBOURHOOD_KM, type Frame } from './frames';
 import MapNotes from './MapNotes';
 import { SHEET_SHARE } from './MapSheet';
 import SpotJobs from './SpotJobs';
-import { NEIGHBOURHOOD_KM, useHomeFrame } from './useHomeFrame';
+import { useHomeFrame } from './useHomeFrame';
 import { useMapPins } from './useMapPins';
+
+const SAME_SPOT_KM = 0.01;
+
+/** The pressed jobs of this type, and those at their spot that a change of type has brought in. */
+function jobsAtSpot(
+  pressed: MapPin[],
+  pins: MapPin[],
+  type: string | null,
+): string[] {
+  const atSpot = pins.filter(
+    pin => !pin.zoomsIn && withinKm(pin, pressed[0]!, SAME_SPOT_KM),
+  );
+  const ids = [...pressed, ...atSpot]
+    .filter(pin => type === null || pin.byType?.[type])
+    .map(pin => pin.id);
+  return [...new Set(ids)];
+}
 
 export default function MapScreen(): ReactElement {
   const { t } = useTranslation(['places', 'common']);
@@ -28,12 +46,16 @@ export default function MapScreen(): ReactElement {
   const [type, setType] = useState<string | null>(null);
   const [view, setView] = useState<MapView | null>(null);
   const [pressed, setPressed] = useState<MapPin[]>([]);
-  const [located, setLocated] = useState<{ centre: Point; recentre: number }>();
+  const [chosenFrame, setChosenFrame] = useState<
+    Frame & { recentre: number }
+  >();
   const side = business ? chosenSide : 'public';
-  const home = useHomeFrame();
+  const { opening, whole } = useHomeFrame();
   const { pins, ...status } = useMapPins(side, type, view);
+  const show = (frame: Frame): void =>
+    setChosenFrame(last => ({ ...frame, recentre: (last?.recentre ?? 0) + 1 }));
   const position = usePositionRequest(centre =>
-    setLocated(last => ({ centre, recentre: (last?.recentre ?? 0) + 1 })),
+    show({ centre, spanKm: NEIGHBOURHOOD_KM / 3 }),
   );
   const closeList = (): void => setPressed([]);
 
@@ -85,19 +107,28 @@ export default function MapScreen(): ReactElement {
       </View>
       <View style={styles.fill}>
         <MapCanvas
-          {...(located ? { ...located, spanKm: NEIGHBOURHOOD_KM / 3 } : home)}
+          {...(chosenFrame ?? opening)}
           label={t('tab.map')}
           pins={pins}
           covered={covered}
           onViewChange={setView}
           onPinsPress={openPins}
           buttons={
-            <MapButton
-              icon="location-crosshairs"
-              label={t('tab.locate')}
-              disabled={position.busy}
-              onPress={position.request}
-            />
+            <>
+              {whole && (
+                <MapButton
+                  icon="expand"
+                  label={t('tab.wholeArea')}
+                  onPress={() => show(whole)}
+                />
+              )}
+              <MapButton
+                icon="location-crosshairs"
+                label={t('tab.locate')}
+                disabled={position.busy}
+                onPress={position.request}
+              />
+            </>
           }
           style={styles.fill}
         />
@@ -106,7 +137,10 @@ export default function MapScreen(): ReactElement {
           (firstPressed.cell ? (
             <CellJobs cell={firstPressed} type={type} onClose={closeList} />
           ) : (
-            <SpotJobs jobIds={pressed.map(pin => pin.id)} onClose={closeList} />
+            <SpotJobs
+              jobIds={jobsAtSpot(pressed, pins, type)}
+              onClose={closeList}
+            />
           ))}
       </View>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { Text } from '../../../components/controls';
 import { space } from '../../../theme';
 import MapSheet from './MapSheet';
 import SpotJob from './SpotJob';
@@ -19,6 +20,11 @@ export default function SpotJobs({ jobIds, onClose }: Props): ReactElement {
         data={jobIds}
         keyExtractor={id => id}
         renderItem={({ item }) => <SpotJob jobId={item} />}
+        ListEmptyComponent={
+          <Text tone="muted" center>
+            {t('tab.spotEmpty')}
+          </Text>
+        }
         initialNumToRender={4}
         windowSize={5}
         contentContainerStyle={styles.list}
