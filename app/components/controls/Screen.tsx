@@ -16,6 +16,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
+import { ScrollLockContext } from './scrollLock';
 import { useRefreshControl } from './useRefreshControl';
 import { RevealContext, useReveal } from './useReveal';
 
@@ -49,6 +50,7 @@ export default function Screen({
   const { reveal, onScroll } = useReveal(scroller, attempt);
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
+  const [locked, setLocked] = useState(false);
   const content = [padded && styles.padded, contentStyle];
 
   return (
@@ -74,6 +76,7 @@ export default function Screen({
         {scroll ? (
           <ScrollView
             ref={scroller}
+            scrollEnabled={!locked}
             onScroll={onScroll}
             scrollEventThrottle={16}
             tabIndex={0}
@@ -81,7 +84,9 @@ export default function Screen({
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, content]}
           >
-            <RevealContext value={reveal}>{children}</RevealContext>
+            <ScrollLockContext value={setLocked}>
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </ScrollLockContext>
           </ScrollView>
         ) : (
           <View style={[styles.fill, content]}>{children}</View>
