@@ -90,6 +90,23 @@ test('a file that a kill left copied but not attached is removed at the next lau
   expect(removed).toEqual(['stray']);
 });
 
+test('a photo that is still being scaled when its draft is filed is sent all the same', async () => {
+  const { queue, calls, draft, connect } = setUp();
+  draft('a');
+  await queue.addFiles('a', async () => {
+    queue.perform('file', queue.get('a')!);
+    queue.attach('a', {
+      id: '1',
+      name: '1',
+      storedName: '1',
+      mime: '',
+      sizeBytes: 1,
+    });
+  });
+  await connect();
+  expect([calls.join(), queue.list()]).toEqual(['save a,file a,upload 1', []]);
+});
+
 test('a refused job waits for the user and blocks no other', async () => {
   const { queue, calls, answers, draft, connect, wait } = setUp();
   answers.set('save a', refused('invalid'));

@@ -22,6 +22,7 @@ import type { QueuePorts, QueueScope } from './ports';
 import { Sender } from './sender';
 import { withServerJob } from './serverCopy';
 import {
+  changesOnlyType,
   copiedAsNew,
   retried,
   saved,
@@ -30,16 +31,16 @@ import {
   withFields,
   withFile,
   withoutFile,
+  withQueuedFile,
   type Choice,
 } from './userChanges';
 
 const TYPING_PAUSE_MS = 1_500;
 
-/** A stray tap on a type is no reason to make a draft. */
-const changesOnlyType = (
-  fields: JobFields,
-  patch: Partial<JobFields>,
-): boolean => sameJobFields(fields, { ...fields, ...patch, type: fields.type });
+interface WhileAdding {
+  left?: boolean;
+  saved?: boolean;
+}
 
 /** One account's unsent work in one business. Every change is stored before its call returns. */
 export class JobQueue {
@@ -48,8 +49,8 @@ export class JobQueue {
   private readonly listeners = new Set<() => void>();
   /** Open forms that nobody has changed, beyond a new report's type. They are neither stored nor sent. */
   private readonly untouched = new Map<string, LocalJob>();
-  /** Jobs whose picked files are still on their way in, and whether their form was left meanwhile. */
-  private readonly adding = new Map<string, { left: boolean }>();
+  /** Jobs whose picked files are still being copied in, and whether their form was left or saved meanwhile. */
+  private readonly adding = new Map<string, WhileAdding>();
 
   constructor(
     scope: QueueScope,
@@ -110,7 +111,7 @@ export class JobQueue {
   }
 
   close(id: string): void {
-    if (this.adding.has(id)) return void this.adding.set(id, { left: true });
+    if (this.adding.has(id)) return this.noteWhileAdding(id, { left: true });
     this.untouched.delete(id);
     this.records.release(id);
     this.sender.schedule();
@@ -144,7 +145,7 @@ export class JobQueue {
     pickAndAttach: () => Promise<void>,
   ): Promise<void> {
     if (this.adding.has(id)) return;
-    this.adding.set(id, { left: false });
+    this.adding.set(id, {});
     this.announce();
     try {
       await pickAndAttach();
@@ -163,7 +164,8 @@ export class JobQueue {
 
   /** The file must already be in the app's own storage. */
   attach(id: string, file: Omit<QueuedFile, 'refusal'>): void {
-    this.applyInForm(id, job => withFile(job, { ...file, refusal: null }));
+    const add = this.adding.get(id)?.saved ? withQueuedFile : withFile;
+    this.applyInForm(id, job => add(job, { ...file, refusal: null }));
     this.records.keepFile(file.storedName);
   }
 
@@ -173,6 +175,7 @@ export class JobQueue {
 
   /** The user pressed Save: everything goes out now, held changes included. */
   save(id: string): void {
+    this.noteWhileAdding(id, { saved: true });
     this.apply(id, saved);
     this.sender.prioritize(id);
   }
@@ -219,6 +222,7 @@ export class JobQueue {
     const job = this.get(id) ?? this.blank(id, latest ?? seen.server);
     const onlyHere = job.deletedElsewhere || (!job.server && !job.sent);
     this.untouched.delete(id);
+    this.noteWhileAdding(id, { saved: true });
     if (action === 'delete' && onlyHere) this.records.drop(id);
     else this.records.put(withAction(job, action, seen));
     this.sender.prioritize(id);
@@ -242,8 +246,13 @@ export class JobQueue {
   }
 
   private holdOpen(id: string): void {
-    if (this.adding.has(id)) this.adding.set(id, { left: false });
+    this.noteWhileAdding(id, { left: false });
     this.records.holdOpen(id);
+  }
+
+  private noteWhileAdding(id: string, change: WhileAdding): void {
+    const state = this.adding.get(id);
+    if (state) Object.assign(state, change);
   }
 
   private blank(id: string, server: Job | null): LocalJob {

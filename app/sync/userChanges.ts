@@ -1,4 +1,9 @@
-import { fieldsOf, LIMITS, type JobFields } from '@pestwatch/contract';
+import {
+  fieldsOf,
+  LIMITS,
+  sameJobFields,
+  type JobFields,
+} from '@pestwatch/contract';
 import { v5 as uuidOfName } from 'uuid';
 import {
   localFiles,
@@ -32,6 +37,12 @@ function changed(job: LocalJob, change: (now: Changes) => Changes): LocalJob {
     : withUnsaved(job, change);
 }
 
+/** A stray tap on a type is no reason to make a draft. */
+export const changesOnlyType = (
+  fields: JobFields,
+  patch: Partial<JobFields>,
+): boolean => sameJobFields(fields, { ...fields, ...patch, type: fields.type });
+
 /** Another type, or "Nothing found", empties the species and details. */
 function erasesAnswers(before: JobFields, after: JobFields): boolean {
   const hadAnswers =
@@ -63,6 +74,14 @@ export function withFile(job: LocalJob, file: QueuedFile): LocalJob {
     ...changes,
     files: [...changes.files, file],
   }));
+}
+
+/** For a file that was picked before Save or File privately, and was ready only after it. */
+export function withQueuedFile(job: LocalJob, file: QueuedFile): LocalJob {
+  return {
+    ...job,
+    queued: { ...job.queued, files: [...job.queued.files, file] },
+  };
 }
 
 export function withoutFile(job: LocalJob, fileId: string): LocalJob {

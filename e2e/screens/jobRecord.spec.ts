@@ -132,6 +132,7 @@ test('a follow-up is filed privately in 3 taps, and one that finds nothing reads
   await expect(pill(page, 'Moderate')).toBeChecked();
   await pill(page, 'Nothing found').click();
   await expect(button(page, 'Publish')).toBeHidden();
+  await expect(mention(page, 'Check first')).toBeHidden();
   await inspect(page, 'report-nothing-found');
   await button(page, 'File privately').click();
   await confirmWith(page, 'File it');

@@ -71,7 +71,7 @@ test('deleting, filing and archiving from an old screen do nothing, and say what
     mention(page, 'It was published on another device.'),
   ).toBeInViewport();
   await expect(shown(page, 'Report filed privately')).toBeHidden();
-  await button(page, 'OK').click();
+  await button(page, 'Dismiss').click();
 
   await button(page, 'Archive job').click();
   await addPhoto(owner, job);

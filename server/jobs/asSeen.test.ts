@@ -2,9 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { Job } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
 import type { Member } from '../http/access';
+import { PASSWORD } from '../testing/people';
 import { testServer } from '../testing/testServer';
 import { saveJob } from './saveJob';
-import { publishNew, saveDraft, TERMITE_JOB } from './testing/sampleJobs';
+import {
+  accepted,
+  publishNew,
+  saveDraft,
+  TERMITE_JOB,
+} from './testing/sampleJobs';
 
 test('delete, archive and publish refuse another version or other files, and give the stored job', async () => {
   const owner = await (await testServer()).owner();
@@ -67,3 +73,24 @@ test.each([undefined, 3])(
     );
   },
 );
+
+test('no draft outlives a closing that comes in the middle of its save', async () => {
+  const server = await testServer();
+  const { owner, inspector } = await server.cast();
+  let closed = false;
+  const keepSaving = async () => {
+    while (!closed)
+      await inspector.put(`/jobs/${randomUUID()}`, { notes: 'Late' });
+  };
+  await Promise.all([
+    accepted(owner.post('/business/close', { password: PASSWORD })).finally(
+      () => (closed = true),
+    ),
+    ...Array.from({ length: 4 }, keepSaving),
+  ]);
+  await expect
+    .poll(() => server.db.selectFrom('jobs').select('id').execute(), {
+      timeout: 10_000,
+    })
+    .toEqual([]);
+});

@@ -84,7 +84,7 @@ export default function FileRow({
           <FieldError message={t('files.state.refused', { message })} />
         ) : (
           <Text variant="caption" tone={TONES[state]}>
-            {t(`files.state.${state}`)}
+            {t(`files.state.${state}`, { message })}
           </Text>
         )}
         {state === 'sending' && <ProgressBar value={progress} label={name} />}

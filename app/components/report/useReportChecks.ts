@@ -31,7 +31,13 @@ export function useReportChecks(jobId: string): ReportChecks {
       : 'draft',
   );
   const [asked, setAsked] = useState<Completeness>('draft');
-  const shown = least === 'draft' ? asked : least;
+  // A job on which nothing was found has no Publish button, so what publishing lacks no longer matters.
+  const nothingFound = useLocalJob(
+    jobId,
+    job => !!job && shownFields(job).nothingFound,
+  );
+  const shown =
+    least !== 'draft' || (nothingFound && asked === 'public') ? least : asked;
 
   const report = useMemo((): Report => {
     // Every field asks after every keystroke, and they share one answer.
