@@ -41,7 +41,9 @@ function changed(job: LocalJob, change: (now: Changes) => Changes): LocalJob {
 export const changesOnlyType = (
   fields: JobFields,
   patch: Partial<JobFields>,
-): boolean => sameJobFields(fields, { ...fields, ...patch, type: fields.type });
+): boolean =>
+  'type' in patch &&
+  sameJobFields(fields, { ...fields, ...patch, type: fields.type });
 
 /** Another type, or "Nothing found", empties the species and details. */
 function erasesAnswers(before: JobFields, after: JobFields): boolean {
