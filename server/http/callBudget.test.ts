@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import type { ClientRequest } from 'node:http';
@@ -66,4 +67,13 @@ test('two stalled calls hold up only that account on that route, until one hangs
 
   first.destroy();
   expect((await waiting).status).toBe(200);
+});
+
+test('a body of thousands of values is refused before they are checked', async () => {
+  const owner = await (await testServer()).owner();
+  const details = Object.fromEntries(
+    Array.from({ length: 2000 }, (_, key) => [key, true]),
+  );
+  const reply = await owner.put(`/jobs/${randomUUID()}`, { details });
+  expect(reply.error?.code).toBe('too_large');
 });

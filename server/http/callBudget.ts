@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../services';
@@ -11,6 +11,10 @@ export const CALL_BUDGET = { burst: 2000, perSecond: 10 } as const;
 
 /** SQLite answers on the server's one thread, so everyone waits for the calls that run together. */
 const CALLS_AT_ONCE = 2;
+
+/** After a call, its turn stays taken for this many times as long. Two turns then use half of the server's time at most. */
+const PAUSE_FACTOR = 3;
+const LONGEST_PAUSE_MS = 200;
 
 const CALL_MS = 1000 / CALL_BUDGET.perSecond;
 const REMEMBERED_ACCOUNTS = 100_000;
@@ -53,9 +57,13 @@ export function limitCalls(api: FastifyInstance, clock: Clock): void {
       // The caller hung up while waiting.
       if (request.socket.destroyed) return;
       const done = closed(reply);
+      const began = performance.now();
       proceed();
       await done;
-      // Lets other connections be read before this caller's next call starts.
+      await sleep(
+        Math.min((performance.now() - began) * PAUSE_FACTOR, LONGEST_PAUSE_MS),
+      );
+      // Timers that are due run back to back. This lets other connections be read between them.
       await setImmediate();
     });
   });

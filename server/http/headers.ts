@@ -46,6 +46,8 @@ export async function compressReplies(app: FastifyInstance): Promise<void> {
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: constants.Z_BEST_SPEED },
+    // A page of a list takes under a millisecond. As a stream it would wait for the event loop several times.
+    syncThreshold: 64 * 1024,
     globalDecompression: false,
   });
 }
