@@ -2,7 +2,7 @@ import { mimeOf } from './fileType';
 import {
   removeStaged,
   stagedForm,
-  stagedHead,
+  stagedBytes,
   stagedUri,
   stageFile,
 } from './stagedFiles';
@@ -25,7 +25,7 @@ test("F2: a staged photo outlives the picker's temporary file", async () => {
   expect(await stageFile(picked(), 'a')).toEqual({ name: 'a', sizeBytes: 7 });
 
   expect(memoryFs.files.has('/tmp/roof void.jpg')).toBe(false);
-  expect(mimeOf(await stagedHead('a'))).toBe('image/jpeg');
+  expect(mimeOf(await stagedBytes('a'))).toBe('image/jpeg');
 });
 
 test('F3: a staged photo opens and uploads after the documents folder moves', async () => {
@@ -76,5 +76,5 @@ test.each([
     picked(Uint8Array.from(start, char => char.charCodeAt(0))),
     'a',
   );
-  expect(mimeOf(await stagedHead('a'))).toBe(mime);
+  expect(mimeOf(await stagedBytes('a'))).toBe(mime);
 });

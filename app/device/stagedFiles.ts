@@ -49,13 +49,14 @@ export async function stagedUri(name: string): Promise<string> {
   return encodeURI(`file://${pathOf(name)}`);
 }
 
-export async function stagedHead(
+export async function stagedBytes(
   name: string,
   length = PDF_HEAD_BYTES,
+  start = 0,
 ): Promise<Uint8Array> {
   // Android's read fails on an empty file.
   if ((await fs.stat(pathOf(name))).size === 0) return new Uint8Array();
-  return toByteArray(await fs.read(pathOf(name), length, 0, 'base64'));
+  return toByteArray(await fs.read(pathOf(name), length, start, 'base64'));
 }
 
 export async function stagedForm(

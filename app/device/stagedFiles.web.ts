@@ -46,12 +46,13 @@ export async function stagedUri(name: string): Promise<string> {
   return uri;
 }
 
-export async function stagedHead(
+export async function stagedBytes(
   name: string,
   length = PDF_HEAD_BYTES,
+  start = 0,
 ): Promise<Uint8Array> {
   const blob = await stagedBlob(name);
-  return new Uint8Array(await blob.slice(0, length).arrayBuffer());
+  return new Uint8Array(await blob.slice(start, start + length).arrayBuffer());
 }
 
 export async function stagedForm(

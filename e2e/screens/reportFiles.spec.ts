@@ -13,7 +13,7 @@ import { attach, beginTermiteReport, jobsOf, pinHere } from './steps/report';
 const pdf = (name: string, bytes = 100) => ({
   name,
   mimeType: 'application/pdf',
-  buffer: Buffer.from(`${'%PDF-1.4\n'.padEnd(bytes)}\n%%EOF\n`),
+  buffer: Buffer.from(`${'\r\n%PDF-1.4\n'.padEnd(bytes)}\n%%EOF\n`),
 });
 
 /** Stored on its side, as a phone's camera does, with the position of the house. */
@@ -129,11 +129,13 @@ test('files that the server would refuse are refused on the phone, each with its
     'Add PDF',
     pdf('huge.pdf', LIMITS.fileBytes),
     { ...pdf('notes.pdf'), buffer: Buffer.from('Only text') },
+    { ...pdf('half.pdf'), buffer: pdf('', 5000).buffer.subarray(0, 2500) },
     { ...pdf('cut.jpg'), buffer: buffer.subarray(0, 40) },
   );
   for (const reason of [
     /huge\.pdf .* at most 10 MB/,
     /notes\.pdf .* Only JPEG/,
+    /half\.pdf .* damaged/,
     /cut\.jpg .* damaged/,
   ])
     await expect(mention(page, reason)).toBeVisible();

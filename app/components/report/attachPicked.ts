@@ -4,7 +4,7 @@ import { mimeOf } from '../../device/fileType';
 import {
   discardPicked,
   removeStaged,
-  stagedHead,
+  stagedBytes,
   stageFile,
 } from '../../device/stagedFiles';
 import type { PickedFile } from '../../device/types';
@@ -35,6 +35,15 @@ function canDraw(uri: string): Promise<boolean> {
   );
 }
 
+/** The last kilobyte nearly always settles it. Only a padded or cut file is read whole. */
+async function isWholePdf(name: string, sizeBytes: number): Promise<boolean> {
+  const tail = Math.min(sizeBytes, 1024);
+  return (
+    endsAsPdf(await stagedBytes(name, tail, sizeBytes - tail)) ||
+    endsAsPdf(await stagedBytes(name, sizeBytes))
+  );
+}
+
 /** Copies a picked file into the app's storage and attaches it. Gives the reason if it cannot. */
 export async function attachPicked(
   queue: JobQueue,
@@ -55,16 +64,13 @@ export async function attachPicked(
     const drawable = await canDraw(picked.uri);
     queue.expectFile(id);
     const { sizeBytes } = await stageFile(picked, id);
-    const mime = mimeOf(await stagedHead(id));
+    const mime = mimeOf(await stagedBytes(id));
     if (mime === null) return refuse(reasonFor('unsupported_file'));
     if (sizeBytes > LIMITS.fileBytes)
       return refuse(reasonFor('file_too_large'));
     if (!drawable && DRAWN_EVERYWHERE.includes(mime))
       return refuse(reasonFor('damaged_file'));
-    if (
-      mime === 'application/pdf' &&
-      !endsAsPdf(await stagedHead(id, sizeBytes))
-    )
+    if (mime === 'application/pdf' && !(await isWholePdf(id, sizeBytes)))
       return refuse(reasonFor('damaged_file'));
     if (!queue.get(jobId)) return refuse(reasonFor('not_found'));
 
