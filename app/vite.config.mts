@@ -29,7 +29,20 @@ export default defineConfig(({ mode }) => ({
     VitePWA({
       registerType: 'autoUpdate',
       injectRegister: 'script-defer',
-      manifest: false,
+      manifest: {
+        name: 'PestWatch',
+        short_name: 'PestWatch',
+        description: 'Pest job reports, and alerts of infestations nearby',
+        display: 'standalone',
+        theme_color: '#08820e',
+        background_color: '#ffffff',
+        icons: [192, 512].map(px => ({
+          src: `/icon-${px}.png`,
+          sizes: `${px}x${px}`,
+          type: 'image/png',
+          purpose: 'any maskable',
+        })),
+      },
       workbox: {
         globPatterns: ['**/*.{html,js,css,ttf,svg}'],
         maximumFileSizeToCacheInBytes: 5 * 2 ** 20,

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkBundle } from './native/bundles';
 import {
+  checkBackgroundWakes,
   checkPodTargets,
   checkScenes,
   checkSimulatorLaunch,
@@ -18,6 +19,7 @@ const checks: Record<string, () => string> = {
   'Android resources': checkAndroidResources,
   Fonts: checkFonts,
   'iOS scenes': checkScenes,
+  'Background wakes': checkBackgroundWakes,
   'Pod targets': checkPodTargets,
   'Simulator launch': checkSimulatorLaunch,
   Patches: checkPatches,

@@ -64,6 +64,12 @@ await Promise.all([
   ...Object.entries(LAUNCHER_PX).map(([density, px]) =>
     raster(tile(20), px).toFile(`${ANDROID}/mipmap-${density}/ic_launcher.png`),
   ),
+  // The browser build's install manifest. The logo stays inside a mask's safe circle.
+  ...[192, 512].map(px =>
+    raster(tile(0), px)
+      .png({ palette: true })
+      .toFile(`app/web/public/icon-${px}.png`),
+  ),
   // The App Store refuses an icon with an alpha channel.
   raster(tile(0), 1024)
     .removeAlpha()

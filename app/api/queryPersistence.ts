@@ -1,9 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { textStorage } from '../store/storage';
 import { firstPageOf } from './pagedData';
 import { upgradeCachedJobs } from './upgradeCachedJobs';
+
+/** Raise this when a persisted reply changes shape. */
+const CACHE_VERSION = 1;
 
 /** Leaves most of a browser's 5 MB to the draft queue, which shares it. */
 export const MOST_PERSISTED_CHARS = 750_000;
@@ -45,3 +51,15 @@ export const queryPersister = createAsyncStoragePersister({
   serialize: serializeBounded,
   deserialize: text => upgradeCachedJobs(JSON.parse(text)),
 });
+
+/** `access` is the session's `accessKey`: a cache stored under another is not restored. */
+export function persistOptions(
+  access: string,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: queryPersister,
+    buster: `${CACHE_VERSION} ${access}`,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+  };
+}

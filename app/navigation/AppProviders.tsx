@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../api/queryClient';
-import { isPersisted, queryPersister } from '../api/queryPersistence';
+import { persistOptions } from '../api/queryPersistence';
 import '../locales';
 import { accessKey, useSession } from '../store/session';
 import ThemeProvider from '../theme/ThemeProvider';
@@ -11,9 +11,6 @@ import PromptHost from '../components/controls/PromptHost';
 import TapShield from '../components/controls/TapShield';
 import ToastHost from '../components/controls/ToastHost';
 import CrashNotice from './CrashNotice';
-
-/** Raise this when a persisted reply changes shape. */
-const CACHE_VERSION = 1;
 
 /** Everything inside starts afresh when the account or its business changes. */
 export default function AppProviders({
@@ -29,12 +26,7 @@ export default function AppProviders({
           <PersistQueryClientProvider
             key={access}
             client={queryClient}
-            persistOptions={{
-              persister: queryPersister,
-              buster: `${CACHE_VERSION} ${access}`,
-              maxAge: Infinity,
-              dehydrateOptions: { shouldDehydrateQuery: isPersisted },
-            }}
+            persistOptions={persistOptions(access)}
           >
             {children}
             <PromptHost />

@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>PestWatch</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -29,6 +29,30 @@ export function checkScenes(): string {
   return `${delegate} shows what AppDelegate starts`;
 }
 
+export function checkBackgroundWakes(): string {
+  const plist = readText(INFO_PLIST);
+  const listed = {
+    UIBackgroundModes: 'fetch',
+    BGTaskSchedulerPermittedIdentifiers: 'com.transistorsoft.fetch',
+  };
+  for (const [key, value] of Object.entries(listed)) {
+    const [list = ''] = captures(
+      plist,
+      new RegExp(`${key}</key>([^]*?)</array>`, 'g'),
+    );
+    assert.ok(
+      list.includes(`>${value}<`),
+      `Info.plist's ${key} lacks ${value}.`,
+    );
+  }
+  assert.match(
+    readText('app/index.js'),
+    /^onBackgroundWake\(/m,
+    'index.js does not listen for wakes, and no screen is mounted during one.',
+  );
+  return 'permitted, and listened for';
+}
+
 export function checkPodTargets(): string {
   assert.match(
     readText('app/ios/Podfile'),
