@@ -1,30 +1,55 @@
+/* build/fonts.mts writes the small fonts. A whole Poppins is fetched only for Devanagari. */
+@font-face {
+  font-family: 'Poppins-Regular';
+  src: url('./small.generated.fonts/Poppins-Regular.woff2');
+  font-display: swap;
+}
 @font-face {
   font-family: 'Poppins-Regular';
   src: url('../assets/fonts/Poppins-Regular.ttf');
+  unicode-range: U+900-97F;
+  font-display: swap;
+}
+@font-face {
+  font-family: 'Poppins-Medium';
+  src: url('./small.generated.fonts/Poppins-Medium.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: 'Poppins-Medium';
   src: url('../assets/fonts/Poppins-Medium.ttf');
+  unicode-range: U+900-97F;
+  font-display: swap;
+}
+@font-face {
+  font-family: 'Poppins-SemiBold';
+  src: url('./small.generated.fonts/Poppins-SemiBold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: 'Poppins-SemiBold';
   src: url('../assets/fonts/Poppins-SemiBold.ttf');
+  unicode-range: U+900-97F;
+  font-display: swap;
+}
+@font-face {
+  font-family: 'Poppins-Bold';
+  src: url('./small.generated.fonts/Poppins-Bold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: 'Poppins-Bold';
   src: url('../assets/fonts/Poppins-Bold.ttf');
+  unicode-range: U+900-97F;
   font-display: swap;
 }
 @font-face {
   font-family: 'FontAwesome6Free-Solid';
-  src: url('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf');
+  src: url('./small.generated.fonts/FontAwesome6_Solid.woff2');
 }
 @font-face {
   font-family: 'FontAwesome6Free-Regular';
-  src: url('@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Regular.ttf');
+  src: url('./small.generated.fonts/FontAwesome6_Regular.woff2');
 }
 
 html,

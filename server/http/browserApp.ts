@@ -12,13 +12,16 @@ export async function serveBrowserApp(app: FastifyInstance): Promise<void> {
   await app.register(serveStatic, {
     root: distPath('web'),
     cacheControl: false,
-    setHeaders: (reply, path) =>
+    preCompressed: true,
+    setHeaders(reply, path) {
+      reply.setHeader('vary', 'accept-encoding');
       reply.setHeader(
         'cache-control',
         path.startsWith(hashedFiles)
           ? 'public, max-age=31536000, immutable'
           : 'no-cache',
-      ),
+      );
+    },
   });
 
   app.setNotFoundHandler((request, reply) => {
