@@ -10,7 +10,10 @@ const isStorable = (value: string): boolean => !UNSTORABLE.test(value);
 export const freeText = (max: number, missing = 'Enter text.'): z.ZodString =>
   z
     .string(missing)
-    .max(max, `Use at most ${max.toLocaleString('en')} characters.`)
+    .max(max, {
+      // A function, because the first toLocaleString delays the app's start by loading Intl.
+      error: () => `Use at most ${max.toLocaleString('en')} characters.`,
+    })
     .refine(isStorable, 'This has a character that cannot be saved.');
 
 export const requiredText = (max: number, missing: string): z.ZodString =>

@@ -38,6 +38,8 @@ export async function signIn(
   const button = page.getByRole('button', { name: 'Sign in', exact: true });
   await button.click();
   await expect(button).toBeHidden();
+  // The role's screens load now, and a test may go offline next.
+  await expect(page.getByTestId('loading-code')).toHaveCount(0);
 }
 
 export const test = base.extend<Fixtures>({
