@@ -13,7 +13,8 @@ import { noContent } from '../http/schemas';
 import { removeExpired } from '../users/expiry';
 import { replacePassword } from './passwordReset';
 import { hashPassword } from '../users/passwords';
-import { becomeResident, deleteAccount, editProfile } from './profile';
+import { deleteAccount } from './deleteAccount';
+import { becomeResident, editProfile } from './profile';
 import { confirmPassword } from '../users/checkPassword';
 import { readMe } from './readMe';
 
