@@ -13,7 +13,7 @@ export interface Mention extends Span {
 const MAX_NAME_WORDS = 5;
 const MIN_PREFIX_LETTERS = 2;
 const MIN_TYPO_LETTERS = 3;
-const MAX_TYPO_SPANS = 6;
+const MAX_TYPO_SPANS = 5;
 const MAX_EXACT_MENTIONS = 400;
 const PREFIX_MENTIONS = 15;
 
@@ -76,7 +76,7 @@ function likeliest(hits: KeyHit[], country: string, near?: Point): number[] {
     // Abroad, an alias is a name that few would type: Quito is also San Francisco de Quito.
     else if (!alias) abroad.push(id);
   }
-  const largest = Int32Array.from(abroad.concat([...local]))
+  const largest = new Int32Array(abroad.concat([...local]))
     .sort()
     .subarray(0, PREFIX_MENTIONS);
   const nearest = [...local]

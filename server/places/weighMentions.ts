@@ -8,6 +8,8 @@ export interface SuburbMatch extends Mention {
   locality: Locality;
   /** How well the whole text reads as an address in this locality. */
   fit: number;
+  /** The part of `fit` that the words after the name earn. */
+  qualifiers: number;
 }
 
 const KIND_POINTS: Record<Mention['kind'], number> = {
@@ -91,12 +93,14 @@ export function weighMentions(
     const locality = gazetteer().locality(id);
     if (namesStreet(words, mention, locality)) continue;
     if (isNumberedStreet(words, mention, locality)) continue;
+    const qualifiers = qualifierPoints(words, end, locality);
     const fit =
       KIND_POINTS[kind] +
       (end - start) * POINTS.explainedWord +
       positionPoints(words, mention, locality) +
-      qualifierPoints(words, end, locality);
-    if (fit >= MIN_FIT) matches.push({ id, start, end, kind, locality, fit });
+      qualifiers;
+    if (fit < MIN_FIT) continue;
+    matches.push({ id, start, end, kind, locality, fit, qualifiers });
   }
   return matches;
 }

@@ -65,7 +65,7 @@ async function findHeader(path: string, open: () => Readable): Promise<Header> {
     }
   }
   throw new OperatorError(
-    `${path} is not an OpenAddresses CSV: its header lacks ${missing.join(', ')}.`,
+    `${path} is neither GeoJSON with one feature a line nor an OpenAddresses CSV: its header lacks ${missing.join(', ')}.`,
   );
 }
 

@@ -17,6 +17,7 @@ import {
   AGREEMENTS,
   type AreaMatch,
   citySpans,
+  type KeyedSuburb,
   matchArea,
   mistypedCity,
 } from './streetArea';
@@ -49,28 +50,40 @@ interface Search {
   near: Point[];
 }
 
-const MAX_OPENINGS = 4;
+const MAX_OPENINGS = 3;
+const MAX_SUBURBS = 16;
 const MAX_NAMED_CITIES = 8;
 
-/** The readings of the words from `from` on that fit them best. */
-function suburbsAfter(suburbs: SuburbMatch[], from: number): SuburbMatch[] {
-  const after = suburbs.filter(({ start }) => start >= from);
-  const bestFit = Math.max(...after.map(({ fit }) => fit));
-  return after.filter(({ fit }) => fit >= bestFit - 1);
+type SuburbsAfter = (from: number) => KeyedSuburb[];
+
+/** Gives the suburbs that best fit the words from a position on. Each position is worked out once. */
+function suburbFinder({ suburbs, near }: Search): SuburbsAfter {
+  const found: KeyedSuburb[][] = [];
+  function find(from: number): KeyedSuburb[] {
+    const after = suburbs.filter(({ start }) => start >= from);
+    const bestFit = Math.max(...after.map(({ fit }) => fit));
+    return after
+      .filter(({ fit }) => fit >= bestFit - 1)
+      .map(match => ({ match, km: kmFromNearest(near, match.locality) }))
+      .sort((a, b) => b.match.fit - a.match.fit || a.km - b.km)
+      .slice(0, MAX_SUBURBS)
+      .map(({ match }) => ({ ...match, key: nameKey(match.locality.name) }));
+  }
+  return from => (found[from] ??= find(from));
 }
 
 /** Each way of reading the text as this street. */
 function readingsOf(
   street: StreetRow,
   openings: Opening[],
-  { words, suburbs, bestSuburb }: Search,
+  { words, bestSuburb }: Search,
+  suburbsAfter: SuburbsAfter,
 ): StreetMatch[] {
   const streetWords = wordsOf(street.name);
   return openings.flatMap(opening => {
     const name = matchName(words, opening, streetWords, bestSuburb);
     const area =
-      name &&
-      matchArea(words, name.end, street, suburbsAfter(suburbs, name.end));
+      name && matchArea(words, name.end, street, suburbsAfter(name.end));
     if (!name || !area) return [];
     // A street is offered under a suburb that it is only near when the user has typed that suburb.
     if (street.isNearCity && area.agreement !== 'named') return [];
@@ -88,14 +101,15 @@ function readingsOf(
 function lookUps(
   db: Db,
   openings: Opening[],
-  { words, suburbs, bestSuburb, near }: Search,
+  { words, bestSuburb, near }: Search,
+  suburbsAfter: SuburbsAfter,
 ): (() => Promise<StreetRow[]>)[] {
   const afterFirstWord = openings[0]!.start + 1;
   const stems = openings.flatMap(opening => stemsAt(words, opening));
   const postcodes = words.filter(hasDigit).map(word => word.spelling);
-  const namedCities = suburbsAfter(suburbs, afterFirstWord)
+  const namedCities = suburbsAfter(afterFirstWord)
     .slice(0, MAX_NAMED_CITIES)
-    .map(({ locality }) => nameKey(locality.name));
+    .map(({ key }) => key);
   const typedCities = citySpans(words, afterFirstWord).map(({ start, end }) =>
     keyOf(words.slice(start, end)),
   );
@@ -142,10 +156,19 @@ export async function matchStreets(
   const openings = openingsIn(words, bestSuburb).slice(-MAX_OPENINGS);
   if (openings.length === 0) return [];
 
+  const suburbsAfter = suburbFinder(search);
+  const seen = new Set<number>();
   const matches: StreetMatch[] = [];
-  for (const [turn, lookUp] of lookUps(db, openings, search).entries()) {
+  for (const [turn, lookUp] of lookUps(
+    db,
+    openings,
+    search,
+    suburbsAfter,
+  ).entries()) {
     for (const street of await lookUp()) {
-      matches.push(...readingsOf(street, openings, search));
+      if (seen.has(street.id)) continue;
+      seen.add(street.id);
+      matches.push(...readingsOf(street, openings, search, suburbsAfter));
     }
     // An imported street with no city is found only by the second look-up, and wins over a region's.
     const isFound = matches.some(

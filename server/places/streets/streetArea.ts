@@ -8,7 +8,6 @@ import type { SuburbMatch } from '../weighMentions';
 import {
   hasDigit,
   keyOf,
-  nameKey,
   type Span,
   spelledKeyOf,
   type Word,
@@ -23,6 +22,9 @@ export interface AreaMatch {
   /** Where the words about the area begin. */
   start: number;
 }
+
+/** A reading of the words after a street's name, with the key that a street's city is compared to. */
+export type KeyedSuburb = SuburbMatch & { key: string };
 
 const SUBURB_KM = 10;
 const NEIGHBOUR_KM = 5;
@@ -70,7 +72,7 @@ function citySpan(
   words: Word[],
   from: number,
   { cityKey }: StreetRow,
-  suburbs: SuburbMatch[],
+  suburbs: KeyedSuburb[],
 ): Span | undefined {
   if (!cityKey) return undefined;
   const rest = words.slice(from);
@@ -78,7 +80,7 @@ function citySpan(
     return { start: from, end: words.length };
   }
   return (
-    suburbs.find(({ locality }) => nameKey(locality.name) === cityKey) ??
+    suburbs.find(({ key }) => key === cityKey) ??
     citySpans(words, from).find(
       ({ start, end }) =>
         keyOf(words.slice(start, end)) === cityKey &&
@@ -99,7 +101,7 @@ export function matchArea(
   words: Word[],
   nameEnd: number,
   street: StreetRow,
-  suburbs: SuburbMatch[],
+  suburbs: KeyedSuburb[],
 ): AreaMatch | null {
   const from =
     UNIT_WORDS.has(words[nameEnd]?.spelling ?? '') &&
@@ -114,8 +116,7 @@ export function matchArea(
     const points = qualifierPoints(words, city.end, own);
     // The typed state or postcode fits another town of this name better.
     const isNamesake = suburbs.some(
-      ({ end, locality }) =>
-        qualifierPoints(words, end, locality) > points + TOLERATED_POINTS,
+      ({ qualifiers }) => qualifiers > points + TOLERATED_POINTS,
     );
     return isNamesake ? null : { agreement: 'named', start: city.start };
   }

@@ -12,7 +12,7 @@ export const COSTLY_TEXTS = [
   repeated('sa, '),
   repeated('peavbve unit maria '),
   '1 main st san',
-  `${'main '.repeat(14)}san, main main main, main main 345 main richmond main`,
+  `${'main '.repeat(14)}san, main main main, main main 345 main richmond 0872`,
   repeated('a'),
   repeated('1-'),
   repeated('a.'),
