@@ -15,11 +15,11 @@ const MOST_INDEX_TERMS = 4;
 const MOST_INDEX_WORDS_PER_TERM = 3;
 
 /** Words in fewer of the scanned jobs than this are found sooner through the index. */
-const RARE = 0.012;
+const RARE = 0.018;
 
 type Candidate = ListKey & { words: string };
 
-/** The jobs that the engine's full-text index has for the terms. The migration `9-jobLookup` defines it. */
+/** The jobs that the engine's full-text index has for the terms, and on SQLite those that it lacks so far. The migration `9-jobLookup` defines it. */
 function indexHits(
   db: Db,
   businessId: string,
@@ -42,7 +42,10 @@ function indexHits(
   };
   if (!onPostgres(db)) {
     const match = expression(' AND ', ' OR ', word => `"${word}"*`);
-    return sql`"jobSearch"(${match}) as hits cross join jobs on jobs.rowid = hits.rowid`;
+    return sql`(
+      select rowid as hit from "jobSearch"(${match})
+      union all select rowid from jobs where rowid > (select "lastRow" from "jobSearchProgress")
+    ) cross join jobs on jobs.rowid = hit`;
   }
   // "Materialized" hides the caller's limit, which would tempt PostgreSQL to read the whole table.
   return sql`(with hits as materialized (
@@ -71,7 +74,7 @@ async function lookUp(
   return rows.length > MOST_INDEX_HITS ? null : rows;
 }
 
-/** The index reads every entry of each word, so it is asked for the rarest term alone when that is rare enough. */
+/** The index reads every entry of each word, so it is first asked for as few terms as should narrow the search enough. */
 async function findInIndex(
   db: Db,
   filter: ListFilter,
@@ -79,22 +82,23 @@ async function findInIndex(
   terms: SearchTerm[],
   sample: Candidate[],
 ): Promise<Candidate[] | null> {
-  const byRarity = terms
+  const rarest = terms
     .map(term => ({
       term,
       share: holding(sample, [term]).length / sample.length,
     }))
-    .sort((one, other) => one.share - other.share);
-  const rarest = (count: number): Promise<Candidate[] | null> =>
-    lookUp(
-      db,
-      filter,
-      range,
-      byRarity.slice(0, count).map(({ term }) => term),
-    );
-  const oneWillDo =
-    terms.length > 1 && byRarity.some(({ share }) => share < RARE);
-  return (oneWillDo && (await rarest(1))) || rarest(MOST_INDEX_TERMS);
+    .sort((one, other) => one.share - other.share)
+    .slice(0, MOST_INDEX_TERMS);
+  const asked: SearchTerm[] = [];
+  let expectedShare = 1;
+  for (const { term, share } of rarest) {
+    asked.push(term);
+    expectedShare *= share;
+    if (expectedShare >= RARE && asked.length < rarest.length) continue;
+    const hits = await lookUp(db, filter, range, asked);
+    if (hits) return hits;
+  }
+  return null;
 }
 
 const holding = (jobs: Candidate[], terms: SearchTerm[]): Candidate[] =>

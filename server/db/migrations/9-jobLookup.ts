@@ -46,18 +46,29 @@ const POSTGRES_INDEX = [
     with (gin_pending_list_limit = 256)`,
 ];
 
+const INDEXED_TO = `(select "lastRow" from "jobSearchProgress")`;
 const ADD = `insert into "jobSearch" (rowid, words) values (new.rowid, ${taggedWords('new.')});`;
-const REMOVE = `insert into "jobSearch" ("jobSearch", rowid, words) values ('delete', old.rowid, ${taggedWords('old.')});`;
+const REMOVE = `insert into "jobSearch" ("jobSearch", rowid, words) select 'delete', old.rowid, ${taggedWords('old.')} where old.rowid <= ${INDEXED_TO};`;
 
-// Without secure-delete, a deleted draft's words would stay in the index, and so in backups.
+// SQLite gives the rowids of deleted last rows out again, and those new rows are not yet indexed.
+const LOWER_TO_LAST_ROW = `update "jobSearchProgress" set "lastRow" = min("lastRow", coalesce((select max(rowid) from jobs), 0));`;
+const INDEX_THE_REST = [
+  `insert into "jobSearch" (rowid, words) select rowid, ${taggedWords('')} from jobs where rowid > ${INDEXED_TO}`,
+  `update "jobSearchProgress" set "lastRow" = coalesce((select max(rowid) from jobs), 0)`,
+];
+
+// New jobs are indexed 100 at a time, because one at a time made saving a draft about 15% slower. A search reads the rest itself.
 const SQLITE_INDEX = [
   `create virtual table "jobSearch" using fts5(words, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '@'")`,
+  // Otherwise a deleted draft's words would stay in the index.
   `insert into "jobSearch" ("jobSearch", rank) values ('secure-delete', 1)`,
-  `insert into "jobSearch" (rowid, words) select rowid, ${taggedWords('')} from jobs`,
-  `create trigger "jobSearchInsert" after insert on jobs begin ${ADD} end`,
-  `create trigger "jobSearchDelete" after delete on jobs begin ${REMOVE} end`,
+  `create table "jobSearchProgress" as select 0 as "lastRow"`,
+  ...INDEX_THE_REST,
+  `create trigger "jobSearchBatch" after insert on jobs
+    when new.rowid >= ${INDEXED_TO} + 100 begin ${INDEX_THE_REST.join(';')}; end`,
+  `create trigger "jobSearchDelete" after delete on jobs begin ${REMOVE} ${LOWER_TO_LAST_ROW} end`,
   `create trigger "jobSearchUpdate" after update of "searchWords" on jobs
-    when old."searchWords" != new."searchWords" begin ${REMOVE} ${ADD} end`,
+    when old.rowid <= ${INDEXED_TO} and old."searchWords" != new."searchWords" begin ${REMOVE} ${ADD} end`,
 ];
 
 /** `userId` has no foreign key, so that deleting an account rewrites no history. */
