@@ -16,7 +16,7 @@ import * as accountEmail from './migrations/10-accountEmail';
 import * as alertMail from './migrations/11-alertMail';
 import * as regions from './migrations/12-regions';
 import * as requestMoves from './migrations/13-requestMoves';
-import * as budgets from './migrations/14-budgets';
+import * as restoreState from './migrations/14-restoreState';
 import { transact } from './transaction';
 
 /** In order. A migration's number is its place here, so only ever add at the end. */
@@ -34,7 +34,7 @@ const MIGRATIONS = [
   alertMail,
   regions,
   requestMoves,
-  budgets,
+  restoreState,
 ];
 
 const MIGRATION_LOCK = 0x50657374;

@@ -2,7 +2,7 @@ import { isSamePlace, placeTerm, searchTerms } from '@pestwatch/contract';
 import type { Job, JobListQuery, Page, SearchTerm } from '@pestwatch/contract';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
-import { compileOnce } from '../db/compileOnce';
+import { compileWide } from '../db/compileWide';
 import type { Db } from '../db/database';
 import type { JobRow } from '../db/schema/jobs';
 import { toPage } from '../http/paging';
@@ -31,7 +31,7 @@ const selectPage = (db: Db, where: RawBuilder<SqlBool>, limit: number) =>
     .orderBy(LIST_ORDER)
     .limit(limit);
 
-const selectUnfiltered = compileOnce((db, range: ListRange) =>
+const selectUnfiltered = compileWide((db, range: ListRange) =>
   selectPage(db, within(range), range.limit),
 );
 
