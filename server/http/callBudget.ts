@@ -15,6 +15,7 @@ const CALLS_AT_ONCE = 2;
 /** After a call, its turn stays taken for this many times as long. Two turns then use half of the server's time at most. */
 const PAUSE_FACTOR = 3;
 const LONGEST_PAUSE_MS = 200;
+const LONGEST_UPLOAD_TURN_MS = 1000;
 
 const CALL_MS = 1000 / CALL_BUDGET.perSecond;
 const REMEMBERED_ACCOUNTS = 100_000;
@@ -34,12 +35,21 @@ function callCounter(clock: Clock): (userId: string) => void {
   };
 }
 
-/** A socket stays open for hours, and an upload may take minutes to arrive. Each has a limit of its own. */
-const isLongLived = ({ ws, routeOptions }: FastifyRequest): boolean =>
-  ws || routeOptions.schema?.consumes !== undefined;
-
-const closed = ({ raw }: FastifyReply): Promise<unknown> =>
-  new Promise(resolve => raw.once('close', resolve));
+/**
+ * A call's turn lasts until its reply is sent. An upload's lasts only while its file arrives, and not for long,
+ * so that uploads on a dead link never block the next one.
+ */
+function endOfTurn(
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  return new Promise(resolve => {
+    if (!request.routeOptions.schema?.consumes)
+      return void reply.raw.once('close', resolve);
+    request.raw.once('end', resolve).once('close', resolve);
+    setTimeout(resolve, LONGEST_UPLOAD_TURN_MS).unref();
+  });
+}
 
 /** Keeps one caller from crowding out the rest. Add it after the hook that finds the caller. */
 export function limitCalls(api: FastifyInstance, clock: Clock): void {
@@ -50,13 +60,14 @@ export function limitCalls(api: FastifyInstance, clock: Clock): void {
     const { url, config } = request.routeOptions;
     const userId = config.access === 'anyone' ? null : request.caller.userId;
     if (userId) countCall(userId);
-    if (isLongLived(request)) return proceed();
+    // A WebSocket stays open for hours.
+    if (request.ws) return proceed();
 
     const caller = userId ?? networkOf(request.ip);
     void inTurn(`${caller} ${request.method} ${url}`, async () => {
       // The caller hung up while waiting.
       if (request.socket.destroyed) return;
-      const done = closed(reply);
+      const done = endOfTurn(request, reply);
       const began = performance.now();
       proceed();
       await done;
