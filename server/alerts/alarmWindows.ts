@@ -27,10 +27,10 @@ export function latBandOf(lat: number, radiusKm: number): number {
   return Math.floor(lat / bandDegrees(radiusKm));
 }
 
-/** Windows that hold every alarm that reaches the point, and do not overlap. */
+/** Windows that hold every alarm that reaches any of the cell around this grid point, and do not overlap. */
 export function alarmWindows(point: Point): AlarmWindow[] {
   return ALARM_RADII_KM.flatMap(radiusKm => {
-    const reach = (radiusKm + PADDING_KM) / EARTH_RADIUS_KM;
+    const reach = (radiusKm + CELL_REACH_KM + PADDING_KM) / EARTH_RADIUS_KM;
     const height = bandDegrees(radiusKm);
     const first = latBandOf(
       Math.max(-90, point.lat - reach / RADIANS),

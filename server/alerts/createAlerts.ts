@@ -4,8 +4,6 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { randomId } from '../db/columns';
 import type { Tx } from '../db/database';
-import { holdRecipients } from '../db/recipientsLock';
-import { afterCommit } from '../db/transaction';
 import { signalUsers } from './personalAlerts';
 import type { AlertServices } from './personalAlerts';
 import { keyOfPlace, placeOfPoint } from '../map/cells';
@@ -35,29 +33,35 @@ export async function createInfestationAlerts(
   job: PublishedJob,
 ): Promise<void> {
   const { clock, engine } = services;
-  const owner = tx
+  const owners = await tx
     .selectFrom('memberships')
-    .select('memberships.userId')
-    .where('businessId', '=', job.businessId)
-    .where('memberships.role', '=', 'owner')
-    .where('status', '=', 'active');
+    .select('userId')
+    .where(eb =>
+      eb.and({ businessId: job.businessId, role: 'owner', status: 'active' }),
+    )
+    .execute();
+  const spared = [...owners.map(owner => owner.userId), job.inspectorId ?? ''];
 
-  const matches = matchAlarms(tx, job)
-    .where('properties.userId', 'not in', owner)
-    .where('properties.userId', '!=', job.inspectorId ?? '')
+  const matches = tx
+    .selectFrom(matchAlarms(tx, job, spared).as('alarms'))
+    // Deleting one of these properties, or its account, now waits for this transaction and takes its alert too.
+    .$if(engine === 'postgres', query =>
+      query
+        .innerJoin('properties', 'properties.id', 'alarms.id')
+        .forKeyShare('properties'),
+    )
     .select(eb => [
       batchIds().as('id'),
-      'properties.userId',
+      'alarms.userId',
       eb.val('infestation').as('kind'),
       eb.val(clock().toISOString()).as('createdAt'),
       eb.val(job.id).as('jobId'),
-      'properties.id as propertyId',
+      'alarms.id as propertyId',
       eb.val(mailDueAt(services)).as('mailDueAt'),
     ])
     // In this order, each page of the index of users' alerts is visited once.
-    .orderBy('properties.userId');
+    .orderBy('alarms.userId');
 
-  await holdRecipients(tx, engine);
   const alerted = await tx
     .insertInto('alerts')
     .columns([
@@ -78,29 +82,4 @@ export async function createInfestationAlerts(
     .values({ jobId, type, species, cell: keyOfPlace(placeOfPoint(job)) })
     .execute();
   signalUsers(tx, services, alerted);
-}
-
-/** One for every user but the author, in one statement. */
-export async function createNewsAlerts(
-  tx: Tx,
-  { clock, signals, engine }: AlertServices,
-  article: { id: string; authorId: string },
-): Promise<void> {
-  const readers = tx
-    .selectFrom('users')
-    .select(eb => [
-      batchIds().as('id'),
-      'users.id as userId',
-      eb.val('news').as('kind'),
-      eb.val(clock().toISOString()).as('createdAt'),
-      eb.val(article.id).as('articleId'),
-    ])
-    .where('users.id', '!=', article.authorId);
-  await holdRecipients(tx, engine);
-  await tx
-    .insertInto('alerts')
-    .columns(['id', 'userId', 'kind', 'createdAt', 'articleId'])
-    .expression(readers)
-    .execute();
-  afterCommit(tx, () => signals.send('everyoneAlerted'));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { InspectionRequest } from '@pestwatch/contract';
 import { expect, test } from 'vitest';
@@ -110,4 +111,27 @@ test('a former owner who is deactivated keeps no alert that names a resident', a
   expect(await kinds()).toEqual(['membership', 'request']);
   await inspector.patch(`/team/${owner.id}`, { status: 'deactivated' });
   expect(await kinds()).toEqual(['membership', 'membership']);
+});
+
+test('marking and deleting reach every alert of a long list, and no other', async () => {
+  const { server, inspector, resident, rival, home } = await street();
+  await addAlarm(rival);
+  await addAlarm(resident, { label: 'Shed' });
+  const { createdAt } = await publishJob(inspector);
+  const more = Array.from({ length: 1100 }, () => ({
+    id: randomUUID(),
+    userId: resident.id,
+    kind: 'infestation' as const,
+    createdAt,
+    jobId: randomUUID(),
+    propertyId: home.id,
+  }));
+  await server.db.insertInto('alerts').values(more).execute();
+
+  await resident.post('/alerts/read');
+  expect(await alertsOf(resident, '?unread=true')).toEqual([]);
+  expect((await rival.delete(`/properties/${home.id}`)).status).toBe(404);
+  await resident.delete(`/properties/${home.id}`);
+  expect(await alertsOf(resident)).toMatchObject([{ propertyLabel: 'Shed' }]);
+  expect(await alertsOf(rival)).toMatchObject([{ read: false }]);
 });

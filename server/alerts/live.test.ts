@@ -5,7 +5,11 @@ import { afterEach, expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { testServer } from '../testing/testServer';
 import type { TestServer } from '../testing/testServer';
-import { GREETING_TIMEOUT_MS, HEARTBEAT_MS } from './liveSockets';
+import {
+  GREETING_TIMEOUT_MS,
+  HEARTBEAT_MS,
+  SOCKETS_PER_ACCOUNT,
+} from './liveSockets';
 import { addAlarm, alertsOf, publishJob } from './testing/fixtures';
 
 afterEach(() => void vi.useRealTimers());
@@ -168,4 +172,27 @@ test('a request that is not a WebSocket is told so', async () => {
   const reply = await (await testServer()).stranger.get('/alerts/live');
   expect(reply.status).toBe(422);
   expect(reply.error?.message).toContain('WebSocket');
+});
+
+test("an account past its live connections is told when to try again, and takes nobody else's", async () => {
+  const server = await testServer();
+  const url = await server.listen();
+  const [greedy, other] = [await server.resident(), await server.resident()];
+  const held = await Promise.all(
+    Array.from({ length: SOCKETS_PER_ACCOUNT }, () => listenAs(url, greedy)),
+  );
+
+  const { socket } = await connect(url);
+  socket.send(JSON.stringify({ token: greedy.token }));
+  const [code, reason] = await once(socket, 'close');
+  expect([code, String(reason)]).toEqual([
+    1013,
+    expect.stringContaining('try again in a minute'),
+  ]);
+  expect((await listenAs(url, other)).messages).toHaveLength(1);
+
+  held[0]!.socket.close();
+  await held[0]!.closed;
+  await held[1]!.settle();
+  expect((await listenAs(url, greedy)).messages).toHaveLength(1);
 });

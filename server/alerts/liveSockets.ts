@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import { LIVE_SESSION_ENDED } from '@pestwatch/contract';
 import { z } from 'zod';
@@ -8,6 +9,11 @@ export const GREETING_TIMEOUT_MS = 10_000;
 /** Shorter than the minute after which most proxies drop a silent connection. */
 export const HEARTBEAT_MS = 30_000;
 
+/** In each process. Far more than one person's devices and tabs; past it, an app still polls. */
+export const SOCKETS_PER_ACCOUNT = 20;
+
+/** Every app that is signalled polls at once, so news goes out at 500 people a second. */
+const WAVE = { users: 10, everyMs: 20 };
 const SESSIONS_PER_QUERY = 500;
 const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
@@ -40,7 +46,7 @@ class SocketsByKey extends Map<string, Set<WebSocket>> {
   }
 }
 
-/** A signal that is still waiting to leave says all that a second would. */
+/** Signals are all alike, so none is sent while one is still buffered. */
 function signal(socket: WebSocket): void {
   if (socket.bufferedAmount === 0) socket.send(SIGNAL);
 }
@@ -70,6 +76,13 @@ export function liveSockets(services: Services): LiveSockets {
     if (!caller || caller.mustConfirmEmail) return endSession(socket);
     if (socket.readyState !== socket.OPEN) return;
 
+    if ((byUser.get(caller.userId)?.size ?? 0) >= SOCKETS_PER_ACCOUNT) {
+      return socket.close(
+        TRY_AGAIN_LATER,
+        `An account can have ${SOCKETS_PER_ACCOUNT} live connections. Close one, or try again in a minute.`,
+      );
+    }
+
     byUser.keep(caller.userId, socket);
     bySession.keep(caller.sessionId, socket);
     // Covers whatever happened while the app was not connected.
@@ -92,7 +105,7 @@ export function liveSockets(services: Services): LiveSockets {
     });
   }
 
-  /** Finds the sessions that ended unheard: by expiry, from the command line, or while cut off. */
+  /** Finds the sessions that ended with no signal: by expiry, from the command line, or while this process was disconnected. */
   async function recheckSessions(): Promise<void> {
     const held = [...bySession.keys()];
     const oldest = new Date(clock().getTime() - SESSION_IDLE_MS).toISOString();
@@ -113,7 +126,14 @@ export function liveSockets(services: Services): LiveSockets {
     void recheckSessions().catch((err: unknown) =>
       log.warn({ err }, 'Live sessions were not checked'),
     );
-  const signalEveryone = (): void => byUser.each(byUser.keys(), signal);
+
+  async function signalEveryone(): Promise<void> {
+    const userIds = [...byUser.keys()];
+    while (userIds.length > 0) {
+      byUser.each(userIds.splice(0, WAVE.users), signal);
+      await sleep(WAVE.everyMs, undefined, { ref: false });
+    }
+  }
 
   const heartbeat = setInterval(() => {
     for (const [socket, isAlive] of answered) {

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import {
   ALARM_RADII_KM,
   EARTH_RADIUS_KM,
+  distanceKm,
+  gridPoint,
   withinKm,
   RADIANS,
 } from '@pestwatch/contract';
@@ -92,65 +94,150 @@ const jobPoint = fc.record({
 
 const nearbyAlarm = fc.record({
   radiusKm: fc.constantFrom(...ALARM_RADII_KM),
-  shareOfRadius: fc.oneof(between(0, 1.5), fc.constantFrom(0.99999, 1.00001)),
+  shareOfRadius: fc.oneof(
+    between(0, 1.5),
+    between(0.9, 1.1),
+    fc.constantFrom(0.99999, 1.00001),
+  ),
   bearing: between(0, 2 * Math.PI),
   types: fc.constantFrom(['termite'], ['general', 'termite'], ['general']),
   alarmOn: fc.constantFrom(true, true, true, false),
 });
 
-test('the alerted set equals a brute-force haversine, at 180° and the poles too', async () => {
+const HALF_CELL = 0.0025;
+const STEPS = 100;
+/** The outline is sampled every 6 m, which for the smallest alarm is within a centimetre of the true distance. */
+const SAMPLING_KM = 0.00002;
+
+/** By brute force: whether the alarm reaches none, some or all of the job's cell. Undefined when it is too close to call. */
+function reachOf(alarm: PropertyInput, job: Point) {
+  const cell = gridPoint(job);
+  if (distanceKm(alarm, cell) > alarm.radiusKm + 1) return 'none';
+  const at = (north: number, east: number): Point => ({
+    lat: Math.max(-90, Math.min(90, cell.lat + north * HALF_CELL)),
+    lng: cell.lng + east * HALF_CELL,
+  });
+  const outline = Array.from(
+    { length: STEPS + 1 },
+    (_, n) => (2 * n) / STEPS - 1,
+  ).flatMap(along => [
+    at(along, -1),
+    at(along, 1),
+    at(-1, along),
+    at(1, along),
+  ]);
+  const beyond = outline.map(
+    point => distanceKm(alarm, point) - alarm.radiusKm,
+  );
+  const [nearest, farthest] = [Math.min(...beyond), Math.max(...beyond)];
+  if (Math.min(Math.abs(nearest), Math.abs(farthest)) < SAMPLING_KM)
+    return undefined;
+  return nearest > 0 ? 'none' : farthest > 0 ? 'some' : 'all';
+}
+
+async function alarmField() {
   const server = await testServer();
   const owner = await server.owner({ plan: 'pro' });
   const resident = await server.resident();
   const createdAt = server.services.clock().toISOString();
-  // Alarms pile up from run to run, and each job is compared with them all.
-  const stored: (PropertyInput & { id: string })[] = [];
-  let matched = 0;
+
+  /** Replaces every alarm, publishes a job, and gives the indexes of the alarms that went off. */
+  return async (alarms: PropertyInput[], point: Point) => {
+    await server.db.deleteFrom('properties').execute();
+    const rows = alarms.map(alarm => ({
+      id: randomUUID(),
+      userId: resident.id,
+      createdAt,
+      ...propertyColumns(alarm),
+    }));
+    if (rows.length > 0)
+      await server.db.insertInto('properties').values(rows).execute();
+    await publishJob(owner, point);
+    const alerts = await server.db
+      .selectFrom('alerts')
+      .select('propertyId')
+      .execute();
+    return alerts
+      .map(alert => rows.findIndex(row => row.id === alert.propertyId))
+      .sort((a, b) => a - b);
+  };
+}
+
+test('the alerted set follows the edge-alarm rule, at 180° and the poles too', async () => {
+  const goOff = await alarmField();
+  const seen = {
+    loneRang: 0,
+    loneSilent: 0,
+    pooledBeyondRadius: 0,
+    matched: 0,
+  };
+  const few = fc.array(nearbyAlarm, { minLength: 1, maxLength: 4 });
+  const many = fc.array(nearbyAlarm, { minLength: 40, maxLength: 40 });
 
   await fc.assert(
     fc.asyncProperty(
       fc.noBias(jobPoint),
-      fc.noBias(fc.array(nearbyAlarm, { minLength: 40, maxLength: 40 })),
+      fc.noBias(fc.oneof(few, many)),
       async (point, nearby) => {
-        const alarms = nearby.map(({ shareOfRadius, bearing, ...alarm }) => ({
-          ...HOME_ALARM,
-          ...alarm,
-          ...travel(point, alarm.radiusKm * shareOfRadius, bearing),
-          types: [...alarm.types],
-          id: randomUUID(),
-        }));
-        stored.push(...alarms);
-        await server.db
-          .insertInto('properties')
-          .values(
-            alarms.map(alarm => ({
-              id: alarm.id,
-              userId: resident.id,
-              createdAt,
-              ...propertyColumns(alarm),
-            })),
-          )
-          .execute();
-
-        const job = await publishJob(owner, point);
-        const alerts = await server.db
-          .selectFrom('alerts')
-          .select('propertyId')
-          .where('jobId', '=', job.id)
-          .execute();
-        const expected = stored.filter(
-          alarm =>
-            alarm.alarmOn &&
-            alarm.types.includes('termite') &&
-            withinKm(alarm, point, alarm.radiusKm),
+        const alarms = nearby
+          .map(({ shareOfRadius, bearing, ...alarm }) => ({
+            ...HOME_ALARM,
+            ...alarm,
+            ...travel(point, alarm.radiusKm * shareOfRadius, bearing),
+            types: [...alarm.types],
+          }))
+          .filter(alarm => reachOf(alarm, point));
+        const reaches = alarms.map(alarm =>
+          alarm.alarmOn && alarm.types.includes('termite')
+            ? reachOf(alarm, point)
+            : 'none',
         );
-        expect(alerts.map(alert => alert.propertyId).sort()).toEqual(
-          expected.map(alarm => alarm.id).sort(),
-        );
-        matched += expected.length;
+        const edges = reaches.filter(reach => reach === 'some').length;
+        const expected = alarms.flatMap((alarm, index) => {
+          if (reaches[index] === 'none') return [];
+          const within = withinKm(alarm, point, alarm.radiusKm);
+          if (reaches[index] === 'some' && edges === 1)
+            seen[within ? 'loneRang' : 'loneSilent']++;
+          if (edges > 1 && !within) seen.pooledBeyondRadius++;
+          return within || edges > 1 ? [index] : [];
+        });
+        expect(await goOff(alarms, point)).toEqual(expected);
+        seen.matched += expected.length;
       },
     ),
-    { seed: 180, numRuns: 120, endOnFailure: true },
+    { seed: 180, numRuns: 200, endOnFailure: true },
   );
-  expect(matched).toBeGreaterThan(1000);
+  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(10);
+  expect(seen.matched).toBeGreaterThan(1000);
+});
+
+test('twenty overlapping alarms give the same answer wherever in its cell the job is', async () => {
+  const goOff = await alarmField();
+  const cell = gridPoint(HOME);
+  const ring = Array.from({ length: 20 }, (_, n) => ({
+    ...HOME_ALARM,
+    ...travel(cell, 1.7 + 0.04 * n, n),
+  }));
+  const inCell = between(-0.00249, 0.00249);
+  const points = fc.sample(fc.noBias(fc.tuple(inCell, inCell)), {
+    seed: 21,
+    numRuns: 25,
+  });
+
+  const answers = new Set<string>();
+  for (const [north, east] of points)
+    answers.add(
+      String(
+        await goOff(ring, { lat: cell.lat + north, lng: cell.lng + east }),
+      ),
+    );
+  expect(answers.size).toBe(1);
+});
+
+test("the publisher's own edge alarm, which never goes off, does not make another's inexact", async () => {
+  const { owner, resident } = await (await testServer()).cast();
+  await addAlarm(owner);
+  await addAlarm(resident);
+  await publishJob(owner, kmNorth(HOME, 2.01));
+  expect(await alertsOf(resident)).toEqual([]);
 });

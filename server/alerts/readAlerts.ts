@@ -3,39 +3,38 @@ import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce';
 import type { Db } from '../db/database';
 import { sharedRead } from '../db/sharedRead';
-import { transact } from '../db/transaction';
 import { creationKey, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { toAlert, withSubjects } from './alertView';
+import { findNewsAlert, listNewsAlerts, unreadNewsOf } from './newsAlerts';
+import type { PageArgs } from './newsAlerts';
 
 const alertsOf = (db: Db, userId: string) =>
   db.selectFrom('alerts').selectAll().where('userId', '=', userId);
 
-const unreadOf = (db: Db, userId: string) =>
-  db
-    .selectFrom('alerts as unread')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('unread.userId', '=', userId)
-    .where('unread.read', '=', sql.lit(false));
+const unreadCountOf = (db: Db, userId: string) => {
+  const count = db.fn.countAll().as('count');
+  const own = db
+    .selectFrom('alerts')
+    .select(count)
+    .where('userId', '=', userId)
+    .where('read', '=', sql.lit(false));
+  return sql<number>`${own} + ${unreadNewsOf(db, userId).select(count)}`.as(
+    'unreadCount',
+  );
+};
 
-const countUnread = compileOnce((db, args: { userId: string }) =>
-  unreadOf(db, args.userId),
+const findUnreadCount = compileOnce((db, args: { userId: string }) =>
+  db.selectNoFrom(unreadCountOf(db, args.userId)),
 );
 
-interface PageArgs {
-  userId: string;
-  since: string;
-  beforeTime: string;
-  beforeId: string;
-  read: boolean;
-  orRead: boolean;
-  limit: number;
-}
+const countUnread = async (db: Db, userId: string): Promise<number> =>
+  (await findUnreadCount(db, { userId }))[0]!.unreadCount;
 
 const pageOf = (db: Db, args: PageArgs, position: number) =>
   alertsOf(db, args.userId)
     .select(sql.lit(position).as('position'))
-    .select(unreadOf(db, args.userId).as('unreadCount'))
+    .select(unreadCountOf(db, args.userId))
     .where('alerts.createdAt', '>=', args.since)
     .where(eb =>
       eb(
@@ -72,13 +71,15 @@ const findPage = sharedRead(
 
 const AFTER_ALL = ['~', '~'] as const;
 
-export async function listAlerts(
-  db: Db,
+const newestFirst = (a: Alert, b: Alert): number =>
+  a.createdAt + a.id < b.createdAt + b.id ? 1 : -1;
+
+function pageArgs(
   userId: string,
   { limit, cursor, since, unread }: AlertListQuery,
-): Promise<AlertPage<Alert>> {
+): PageArgs {
   const [beforeTime, beforeId] = readCursor(cursor, creationKey) ?? AFTER_ALL;
-  const rows = await findPage(db, {
+  return {
     userId,
     since: since ? new Date(since).toISOString() : '',
     beforeTime,
@@ -86,17 +87,32 @@ export async function listAlerts(
     read: unread === false,
     orRead: unread !== true,
     limit: limit + 1,
-  });
-  const page = toPage(rows, limit, row => [row.createdAt, row.alertId]);
-  const unreadCount =
-    rows[0]?.unreadCount ?? (await countUnread(db, { userId }))[0]?.count ?? 0;
-  return { ...page, items: page.items.map(toAlert), unreadCount };
+  };
+}
+
+export async function listAlerts(
+  db: Db,
+  userId: string,
+  query: AlertListQuery,
+): Promise<AlertPage<Alert>> {
+  const args = pageArgs(userId, query);
+  const [rows, news] = await Promise.all([
+    findPage(db, args),
+    listNewsAlerts(db, args),
+  ]);
+  const alerts = [...rows.map(toAlert), ...news].sort(newestFirst);
+  return {
+    ...toPage(alerts, query.limit, alert => [alert.createdAt, alert.id]),
+    unreadCount: rows[0]?.unreadCount ?? (await countUnread(db, userId)),
+  };
 }
 
 const URGENT_SHOWN = 3;
+/** Only the newest so many unread alerts are ranked, which bounds the work. */
+const URGENT_AMONG = 1000;
 
-/** High severity first, then what is about the reader's own requests and work, then lesser reports, and last news and withdrawn reports. */
-const URGENCY = sql`case when alerts.kind = 'news' then 4 when alerts.kind != 'infestation' then 1
+/** High severity first, then the reader's own requests and work, then lesser reports, and last withdrawn ones and news. */
+const URGENCY = sql`case when alerts.kind = 'news' then 5 when alerts.kind != 'infestation' then 1
   when jobs.severity = 'high' then 0 when jobs.severity = 'medium' then 2 when jobs.severity = 'low' then 3 else 4 end`;
 
 /** The few unread alerts that matter most. */
@@ -104,18 +120,24 @@ export async function listUrgentAlerts(
   db: Db,
   userId: string,
 ): Promise<AlertPage<Alert>> {
-  const unread = alertsOf(db, userId).where('read', '=', false);
+  const unread = alertsOf(db, userId)
+    .where('read', '=', false)
+    .orderBy('createdAt', 'desc')
+    .limit(URGENT_AMONG);
   const rows = await withSubjects(db, unread.as('alerts'))
-    .select(unreadOf(db, userId).as('unreadCount'))
     .orderBy(URGENCY)
     .orderBy('alerts.createdAt', 'desc')
     .orderBy('alerts.id', 'desc')
     .limit(URGENT_SHOWN)
     .execute();
+  const news = await listNewsAlerts(
+    db,
+    pageArgs(userId, { unread: true, limit: URGENT_SHOWN }),
+  );
   return {
-    items: rows.map(toAlert),
+    items: [...rows.map(toAlert), ...news].slice(0, URGENT_SHOWN),
     nextCursor: null,
-    unreadCount: rows[0]?.unreadCount ?? 0,
+    unreadCount: await countUnread(db, userId),
   };
 }
 
@@ -124,27 +146,9 @@ export async function findAlert(
   userId: string,
   id: string,
 ): Promise<Alert> {
-  return toAlert(
-    await withSubjects(
-      db,
-      alertsOf(db, userId).where('id', '=', id).as('alerts'),
-    ).executeTakeFirstOrThrow(() => new Refusal('not_found')),
-  );
-}
-
-/** Without ids, every alert is marked. */
-export async function markRead(
-  db: Db,
-  userId: string,
-  ids?: string[],
-): Promise<void> {
-  if (ids?.length === 0) return;
-  await transact(db, async tx => {
-    const unread = tx
-      .updateTable('alerts')
-      .set({ read: true })
-      .where('userId', '=', userId)
-      .where('read', '=', false);
-    await (ids ? unread.where('id', 'in', ids) : unread).execute();
-  });
+  const own = alertsOf(db, userId).where('id', '=', id);
+  const row = await withSubjects(db, own.as('alerts')).executeTakeFirst();
+  const alert = row ? toAlert(row) : await findNewsAlert(db, userId, id);
+  if (!alert) throw new Refusal('not_found');
+  return alert;
 }

@@ -10,13 +10,9 @@ import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
 import { noContent } from '../http/schemas';
 import { toReply } from './alertView';
+import { markRead } from './changeAlerts';
 import { liveSockets } from './liveSockets';
-import {
-  findAlert,
-  listAlerts,
-  listUrgentAlerts,
-  markRead,
-} from './readAlerts';
+import { findAlert, listAlerts, listUrgentAlerts } from './readAlerts';
 
 const toPageReply = (page: AlertPage<Alert>): AlertPage => ({
   ...page,

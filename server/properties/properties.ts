@@ -7,6 +7,7 @@ import type {
   PropertyFields,
   PropertyInput,
 } from '@pestwatch/contract';
+import { deleteAlertsOf } from '../alerts/changeAlerts';
 import { lockUser } from '../users/users';
 import { requireKnownTypes } from '../catalogue/requireKnownTypes';
 import type { Db } from '../db/database';
@@ -84,6 +85,7 @@ export async function deleteProperty(
   userId: string,
   id: string,
 ): Promise<void> {
+  await deleteAlertsOf(db, userId, id);
   await transact(db, tx =>
     tx
       .deleteFrom('properties')

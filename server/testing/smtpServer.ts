@@ -56,7 +56,10 @@ export async function startSmtpServer(rules: SmtpRules = {}) {
       onRcptTo: check,
       async onData(stream, { envelope }, done) {
         const recipients = envelope.rcptTo.map(to => to.address);
-        const mail = { recipients, message: await text(stream) };
+        const message = await text(stream).catch(() => undefined);
+        // The sender died before the end of the mail.
+        if (message === undefined) return;
+        const mail = { recipients, message };
         received.push(mail);
         await rules.onMail?.(mail);
         done();

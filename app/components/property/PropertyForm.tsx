@@ -176,6 +176,9 @@ export default function PropertyForm({
               value={field.value}
               onChange={field.onChange}
             />
+            <Text variant="caption" tone="muted">
+              {t('form.edge')}
+            </Text>
           </Field>
         )}
       />

@@ -16,6 +16,8 @@ export async function up(
   }
   await addMailboxes(db, types);
   await addAlertedJobs(db, types);
+  await addNewsAlerts(db, types);
+  if (types.engine === 'postgres') await unlockTriggers(db);
 }
 
 async function addMailboxes(
@@ -63,4 +65,49 @@ async function addAlertedJobs(
     select id, type, species, cell from jobs where id in (select "jobId" from alerts)`.execute(
     db,
   );
+}
+
+async function addNewsAlerts(
+  db: Kysely<unknown>,
+  types: ColumnTypes,
+): Promise<void> {
+  await db.schema
+    .createTable('newsAlerts')
+    .addColumn('id', types.key, column => column.primaryKey())
+    .addColumn('articleId', types.key, column =>
+      column.notNull().unique().references('articles.id').onDelete('cascade'),
+    )
+    .addColumn('authorId', types.key, column => column.notNull())
+    .addColumn('createdAt', types.instant, column => column.notNull())
+    .execute();
+  await db.schema
+    .createIndex('newsAlertsByTime')
+    .on('newsAlerts')
+    .columns(['createdAt', 'id', 'authorId'])
+    .execute();
+  await db.schema
+    .createTable('newsReads')
+    .addColumn('userId', types.key, column =>
+      column.notNull().references('users.id').onDelete('cascade'),
+    )
+    // No foreign key: removing an article must not delete a row for each of its readers.
+    .addColumn('alertId', types.key, column => column.notNull())
+    .addPrimaryKeyConstraint('newsReadsKey', ['userId', 'alertId'])
+    .execute();
+}
+
+/** One lock for all recipients let a single deletion hold up every publish. A publish now locks only the properties that it alerts. */
+async function unlockTriggers(db: Kysely<unknown>): Promise<void> {
+  for (const [table, condition] of [
+    ['users', '"userId" = old.id'],
+    ['properties', '"userId" = old."userId" and "propertyId" = old.id'],
+  ]) {
+    await sql
+      .raw(
+        `create or replace function delete_alerts_of_${table}() returns trigger language plpgsql as $$ begin
+        delete from alerts where ${condition}; return null;
+      end $$`,
+      )
+      .execute(db);
+  }
 }

@@ -41,6 +41,7 @@ export interface AlertTable {
   /** The inspector who left. Their name is not copied, so that it goes with their account. */
   memberId: string | null;
   moderation: Snapshot<ModerationChange>;
+  /** Only in news alerts from the first release. */
   articleId: string | null;
   /** When to mail it. Null once no mail is owed. */
   mailDueAt: string | null;
@@ -52,6 +53,19 @@ export interface AlertedJobTable {
   type: string | null;
   species: string | null;
   cell: number | null;
+}
+
+/** One row for all who are alerted to an article. */
+export interface NewsAlertTable {
+  id: string;
+  articleId: string;
+  authorId: string;
+  createdAt: string;
+}
+
+export interface NewsReadTable {
+  userId: string;
+  alertId: string;
 }
 
 /** The state of one person's alert mail. */
@@ -73,4 +87,6 @@ export interface AlertTables {
   alerts: AlertTable;
   alertedJobs: AlertedJobTable;
   mailboxes: MailboxTable;
+  newsAlerts: NewsAlertTable;
+  newsReads: NewsReadTable;
 }
