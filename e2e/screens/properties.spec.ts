@@ -17,6 +17,9 @@ test('the editor names what is missing, and F13: a suburb alone waits for a conf
   await shot(page, 'resident-home-empty');
   await page.getByRole('button', { name: 'Add a property' }).click();
 
+  await expect(page.getByLabel('Label')).toHaveValue('Home');
+  await expect(page.getByText(/up to 800 m past the radius/)).toBeVisible();
+  await page.getByLabel('Label').clear();
   await page.getByRole('checkbox', { name: 'General pest' }).click();
   await page.getByRole('checkbox', { name: 'Termite' }).click();
   await save.click();

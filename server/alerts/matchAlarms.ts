@@ -13,9 +13,13 @@ type Value = Expression<unknown>;
 const HALF_CELL = 0.5 / CELLS_PER_DEGREE;
 
 /** From an alarm to the point at that latitude, so many degrees of longitude away. */
-const haversineTo = (lat: Value, lngGap: Value): Value =>
+const haversineTo = (
+  lat: Value,
+  lngGap: Value,
+  cosLat: Value = sql`cos(radians(${lat}))`,
+): Value =>
   sql`(power(sin((lat - ${lat}) * ${double(sql.lit(RADIANS / 2))}), 2)
-    + cos(radians(lat)) * cos(radians(${lat})) * power(sin(${lngGap} * ${double(sql.lit(RADIANS / 2))}), 2))`;
+    + cos(radians(lat)) * ${cosLat} * power(sin(${lngGap} * ${double(sql.lit(RADIANS / 2))}), 2))`;
 
 /** The haversines from an alarm to the nearest and the farthest point of the cell. */
 function haversinesToCell(
@@ -56,34 +60,53 @@ export function matchAlarms(
   const cell = gridPoint(job);
   const { nearest, farthest } = haversinesToCell(db, cell);
   const haversineToPoint = ({ lat, lng }: Point): Value =>
-    haversineTo(double(lat), sql`(lng - ${double(lng)})`);
+    haversineTo(
+      double(lat),
+      sql`(lng - ${double(lng)})`,
+      double(Math.cos(lat * RADIANS)),
+    );
 
-  // Both engines call the columns of a VALUES list column1, column2 and so on.
-  const windows = alarmWindows(cell).map(
-    ({ radiusKm, latBand, west, east }) => {
-      const limits = [
-        haversineWithin(radiusKm),
-        haversineOfKm(radiusKm - CELL_REACH_KM),
-      ];
-      return sql`(${double(radiusKm)}, cast(${latBand} as integer), ${sql.join([west, east, ...limits].map(double))})`;
-    },
+  // One parameter for them all, so that the statement's text is fixed and is prepared once.
+  const windows = JSON.stringify(
+    alarmWindows(cell).map(window => ({
+      ...window,
+      radius: haversineWithin(window.radiusKm),
+      inner: haversineOfKm(window.radiusKm - CELL_REACH_KM),
+      outer: haversineWithin(window.radiusKm + CELL_REACH_KM),
+    })),
   );
+  const number = (name: string): Value =>
+    sql`cast(value ->> ${sql.lit(name)} as double precision) as ${sql.ref(name)}`;
+  const columns = sql`id, "userId", lat, lng, radius, "inner", "outer", ${haversineToPoint(cell)} as "toGridPoint"`;
+  const inWindow = sql`properties where "alarmOn" = true and properties."radiusKm" = windows."radiusKm"
+    and properties."latBand" = windows."latBand" and lng between windows.west and windows.east
+    and types like ${`%"${job.type}"%`} and "userId" not in (${sql.join(['', ...spared])})`;
+  // Each window is one seek in the index: SQLite keeps a cross join's order, and an offset makes PostgreSQL keep a lateral one's.
+  const [eachOf, near] = onPostgres(db)
+    ? [
+        sql`jsonb_array_elements`,
+        sql`select hits.* from windows cross join lateral (select ${columns} from ${inWindow} offset 0) as hits`,
+      ]
+    : [
+        sql`json_each`,
+        sql`select ${columns} from windows cross join ${inWindow}`,
+      ];
 
-  // SQLite keeps the order of a cross join, so each window is one seek in the index.
-  // Most alarms are well inside their radius, and skip the costlier comparison with the cell's outline.
+  // The grid point decides for most alarms. Only those between `inner` and `outer` are compared with the cell's outline.
   return sql`(
-    with near as materialized (
-      select id, "userId", lat, lng, windows.column5 as radius,
-        ${haversineToPoint(cell)} <= windows.column6 as "wellInside"
-      from (values ${sql.join(windows)}) as windows cross join properties
-      where "alarmOn" = true and "radiusKm" = windows.column1 and "latBand" = windows.column2
-        and lng between windows.column3 and windows.column4
-        and types like ${`%"${job.type}"%`} and "userId" not in (${sql.join(['', ...spared])})
+    with windows as materialized (
+      select cast(value ->> 'latBand' as integer) as "latBand",
+        ${sql.join(['radiusKm', 'west', 'east', 'radius', 'inner', 'outer'].map(number))}
+      from ${eachOf}(${windows})
+    ), near as materialized (
+      ${near}
     ), touching as materialized (
-      select id, "userId", ${haversineToPoint(job)} <= radius as "reachesJob", ${farthest} > radius as "isEdge"
-      from near where not "wellInside" and ${nearest} <= radius
+      select id, "userId", ${haversineToPoint(job)} <= radius as "reachesJob",
+        ("toGridPoint" > radius or ${farthest} > radius) as "isEdge"
+      from near where "toGridPoint" > "inner" and "toGridPoint" <= "outer"
+        and ("toGridPoint" <= radius or ${nearest} <= radius)
     )
-    select id, "userId" from near where "wellInside"
+    select id, "userId" from near where "toGridPoint" <= "inner"
     union all
     select id, "userId" from touching
     where "reachesJob" or (select count(*) from touching where "isEdge") > 1

@@ -16,6 +16,7 @@ import {
   useAddProperty,
   useChangeProperty,
   useDeleteProperty,
+  useProperties,
 } from '../../api/properties';
 import { newUuid } from '../../device/uuid';
 import {
@@ -58,6 +59,7 @@ export default function PropertyForm({
   const { catalogue } = useCatalogue();
   // One id for the form's life, so that a retry never makes a second property.
   const [id] = useState(() => property?.id ?? newUuid());
+  const isFirst = !useProperties().data?.length;
   const add = useAddProperty();
   const change = useChangeProperty(id);
   const remove = useDeleteProperty(id);
@@ -66,7 +68,7 @@ export default function PropertyForm({
   const form = useForm({
     resolver: zodResolver(propertyForm),
     defaultValues: {
-      label: property?.label ?? '',
+      label: property?.label ?? (isFirst ? t('form.firstLabel') : ''),
       place: {
         address: property?.address ?? '',
         point: property ? { lat: property.lat, lng: property.lng } : null,
