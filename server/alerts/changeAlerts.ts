@@ -66,15 +66,15 @@ export async function markRead(
   });
 }
 
-/** Call it just before deleting the account or the property, whose trigger then takes only what came meanwhile. */
+/** Call it just before deleting the property, whose trigger then takes only what came meanwhile. */
 export const deleteAlertsOf = (
   db: Db,
   userId: string,
-  propertyId?: string,
+  propertyId: string,
 ): Promise<void> =>
   inSteps(
     db,
     userId,
-    alert => !propertyId || alert.propertyId === propertyId,
+    alert => alert.propertyId === propertyId,
     (tx, ids) => tx.deleteFrom('alerts').where('id', 'in', ids).execute(),
   );

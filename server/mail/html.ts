@@ -39,7 +39,7 @@ export const htmlDocument = (title: string, content: Html): string =>
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title></head>
 <body style="margin:0;background:#ffffff;color:#000000">
 <div style="max-width:480px;margin:0 auto;padding:20px 12px;font:14px/1.5 Poppins,Helvetica,Arial,sans-serif;overflow-wrap:anywhere">
-<p style="margin:0 0 20px;font-size:20px;font-weight:700">Pest<span style="color:#06730b">Watch</span></p>
+<p style="margin:0 0 20px;font-size:20px;font-weight:700">PestWatch</p>
 ${content}
 </div>
 </body>
