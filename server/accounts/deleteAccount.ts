@@ -10,7 +10,7 @@ import { lockUser } from '../users/users';
 
 // Left to the foreign keys, 20,000 jobs in one transaction stop everyone on SQLite for 2 s, and as many alerts for 0.4 s.
 export const JOBS_PER_STEP = 100;
-const ALERTS_PER_STEP = 500;
+const ALERTS_PER_STEP = 200;
 const PAUSE_MS = 10;
 
 /** This and the next do a whole step's work or none, and say which. */

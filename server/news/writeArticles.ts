@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ArticleChange, ArticleInput } from '@pestwatch/contract';
-import { createNewsAlerts } from '../alerts/createAlerts';
+import { createNewsAlerts } from '../alerts/newsAlerts';
 import type { Tx } from '../db/database';
 import type { ArticleRow } from '../db/schema/news';
 import { transact } from '../db/transaction';
