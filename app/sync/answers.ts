@@ -48,8 +48,8 @@ export function afterSave(
   return { ...afterAnswer({ ...job, queued }, stored), sent: null };
 }
 
-/** A restore has lost the job. Saving it again brings it back. */
-export function afterLoss(job: LocalJob): LocalJob {
+/** Saves the job although nothing has changed. That brings back one that a restore lost, and finds out if it was deleted. */
+export function withRepeatedSave(job: LocalJob): LocalJob {
   return { ...job, sent: sendable(job.queued.edit, fieldsOf(job.server)) };
 }
 

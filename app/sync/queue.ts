@@ -5,9 +5,11 @@ import {
   type Job,
   type JobFields,
 } from '@pestwatch/contract';
+import { withRepeatedSave } from './answers';
 import { isOlder } from './jobListing';
 import { JobRecords } from './jobRecords';
 import {
+  hasWork,
   localJobOf,
   noChanges,
   rebaseLayers,
@@ -178,6 +180,11 @@ export class JobQueue {
     this.noteWhileAdding(id, { saved: true });
     this.apply(id, saved);
     this.sender.prioritize(id);
+  }
+
+  /** Asks the server even when there is nothing to send, since another device may have deleted the draft. */
+  verify(id: string): void {
+    this.apply(id, job => (hasWork(job) ? job : withRepeatedSave(job)));
   }
 
   retry(id: string, fileId?: string): void {

@@ -2,13 +2,13 @@ import type { Job } from '@pestwatch/contract';
 import {
   afterAnswer,
   afterDeletionElsewhere,
-  afterLoss,
   afterRefusedAction,
   afterRefusedSave,
   afterRefusedUpload,
   afterRemoval,
   afterSave,
   afterUpload,
+  withRepeatedSave,
 } from './answers';
 import type { JobRecords } from './jobRecords';
 import type { DraftAction, LocalJob } from './localJob';
@@ -74,7 +74,7 @@ function recordRefusedAction(
   const { records } = context;
   if (stored) takeIn(stored, context, afterAnswer);
   else if (isLost(refusal) && action === 'file')
-    records.update(jobId, afterLoss);
+    records.update(jobId, withRepeatedSave);
   else if (isLost(refusal) || isDeleted(refusal)) forget(jobId, context);
   else records.update(jobId, job => afterRefusedAction(job, action, refusal));
 }
@@ -101,6 +101,21 @@ const filePrivately: StepHandler<'file'> = async (
   return reply;
 };
 
+/** `otherwise` records a refusal that concerns the file, and not a job that is gone. */
+function recordRefusedFile(
+  jobId: string,
+  refusal: Refusal,
+  context: Context,
+  otherwise: (job: LocalJob) => LocalJob,
+): void {
+  if (isDeleted(refusal)) return forget(jobId, context);
+  context.records.update(jobId, job =>
+    isLost(refusal) && job.refusal?.of !== 'save'
+      ? withRepeatedSave(job)
+      : otherwise(job),
+  );
+}
+
 const removeFile: StepHandler<'removal'> = async (
   { job: { id }, item },
   context,
@@ -110,17 +125,14 @@ const removeFile: StepHandler<'removal'> = async (
     item,
     context.call,
   );
-  if (reply.outcome !== 'done' && reply.outcome !== 'refused') return reply;
-
-  const refusal =
-    reply.outcome === 'refused' &&
-    !isDeleted(reply.refusal) &&
-    !isLost(reply.refusal)
-      ? reply.refusal
-      : null;
-  if (!refusal)
+  if (reply.outcome === 'done') {
     context.onServerChange({ kind: 'detached', jobId: id, fileId: item });
-  context.records.update(id, job => afterRemoval(job, item, refusal));
+    context.records.update(id, job => afterRemoval(job, item, null));
+  }
+  if (reply.outcome === 'refused')
+    recordRefusedFile(id, reply.refusal, context, job =>
+      afterRemoval(job, item, reply.refusal),
+    );
   return reply;
 };
 
@@ -134,15 +146,9 @@ const upload: StepHandler<'upload'> = async (
     onServerChange({ kind: 'attached', jobId: id, attachment: reply.value });
     records.update(id, job => afterUpload(job, reply.value));
   }
-  if (reply.outcome !== 'refused') return reply;
-
-  const { refusal } = reply;
-  if (isDeleted(refusal)) forget(id, context);
-  else
-    records.update(id, job =>
-      isLost(refusal) && job.refusal?.of !== 'save'
-        ? afterLoss(job)
-        : afterRefusedUpload(job, file.id, refusal),
+  if (reply.outcome === 'refused')
+    recordRefusedFile(id, reply.refusal, context, job =>
+      afterRefusedUpload(job, file.id, reply.refusal),
     );
   return reply;
 };

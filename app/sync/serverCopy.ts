@@ -42,16 +42,9 @@ export function cancelledIfChanged(
   if (action === 'file' && isPrivate(now)) return { ...job, pending: null };
   const asDraft = seen.server && { ...seen.server, status: 'draft' as const };
   const changes = action && unseenChanges({ ...seen, server: asDraft }, now);
-  if (!changes) return job;
-  const cancelled = {
-    ...job,
-    pending: null,
-    cancelled: { ...changes, action },
-  };
-  // What the user threw away with the draft must not reach the published or filed job.
-  return action === 'delete' && now.status !== 'draft'
-    ? { ...cancelled, queued: noChanges(fieldsOf(now)), unsaved: null }
-    : cancelled;
+  return changes
+    ? { ...job, pending: null, cancelled: { ...changes, action } }
+    : job;
 }
 
 /** Edits that were made to a draft or a private job wait for Save once it is something else. */

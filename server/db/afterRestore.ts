@@ -8,8 +8,8 @@ export const FIRST_VERSION = sql<number>`(select "firstVersion" from "restoreSta
 /**
  * Makes a restored database safe for phones that have seen what came after its backup.
  *
- * The versions given out since then are unknown, so every job, and every job yet to be made, moves to the
- * present time in milliseconds. No job is changed a thousand times a second, so no earlier version reaches that.
+ * The versions given out since then are unknown, so every job, request and article, and every job yet to be made, moves to
+ * the present time in milliseconds. None is changed a thousand times a second, so no earlier version reaches that.
  * Sessions and codes end, because some of them may have been revoked or used since.
  */
 export async function afterRestore(tx: Tx, now = new Date()): Promise<void> {
@@ -18,7 +18,8 @@ export async function afterRestore(tx: Tx, now = new Date()): Promise<void> {
     .select(eb => eb.fn.max<number | null>('version').as('highest'))
     .executeTakeFirstOrThrow();
   const version = Math.max(now.getTime(), (highest ?? 0) + 1);
-  await tx.updateTable('jobs').set({ version }).execute();
+  for (const table of ['jobs', 'inspectionRequests', 'articles'] as const)
+    await tx.updateTable(table).set({ version }).execute();
   await tx
     .updateTable('restoreState')
     .set({

@@ -4,6 +4,7 @@ import {
   type Completeness,
 } from '@pestwatch/contract';
 import { useNavigation } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -59,10 +60,13 @@ function ReportForm({ jobId }: { jobId: string }): ReactElement {
   }
 
   function save(): void {
-    if (queue.isBlank(jobId) && !queue.isAddingFiles(jobId))
+    if (queue.isBlank(jobId) && !queue.isAddingFiles(jobId)) {
       toast(t('form.nothingToSave'));
-    else if (saveAs()) announce(queue, jobId, isDraft ? 'draft' : 'changes');
-    else return;
+    } else {
+      if (!saveAs()) return;
+      if (isDraft && onlineManager.isOnline()) queue.verify(jobId);
+      announce(queue, jobId, isDraft ? 'draft' : 'changes');
+    }
     navigation.goBack();
   }
 

@@ -1,4 +1,8 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +29,7 @@ interface Action {
   onPress(): void;
 }
 
-/** Why a job is not synced, and what mends it. For a screen whose route has a `jobId`. */
+/** Why a job is not synced, and what mends it. For a screen whose route takes a `jobId`. */
 export default function SyncPanel({
   jobId,
   inForm,
@@ -33,6 +37,7 @@ export default function SyncPanel({
 }: Props): ReactElement | null {
   const { t } = useTranslation(['report', 'common']);
   const navigation = useNavigation<ScreenProps<'JobDetail'>['navigation']>();
+  const route = useRoute();
   const queue = useJobQueue();
   const online = useOnline();
   const sync = useSyncStatus(jobId);
@@ -54,9 +59,9 @@ export default function SyncPanel({
     label: t('sync.keepAsNew'),
     onPress() {
       const setJob = CommonActions.setParams({ jobId: queue.keepAsNew(jobId) });
-      // The screens behind this one follow, or going back would show the deleted job.
-      for (const { key, params } of navigation.getState().routes)
-        if (params && 'jobId' in params && params.jobId === jobId)
+      // A new report's route has no `jobId`. The screens behind follow, or going back would show the deleted job.
+      for (const { key, params = {} } of navigation.getState().routes)
+        if (key === route.key || ('jobId' in params && params.jobId === jobId))
           navigation.dispatch({ ...setJob, source: key });
     },
   };

@@ -8,7 +8,7 @@ export async function up(
   for (const table of ['inspectionRequests', 'articles']) {
     await db.schema
       .alterTable(table)
-      .addColumn('version', types.integer, column =>
+      .addColumn('version', types.bigint, column =>
         column.notNull().defaultTo(1),
       )
       .execute();
