@@ -1,8 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { dayIn } from '@pestwatch/contract';
-import { TIME_ZONE } from '../support/api';
+import { dayIn, type Job, type Page, type SignedIn } from '@pestwatch/contract';
+import { call, TIME_ZONE } from '../support/api';
 import { photoFile } from '../support/photos';
 import { startServer } from '../support/server';
 import { expect, signIn, test } from '../support/test';
@@ -46,11 +46,22 @@ test('an unsent edit reaches a server restored from an older backup, and undoes 
   const restored = await startServer({ DATA_DIR: backup, PORT });
   try {
     await goOnline(page);
-    // The backup is also older than this phone's session.
+    // A restore ends every session.
     await expect(mention(page, 'Your session has ended')).toBeVisible();
     await signIn(page, inspector);
+    const { email, password } = inspector;
+    const { token } = await call<SignedIn>(
+      server.url,
+      null,
+      'POST',
+      '/auth/sign-in',
+      { email, password },
+    );
     await expect
-      .poll(() => jobsOf(inspector))
+      .poll(
+        async () =>
+          (await call<Page<Job>>(server.url, token, 'GET', '/jobs')).items,
+      )
       .toMatchObject([
         {
           severity: 'high',

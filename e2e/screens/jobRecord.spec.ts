@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { HOME } from '../support/places';
+import { shot } from '../support/shots';
 import { expect, SMALL_PHONE, test } from '../support/test';
 import {
   button,
@@ -14,6 +15,7 @@ import {
   WHOLLY,
 } from './steps/controls';
 import { daysAgo, jobsOf, openJob, pinHere, publish } from './steps/report';
+import { setTextScale, textFaults } from './steps/largeText';
 import { goOffline, goOnline } from './steps/signal';
 
 async function countTaps(page: Page) {
@@ -41,6 +43,10 @@ test('position, camera and all three buttons are on the first screen, and a gene
   ])
     await expect(button(page, name)).toBeInViewport(WHOLLY);
   await inspect(page, 'report-first-screen');
+  await setTextScale(page, 2);
+  expect(await textFaults(page)).toEqual([]);
+  await shot(page, 'report-large-text');
+  await setTextScale(page, 1);
 
   await pinHere(page);
   for (const answer of ['General pest', 'German cockroach', 'Low'])

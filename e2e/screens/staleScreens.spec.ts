@@ -22,17 +22,21 @@ import {
   jobsOf,
   notes,
   openJob,
+  type ChosenFile,
 } from './steps/report';
 import { goOffline, goOnline } from './steps/signal';
 
 const DAY_MS = 86_400_000;
 
-const addPhoto = async (member: Account, { id }: Job) =>
+const addFile = (member: Account, { id }: Job, { buffer, name }: ChosenFile) =>
   member.call(
     'PUT',
     `/jobs/${id}/attachments/${randomUUID()}`,
-    fileForm((await photoFile('theirs.jpg', 64, 48)).buffer, 'theirs.jpg'),
+    fileForm(buffer, name),
   );
+
+const addPhoto = async (member: Account, job: Job) =>
+  addFile(member, job, await photoFile('theirs.jpg', 64, 48));
 
 const pdf = (name: string) => ({
   name,
@@ -178,14 +182,11 @@ test('too many files and too long a text are named where they can be seen', asyn
 }) => {
   const owner = await api.owner();
   const job = await api.draft(owner);
+  for (let n = 1; n <= 8; n++) await addFile(owner, job, pdf(`${n}.pdf`));
   const page = await phone(owner);
   await editJob(page, 'Subterranean termite');
   await goOffline(page);
-  await attach(
-    page,
-    'Add PDF',
-    ...Array.from({ length: 11 }, (_, n) => pdf(`${n + 1}.pdf`)),
-  );
+  await attach(page, 'Add PDF', ...['9.pdf', '10.pdf', '11.pdf'].map(pdf));
   await expect(mention(page, /11\.pdf .* at most 10 files/)).toBeInViewport(
     WHOLLY,
   );

@@ -128,7 +128,11 @@ async function simulate(seed: number) {
 
   for (let count = 0; count < STEPS; count++) await step(pick(users));
 
-  for (const { phone } of users) await phone.restart();
+  for (const { phone } of users) {
+    await phone.restart();
+    const interrupted = phone.queue.interruptedForm();
+    if (interrupted) phone.queue.close(interrupted);
+  }
   for (let round = 0; round < ROUNDS_TO_SETTLE; round++) {
     for (const user of users) {
       const { phone } = user;
@@ -149,8 +153,6 @@ async function simulate(seed: number) {
       );
 
   for (const { phone } of users) {
-    const interrupted = phone.queue.interruptedForm();
-    if (interrupted) phone.queue.close(interrupted);
     await phone.signIn();
     await phone.refresh();
     expect(phone.queue.list(), 'unsent work').toEqual([]);
