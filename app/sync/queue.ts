@@ -53,6 +53,8 @@ export class JobQueue {
   private readonly untouched = new Map<string, LocalJob>();
   /** Jobs whose picked files are still being copied in, and whether their form was left or saved meanwhile. */
   private readonly adding = new Map<string, WhileAdding>();
+  /** Ids of the files attached since launch. */
+  private readonly attached = new Set<string>();
 
   constructor(
     scope: QueueScope,
@@ -168,6 +170,7 @@ export class JobQueue {
   attach(id: string, file: Omit<QueuedFile, 'refusal'>): void {
     const add = this.adding.get(id)?.saved ? withQueuedFile : withFile;
     this.applyInForm(id, job => add(job, { ...file, refusal: null }));
+    this.attached.add(file.id);
     this.records.keepFile(file.storedName);
   }
 
@@ -231,7 +234,7 @@ export class JobQueue {
     this.untouched.delete(id);
     this.noteWhileAdding(id, { saved: true });
     if (action === 'delete' && onlyHere) this.records.drop(id);
-    else this.records.put(withAction(job, action, seen));
+    else this.records.put(withAction(job, action, seen, this.attached));
     this.sender.prioritize(id);
   }
 

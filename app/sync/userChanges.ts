@@ -135,6 +135,7 @@ export function withAction(
   job: LocalJob,
   action: DraftAction,
   seen: LocalJob,
+  ownFileIds: Set<string>,
 ): LocalJob {
   const asked = dueNow({
     ...job,
@@ -142,7 +143,14 @@ export function withAction(
     cancelled: null,
     refusal: null,
   });
-  return job.server ? cancelledIfChanged(asked, seen, job.server) : asked;
+  if (!job.server) return asked;
+  // A photo that was still being scaled may have been attached and sent while the question was open.
+  const attachments = job.server.attachments.filter(
+    ({ id }) =>
+      !ownFileIds.has(id) ||
+      seen.server?.attachments.some(file => file.id === id),
+  );
+  return cancelledIfChanged(asked, seen, { ...job.server, attachments });
 }
 
 /** Lets one file, or else the whole job, be tried again at once. */

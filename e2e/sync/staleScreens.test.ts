@@ -99,6 +99,17 @@ test('a phone’s own save and upload, with their replies lost, do not stop its 
   expect(phone.queue.list()).toEqual([]);
 });
 
+test('a phone’s own file, sent while the question is open, does not stop the filing', async () => {
+  const { phone, syncedDraft, stored } = await scene();
+  const id = await syncedDraft();
+  const seen = phone.look(id);
+  await phone.attach(id, 'own.pdf');
+  await phone.sync();
+  phone.perform('file', id, seen);
+  await phone.sync();
+  expect((await stored(id)).status).toBe('archived');
+});
+
 test('a report filed privately offline is filed before its files are sent', async () => {
   const { phone, stored } = await scene();
   phone.queue.sender.setOnline(false);
