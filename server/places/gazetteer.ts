@@ -99,14 +99,17 @@ class Gazetteer {
     const hits: KeyHit[] = [];
     for (let at = 0; at <= key.length; at++) {
       const start = key.slice(0, at);
-      const sharing =
-        this.firstKeyFrom(`${start}\uffff`) - this.firstKeyFrom(start);
-      if (sharing <= KEYS_WORTH_SCANNING) {
+      const first = this.firstKeyFrom(start);
+      const end = this.firstKeyFrom(`${start}\uffff`);
+      if (end - first <= KEYS_WORTH_SCANNING) {
         const isTypo = (found: string): boolean =>
           found !== key && isWithinTypos(found, key, 1);
         return [...hits, ...this.startingWith(start, isTypo)];
       }
-      hits.push(...typosAt(key, at).flatMap(typo => this.named(typo)));
+      for (const typo of typosAt(key, at)) {
+        const found = this.keys[this.firstKeyFrom(typo, first, end)];
+        if (found === typo) hits.push(...this.named(typo));
+      }
     }
     return hits;
   }
@@ -148,9 +151,7 @@ class Gazetteer {
     return this.numbers[id * ROW_LENGTH + COLUMNS[name]]!;
   }
 
-  private firstKeyFrom(key: string): number {
-    let low = 0;
-    let high = this.keys.length;
+  private firstKeyFrom(key: string, low = 0, high = this.keys.length): number {
     while (low < high) {
       const middle = (low + high) >>> 1;
       if (this.keys[middle]! < key) low = middle + 1;

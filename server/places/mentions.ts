@@ -14,7 +14,7 @@ const MAX_NAME_WORDS = 5;
 const MIN_PREFIX_LETTERS = 2;
 const MIN_TYPO_LETTERS = 3;
 const MAX_TYPO_SPANS = 5;
-const MAX_EXACT_MENTIONS = 400;
+const MAX_EXACT_MENTIONS = 200;
 const PREFIX_MENTIONS = 15;
 
 /** Localities whose whole name is in the text. */
@@ -70,15 +70,17 @@ function looseSpans(words: Word[], end: number): Span[] {
 function likeliest(hits: KeyHit[], country: string, near?: Point): number[] {
   const places = gazetteer();
   const local = new Set<number>();
-  const abroad: number[] = [];
+  // Ids go from the most populous down.
+  const largest: number[] = [];
   for (const { id, alias } of hits) {
-    if (places.regionOf(id).country === country) local.add(id);
+    const isLocal = places.regionOf(id).country === country;
+    if (isLocal) local.add(id);
     // Abroad, an alias is a name that few would type: Quito is also San Francisco de Quito.
-    else if (!alias) abroad.push(id);
+    else if (alias) continue;
+    if (id >= (largest[PREFIX_MENTIONS - 1] ?? Infinity)) continue;
+    if (!largest.includes(id)) largest.push(id);
+    largest.sort((a, b) => a - b).splice(PREFIX_MENTIONS);
   }
-  const largest = new Int32Array(abroad.concat([...local]))
-    .sort()
-    .subarray(0, PREFIX_MENTIONS);
   const nearest = [...local]
     .map(id => ({ id, km: near ? distanceKm(near, places.pointOf(id)) : 0 }))
     .sort((a, b) => a.km - b.km || a.id - b.id)

@@ -10,6 +10,7 @@ export const COSTLY_TEXTS = [
   repeated('san jose, santa maria, san isidro, '),
   repeated('1 high st '),
   repeated('sa, '),
+  repeated('santa '),
   repeated('peavbve unit maria '),
   '1 main st san',
   `${'main '.repeat(14)}san, main main main, main main 345 main richmond 0872`,
