@@ -13,15 +13,12 @@ export const JOBS_PER_STEP = 100;
 const ALERTS_PER_STEP = 200;
 const PAUSE_MS = 10;
 
-/** This and the next do a whole step's work or none, and say which. */
+/** Returns false, having changed nothing, when less than a full step is left. So does `deleteSomeAlerts`. */
 async function unnameSomeJobs(tx: Tx, userId: string): Promise<boolean> {
   const jobs = await tx
     .selectFrom('jobs')
     .select('id')
     .where('inspectorId', '=', userId)
-    // Makes PostgreSQL use the index, where it would scan past the jobs of earlier steps.
-    .orderBy('businessId')
-    .orderBy('status')
     .limit(JOBS_PER_STEP)
     .execute();
   if (jobs.length < JOBS_PER_STEP) return false;
@@ -42,7 +39,6 @@ async function deleteSomeAlerts(tx: Tx, userId: string): Promise<boolean> {
     .selectFrom('alerts')
     .select('id')
     .where('userId', '=', userId)
-    .orderBy('createdAt')
     .limit(ALERTS_PER_STEP)
     .execute();
   if (alerts.length < ALERTS_PER_STEP) return false;
@@ -67,11 +63,11 @@ async function deleteStep(
   if ((await activeMembership(tx, userId))?.role === 'owner')
     throw new Refusal('owner_must_hand_over');
 
-  if (
-    (await unnameSomeJobs(tx, userId)) ||
-    (await deleteSomeAlerts(tx, userId))
-  )
-    return false;
+  // PostgreSQL serves others meanwhile, and steps would only make it slower.
+  if (services.engine === 'sqlite') {
+    if (await unnameSomeJobs(tx, userId)) return false;
+    if (await deleteSomeAlerts(tx, userId)) return false;
+  }
 
   await endSessions(tx, services, { userId });
   await withdrawOpenRequests(tx, services, userId);
