@@ -54,7 +54,7 @@ const sendChange = (change: PasswordChange): Promise<void> =>
 
 export const changePassword = repeatable<PasswordChange>({
   write: sendChange,
-  spent: ['wrong_password'],
+  repeatCodes: ['wrong_password'],
   confirm: ({ newPassword }) =>
     sendChange({ currentPassword: newPassword, newPassword }),
 });

@@ -30,7 +30,7 @@ export const signIn = (input: SignInInput): Promise<void> =>
 
 export const signUp = repeatable<SignUpInput>({
   write: input => enter('/auth/sign-up', input),
-  spent: ['email_taken', 'invite_used'],
+  repeatCodes: ['email_taken', 'invite_used'],
   confirm: ({ email, password }) => signIn({ email, password }),
 });
 
@@ -46,7 +46,7 @@ export function signOut(session: Credentials): void {
   dropToken(session);
 }
 
-/** The server ends the session before it replies, so this reply is awaited apart from the session. */
+/** Uses a client of its own: the session can end before the reply arrives, and `api` would then drop the reply. */
 export function deleteAccount(
   session: Credentials,
   input: { password: string },
@@ -62,7 +62,7 @@ export function requestReset(input: {
 
 export const confirmReset = repeatable<ResetInput>({
   write: input => api.post('/auth/password-reset/confirm', input),
-  spent: ['reset_invalid'],
+  repeatCodes: ['reset_invalid'],
   async confirm({ email, password }) {
     const serverUrl = chosenServerUrl();
     const { token } = await api.post<SignedIn>('/auth/sign-in', {

@@ -4,7 +4,7 @@ import { hasCode, isUnreachable } from './errors';
 interface OneTimeWrite<Input> {
   write(input: Input): Promise<void>;
   /** What the server says to a second try when the first went through. */
-  spent: ErrorCode[];
+  repeatCodes: ErrorCode[];
   /** Succeeds only if the write has been done. */
   confirm(input: Input): Promise<void>;
 }
@@ -12,7 +12,7 @@ interface OneTimeWrite<Input> {
 /** Makes Retry safe for a write that works once: after a lost reply, a refusal may only mean that it is done. */
 export function repeatable<Input>({
   write,
-  spent,
+  repeatCodes,
   confirm,
 }: OneTimeWrite<Input>): (input: Input) => Promise<void> {
   let unanswered = false;
@@ -21,7 +21,7 @@ export function repeatable<Input>({
       await write(input);
     } catch (error) {
       unanswered ||= isUnreachable(error);
-      if (!unanswered || !hasCode(error, ...spent)) throw error;
+      if (!unanswered || !hasCode(error, ...repeatCodes)) throw error;
       await confirm(input).catch(failure => {
         throw isUnreachable(failure) ? failure : error;
       });

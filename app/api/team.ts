@@ -9,7 +9,7 @@ import { queryClient } from './queryClient';
 
 const TEAM_KEY = ['team'];
 
-// The cache is cleared whenever the business changes. A former owner stays in it, and must lose the team's details.
+// A change of business clears the whole cache. After a transfer the business is the same, but only its owner may see the team.
 useSession.subscribe((now, before) => {
   const wasOwner = before.session?.me.membership?.role === 'owner';
   if (wasOwner && now.session?.me.membership?.role === 'inspector')

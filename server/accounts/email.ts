@@ -130,7 +130,7 @@ async function tellOldAddress(
   before: UserRow,
   email: string,
 ): Promise<void> {
-  // An address that never became the account's own is a stranger's.
+  // An address that was never confirmed at sign-up is probably a typo, and a stranger's.
   if (before.email === email || before.mustConfirmEmail) return;
   await mailer
     .send(emailChangedMail(before.email))

@@ -106,7 +106,13 @@ export async function confirmReset(
       );
       await createUser(
         tx,
-        { name, email, role: 'resident', passwordHash, emailConfirmed: true },
+        {
+          name,
+          email,
+          role: 'resident',
+          passwordHash,
+          emailConfirmed: services.mailer.delivery === 'mail',
+        },
         services.clock(),
       );
     } else {

@@ -4,7 +4,7 @@ import type { BusinessTable } from '../db/schema/accounts';
 import type { Member } from '../http/access';
 import { Refusal } from '../http/refusal';
 
-/** Makes changes to one business take turns, and gives it with the plan in force. Take it before any other lock. */
+/** Locks the business's row, and returns it with the plan in force. Take it before any other lock. */
 export async function lockBusiness(
   tx: Tx,
   businessId: string,

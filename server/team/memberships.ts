@@ -79,7 +79,7 @@ export async function deactivate(
       ),
     )
     .execute();
-  // A code left over would let them back in.
+  // An unused invite would let them back in.
   await tx
     .deleteFrom('invites')
     .where(eb => eb.and({ businessId: members.businessId, usedBy: null }))

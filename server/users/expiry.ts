@@ -1,7 +1,7 @@
 import type { Services } from '../services';
 import { SESSION_IDLE_MS } from './sessions';
 
-/** Removes the sessions, mailed codes and throttle counts that no longer count for anything. */
+/** Deletes expired sessions, mailed codes and throttle counters. */
 export async function removeExpired({
   db,
   clock,

@@ -7,7 +7,7 @@ const inTurn = pLimit(2);
 
 let decoy: Promise<string> | undefined;
 
-// Keyboards differ in how they spell an accented letter.
+// Keyboards send an accented letter as one code point or as two.
 const normalised = (password: string): string => password.normalize('NFKC');
 
 /** argon2id, at the library's defaults of 19 MiB and two passes. */

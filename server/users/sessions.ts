@@ -9,7 +9,7 @@ import { digest, randomToken } from './secrets';
 
 export const SESSION_IDLE_MS = LIMITS.sessionIdleDays * millisecondsInDay;
 
-/** Use is recorded this rarely, so that a read stays a read. */
+/** `lastUsedAt` is updated this rarely, so that most reads write nothing. */
 const TOUCH_AFTER_MS = millisecondsInHour;
 
 /** Who holds this token, and their rights at this moment, in one query. */
@@ -38,7 +38,7 @@ export async function authenticate(
 
   const mustConfirmEmail = row.mustConfirmEmail && mailer.delivery === 'mail';
   if (row.mustConfirmEmail && !mustConfirmEmail) {
-    // The server has stopped sending mail. The account is about to hold data, so it must never be replaced.
+    // The server has stopped sending mail. Clear the flag for good, or a stranger's sign-up could later delete this account's data.
     await db
       .updateTable('users')
       .set({ mustConfirmEmail })

@@ -48,7 +48,7 @@ export const requireUser = (db: Db, userId: string): Promise<UserRow> =>
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
 
-/** Makes changes to one account take turns. */
+/** Locks the user's row until the transaction ends. */
 export async function lockUser(tx: Tx, userId: string): Promise<UserRow> {
   const user = await tx
     .selectFrom('users')
