@@ -50,6 +50,8 @@ const TOURS: Record<
         map: '/map',
         stats: '/stats',
         account: '/account',
+        leave: '/account/leave',
+        email: '/account/email',
         newReport: '/report',
         editReport: `/report/${draft.id}`,
       },
