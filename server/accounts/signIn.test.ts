@@ -40,6 +40,9 @@ test('a new account is signed in, and signs in again with its email in any case'
     user: made.body.user,
     business: null,
     membership: null,
+    ownerId: null,
+    emailStep: null,
+    codeSentTo: null,
   });
 });
 
