@@ -115,6 +115,7 @@ test('a list behind another screen draws and fetches no more, and keeps its plac
 
   await openTab(page, 'New report');
   await choose(page, 'Termite');
+  await choose(page, 'High');
   await expect(mention(page, 'Synced')).toBeVisible();
   expect(await page.getByText(/ Row St$/).count()).toBeLessThan(30);
   expect(laterPages).toEqual([]);
@@ -205,7 +206,7 @@ test('a press on its own tab, or a change of filter, shows the top of the list',
   await expect(pill(page, 'All')).toBeInViewport();
 
   await button(page, 'Show filters').click();
-  await scrollTo(page, rows(page, /\b3 Row St/), 100);
+  await scrollTo(page, rows(page, /\b4 Row St/), 100);
   await expect(pill(page, 'All')).not.toBeInViewport();
   await rows(page, /^To:/).click();
   await pickDate(page, daysAgo(1));

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { CATALOGUE, FORMER_MEMBER } from '@pestwatch/contract';
+import { CATALOGUE, FORMER_MEMBER, isPrivate } from '@pestwatch/contract';
 import type { Job, JobExportQuery, Page } from '@pestwatch/contract';
 import { stringify } from 'csv-stringify/sync';
 import type { Db } from '../db/database';
@@ -14,14 +14,12 @@ import {
 } from './jobWords';
 
 /** Few enough to read and write in under 10 ms. */
-const JOBS_PER_READ = 150;
+const JOBS_PER_READ = 100;
 
 type Column = [heading: string, cell: (job: Job) => string | number | null];
 
 const status = (job: Job): string =>
-  job.status === 'archived' && job.publishedAt === null
-    ? 'Private'
-    : capitalised(job.status);
+  isPrivate(job) ? 'Private' : capitalised(job.status);
 
 const COLUMNS: Column[] = [
   ['Job date', job => job.jobDate],
