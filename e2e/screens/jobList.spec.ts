@@ -111,7 +111,8 @@ test('a list behind another screen draws and fetches no more, and keeps its plac
   const laterPages = watchLaterPages(page);
   await openTab(page, 'Jobs');
   const tenth = rows(page, /\b10 Row St/);
-  await scrollTo(page, tenth, 300);
+  // The new draft will push every row down by one.
+  await scrollTo(page, rows(page, /\b11 Row St/), 300);
 
   await openTab(page, 'New report');
   await choose(page, 'Termite');
