@@ -45,6 +45,7 @@ const TOURS: Record<
         home: '/',
         jobs: '/jobs',
         job: `/jobs/${job.id}`,
+        history: `/jobs/${job.id}/history`,
         draft: `/jobs/${draft.id}`,
         photo: `/jobs/${job.id}/files/${job.attachments[0]!.id}`,
         map: '/map',
