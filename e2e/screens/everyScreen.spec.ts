@@ -8,7 +8,7 @@ import type {
 } from '@pestwatch/contract';
 import type { Page } from '@playwright/test';
 import { fillWithSamples } from '../../scripts/demoData';
-import type { Account } from '../support/api';
+import type { Account, Api } from '../support/api';
 import { seriousViolations } from '../support/axe';
 import { shot } from '../support/shots';
 import { expect, test } from '../support/test';
@@ -26,7 +26,7 @@ const first = async <Item>(account: Account, path: string) =>
 
 const TOURS: Record<
   string,
-  (samples: Samples) => Promise<[Account | null, Addresses]>
+  (samples: Samples, api: Api) => Promise<[Account | null, Addresses]>
 > = {
   stranger: async () => [
     null,
@@ -55,6 +55,45 @@ const TOURS: Record<
         email: '/account/email',
         newReport: '/report',
         editReport: `/report/${draft.id}`,
+      },
+    ];
+  },
+
+  async recorder({ inspector }, api) {
+    const client = 'Nguyễn & Παπαδόπουλος Body Corporate';
+    const job = await api.publish(inspector, {
+      client,
+      alsoFound: ['huntsman-spider', 'green-head-ant', 'roof-rat'],
+      treatmentRecord: {
+        product: 'Chlorfluazuron bait',
+        amount: '400 g',
+        areas: 'Subfloor and laundry',
+        advice: 'Do not disturb the stations.',
+      },
+    });
+    await inspector.call('PUT', `/jobs/${job.id}`, {
+      baseVersion: job.version,
+      severity: 'medium',
+      notes: 'Less activity than at the first look.',
+    });
+    const visit = await api.draft(inspector, {
+      client,
+      followUpOf: job.id,
+      nothingFound: true,
+      species: null,
+      severity: null,
+      details: {},
+    });
+    return [
+      inspector,
+      {
+        job: `/jobs/${job.id}`,
+        form: `/report/${job.id}`,
+        history: `/jobs/${job.id}/history`,
+        followUp: `/report/${visit.id}`,
+        profile: '/account/profile',
+        email: '/account/email',
+        leave: '/account/leave',
       },
     ];
   },
@@ -121,10 +160,19 @@ const TOURS: Record<
     ];
   },
 
-  editor: async ({ editor }) => [
-    editor,
-    { home: '/', write: '/editor/write', hidden: '/editor/hidden' },
-  ],
+  async editor({ editor }) {
+    const article = await first<Article>(editor, '/news');
+    return [
+      editor,
+      {
+        home: '/',
+        write: '/editor/write',
+        article: `/news/${article.id}`,
+        correct: `/editor/write/${article.id}`,
+        hidden: '/editor/hidden',
+      },
+    ];
+  },
 };
 
 /** A button fades to the new theme's colour, and axe would judge it half-way. */
@@ -139,6 +187,7 @@ async function coloursSettled() {
 
 async function inspect(page: Page, name: string) {
   await page.waitForLoadState('networkidle');
+  await expect(page.getByTestId('loading-code')).toHaveCount(0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(coloursSettled);
@@ -161,7 +210,7 @@ for (const [who, tourOf] of Object.entries(TOURS)) {
     phone,
   }) => {
     test.slow();
-    const [account, addresses] = await tourOf(await fillWithSamples(api));
+    const [account, addresses] = await tourOf(await fillWithSamples(api), api);
     const page = await phone(account, SMALL_PHONE);
     for (const [name, address] of Object.entries(addresses)) {
       await page.goto(address);
@@ -216,6 +265,10 @@ test('dialogs, a menu and the empty, loading, error and offline states are acces
   await inspect(page, 'state-code');
   await button(page, 'Done').click();
   await inspect(page, 'state-invited');
+
+  await page.goto('/account/business');
+  await button(page, /^Time zone/).click();
+  await inspect(page, 'state-timeZones');
 
   const draft = await api.draft(owner, { species: null, lat: null, lng: null });
   await page.goto(`/jobs/${draft.id}`);
