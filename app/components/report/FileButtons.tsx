@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   source: {
     flex: 1,
     minHeight: 72,
+    paddingVertical: space.inner,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.inner / 2,
