@@ -91,7 +91,7 @@ test('with no signal, a cold start opens home, the recent jobs and a job', async
   await expect(mention(page, 'Showing what was last loaded')).toBeVisible();
 });
 
-test('work that is only on the phone is listed with its standing, and its photo opens', async ({
+test('work that is only on the phone is listed with its sync status, and its photo opens', async ({
   api,
   phone,
 }) => {
