@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import type { ClientRequest } from 'node:http';
+import { PassThrough } from 'node:stream';
+import Fastify from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
 import { testServer } from '../testing/testServer';
-import { CALL_BUDGET } from './callBudget';
+import { CALL_BUDGET, limitCalls } from './callBudget';
 import { API_PREFIX } from './routes';
 
 const limitedServer = () => testServer({ settings: { rateLimits: true } });
@@ -36,9 +38,9 @@ test('past its budget an account is told when to try again, and nobody else is r
   ]);
 });
 
-test('two stalled calls hold up only that account on that route, until one hangs up', async () => {
+test('calls that stall on a dead link give up their turns, and still finish if it comes back', async () => {
   const server = await limitedServer();
-  const [slow, other] = [await server.resident(), await server.resident()];
+  const slow = await server.resident();
   const url = `${await server.listen()}${API_PREFIX}/me`;
   async function stall(): Promise<ClientRequest> {
     const call = request(url, {
@@ -57,16 +59,23 @@ test('two stalled calls hold up only that account on that route, until one hangs
   await stall();
   (await stall()).destroy();
 
-  let answered = false;
-  const waiting = slow
-    .patch('/me', { name: 'Sam' })
-    .finally(() => (answered = true));
-  expect((await other.patch('/me', { name: 'Ana' })).status).toBe(200);
-  expect((await slow.get('/me')).status).toBe(200);
-  expect(answered).toBe(false);
+  expect((await slow.patch('/me', { name: 'Sam' })).status).toBe(200);
 
-  first.destroy();
-  expect((await waiting).status).toBe(200);
+  const [reply] = await once(first.end('"name":"Ana"}'), 'response');
+  expect(reply.statusCode).toBe(200);
+});
+
+test('two downloads that never end do not block a third', async () => {
+  const app = Fastify({ forceCloseConnections: true });
+  onTestFinished(() => app.close());
+  limitCalls(app, () => new Date());
+  app.get('/file', { config: { access: 'anyone' } }, (_request, reply) => {
+    const file = new PassThrough();
+    file.write('start');
+    return reply.send(file);
+  });
+  const url = `${await app.listen({ host: '127.0.0.1', port: 0 })}/file`;
+  for (let n = 0; n < 3; n++) expect((await fetch(url)).status).toBe(200);
 });
 
 test('a body of thousands of values is refused before they are checked', async () => {

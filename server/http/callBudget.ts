@@ -6,6 +6,13 @@ import { networkOf } from './network';
 import { overBudget } from './refusal';
 import { turnsByKey } from './turns';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The route reads the database while it sends its reply, so a slow reader keeps its turn. */
+    worksWhileSending?: boolean;
+  }
+}
+
 /** A week's offline work, 60 jobs with ten photos each, takes about 700 calls. */
 export const CALL_BUDGET = { burst: 2000, perSecond: 10 } as const;
 
@@ -15,7 +22,8 @@ const CALLS_AT_ONCE = 2;
 /** After a call, its turn stays taken for this many times as long. Two turns then use half of the server's time at most. */
 const PAUSE_FACTOR = 3;
 const LONGEST_PAUSE_MS = 200;
-const LONGEST_UPLOAD_TURN_MS = 1000;
+/** How long a turn waits for its caller's link. */
+const SLOW_LINK_MS = 1000;
 
 const CALL_MS = 1000 / CALL_BUDGET.perSecond;
 const REMEMBERED_ACCOUNTS = 100_000;
@@ -35,36 +43,52 @@ function callCounter(clock: Clock): (userId: string) => void {
   };
 }
 
+/** Calls that gave up their turn before their body had arrived. Each takes another once it has. */
+const lateBodies = new WeakSet<FastifyRequest>();
+
 /**
- * A call's turn lasts until its reply is sent. An upload's lasts only while its file arrives, and not for long,
- * so that uploads on a dead link never block the next one.
+ * A call's turn lasts until its reply is sent, and an upload's until its file has arrived.
+ * It ends early while it waits only for its caller, so that calls on a dead link never block the next one.
  */
 function endOfTurn(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<unknown> {
+  const { schema, config } = request.routeOptions;
+  let watch: NodeJS.Timeout;
   return new Promise(resolve => {
-    if (!request.routeOptions.schema?.consumes)
-      return void reply.raw.once('close', resolve);
-    request.raw.once('end', resolve).once('close', resolve);
-    setTimeout(resolve, LONGEST_UPLOAD_TURN_MS).unref();
-  });
+    if (schema?.consumes) {
+      request.raw.once('end', resolve).once('close', resolve);
+      watch = setTimeout(resolve, SLOW_LINK_MS).unref();
+      return;
+    }
+    reply.raw.once('close', resolve);
+    watch = setInterval(() => {
+      if (reply.raw.headersSent) {
+        if (!config.worksWhileSending) resolve(undefined);
+      } else if (request.raw.complete === false) {
+        resolve(lateBodies.add(request));
+      }
+    }, SLOW_LINK_MS).unref();
+  }).finally(() => clearInterval(watch));
 }
+
+const accountOf = ({ routeOptions, caller }: FastifyRequest): string | null =>
+  routeOptions.config.access === 'anyone' ? null : caller.userId;
 
 /** Keeps one caller from crowding out the rest. Add it after the hook that finds the caller. */
 export function limitCalls(api: FastifyInstance, clock: Clock): void {
   const countCall = callCounter(clock);
   const inTurn = turnsByKey(CALLS_AT_ONCE);
 
-  api.addHook('onRequest', (request, reply, proceed) => {
-    const { url, config } = request.routeOptions;
-    const userId = config.access === 'anyone' ? null : request.caller.userId;
-    if (userId) countCall(userId);
-    // A WebSocket stays open for hours.
-    if (request.ws) return proceed();
-
-    const caller = userId ?? networkOf(request.ip);
-    void inTurn(`${caller} ${request.method} ${url}`, async () => {
+  function takeTurn(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    proceed: () => void,
+  ): void {
+    const caller = accountOf(request) ?? networkOf(request.ip);
+    const route = `${request.method} ${request.routeOptions.url}`;
+    void inTurn(`${caller} ${route}`, async () => {
       // The caller hung up while waiting.
       if (request.socket.destroyed) return;
       const done = endOfTurn(request, reply);
@@ -77,5 +101,16 @@ export function limitCalls(api: FastifyInstance, clock: Clock): void {
       // Timers that are due run back to back. This lets other connections be read between them.
       await setImmediate();
     });
+  }
+
+  api.addHook('onRequest', (request, reply, proceed) => {
+    const userId = accountOf(request);
+    if (userId) countCall(userId);
+    // A WebSocket stays open for hours.
+    if (request.ws) proceed();
+    else takeTurn(request, reply, proceed);
   });
+  api.addHook('preValidation', (request, reply, proceed) =>
+    lateBodies.delete(request) ? takeTurn(request, reply, proceed) : proceed(),
+  );
 }

@@ -80,7 +80,7 @@ export const recordRoutes: Routes = (app, services) => {
   app.get(
     '/jobs/export.csv',
     {
-      config: { access: 'owner' },
+      config: { access: 'owner', worksWhileSending: true },
       schema: {
         summary: "Download every job under the list's filters as CSV",
         querystring: jobExportQuery,
