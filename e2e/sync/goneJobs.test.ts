@@ -53,3 +53,24 @@ test('removing a file brings back a job that a restore lost', async () => {
   expect(await phone.refresh()).toMatchObject([{ id, notes: 'Monday' }]);
   expect(phone.queue.list()).toEqual([]);
 });
+
+test('a private job with only a file left to send is filed again after a restore', async () => {
+  const { server, owner, phone, syncedDraft } = await scene();
+  const id = await syncedDraft();
+  const restore = await backUp(server, owner.businessId);
+  server.advance({ minutes: 1 });
+  phone.queue.sender.setOnline(false);
+  await phone.attach(id, 'joist.pdf');
+  phone.perform('file', id);
+  phone.queue.sender.setOnline(true);
+  await phone.sync(flight =>
+    phone.seen.get(id)?.status === 'archived' ? flight.lose() : flight.reply(),
+  );
+  await restore();
+  await phone.signIn();
+
+  await phone.sync();
+  expect(await phone.refresh()).toMatchObject([
+    { status: 'archived', attachments: [{ name: 'joist.pdf' }] },
+  ]);
+});
