@@ -1,3 +1,4 @@
+import { withRepeatedSave } from './answers';
 import type { JobRecords } from './jobRecords';
 import { withActivity } from './localJob';
 import type { Clock, Connection } from './ports';
@@ -26,7 +27,8 @@ export class Sender {
 
   connect(connection: Connection | null): void {
     this.connection = connection;
-    if (!connection) this.current?.abort.abort();
+    if (connection) this.verifyArchived();
+    else this.current?.abort.abort();
     this.wake();
   }
 
@@ -92,6 +94,16 @@ export class Sender {
   /** Resolves once nothing is due. */
   async idle(): Promise<void> {
     while (this.draining) await this.draining;
+  }
+
+  /** A restore may have made a private job a draft again, and the answer about a file would not show that. */
+  private verifyArchived(): void {
+    for (const job of this.records.all()) {
+      const { files, removals } = job.queued;
+      const hasFileWork = files.length + removals.length > 0;
+      if (job.server?.status === 'archived' && hasFileWork && !job.sent)
+        this.records.put(withRepeatedSave(job));
+    }
   }
 
   private async drain(): Promise<void> {
