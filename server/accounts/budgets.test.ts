@@ -113,3 +113,20 @@ test('a sign-in past the limit ends the session that was used longest ago', asyn
     ),
   ).toEqual({ ok: LIMITS.sessionsPerUser });
 });
+
+test('an owner cannot alert an inspector without end by deactivating and reactivating them', async () => {
+  const server = await testServer({ settings: { rateLimits: true } });
+  const { owner, inspector } = await server.cast();
+  const set = async (status: string) =>
+    outcome(await owner.patch(`/team/${inspector.id}`, { status }));
+  for (let n = 0; n < THROTTLES.reactivation.pair; n++)
+    expect([await set('deactivated'), await set('active')]).toEqual([
+      'ok',
+      'ok',
+    ]);
+
+  expect(await set('deactivated')).toBe('ok');
+  expect(await set('active')).toBe('too_many_tries');
+  server.advance({ days: 1 });
+  expect(await set('active')).toBe('ok');
+});

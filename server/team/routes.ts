@@ -22,6 +22,7 @@ import {
   revokeInvite,
   sendInvite,
 } from './invites';
+import { limitSuccesses } from '../users/throttle';
 import { leaveTeam, listTeam, setMemberStatus } from './members';
 import { requireSameBusiness } from './memberships';
 import { redeemInvite } from './redeem';
@@ -148,12 +149,23 @@ export const teamRoutes: Routes = (app, services) => {
         response: { 200: teamMember },
       },
     },
-    request =>
-      setMemberStatus(
-        services,
-        memberOf(request),
-        request.params.userId,
-        request.body.status,
-      ),
+    request => {
+      const {
+        ip,
+        params: { userId },
+        body: { status },
+      } = request;
+      const owner = memberOf(request);
+      const change = () => setMemberStatus(services, owner, userId, status);
+      // Each change alerts and mails the inspector. Taking access away is never refused.
+      const subject = `${owner.businessId} ${userId}`;
+      return status === 'active'
+        ? limitSuccesses(
+            services,
+            { action: 'reactivation', ip, subject },
+            change,
+          )
+        : change();
+    },
   );
 };

@@ -45,6 +45,10 @@ export const THROTTLES = {
     ...MAILS_TO_ONE_ADDRESS,
     message: 'Too many codes were mailed to this address.',
   },
+  reactivation: {
+    ...MAILS_TO_ONE_ADDRESS,
+    message: 'This person was reactivated too often today.',
+  },
 } satisfies Record<string, Throttle>;
 
 export interface Try {
