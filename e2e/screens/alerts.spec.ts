@@ -167,7 +167,7 @@ test('with notifications denied, a banner explains it and alerts go only to the 
   await api.publish(owner, NEAR);
   await expect(rows(page, TERMITES_AT_HOME)).toBeVisible();
   await expect(
-    page.getByText(/Alerts appear only in the app/).last(),
+    page.getByText(/Alerts still appear in the app/).last(),
   ).toBeVisible();
   await shot(page, 'centre-denied');
   expect(banners).toEqual([]);

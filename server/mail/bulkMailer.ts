@@ -26,7 +26,10 @@ const REPLY_TIMEOUT_MS = 30_000;
 
 /** Replies to RCPT TO that blame the sender. Taking them as permanent would stop mail to everyone. */
 const BLAMES_SENDER =
-  /^530|\b5\.7\.\d|\bsender (address|verify)|\brelay(ing| access| not)/i;
+  /^530|\b5\.(7\.\d|4\.5)|\bsender (address|verify)|\brelay(ing| access| not)/i;
+
+/** Once the recipient is accepted, a refusal is mostly about the operator, such as a spent quota, unless its code names the address. */
+const BLAMES_ADDRESS = /\b5\.(1\.[1-36]|2\.1)\b/;
 
 interface SmtpError {
   code?: string;
@@ -42,7 +45,11 @@ function resultOf(error: SmtpError): SendResult {
   // 421 closes the connection, whatever the command was.
   if (!responseCode || responseCode === 421 || !aboutRecipient)
     return { outcome: 'failed', code };
-  const permanent = responseCode >= 500 && !BLAMES_SENDER.test(response);
+  const permanent =
+    responseCode >= 500 &&
+    (command === 'DATA'
+      ? BLAMES_ADDRESS.test(response)
+      : !BLAMES_SENDER.test(response));
   return { outcome: permanent ? 'refused' : 'deferred', code };
 }
 

@@ -11,9 +11,14 @@ export interface Received {
 export interface SmtpRules {
   /** A reply such as "550 No such user" refuses that address. */
   refuse?: (address: string) => string | undefined;
+  /** Such a reply refuses every mail once its text has arrived. */
+  refuseText?: string;
   /** Runs once a mail is kept, before the sender hears so. */
   onMail?: (mail: Received) => unknown;
 }
+
+const refusal = (reply: string): Error =>
+  Object.assign(new Error(reply.slice(4)), { responseCode: parseInt(reply) });
 
 /** A real SMTP server on loopback, without TLS. It can be stopped, and started again on the same port. */
 export async function startSmtpServer(rules: SmtpRules = {}) {
@@ -29,12 +34,7 @@ export async function startSmtpServer(rules: SmtpRules = {}) {
     done: (error?: Error) => void,
   ) => {
     const reply = rules.refuse?.(address);
-    if (!reply) return done();
-    done(
-      Object.assign(new Error(reply.slice(4)), {
-        responseCode: parseInt(reply),
-      }),
-    );
+    done(reply ? refusal(reply) : undefined);
   };
 
   async function start(): Promise<void> {
@@ -59,6 +59,7 @@ export async function startSmtpServer(rules: SmtpRules = {}) {
         const message = await text(stream).catch(() => undefined);
         // The sender died before the end of the mail.
         if (message === undefined) return;
+        if (rules.refuseText) return done(refusal(rules.refuseText));
         const mail = { recipients, message };
         received.push(mail);
         await rules.onMail?.(mail);

@@ -90,6 +90,23 @@ describe('when mail does not go', () => {
     },
   );
 
+  test.each([
+    ['550 5.4.5 Daily user sending limit exceeded', 'on', 1],
+    ['554 Message rejected: Email address is not verified', 'on', 1],
+    ['550 5.1.1 No such user', 'refused', 0],
+  ])(
+    'after its text is refused as %s, mail is %s',
+    async (reply, after, mails) => {
+      const { smtp, inspector, mailAfter, status } = await mailedStreet();
+      smtp.rules.refuseText = reply;
+      await publishJob(inspector);
+      expect(await mailAfter(MINUTE)).toEqual([]);
+      smtp.rules.refuseText = undefined;
+      expect(await status()).toEqual({ status: after });
+      expect(await mailAfter(MINUTE)).toHaveLength(mails);
+    },
+  );
+
   test('mail that a dead process had claimed goes when its lease ends', async () => {
     const { server, inspector, resident, mailAfter } = await mailedStreet();
     await publishJob(inspector);
