@@ -21,13 +21,17 @@ const SAME_HOUSE_KM = 0.025;
 const SQUARES_PER_DEGREE = 2000;
 
 const NUMBER_LABEL = /^(unit|u|flat|apt|apartment|shop|suite|level|lot|no)$/;
+/** These do not tell The Parade from The Strand, or St Kilda Rd from St Johns Ave. */
+const NAME_PREFIX = /^(the|st|saint)$/;
 
 const pinOf = ({ lat, lng }: JobPlace): Point | null =>
   lat === null || lng === null ? null : { lat, lng };
 
 /** The numbers and the street's first word: the same for "3/12 Smith St" and "Unit 3, 12 Smith Street, Ashgrove". */
 function houseOf(address: string): string | undefined {
-  const words = plainWords(address).filter(word => !NUMBER_LABEL.test(word));
+  const words = plainWords(address).filter(
+    word => !NUMBER_LABEL.test(word) && !NAME_PREFIX.test(word),
+  );
   return /(?:^| )((?:\d\S* )+[^\d ]\S*)/.exec(words.join(' '))?.[1];
 }
 
