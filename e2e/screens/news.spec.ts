@@ -165,6 +165,37 @@ test('an article survives a reload and is published whole or not at all, once', 
   await expect(field(page, 'Title')).toHaveValue('');
 });
 
+test('kept text whose publishing lost its reply reopens as a correction, with its picture', async ({
+  api,
+  phone,
+}) => {
+  const editor = await api.editor();
+  const page = await phone(editor);
+  await button(page, 'Write an article').click();
+  await writeArticle(page);
+  await choosePicture(page, await photoFile('tree.jpg', 60, 90));
+  await page.route(
+    '**/api/v1/news',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await publish(page);
+  await expect(button(page, 'Retry')).toBeVisible();
+  await field(page, 'Title').fill('Typed afterwards');
+  await page.reload();
+
+  await expect(mention(page, 'was already published')).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('Typed afterwards');
+  await button(page, 'Save correction').click();
+  await expect(mention(page, 'Nobody was alerted')).toBeVisible();
+  expect(await editor.call('GET', '/news')).toMatchObject({
+    items: [{ title: 'Typed afterwards', imageUrl: expect.any(String) }],
+  });
+});
+
 test('an editor corrects an article without undoing a colleague, and removes it', async ({
   api,
   phone,

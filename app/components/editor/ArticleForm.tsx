@@ -1,12 +1,19 @@
 import type { Article, ArticleText } from '@pestwatch/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasCode } from '../../api/errors';
-import { correctArticle, publishArticle } from '../../api/news';
+import { correctArticle, publishArticle, useArticle } from '../../api/news';
 import { discardPicked } from '../../device/stagedFiles';
 import type { PickedFile } from '../../device/types';
+import type { ScreenProps } from '../../types/navigation';
 import {
   Button,
   confirm,
@@ -29,7 +36,8 @@ interface Props {
 
 export default function ArticleForm({ article }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const navigation = useNavigation();
+  const navigation =
+    useNavigation<ScreenProps<'ArticleEditor'>['navigation']>();
   const { form, id, ...draft } = useArticleDraft(article);
   const { control } = form;
   // Undefined keeps the published picture, and null removes it.
@@ -42,6 +50,18 @@ export default function ArticleForm({ article }: Props): ReactElement {
   const baseVersion = useRef(draft.baseVersion);
 
   useEffect(() => () => void (picture && discardPicked(picture)), [picture]);
+
+  // Kept text may have been published, with the reply lost. Publishing over it would replace that article and alert nobody.
+  const mayBePublished = !article && draft.restored && draft.hasChanges;
+  const published = useArticle(mayBePublished ? id : undefined).data;
+  const correctInstead = useEffectEvent((found: Article): void => {
+    draft.keepAsCorrection(found);
+    toast(t('article.alreadyPublished'));
+    navigation.setParams({ articleId: id });
+  });
+  useEffect(() => {
+    if (published) correctInstead(published);
+  }, [published]);
 
   async function publish(text: ArticleText): Promise<void> {
     const sure = await confirm({

@@ -13,6 +13,8 @@ import { accountKey, useSession } from '../../store/session';
 
 const BLANK: ArticleText = { title: '', summary: '', bodyMarkdown: '' };
 
+const FIRST_VERSION = 1;
+
 interface DraftForm {
   form: UseFormReturn<ArticleText>;
   id: string;
@@ -22,13 +24,16 @@ interface DraftForm {
   hasChanges: boolean;
   changesIn: (text: ArticleText) => Partial<ArticleText>;
   discard: () => void;
+  /** Moves a new article's text to a correction, once that article turns out to be published. */
+  keepAsCorrection: (published: Article) => void;
 }
 
 /** The form for a new article or a correction. Its text stays on the device until it is sent or discarded. */
 export function useArticleDraft(article?: Article): DraftForm {
   const account = useSession(({ session }) => session && accountKey(session));
+  const keyOf = (articleId = 'new'): string => `${account} ${articleId}`;
   const [{ key, base, kept, id, baseVersion }] = useState(() => {
-    const draftKey = `${account} ${article?.id ?? 'new'}`;
+    const draftKey = keyOf(article?.id);
     const draft = useArticleDrafts.getState()[draftKey];
     return {
       key: draftKey,
@@ -57,6 +62,11 @@ export function useArticleDraft(article?: Article): DraftForm {
     return stopKeeping.current;
   }, [form, key, id, base, baseVersion]);
 
+  function discard(): void {
+    stopKeeping.current();
+    keepArticleDraft(key);
+  }
+
   return {
     form,
     id,
@@ -64,9 +74,14 @@ export function useArticleDraft(article?: Article): DraftForm {
     restored: kept !== undefined,
     hasChanges: useArticleDrafts(drafts => drafts[key] !== undefined),
     changesIn: text => changedFields(base, text),
-    discard() {
-      stopKeeping.current();
-      keepArticleDraft(key);
+    discard,
+    keepAsCorrection(published) {
+      keepArticleDraft(keyOf(id), {
+        id,
+        baseVersion: FIRST_VERSION,
+        changes: changedFields<ArticleText>(published, form.getValues()),
+      });
+      discard();
     },
   };
 }
