@@ -146,6 +146,43 @@ test('a report’s property is kept through its company, and a second request le
   await inspect(page, 'report-closed');
 });
 
+test('a search around a property keeps it for the request, until Enter moves the search', async ({
+  api,
+  phone,
+}) => {
+  await api.publish(await api.owner());
+  const account = await api.resident();
+  await api.property(account);
+  const shed = await api.property(account, { label: 'Shed' });
+  const page = await phone(account);
+  await page.goto(`/search?propertyId=${shed.id}`);
+  async function openRequestForm() {
+    await rows(page, 'Sample Pest Control').click();
+    await button(page, 'Request inspection').click();
+    await expect(button(page, 'Send request')).toBeVisible();
+  }
+
+  await openRequestForm();
+  await expect(button(page, 'Property: Shed')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(button(page, 'Request inspection')).toBeVisible();
+  await button(page, 'Back').click();
+  // The suggestions are held back until Enter has been pressed.
+  let release = () => {};
+  const pressed = new Promise<void>(resolve => (release = resolve));
+  await page.route(/q=Paddington/, route =>
+    pressed.then(() => route.continue()),
+  );
+  const where = page.getByLabel('Address or suburb');
+  await where.fill('Paddington QLD');
+  await where.press('Enter');
+  release();
+  await expect(mention(page, /km of Paddington/)).toBeVisible();
+  await openRequestForm();
+  await expect(button(page, 'Property: Shed')).toBeHidden();
+});
+
 test('an accepted request starts a report with its place and client', async ({
   api,
   phone,

@@ -12,9 +12,14 @@ import SearchResult from './SearchResult';
 interface Props {
   query: PagedQuery<PublicJob>;
   area: SearchArea;
+  propertyId?: string;
 }
 
-export default function SearchMap({ query, area }: Props): ReactElement {
+export default function SearchMap({
+  query,
+  area,
+  propertyId,
+}: Props): ReactElement {
   const { t } = useTranslation('search');
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const jobs = useMemo(() => itemsOf(query.data), [query.data]);
@@ -66,7 +71,12 @@ export default function SearchMap({ query, area }: Props): ReactElement {
           contentContainerStyle={styles.rows}
         >
           {chosen.map(job => (
-            <SearchResult key={job.id} job={job} area={area} />
+            <SearchResult
+              key={job.id}
+              job={job}
+              area={area}
+              propertyId={propertyId}
+            />
           ))}
         </ScrollView>
       ) : (

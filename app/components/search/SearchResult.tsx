@@ -7,9 +7,11 @@ import PublicJobRow from '../job/PublicJobRow';
 interface Props {
   job: PublicJob;
   area: SearchArea;
+  /** The property that the search is around. */
+  propertyId?: string;
 }
 
-function SearchResult({ job, area }: Props): ReactElement {
+function SearchResult({ job, area, propertyId }: Props): ReactElement {
   const navigation = useNavigation();
   const { lat, lng, radiusKm } = area;
   const businessId = job.company.id;
@@ -18,7 +20,13 @@ function SearchResult({ job, area }: Props): ReactElement {
       job={job}
       from={area}
       onPress={() =>
-        navigation.navigate('Company', { businessId, lat, lng, radiusKm })
+        navigation.navigate('Company', {
+          businessId,
+          propertyId,
+          lat,
+          lng,
+          radiusKm,
+        })
       }
     />
   );

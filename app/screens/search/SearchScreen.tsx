@@ -26,6 +26,7 @@ import { space } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 type Props = ScreenProps<'Search'>;
+type Centre = Point & { name: string; propertyId?: string };
 
 const FIRST_CHOICES: SearchChoices = { radiusKm: DEFAULT_RADIUS_KM, days: 90 };
 
@@ -33,7 +34,7 @@ export default function SearchScreen(): ReactElement {
   const { t } = useTranslation(['search', 'jobs']);
   const { typeName } = useCatalogue();
   const [typed, setTyped] = useState('');
-  const [place, setPlace] = useState<(Point & { name: string }) | null>(null);
+  const [place, setPlace] = useState<Centre | null>(null);
   const [choices, setChoices] = useState(FIRST_CHOICES);
   const [filtering, setFiltering] = useState(false);
   const [view, setView] = useState<'list' | 'map'>('list');
@@ -50,11 +51,11 @@ export default function SearchScreen(): ReactElement {
   );
   useEffect(() => {
     if (!property) return;
-    const { label, lat, lng } = property;
+    const { id, label, lat, lng } = property;
     // Wider than the alarm, since a job inside its circle can have its grid point outside.
     const radiusKm = Math.min(...RADII_KM.filter(km => km > property.radiusKm));
     setTyped(label);
-    setPlace({ name: label, lat, lng });
+    setPlace({ name: label, lat, lng, propertyId: id });
     setChoices({ ...FIRST_CHOICES, radiusKm });
     navigation.setParams({ propertyId: undefined });
   }, [property, navigation]);
@@ -123,7 +124,7 @@ export default function SearchScreen(): ReactElement {
     return (
       <Screen contentStyle={styles.mapPage}>
         {controls}
-        <SearchMap query={query} area={search} />
+        <SearchMap query={query} area={search} propertyId={place?.propertyId} />
       </Screen>
     );
   }
@@ -132,7 +133,15 @@ export default function SearchScreen(): ReactElement {
       <PagedList
         query={query}
         header={controls}
-        renderItem={job => search && <SearchResult job={job} area={search} />}
+        renderItem={job =>
+          search && (
+            <SearchResult
+              job={job}
+              area={search}
+              propertyId={place?.propertyId}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon={search ? 'circle-question' : 'magnifying-glass-location'}
