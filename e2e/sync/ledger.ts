@@ -48,6 +48,8 @@ export class Ledger {
   readonly severities = new Map<string, JobFields['severity']>();
   restored = false;
   private readonly reachedServer = new Set<string>();
+  /** A phone files these again without asking, whatever was added to the restored draft. */
+  private readonly filedBeforeRestore = new Set<string>();
   private onServer: Job[] = [];
 
   giveUp(texts: string[]) {
@@ -62,7 +64,10 @@ export class Ledger {
   noteOnServer(jobs: Job[]) {
     for (const job of jobs) {
       const before = this.onServer.find(({ id }) => id === job.id);
-      const moved = before?.status === 'draft' && job.status !== 'draft';
+      const refiled =
+        job.status === 'archived' && this.filedBeforeRestore.has(job.id);
+      const moved =
+        before?.status === 'draft' && job.status !== 'draft' && !refiled;
       const toApprove = moved
         ? contentOf(job)
         : job.status === 'published'
@@ -89,9 +94,8 @@ export class Ledger {
     this.giveUp(lost);
     for (const id of lost) this.deleted.add(id);
     for (const name of kept) this.removedFiles.delete(name);
-    // A phone files a job again that it had seen as filed.
     for (const job of this.onServer)
-      if (job.status !== 'draft') this.approve([...this.reachedServer]);
+      if (job.status === 'archived') this.filedBeforeRestore.add(job.id);
     this.severities.clear();
     this.onServer = jobs;
     this.restored = true;

@@ -190,12 +190,15 @@ export class User {
 
   /** The form does not save a published job that lacks anything. */
   private complete(id: string) {
-    const { type, species, details } = this.phone.fields(id)!;
+    const { type, species, details } = this.shown(id);
     this.phone.edit(id, {
       species: species ?? 'other',
       details: type === 'termite' ? { ...TERMITE_DETAILS, ...details } : {},
     });
-    this.ledger.approve(textsOf(this.phone.fields(id)));
+    this.ledger.approve([
+      ...textsOf(this.phone.fields(id)),
+      ...this.files(id).map(file => file.name),
+    ]);
   }
 
   /** Opens the form, which takes in the latest copy, and reads it. */
