@@ -126,10 +126,13 @@ test('a follow-up is filed privately in 3 taps, and one that finds nothing reads
   expect((await jobsOf(owner))[0]).toMatchObject({
     ...{ client, address, lat, lng, species },
     ...{ followUpOf: first.id, jobDate: daysAgo(0), notes: '' },
-    ...{ status: 'archived', publishedAt: null },
+    ...{ status: 'archived', publishedAt: null, severity: null },
   });
+  expect((await jobsOf(owner))[0]!.details).toEqual({});
 
   await button(page, 'Follow-up visit').click();
+  for (const answer of ['Low', 'Yes', 'Moderate', 'Baiting'])
+    await pill(page, answer).click();
   await button(page, 'Publish').click();
   await expect(mention(page, 'Neighbours were already told')).toBeVisible();
   await confirmWith(page, 'Cancel');

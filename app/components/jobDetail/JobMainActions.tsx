@@ -15,11 +15,11 @@ interface Props {
   onPublish: () => void;
 }
 
-/** The same client, place and pest. Notes, treatment and further finds belong to one visit. */
+/** The same client, place and pest. What was found and done belongs to one visit, and would be printed as today's. */
 function followUpOf(job: Job): Partial<JobFields> {
-  const { client, address, lat, lng, type, species, severity, details } = job;
+  const { client, address, lat, lng, type, species } = job;
   const otherSpecies = species === 'other' ? job.otherSpecies : '';
-  const pest = { type, species, otherSpecies, severity, details };
+  const pest = { type, species, otherSpecies };
   return { client, address, lat, lng, ...pest, followUpOf: job.id };
 }
 
