@@ -13,6 +13,7 @@ export default defineConfig({
   })),
   fullyParallel: true,
   forbidOnly: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,7 +1,14 @@
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[], testTimeout = 60_000) => ({
-  test: { name, include, testTimeout, hookTimeout: testTimeout },
+  // Every test has its own server, and isolating files would load the server's code again for each.
+  test: {
+    name,
+    include,
+    testTimeout,
+    hookTimeout: testTimeout,
+    isolate: false,
+  },
 });
 
 export default defineConfig({

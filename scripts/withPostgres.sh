@@ -1,6 +1,7 @@
 #!/usr/bin/env bash
 # Runs a command beside a throwaway PostgreSQL.
 # The command gets TEST_DATABASE_URL, and TEST_PG_CTL to stop and start the server with.
+# POSTGRES_OPTIONS adds to the server's command line.
 set -euo pipefail
 
 bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
@@ -19,7 +20,7 @@ export TEST_PG_CTL="$folder/pg_ctl"
 export TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres"
 cat >"$TEST_PG_CTL" <<SCRIPT
 #!/bin/sh
-cd '$folder' && exec $as_owner '$bin/pg_ctl' -s -w -D data -l log -o '-h 127.0.0.1 -p $port -k $folder -c max_connections=300' "\$@"
+cd '$folder' && exec $as_owner '$bin/pg_ctl' -s -w -D data -l log -o '-h 127.0.0.1 -p $port -k $folder -c max_connections=300 ${POSTGRES_OPTIONS:-}' "\$@"
 SCRIPT
 chmod +x "$TEST_PG_CTL"
 trap '"$TEST_PG_CTL" stop -m immediate; rm -rf "$folder"' EXIT

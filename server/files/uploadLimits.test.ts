@@ -10,6 +10,8 @@ import { PDF, pdfOfSize, plainImage } from './testing/sampleFiles';
 import { uploadRig } from './testing/uploadRig';
 import { UPLOAD_BUDGET } from './uploadBudget';
 
+// An earlier test file may have loaded the workers without the spy.
+vi.hoisted(() => vi.resetModules());
 vi.mock('node:child_process', { spy: true });
 
 const limitedRig = () => uploadRig({ settings: { rateLimits: true } });

@@ -5,6 +5,8 @@ import { expect, test, vi } from 'vitest';
 import { plainImage } from './testing/sampleFiles';
 import { uploadRig } from './testing/uploadRig';
 
+// An earlier test file may have loaded the workers without the spy.
+vi.hoisted(() => vi.resetModules());
 vi.mock('node:child_process', { spy: true });
 
 const workers = () =>

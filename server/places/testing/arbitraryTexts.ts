@@ -23,7 +23,8 @@ export const arbitraryText = fc
   .map(([words, gap, kept]) =>
     [...`${words.slice(0, kept).join(gap)}${gap}`.repeat(30 / kept)].reduce(
       (text, letter) =>
-        (text + letter).length > LIMITS.addressChars ? text : text + letter, '',
+        (text + letter).length > LIMITS.addressChars ? text : text + letter,
+      '',
     ),
   )
   .filter(text => text.trim() !== '');
