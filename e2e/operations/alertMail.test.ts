@@ -49,7 +49,9 @@ test.each([
       Promise.all(
         Array.from({ length: processes }, () => serverForTest(settings)),
       );
+    // At 0 the kill comes while all mail is held, so at least one round is sure to be in mid-send.
     const killPoints = fc.sample(fc.integer({ min: 0, max: 12 }), {
+      examples: [0],
       seed: 9,
       numRuns: ROUNDS,
     });
@@ -66,9 +68,9 @@ test.each([
       const killed = new Promise(resolve => {
         smtp.rules.onMail = () => {
           const count = smtp.received.length;
-          if (count === allBusy) release();
           if (count === allBusy + killPoints[round]!)
             resolve(victim!.stop('SIGKILL'));
+          if (count === allBusy) release();
           return released;
         };
       });
