@@ -9,7 +9,7 @@ import { endSessions } from '../users/sessions';
 import { lockUser } from '../users/users';
 
 // Left to the foreign keys, 20,000 jobs in one transaction stop everyone on SQLite for 2 s, and as many alerts for 0.4 s.
-export const JOBS_PER_STEP = 100;
+export const JOBS_PER_STEP = 50;
 const ALERTS_PER_STEP = 200;
 const PAUSE_MS = 10;
 
