@@ -12,29 +12,35 @@ import type { PageArgs } from './newsAlerts';
 const alertsOf = (db: Db, userId: string) =>
   db.selectFrom('alerts').selectAll().where('userId', '=', userId);
 
-const unreadCountOf = (db: Db, userId: string) => {
+interface UnreadCounts {
+  unreadOwn: number;
+  unreadNews: number;
+}
+
+const unreadCountsOf = (db: Db, userId: string) => {
   const count = db.fn.countAll().as('count');
   const own = db
     .selectFrom('alerts')
     .select(count)
     .where('userId', '=', userId)
     .where('read', '=', sql.lit(false));
-  return sql<number>`${own} + ${unreadNewsOf(db, userId).select(count)}`.as(
-    'unreadCount',
-  );
+  return [
+    sql<number>`${own}`.as('unreadOwn'),
+    sql<number>`${unreadNewsOf(db, userId).select(count)}`.as('unreadNews'),
+  ];
 };
 
-const findUnreadCount = compileOnce((db, args: { userId: string }) =>
-  db.selectNoFrom(unreadCountOf(db, args.userId)),
+const findUnreadCounts = compileOnce((db, args: { userId: string }) =>
+  db.selectNoFrom(unreadCountsOf(db, args.userId)),
 );
 
-const countUnread = async (db: Db, userId: string): Promise<number> =>
-  (await findUnreadCount(db, { userId }))[0]!.unreadCount;
+const countUnread = async (db: Db, userId: string): Promise<UnreadCounts> =>
+  (await findUnreadCounts(db, { userId }))[0]!;
 
 const pageOf = (db: Db, args: PageArgs, position: number) =>
   alertsOf(db, args.userId)
     .select(sql.lit(position).as('position'))
-    .select(unreadCountOf(db, args.userId))
+    .select(unreadCountsOf(db, args.userId))
     .where('alerts.createdAt', '>=', args.since)
     .where(eb =>
       eb(
@@ -61,7 +67,8 @@ const findPage = sharedRead(
     return withSubjects(db, pages.as('alerts'))
       .select([
         sql<number>`alerts.position`.as('position'),
-        sql<number>`alerts."unreadCount"`.as('unreadCount'),
+        sql<number>`alerts."unreadOwn"`.as('unreadOwn'),
+        sql<number>`alerts."unreadNews"`.as('unreadNews'),
       ])
       .orderBy('alerts.createdAt', 'desc')
       .orderBy('alerts.id', 'desc');
@@ -96,14 +103,15 @@ export async function listAlerts(
   query: AlertListQuery,
 ): Promise<AlertPage<Alert>> {
   const args = pageArgs(userId, query);
-  const [rows, news] = await Promise.all([
-    findPage(db, args),
-    listNewsAlerts(db, args),
-  ]);
+  const rows = await findPage(db, args);
+  const { unreadOwn, unreadNews } = rows[0] ?? (await countUnread(db, userId));
+  // An app's poll asks for unread alerts, and so usually needs no statement of its own.
+  const news =
+    query.unread && unreadNews === 0 ? [] : await listNewsAlerts(db, args);
   const alerts = [...rows.map(toAlert), ...news].sort(newestFirst);
   return {
     ...toPage(alerts, query.limit, alert => [alert.createdAt, alert.id]),
-    unreadCount: rows[0]?.unreadCount ?? (await countUnread(db, userId)),
+    unreadCount: unreadOwn + unreadNews,
   };
 }
 
@@ -134,10 +142,11 @@ export async function listUrgentAlerts(
     db,
     pageArgs(userId, { unread: true, limit: URGENT_SHOWN }),
   );
+  const { unreadOwn, unreadNews } = await countUnread(db, userId);
   return {
     items: [...rows.map(toAlert), ...news].slice(0, URGENT_SHOWN),
     nextCursor: null,
-    unreadCount: await countUnread(db, userId),
+    unreadCount: unreadOwn + unreadNews,
   };
 }
 
