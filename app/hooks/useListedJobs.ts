@@ -15,17 +15,22 @@ interface ListedJobs {
 /** Where to look for jobs. With `server`, the phone's own stand in until it answers, and when it cannot. */
 type Source = 'server' | 'phone' | 'nowhere';
 
+/** Reading the words of thousands of jobs would hold up typing, for an answer that the server is about to give. */
+const SEARCHED_WHILE_WAITING = 200;
+
 /** The jobs under a filter, as the server last gave them. The filter must keep its identity between renders. */
 export function useFetchedJobs(filter: JobFilter, source: Source): ListedJobs {
   const query = useJobList(filter, source === 'server');
   const fromPhone = !query.data || isUnreachable(query.error);
   const onPhone = useJobsOnPhone(fromPhone && source !== 'nowhere');
+  const isWaiting = source === 'server' && !query.error;
+  const most = filter.q && isWaiting ? SEARCHED_WHILE_WAITING : Infinity;
   const jobs = useMemo(
     () =>
       fromPhone
-        ? onPhone.filter(job => matchesFilter(job, filter))
+        ? onPhone.slice(0, most).filter(job => matchesFilter(job, filter))
         : itemsOf(query.data),
-    [fromPhone, onPhone, query.data, filter],
+    [fromPhone, onPhone, most, query.data, filter],
   );
   return { query, jobs };
 }

@@ -6,6 +6,7 @@ import {
   type Job,
   type JobExportQuery,
   type JobPlace,
+  type SearchTerm,
 } from '@pestwatch/contract';
 
 export interface JobFilter extends JobExportQuery {
@@ -14,11 +15,14 @@ export interface JobFilter extends JobExportQuery {
 }
 
 const wordsByJob = new WeakMap<Job, string>();
+const termsByFilter = new WeakMap<JobFilter, SearchTerm[]>();
 
-function holdsWords(job: Job, typed: string): boolean {
+function holdsWords(job: Job, filter: JobFilter): boolean {
   const words = wordsByJob.get(job) ?? wordsOfJob(job);
+  const terms = termsByFilter.get(filter) ?? searchTerms(filter.q ?? '');
   wordsByJob.set(job, words);
-  return holdsEvery(words, searchTerms(typed));
+  termsByFilter.set(filter, terms);
+  return holdsEvery(words, terms);
 }
 
 export const isFiltered = (filter: JobFilter): boolean =>
@@ -34,7 +38,7 @@ export function matchesFilter(job: Job, filter: JobFilter): boolean {
     (filter.inspectorId ?? job.inspectorId) === job.inspectorId &&
     (!filter.from || (jobDate !== null && jobDate >= filter.from)) &&
     (!filter.to || (jobDate !== null && jobDate <= filter.to)) &&
-    (!q || holdsWords(job, q)) &&
+    (!q || holdsWords(job, filter)) &&
     (!placeOf || (job.id !== placeOf.id && isSamePlace(placeOf, job)))
   );
 }
