@@ -15,7 +15,7 @@ const MOST_INDEX_TERMS = 4;
 const MOST_INDEX_WORDS_PER_TERM = 3;
 
 /** Words in fewer of the scanned jobs than this are found sooner through the index. */
-const RARE = 0.006;
+const RARE = 0.018;
 
 type Candidate = ListKey & { words: string };
 
@@ -136,16 +136,17 @@ export async function findByWords(
   const ids = new Set<string>();
   let rest = { ...range, limit: JOBS_PER_SCAN };
   let indexTried = false;
-  for (let read = JOBS_PER_SCAN; ; read += JOBS_PER_SCAN) {
+  for (;;) {
     const scanned = await scan(db, filter, rest);
-    for (const { id } of holding(scanned, terms)) ids.add(id);
+    const found = holding(scanned, terms);
+    for (const { id } of found) ids.add(id);
     const last = scanned[JOBS_PER_SCAN - 1];
     if (!last || ids.size >= range.limit) break;
     rest = { ...rest, ...last };
 
     // SQLite answers without leaving the event loop, so other calls get their turn here.
     await setImmediate();
-    if (indexTried || ids.size >= RARE * read) continue;
+    if (indexTried || found.length >= RARE * JOBS_PER_SCAN) continue;
     indexTried = true;
     const hits = await findInIndex(db, filter, rest, terms, scanned);
     if (!hits) continue;
